@@ -1,0 +1,3 @@
+export * from "./audio/audio";
+export * from "./languages/languages";
+export * from "./memory/memory";

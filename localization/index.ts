@@ -1,0 +1,1 @@
+export * from "./i18n/i18n";

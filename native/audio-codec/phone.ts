@@ -1,0 +1,3 @@
+import type { AudioCodec } from "./types";
+
+export const createPhoneAudioCodec = (): AudioCodec => ({});

@@ -1,0 +1,3 @@
+import type { Background } from "./types";
+
+export const createNodeBackground = (): Background => ({});

@@ -1,0 +1,3 @@
+import type { BundledAssets } from "./types";
+
+export const createPhoneBundledAssets = (): BundledAssets => ({});

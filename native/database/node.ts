@@ -1,0 +1,43 @@
+import { mkdirSync } from "node:fs";
+import type { StatementSync } from "node:sqlite";
+
+import { nodePath, type NodeFolders } from "../files/node";
+
+import { DATABASE_FILE, type Database } from "./types";
+
+const MOST_PREPARED = 200;
+
+export function createNodeDatabase(folders: NodeFolders): Database {
+  // Jest's resolver does not know node:sqlite.
+  const { DatabaseSync } = process.getBuiltinModule("node:sqlite");
+  mkdirSync(folders.home, { recursive: true, mode: 0o700 });
+  const connection = new DatabaseSync(nodePath(folders, DATABASE_FILE));
+  const prepared = new Map<string, StatementSync>();
+
+  function prepare(sql: string) {
+    if (prepared.size > MOST_PREPARED) prepared.clear();
+    if (!prepared.has(sql)) prepared.set(sql, connection.prepare(sql));
+    return prepared.get(sql)!;
+  }
+
+  return {
+    query: async <Row>(
+      sql: string,
+      params: Parameters<Database["query"]>[1] = [],
+    ) => prepare(sql).all(...params) as Row[],
+    async write(statements) {
+      connection.exec("BEGIN IMMEDIATE");
+      try {
+        for (const { sql, params = [] } of statements)
+          prepare(sql).run(...params);
+        connection.exec("COMMIT");
+      } catch (error) {
+        // SQLite has already rolled back after some errors, such as a full disk.
+        if (connection.isTransaction) connection.exec("ROLLBACK");
+        throw error;
+      }
+    },
+    script: async (sql) => connection.exec(sql),
+    close: async () => connection.close(),
+  };
+}

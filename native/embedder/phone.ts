@@ -1,0 +1,3 @@
+import type { Embedder } from "./types";
+
+export const createPhoneEmbedder = (): Embedder => ({});

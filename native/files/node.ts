@@ -1,0 +1,96 @@
+import { createHash } from "node:crypto";
+import { createReadStream } from "node:fs";
+import fs from "node:fs/promises";
+import path from "node:path";
+import { pipeline } from "node:stream/promises";
+
+import type { Files } from "./types";
+
+export interface NodeFolders {
+  home: string;
+  models: string;
+}
+
+/** The absolute path of a `Files` path. One that would leave its folder is refused. */
+export function nodePath(folders: NodeFolders, relative: string): string {
+  const parts = relative.split("/");
+  if (
+    parts.some((part) => part === ".." || /[\\:\0]/.test(part)) ||
+    relative.startsWith("/")
+  )
+    throw new Error(
+      `The path ${JSON.stringify(relative)} is outside the app's folders`,
+    );
+  return parts[0] === "models"
+    ? path.join(folders.models, ...parts.slice(1))
+    : path.join(folders.home, ...parts);
+}
+
+async function unlessMissing<T>(work: Promise<T>): Promise<T | null> {
+  try {
+    return await work;
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === "ENOENT") return null;
+    throw error;
+  }
+}
+
+export function createNodeFiles(folders: NodeFolders): Files {
+  const at = (relative: string) => nodePath(folders, relative);
+  const writable = async (relative: string) => {
+    await fs.mkdir(path.dirname(at(relative)), {
+      recursive: true,
+      mode: 0o700,
+    });
+    return at(relative);
+  };
+  const size = async (file: string) =>
+    (await unlessMissing(fs.stat(at(file))))?.size ?? null;
+
+  return {
+    size,
+    async list(folder) {
+      const entries =
+        (await unlessMissing(
+          fs.readdir(at(folder), { withFileTypes: true }),
+        )) ?? [];
+      return Promise.all(
+        entries.map(async (entry) => ({
+          name: entry.name,
+          isFolder: entry.isDirectory(),
+          bytes: entry.isDirectory()
+            ? 0
+            : ((await size(path.posix.join(folder, entry.name))) ?? 0),
+        })),
+      );
+    },
+    async read(file, offset = 0, length = Infinity) {
+      const handle = await fs.open(at(file));
+      try {
+        const bytes = new Uint8Array(
+          Math.max(0, Math.min(length, (await handle.stat()).size - offset)),
+        );
+        const { bytesRead } = await handle.read(bytes, 0, bytes.length, offset);
+        return bytes.subarray(0, bytesRead);
+      } finally {
+        await handle.close();
+      }
+    },
+    write: async (file, bytes) => fs.writeFile(await writable(file), bytes),
+    append: async (file, bytes) => fs.appendFile(await writable(file), bytes),
+    move: async (from, to) => fs.rename(at(from), await writable(to)),
+    remove: async (file) => fs.rm(at(file), { recursive: true, force: true }),
+    async sha256(file) {
+      const hash = createHash("sha256");
+      await pipeline(
+        createReadStream(at(file), { highWaterMark: 1 << 20 }),
+        hash,
+      );
+      return hash.digest("hex");
+    },
+    async freeBytes() {
+      const { bavail, bsize } = await fs.statfs(folders.home);
+      return bavail * bsize;
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import type { Health } from "./types";
+
+export const createBrowserHealth = (): Health => ({});

@@ -1,0 +1,5 @@
+import type { NodeFolders } from "../files/node";
+
+import type { Http } from "./types";
+
+export const createNodeHttp = (_folders: NodeFolders): Http => ({});

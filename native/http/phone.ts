@@ -1,0 +1,3 @@
+import type { Http } from "./types";
+
+export const createPhoneHttp = (): Http => ({});

@@ -1,0 +1,3 @@
+import type { Inbox } from "./types";
+
+export const createNodeInbox = (): Inbox => ({});

@@ -1,0 +1,3 @@
+import type { LanguageModel } from "./types";
+
+export const createPhoneLanguageModel = (): LanguageModel => ({});

@@ -1,0 +1,3 @@
+import type { Microphone } from "./types";
+
+export const createNodeMicrophone = (): Microphone => ({});

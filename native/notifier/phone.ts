@@ -1,0 +1,3 @@
+import type { Notifier } from "./types";
+
+export const createPhoneNotifier = (): Notifier => ({});

@@ -1,0 +1,3 @@
+import type { PhotoEngine } from "./types";
+
+export const createPhonePhotoEngine = (): PhotoEngine => ({});

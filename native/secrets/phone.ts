@@ -1,0 +1,3 @@
+import type { Secrets } from "./types";
+
+export const createPhoneSecrets = (): Secrets => ({});

@@ -1,0 +1,5 @@
+import type { Files } from "../files/types";
+
+import type { ShareSheet } from "./types";
+
+export const createBrowserShareSheet = (_files: Files): ShareSheet => ({});

@@ -1,0 +1,3 @@
+import type { SpeechOutput } from "./types";
+
+export const createBrowserSpeechOutput = (): SpeechOutput => ({});

@@ -1,0 +1,29 @@
+import { randomUUID } from "expo-crypto";
+import { totalMemory } from "expo-device";
+import { getCalendars, getLocales } from "expo-localization";
+import { AppState, Platform } from "react-native";
+
+import type { System } from "./types";
+
+export const createPhoneSystem = (): System => ({
+  memoryBytes: totalMemory ?? 0,
+  // iPhones have two fast cores, and most Android phones four.
+  engineThreads: Platform.OS === "ios" ? 2 : 4,
+  now: () => new Date(),
+  timeZone: () => getCalendars()[0].timeZone ?? "UTC",
+  locales: () => getLocales().map((locale) => locale.languageTag),
+  newId: randomUUID,
+  inForeground: () => AppState.currentState !== "background",
+  listen(listener) {
+    const subscriptions = [
+      AppState.addEventListener("change", (state) => {
+        if (state === "active") listener("foreground");
+        if (state === "background") listener("background");
+      }),
+      AppState.addEventListener("memoryWarning", () =>
+        listener("memory-warning"),
+      ),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  },
+});

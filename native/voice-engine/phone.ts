@@ -1,0 +1,3 @@
+import type { VoiceEngine } from "./types";
+
+export const createPhoneVoiceEngine = (): VoiceEngine => ({});

@@ -1,0 +1,3 @@
+import type { WatchLink } from "./types";
+
+export const createBrowserWatchLink = (): WatchLink => ({});

@@ -1,0 +1,12 @@
+export const RECORDS_FOLDER = "records";
+
+/** Every file of a record lives here, so that deleting and exporting need to know no more. */
+export const recordFolder = (recordId: string) =>
+  `${RECORDS_FOLDER}/${recordId}`;
+
+/** Work files that can be made again. Emptied at each start. */
+export const SCRATCH_FOLDER = "scratch";
+
+/** A record's work files, which go when it is deleted. */
+export const recordScratch = (recordId: string) =>
+  `${SCRATCH_FOLDER}/${recordId}`;

@@ -1,0 +1,2 @@
+export * from "./photo-ai";
+export * from "./imports";

@@ -1,0 +1,2 @@
+export * from "./notes-ai";
+export * from "./notes";

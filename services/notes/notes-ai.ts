@@ -1,0 +1,7 @@
+import type { Core } from "../core";
+
+export interface NotesAI {
+  summarize(segments: unknown[]): Promise<unknown>;
+}
+
+export const createNotesAI = (_deps: Core) => ({}) as NotesAI;

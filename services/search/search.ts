@@ -1,0 +1,5 @@
+import type { Core } from "../core";
+
+export interface Search {}
+
+export const createSearch = (_deps: Core) => ({}) as Search;

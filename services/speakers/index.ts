@@ -1,0 +1,2 @@
+export * from "./speakers";
+export * from "./people";

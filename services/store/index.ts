@@ -1,0 +1,3 @@
+export * from "./migrations/migrations";
+export * from "./table/table";
+export * from "./tables/tables";

@@ -1,0 +1,2 @@
+export * from "./translation-ai";
+export * from "./translation";

@@ -1,0 +1,5 @@
+import type { Core } from "../core";
+
+export interface Translation {}
+
+export const createTranslation = (_deps: Core) => ({}) as Translation;

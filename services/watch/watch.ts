@@ -1,0 +1,5 @@
+import type { Core } from "../core";
+
+export interface Watch {}
+
+export const createWatch = (_deps: Core) => ({}) as Watch;

@@ -1,0 +1,4 @@
+export const messageOf = (error: unknown) =>
+  typeof error === "object" && error !== null && "message" in error
+    ? String(error.message)
+    : String(error);
