@@ -1,7 +1,7 @@
 import { Mutex } from "async-mutex";
 import { openDatabaseSync, type SQLiteStatement } from "expo-sqlite";
 
-import { phonePath } from "../files/phone";
+import { phoneUri } from "../files/phone";
 
 import {
   DATABASE_FILE,
@@ -15,7 +15,7 @@ export function createPhoneDatabase(): Database {
   const connection = openDatabaseSync(
     DATABASE_FILE,
     { finalizeUnusedStatementsBeforeClosing: false },
-    phonePath(""),
+    phoneUri(""),
   );
   // expo-sqlite would let a query run inside another caller's open transaction.
   const turn = new Mutex();

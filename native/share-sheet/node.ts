@@ -1,3 +1,9 @@
 import type { ShareSheet } from "./types";
 
-export const createNodeShareSheet = (): ShareSheet => ({});
+const refuse = () =>
+  Promise.reject(new Error("The command line has no share sheet"));
+
+export const createNodeShareSheet = (): ShareSheet => ({
+  shareFile: refuse,
+  saveFile: refuse,
+});

@@ -1,2 +1,2 @@
-export * from "./speakers";
 export * from "./people";
+export * from "./speakers";

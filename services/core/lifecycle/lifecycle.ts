@@ -6,11 +6,14 @@ export type Lifecycle = ReturnType<typeof createLifecycle>;
 export function createLifecycle() {
   const starting: Task[] = [];
   const closing: Task[] = [];
+  let started = false;
   return {
+    hasStarted: () => started,
     onStart: (task: Task) => void starting.push(task),
     onClose: (task: Task) => void closing.unshift(task),
     /** Runs every task, even after one fails, and returns the errors: a full disk must not lock the user out. */
     async start(): Promise<unknown[]> {
+      started = true;
       const errors: unknown[] = [];
       for (const task of starting.splice(0)) {
         try {

@@ -10,3 +10,6 @@ export const SCRATCH_FOLDER = "scratch";
 /** A record's work files, which go when it is deleted. */
 export const recordScratch = (recordId: string) =>
   `${SCRATCH_FOLDER}/${recordId}`;
+
+/** Where an export waits to be saved. It holds every record's words, so any delete removes it. */
+export const EXPORT_FOLDER = `${SCRATCH_FOLDER}/export`;

@@ -45,6 +45,7 @@ export function createQueue(database: Database, changes: Changes) {
     foreground: 0,
   };
   let allowed: readonly JobKind[] = [];
+  let holds = 0;
   let stoppedBy: { error: unknown } | null = null;
 
   async function attempt(job: Job): Promise<StepOutcome<unknown>> {
@@ -100,7 +101,7 @@ export function createQueue(database: Database, changes: Changes) {
         database,
         lane.kinds.filter((kind) => allowed.includes(kind) && steps.has(kind)),
       );
-      if (!job || !allowed.includes(job.kind)) continue;
+      if (!job || holds || !allowed.includes(job.kind)) continue;
       const step = runStep(job);
       stepsUnderWay.set(step, job.recordId);
       await step.finally(() => stepsUnderWay.delete(step));
@@ -205,6 +206,17 @@ export function createQueue(database: Database, changes: Changes) {
           .filter(([, id]) => id === recordId)
           .map(([step]) => step),
       );
+    },
+    /** Runs `work` while no step does, so that no file or row changes under it. */
+    async whileStill<Result>(work: () => Promise<Result>): Promise<Result> {
+      holds++;
+      try {
+        await settle();
+        return await work();
+      } finally {
+        holds--;
+        poke();
+      }
     },
     /** Lets the running steps end, and starts no more. */
     async stop() {
