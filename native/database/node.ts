@@ -9,9 +9,17 @@ const MOST_PREPARED = 200;
 
 export function createNodeDatabase(folders: NodeFolders): Database {
   // Jest's resolver does not know node:sqlite.
-  const { DatabaseSync } = process.getBuiltinModule("node:sqlite");
+  const { DatabaseSync, constants } = process.getBuiltinModule("node:sqlite");
   mkdirSync(folders.home, { recursive: true, mode: 0o700 });
   const connection = new DatabaseSync(nodePath(folders, DATABASE_FILE));
+  // SQL from the browser must not reach files outside the diary. A plain VACUUM attaches "".
+  connection.setAuthorizer((action, name) =>
+    (action === constants.SQLITE_ATTACH && name !== "") ||
+    (action === constants.SQLITE_PRAGMA &&
+      /_store_directory$/i.test(name ?? ""))
+      ? constants.SQLITE_DENY
+      : constants.SQLITE_OK,
+  );
   const prepared = new Map<string, StatementSync>();
 
   function prepare(sql: string) {
