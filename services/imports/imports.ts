@@ -1,14 +1,125 @@
-import type { DiaryRecord } from "@/models";
+import { Mutex } from "async-mutex";
 
-import type { Core } from "../core";
+import { i18n } from "@/localization";
+import type { DiaryRecord, RecordType } from "@/models";
 
-export interface Imports {
-  /** Moves a file that is at a `Files` path into a new `queued` record, or returns the record that already holds it. */
-  addFile(file: {
-    path: string;
-    name: string;
-    madeAt?: string;
-  }): Promise<{ record: DiaryRecord; isRepeat: boolean }>;
+import { queueJobs, recordFolder, SCRATCH_FOLDER } from "../core";
+import { recordsTable } from "../store";
+
+import {
+  extensionOf,
+  HEAD_BYTES,
+  kindOfFile,
+  type FileKind,
+} from "./file-kind/file-kind";
+import { timeFromName, titleFromName } from "./file-name/file-name";
+import {
+  createReadStep,
+  firstCursor,
+  type ReadDeps,
+} from "./read-job/read-job";
+import { isLikelyTime } from "./read-job/refile";
+import { wallClock } from "./wall-clock/wall-clock";
+
+export interface IncomingFile {
+  /** A `Files` path. The file is moved from there. */
+  path: string;
+  name: string;
+  /** ISO 8601. Wins over any time that the file or its name gives. */
+  madeAt?: string;
 }
 
-export const createImports = (_deps: Core) => ({}) as Imports;
+export interface Added {
+  record: DiaryRecord;
+  isRepeat: boolean;
+}
+
+/** Until the file has been read. Any other kind starts as a document. */
+const FIRST_TYPES: Partial<Record<FileKind, RecordType>> = {
+  audio: "import_audio",
+  video: "import_video",
+  picture: "photo_text",
+};
+
+export type Imports = ReturnType<typeof createImports>;
+
+export function createImports(deps: ReadDeps) {
+  const { database, files, records, queue, changes, system } = deps;
+  // Two copies that arrive together must not both pass as new.
+  const turn = new Mutex();
+  queue.handle("read", createReadStep(deps));
+
+  function timeOf({ name, madeAt }: IncomingFile, type: RecordType) {
+    if (madeAt !== undefined) {
+      if (Number.isNaN(Date.parse(madeAt)))
+        throw new Error(i18n.t("imports.badTime", { time: madeAt }));
+      return madeAt;
+    }
+    // A chat's or a document's name tells when it was exported, not when it was written.
+    const shown = type === "document" ? null : timeFromName(name);
+    const time = shown === null ? null : wallClock(system.timeZone())(shown);
+    return time && isLikelyTime(time, system.now())
+      ? time.toISOString()
+      : undefined;
+  }
+
+  async function create(file: IncomingFile, sourceHash: string) {
+    const head = await files.read(file.path, 0, HEAD_BYTES);
+    const type = FIRST_TYPES[kindOfFile(head, file.name)] ?? "document";
+    const record = records.draft({
+      type,
+      status: "queued",
+      title: titleFromName(file.name),
+      createdAt: timeOf(file, type),
+      sourceHash,
+    });
+    const folder = recordFolder(record.id);
+    record.sourcePath = `${folder}/source.${extensionOf(file.name) || "bin"}`;
+    const cursor = JSON.stringify(firstCursor(file.madeAt !== undefined));
+    await files.move(file.path, record.sourcePath);
+    try {
+      await database.write([
+        recordsTable.insert(record),
+        ...queueJobs(record.id, ["read"]),
+        {
+          sql: "UPDATE jobs SET cursor = ? WHERE recordId = ?",
+          params: [cursor, record.id],
+        },
+      ]);
+    } catch (error) {
+      await files.move(record.sourcePath, file.path);
+      await files.remove(folder);
+      throw error;
+    }
+    changes.emit("record", record.id);
+    queue.poke();
+    return record;
+  }
+
+  /** Moves a file into a new `queued` record, or returns the record that already holds it. */
+  async function addFile(file: IncomingFile): Promise<Added> {
+    const sourceHash = await files.sha256(file.path);
+    return turn.runExclusive(async () => {
+      const [known] = await recordsTable.select(
+        database,
+        "WHERE sourceHash = ? AND NOT deleted",
+        [sourceHash],
+      );
+      if (!known)
+        return { record: await create(file, sourceHash), isRepeat: false };
+      await files.remove(file.path);
+      if (known.status === "failed") await queue.retry(known.id);
+      return { record: await records.require(known.id), isRepeat: true };
+    });
+  }
+
+  /** Typed, pasted or shared text. It may turn out to be a chat. */
+  async function addText(text: string): Promise<Added> {
+    const path = `${SCRATCH_FOLDER}/${system.newId()}`;
+    // The byte order mark settles the encoding.
+    await files.write(path, new TextEncoder().encode(`\ufeff${text}`));
+    return addFile({ path, name: "text.txt" });
+  }
+
+  return { addFile, addText };
+}

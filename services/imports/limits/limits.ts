@@ -1,0 +1,60 @@
+import { i18n, type MESSAGES } from "@/localization";
+
+const MB = 1_000_000;
+
+/** The largest file of each kind. Media and archives are streamed; the others are held in memory. */
+export const MOST_BYTES = {
+  media: 64_000 * MB,
+  zip: 16_000 * MB,
+  pdf: 300 * MB,
+  picture: 100 * MB,
+  rtf: 100 * MB,
+  text: 60 * MB,
+};
+/** What may be unpacked from one archive. Pictures and attachments stay packed, and do not count. */
+export const MOST_UNPACKED_BYTES = 400 * MB;
+export const MOST_ARCHIVE_ENTRIES = 100_000;
+export const MOST_PAGES = 5000;
+export const MOST_LINES = 500_000;
+export const MOST_CHARACTERS = 60 * MB;
+export const MOST_PIXELS = 260_000_000;
+
+type Cause = keyof (typeof MESSAGES)["en"]["imports"]["error"];
+
+/** A fault of the file, in words for the user. */
+export class UnreadableFile extends Error {
+  constructor(
+    readonly reason: Cause,
+    most?: number,
+  ) {
+    super(
+      i18n.t(`imports.error.${reason}`, {
+        most: most?.toLocaleString(i18n.language),
+      }),
+    );
+  }
+}
+
+export function requireBytesWithin(
+  bytes: number,
+  most: number,
+  reason: "tooLarge" | "tooLargeUnpacked" = "tooLarge",
+) {
+  if (bytes > most) throw new UnreadableFile(reason, most / MB);
+}
+
+/** Runs a parser. What it throws is put down to the file, unless it is a device's error, which has a code. */
+export async function parsing<Result>(
+  parse: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await parse();
+  } catch (error) {
+    if (
+      error instanceof UnreadableFile ||
+      /^E[A-Z_]+$/.test(String((error as { code?: unknown } | null)?.code))
+    )
+      throw error;
+    throw Object.assign(new UnreadableFile("damaged"), { cause: error });
+  }
+}
