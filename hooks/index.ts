@@ -1,1 +1,3 @@
+export * from "./use-action/useAction";
 export * from "./use-diary/useDiary";
+export * from "./use-format/useFormat";

@@ -1,1 +1,2 @@
 export * from "./diary/diary";
+export * from "./messages/messages";

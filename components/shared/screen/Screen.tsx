@@ -1,0 +1,148 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from "@shopify/flash-list";
+import { BlurTargetView } from "expo-blur";
+import { useRef, useState, type ReactNode, type Ref } from "react";
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { COLUMN_WIDTH, space, themedStyles } from "@/theme";
+
+import { FrostTarget } from "./Frost";
+import { TOP_BAR_HEIGHT, TopBar, type TopBarProps } from "./TopBar";
+
+interface FrameProps extends TopBarProps {
+  /** Floats on the bottom edge, and rides on the keyboard. It must keep itself clear of the home bar, as `Dock` does. */
+  dock?: ReactNode;
+  testID?: string;
+}
+
+type Padding = Record<
+  "paddingTop" | "paddingBottom" | "paddingHorizontal",
+  number
+>;
+
+function Frame({
+  title,
+  back,
+  actions,
+  dock,
+  testID,
+  children,
+}: FrameProps & { children: (padding: Padding) => ReactNode }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const content = useRef<View>(null);
+  const [dockHeight, setDockHeight] = useState(0);
+  return (
+    <KeyboardAvoidingView
+      testID={testID}
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.page}
+    >
+      <View style={styles.page}>
+        <BlurTargetView ref={content} role="main" style={styles.page}>
+          {children({
+            paddingTop: insets.top + TOP_BAR_HEIGHT + space.sm,
+            paddingBottom: (dock ? dockHeight : insets.bottom) + space.xl,
+            paddingHorizontal: space.lg + Math.max(0, width - COLUMN_WIDTH) / 2,
+          })}
+        </BlurTargetView>
+        <FrostTarget value={content}>
+          <TopBar title={title} back={back} actions={actions} />
+          {dock ? (
+            <View
+              style={styles.dock}
+              onLayout={({ nativeEvent }) =>
+                setDockHeight(nativeEvent.layout.height)
+              }
+            >
+              {dock}
+            </View>
+          ) : null}
+        </FrostTarget>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const scrolling = {
+  keyboardShouldPersistTaps: "handled",
+  // A browser's keyboard can scroll only what it can focus.
+  ...Platform.select({
+    web: { tabIndex: 0 as const },
+    default: { keyboardDismissMode: "on-drag" as const },
+  }),
+} as const;
+
+/** A page that scrolls under a frosted top bar. Its children stand 16 apart, and one with `flex: 1` fills the rest. */
+export function Screen({
+  children,
+  scrollRef,
+  ...frame
+}: FrameProps & { children?: ReactNode; scrollRef?: Ref<ScrollView> }) {
+  const styles = useStyles();
+  return (
+    <Frame {...frame}>
+      {(padding) => (
+        <ScrollView
+          ref={scrollRef}
+          {...scrolling}
+          contentContainerStyle={[styles.column, padding]}
+        >
+          {children}
+        </ScrollView>
+      )}
+    </Frame>
+  );
+}
+
+type ListProps<Item> = FrameProps &
+  FlashListProps<Item> & { listRef?: Ref<FlashListRef<Item>> };
+
+/** The same page around a FlashList, whose props it takes. */
+export function ListScreen<Item>({
+  title,
+  back,
+  actions,
+  dock,
+  testID,
+  listRef,
+  ...list
+}: ListProps<Item>) {
+  return (
+    <Frame {...{ title, back, actions, dock, testID }}>
+      {(padding) => (
+        <FlashList
+          ref={listRef}
+          {...scrolling}
+          maintainVisibleContentPosition={{ disabled: true }}
+          {...list}
+          contentContainerStyle={padding}
+        />
+      )}
+    </Frame>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  column: { flexGrow: 1, gap: space.lg },
+  dock: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    pointerEvents: "box-none",
+  },
+}));

@@ -1,0 +1,71 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+
+import type { Question } from "@/stores/messages/messages";
+import { corner, lift, space, themedStyles } from "@/theme";
+
+import { Button } from "../button/Button";
+import { Hairline } from "../card/Card";
+import { Overlay } from "../overlay/Overlay";
+import { Text } from "../text/Text";
+
+export function ConfirmDialog({
+  title,
+  message,
+  action,
+  answer,
+}: Question & { answer: (agreed: boolean) => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Overlay
+      label={title}
+      onClose={() => answer(false)}
+      layout={styles.layout}
+      panel={styles.panel}
+      rise={24}
+    >
+      <ScrollView contentContainerStyle={styles.words}>
+        <Text role="heading" aria-level={2} variant="title">
+          {title}
+        </Text>
+        {!!message && (
+          <Text variant="detail" tone="soft">
+            {message}
+          </Text>
+        )}
+      </ScrollView>
+      <Hairline />
+      <View style={styles.buttons}>
+        <Button
+          kind="plain"
+          label={t("common.cancel")}
+          onPress={() => answer(false)}
+          style={styles.button}
+        />
+        <View style={styles.divider} />
+        <Button
+          kind="plain"
+          label={action}
+          onPress={() => answer(true)}
+          style={styles.button}
+        />
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  layout: { justifyContent: "center", alignItems: "center", padding: space.xl },
+  panel: {
+    width: "100%",
+    maxWidth: 360,
+    borderRadius: corner.popover,
+    backgroundColor: palette.card,
+    boxShadow: lift.popover,
+  },
+  words: { padding: space.xl, gap: space.sm },
+  buttons: { flexDirection: "row" },
+  button: { flex: 1 },
+  divider: { width: 1, backgroundColor: palette.hairline },
+}));
