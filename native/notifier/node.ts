@@ -1,3 +1,9 @@
 import type { Notifier } from "./types";
 
-export const createNodeNotifier = (): Notifier => ({});
+/** The command line shows no notifications. */
+export const createNodeNotifier = (): Notifier => ({
+  requestPermission: async () => false,
+  show: async () => {},
+  schedule: async () => {},
+  cancel: async () => {},
+});

@@ -1,1 +1,3 @@
+export { chunkFile, compressedFile, joinedFile } from "./audio-files";
 export * from "./record-audio";
+export * from "./storage-limits";
