@@ -4,7 +4,7 @@ module.exports = {
   modulePathIgnorePatterns: ["<rootDir>/(dist|.cache|ios|android)/"],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   transform: {
-    "\\.tsx?$": [
+    "\\.[jt]sx?$": [
       "@swc/jest",
       {
         jsc: { target: "es2022", parser: { syntax: "typescript" } },
@@ -13,6 +13,8 @@ module.exports = {
       },
     ],
   },
+  // eld, the language detector, ships only as ES modules.
+  transformIgnorePatterns: ["/node_modules/(?!eld/)"],
   // Without this, every Math call in a sample loop crosses the sandbox.
   sandboxInjectedGlobals: ["Math"],
   setupFilesAfterEnv: [

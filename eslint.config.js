@@ -1,0 +1,168 @@
+const expoConfig = require("eslint-config-expo/flat");
+const { defineConfig } = require("eslint/config");
+const globals = require("globals");
+
+// Top down. A folder may import those on its own line and below.
+const LAYERS = [
+  ["bench", "e2e", "test-utils"],
+  ["desktop"],
+  ["app"],
+  ["components"],
+  ["hooks"],
+  ["stores"],
+  ["services"],
+  ["native"],
+  ["models", "theme", "localization", "constants", "utils"],
+];
+
+const TESTS = ["**/*.test.{ts,tsx}", "**/*.e2e.ts"];
+const ON_PHONE = LAYERS.slice(2)
+  .flat()
+  .map((folder) => `${folder}/**/*.{ts,tsx}`);
+const OFF_PHONE = [
+  ...TESTS,
+  "native/**/{node,node-*,browser,browser-*}.ts",
+  "**/*.web.{ts,tsx}",
+];
+
+const NOT_IN_HERMES = "Hermes, the phone's JavaScript engine, lacks it.";
+const notInHermes = (rule) => ({ ...rule, message: NOT_IN_HERMES });
+const ONE_WAY_OUT = "Every request goes through services/network.";
+
+const NETWORK_GLOBALS = [
+  "fetch",
+  "XMLHttpRequest",
+  "WebSocket",
+  "EventSource",
+].map((name) => ({ name, message: ONE_WAY_OUT }));
+const HERMES_GLOBALS = [
+  "WebAssembly",
+  "Worker",
+  "crypto",
+  "Buffer",
+  "DOMParser",
+  "DecompressionStream",
+  "CompressionStream",
+].map((name) => notInHermes({ name }));
+const HERMES_PROPERTIES = [
+  { property: "toSorted" },
+  { object: "Array", property: "fromAsync" },
+  ...["Segmenter", "RelativeTimeFormat", "DisplayNames", "ListFormat"].map(
+    (property) => ({ object: "Intl", property }),
+  ),
+].map(notInHermes);
+
+const NODE_IMPORTS = { regex: "^node:", message: "A phone has no Node." };
+const FETCH_IMPORTS = { regex: "^expo/fetch$", message: ONE_WAY_OUT };
+const DEVICE_IMPORTS = {
+  regex: String.raw`^(react|expo|@siteed/|llama\.rn)|^@/native/(.+/(phone|node|browser)|(open|node)-device)$`,
+  message: "Services get the device passed in.",
+};
+const banImports = (...patterns) => ({
+  "no-restricted-imports": ["error", { patterns }],
+});
+
+module.exports = defineConfig([
+  {
+    ignores: [
+      "dist/",
+      ".cache/",
+      ".expo/",
+      "ios/",
+      "android/",
+      "expo-env.d.ts",
+    ],
+  },
+  expoConfig,
+  {
+    rules: {
+      "import/order": [
+        "error",
+        {
+          groups: [
+            "builtin",
+            "external",
+            "internal",
+            "parent",
+            "sibling",
+            "index",
+          ],
+          "newlines-between": "always",
+        },
+      ],
+      // TypeScript checks these, and far sooner.
+      "import/namespace": "off",
+      "import/export": "off",
+      "import/named": "off",
+      "import/default": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    rules: {
+      // Heavy libraries are required when first needed, which keeps launch quick.
+      "@typescript-eslint/no-require-imports": "off",
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        {
+          argsIgnorePattern: "^_",
+          varsIgnorePattern: "^_",
+          ignoreRestSiblings: true,
+        },
+      ],
+    },
+  },
+  {
+    files: ["**/*.js", ...TESTS],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+  {
+    ignores: TESTS,
+    rules: {
+      "import/no-restricted-paths": [
+        "error",
+        {
+          zones: LAYERS.slice(1).map((layer, above) => ({
+            target: layer,
+            from: LAYERS.slice(0, above + 1).flat(),
+            message: "Imports run only downward: see docs/architecture.md.",
+          })),
+        },
+      ],
+    },
+  },
+  {
+    files: [...ON_PHONE, "desktop/**/*.ts"],
+    ignores: [...TESTS, "native/{http,bridge}/**"],
+    rules: { "no-restricted-globals": ["error", ...NETWORK_GLOBALS] },
+  },
+  {
+    files: ON_PHONE,
+    ignores: OFF_PHONE,
+    rules: {
+      "no-console": "error",
+      "no-restricted-globals": ["error", ...NETWORK_GLOBALS, ...HERMES_GLOBALS],
+      "no-restricted-properties": ["error", ...HERMES_PROPERTIES],
+      "no-restricted-syntax": [
+        "error",
+        notInHermes({ selector: "Literal[regex.flags=/v/]" }),
+      ],
+      ...banImports(NODE_IMPORTS, FETCH_IMPORTS),
+    },
+  },
+  {
+    files: ["native/http/**"],
+    ignores: OFF_PHONE,
+    rules: {
+      "no-restricted-globals": ["error", ...HERMES_GLOBALS],
+      ...banImports(NODE_IMPORTS),
+    },
+  },
+  {
+    files: ["services/**/*.ts"],
+    ignores: TESTS,
+    rules: banImports(NODE_IMPORTS, DEVICE_IMPORTS),
+  },
+]);

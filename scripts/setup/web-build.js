@@ -1,0 +1,31 @@
+const fs = require("node:fs");
+const path = require("node:path");
+
+const { ROOT, say, tool } = require("./shell");
+const { stampOf } = require("./stamp");
+
+const WEB_BUILD = path.join(ROOT, "dist/web");
+const SOURCES = [
+  "{app,assets,components,constants,hooks,localization,models,modules,native,public,services,stores,theme,utils}/**/*.*",
+  "{app.*,*.config.js,index.*,package.json}",
+];
+
+/** Exports the browser build, unless it is newer than every source. */
+function ensureWebBuild() {
+  const stamp = stampOf(
+    fs
+      .globSync(SOURCES, { cwd: ROOT })
+      .filter((file) => !/\.test\.tsx?$/.test(file))
+      .sort(),
+  );
+  const stampFile = path.join(WEB_BUILD, `built-${stamp}`);
+  if (fs.existsSync(stampFile)) return;
+  say("Building the app for the browser, which takes a minute or two…");
+  process.env.EXPO_OFFLINE = "1";
+  tool("expo", ["export", "--platform", "web", "--output-dir", WEB_BUILD], {
+    stdio: ["ignore", "ignore", 2],
+  });
+  fs.writeFileSync(stampFile, "");
+}
+
+module.exports = { ensureWebBuild };
