@@ -1,3 +1,10 @@
 import type { Background } from "./types";
 
-export const createBrowserBackground = (): Background => ({});
+/** A hidden tab keeps running, but a closed one does not, so closing it during a recording asks first. */
+export const createBrowserBackground = (): Background => ({
+  async announce(activity) {
+    window.onbeforeunload =
+      activity?.kind === "recording" ? (event) => event.preventDefault() : null;
+  },
+  onGrantedTime: () => {},
+});

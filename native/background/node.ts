@@ -1,3 +1,7 @@
 import type { Background } from "./types";
 
-export const createNodeBackground = (): Background => ({});
+/** Nothing suspends a process on a computer. */
+export const createNodeBackground = (): Background => ({
+  announce: async () => {},
+  onGrantedTime: () => {},
+});

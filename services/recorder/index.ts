@@ -1,1 +1,2 @@
 export * from "./recorder";
+export { IDLE, type RecorderPhase, type RecorderState } from "./states/states";

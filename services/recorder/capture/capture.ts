@@ -1,0 +1,88 @@
+import { Mutex } from "async-mutex";
+
+import type { Device, MicrophoneEvent } from "@/native";
+
+import { createResampler } from "../resampler/resampler";
+
+const TICK_MS = 1000;
+// Ticks are counted, not timed: a busy or suspended app misses them along with its samples.
+const SILENT_TICKS_TO_RESTART = 2;
+
+export interface CaptureListener {
+  /** 16 kHz samples. They also mean that an interruption or a stall is over. */
+  samples(samples: Int16Array): unknown;
+  lost?(cause: "call" | "stall"): void;
+  ended?(): void;
+}
+
+export type Capture = ReturnType<typeof createCapture>;
+
+/** Keeps the microphone delivering: whenever samples stop, for whatever reason, it restarts until they come again. */
+export function createCapture({ microphone, system }: Device) {
+  const turn = new Mutex();
+  let stopWatching: (() => void) | null = null;
+  let silentTicks = 0;
+  let restartIsQueued = false;
+
+  function restart() {
+    if (restartIsQueued) return;
+    restartIsQueued = true;
+    void turn.runExclusive(async () => {
+      restartIsQueued = false;
+      // After a refusal the next ticks try again.
+      if (stopWatching) await microphone.restart().catch(() => {});
+    });
+  }
+
+  function watch(listener: CaptureListener) {
+    silentTicks = 0;
+    const ticker = setInterval(() => {
+      if (++silentTicks % SILENT_TICKS_TO_RESTART) return;
+      listener.lost?.("stall");
+      if (!turn.isLocked()) restart();
+    }, TICK_MS);
+    const stopListening = system.listen((event) => {
+      if (event === "foreground" && silentTicks >= SILENT_TICKS_TO_RESTART)
+        restart();
+    });
+    stopWatching = () => {
+      clearInterval(ticker);
+      stopListening();
+      stopWatching = null;
+    };
+  }
+
+  function relayTo(listener: CaptureListener) {
+    const resample = createResampler();
+    return (event: MicrophoneEvent) => {
+      switch (event.type) {
+        case "samples":
+          if (!event.samples.length) return;
+          silentTicks = 0;
+          return listener.samples(resample(event.samples, event.sampleRate));
+        case "interrupted":
+          silentTicks = Math.max(silentTicks, SILENT_TICKS_TO_RESTART);
+          return listener.lost?.("call");
+        case "available":
+          return restart();
+        case "ended":
+          return listener.ended?.();
+      }
+    };
+  }
+
+  return {
+    open: (listener: CaptureListener) =>
+      turn.runExclusive(async () => {
+        await microphone.open(relayTo(listener));
+        watch(listener);
+      }),
+    /** Never rejects: what was captured must be saved whatever state the microphone is in. */
+    close: () =>
+      turn.runExclusive(async () => {
+        if (!stopWatching) return;
+        stopWatching();
+        await microphone.close().catch(() => {});
+      }),
+  };
+}
