@@ -1,0 +1,13 @@
+import { create } from "zustand";
+
+import { IDLE, type RecorderState } from "@/services/recorder";
+
+export type RecorderSheetName = "consent" | "denied" | "full";
+
+/** A copy of the recorder's state for the screens, and the sheet that is open about it. */
+export const useRecorder = create<
+  RecorderState & { sheet: RecorderSheetName | null }
+>(() => ({ ...IDLE, sheet: null }));
+
+export const showRecorderSheet = (sheet: RecorderSheetName | null) =>
+  useRecorder.setState({ sheet });
