@@ -13,8 +13,8 @@ module.exports = {
       },
     ],
   },
-  // eld, the language detector, ships only as ES modules.
-  transformIgnorePatterns: ["/node_modules/(?!eld/)"],
+  // These ship only as ES modules.
+  transformIgnorePatterns: ["/node_modules/(?!eld/|n2words/)"],
   // Without this, every Math call in a sample loop crosses the sandbox.
   sandboxInjectedGlobals: ["Math"],
   setupFilesAfterEnv: [

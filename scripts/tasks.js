@@ -26,12 +26,15 @@ function requireFfmpeg() {
 
 async function diary(args) {
   enableCompileCache(path.join(ROOT, ".cache/compiled"));
+  // npm moves into the checkout, but paths on the command line start where the user stands.
+  if (process.env.npm_package_json === path.join(ROOT, "package.json"))
+    process.chdir(process.env.INIT_CWD);
   const { main } = require(
     await bundled(path.join(ROOT, "desktop/cli/main.ts")),
   );
-  await main(args, function prepareApp() {
+  await main(args, function buildApp() {
     requireFfmpeg();
-    ensureWebBuild();
+    return ensureWebBuild();
   });
 }
 

@@ -10,7 +10,7 @@ const SOURCES = [
   "{app.*,*.config.js,index.*,package.json}",
 ];
 
-/** Exports the browser build, unless it is newer than every source. */
+/** Exports the browser build, unless it is newer than every source, and returns its folder. */
 function ensureWebBuild() {
   const stamp = stampOf(
     fs
@@ -19,13 +19,14 @@ function ensureWebBuild() {
       .sort(),
   );
   const stampFile = path.join(WEB_BUILD, `built-${stamp}`);
-  if (fs.existsSync(stampFile)) return;
+  if (fs.existsSync(stampFile)) return WEB_BUILD;
   say("Building the app for the browser, which takes a minute or two…");
   process.env.EXPO_OFFLINE = "1";
   tool("expo", ["export", "--platform", "web", "--output-dir", WEB_BUILD], {
     stdio: ["ignore", "ignore", 2],
   });
   fs.writeFileSync(stampFile, "");
+  return WEB_BUILD;
 }
 
 module.exports = { ensureWebBuild };

@@ -1,0 +1,40 @@
+import type { JobKind } from "@/models";
+import type { Diary } from "@/services";
+
+import { fail, warn } from "./output";
+
+/** A record with its lines, speakers, markers and notes. */
+export async function wholeRecord({ records, notes }: Diary, id: string) {
+  return {
+    ...(await records.require(id)),
+    segments: await records.segments(id),
+    speakers: (await records.speakers(id)).map(
+      ({ voiceEmbedding, voiceModel, ...speaker }) => speaker,
+    ),
+    markers: await records.markers(id),
+    gaps: await records.gaps(id),
+    notes: await notes.ofRecord(id),
+  };
+}
+
+/** Says which of a record's jobs failed or still wait for a model. */
+export async function reportJobs(
+  diary: Diary,
+  id: string,
+  name: string,
+  kinds: readonly JobKind[],
+) {
+  const record = await diary.records.require(id);
+  if (record.status === "failed") return fail(`${name}: ${record.errorText}`);
+  for (const { kind, state, waitingFor, errorText } of await diary.queue.jobsOf(
+    id,
+  )) {
+    if (!kinds.includes(kind)) continue;
+    if (state === "failed")
+      fail(`${name}: the ${kind} step failed: ${errorText}`);
+    else if (waitingFor === "model")
+      warn(
+        `${name}: the ${kind} step waits for a model. Run download, then work.`,
+      );
+  }
+}
