@@ -1,1 +1,2 @@
 export * from "./archive";
+export { zipEntries, type ByteSource, type ZipEntry } from "./zip";

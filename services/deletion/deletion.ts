@@ -1,5 +1,8 @@
+import { Mutex } from "async-mutex";
+
 import { i18n } from "@/localization";
 
+import type { RecordAudio } from "../audio";
 import { EXPORT_FOLDER, recordFolder, recordScratch, type Core } from "../core";
 import type { Online } from "../online";
 import { recordsTable } from "../store";
@@ -13,26 +16,27 @@ export function createDeletion({
   queue,
   records,
   lifecycle,
+  audio,
   online,
-}: Core & { online: Online }) {
+}: Core & { audio: RecordAudio; online: Online }) {
+  const turn = new Mutex();
+
   async function removeFiles(recordId: string) {
-    for (const folder of [
-      recordFolder(recordId),
-      recordScratch(recordId),
-      EXPORT_FOLDER,
-    ])
+    await audio.forget(recordId);
+    for (const folder of [recordFolder(recordId), recordScratch(recordId)])
       await files.remove(folder);
   }
 
   /** Finishes off the records that are marked `deleted`. Rows derived from them go by cascade. */
   async function purge() {
     const marked = await recordsTable.select(database, "WHERE deleted");
+    if (!marked.length) return;
     for (const { id } of marked) {
       await queue.stepsEnded(id);
       await removeFiles(id);
       await database.write([recordsTable.remove(id)]);
     }
-    if (!marked.length) return;
+    await files.remove(EXPORT_FOLDER);
     // The log still holds the pages as they were.
     await database.script("PRAGMA wal_checkpoint(TRUNCATE)");
     for (const topic of [
@@ -44,10 +48,9 @@ export function createDeletion({
     ] as const)
       changes.emit(topic);
   }
-  lifecycle.onStart(purge);
+  lifecycle.onStart(() => turn.runExclusive(purge));
 
   return {
-    purge,
     /** The record leaves every screen at once; the promise resolves when nothing of it is left. */
     async deleteRecord(recordId: string) {
       const record = await records.require(recordId);
@@ -58,7 +61,10 @@ export function createDeletion({
       // On a full disk the mark has no room until the files are gone.
       await mark().catch(() => removeFiles(recordId).then(mark));
       await online.removeRemoteCopy(recordId);
-      await purge();
+      await turn.runExclusive(purge);
     },
+    /** Runs `work` while no record is removed, except by the `purge` that it is given. */
+    holdBack: <Result>(work: (purge: () => Promise<void>) => Promise<Result>) =>
+      turn.runExclusive(() => work(purge)),
   };
 }

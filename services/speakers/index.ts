@@ -1,2 +1,3 @@
 export * from "./people";
 export * from "./speakers";
+export { personNamed } from "./names";

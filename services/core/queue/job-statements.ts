@@ -6,6 +6,8 @@ import { jobsTable, recordsTable } from "../../store";
 import { DERIVED_JOBS, TEXT_JOBS, type StepOutcome } from "./job-kinds";
 
 const MINUTE_MS = 60_000;
+// Compression lets these have the raw audio first, unless they are waiting or have failed.
+const AUDIO_READERS: JobKind[] = [...TEXT_JOBS, "translate"];
 const listOf = (kinds: readonly JobKind[]) =>
   kinds.map((kind) => `'${kind}'`).join();
 const stageOf = (job: string) => `instr('${JOB_KINDS.join()}', ${job}.kind)`;
@@ -30,8 +32,9 @@ export async function nextJob(
     database,
     `JOIN records ON records.id = jobs.recordId
      WHERE jobs.state = 'pending' AND jobs.kind IN (${listOf(kinds)}) AND NOT records.deleted AND NOT EXISTS (
-       SELECT 1 FROM jobs earlier WHERE earlier.recordId = jobs.recordId AND earlier.kind IN (${listOf(TEXT_JOBS)})
-         AND ${stageOf("earlier")} < ${stageOf("jobs")} AND (jobs.kind != 'compress' OR earlier.state = 'pending'))
+       SELECT 1 FROM jobs earlier WHERE earlier.recordId = jobs.recordId AND CASE jobs.kind
+         WHEN 'compress' THEN earlier.kind IN (${listOf(AUDIO_READERS)}) AND earlier.state = 'pending'
+         ELSE earlier.kind IN (${listOf(TEXT_JOBS)}) AND ${stageOf("earlier")} < ${stageOf("jobs")} END)
      ORDER BY records.status = 'recording' DESC,
        (ifnull(records.durationMs, 0) > ${2 * MINUTE_MS}) + (ifnull(records.durationMs, 0) > ${20 * MINUTE_MS}),
        ${stageOf("jobs")}, records.createdAt DESC

@@ -31,7 +31,7 @@ export function createRecords(
   changes: Changes,
   settings: DiarySettings,
 ) {
-  settings.follow("uiLang", async () => {
+  async function retitleAll() {
     await database.write(
       RECORD_TYPES.map((type) => ({
         sql: "UPDATE records SET title = ? WHERE titleIsDefault AND type = ?",
@@ -39,7 +39,8 @@ export function createRecords(
       })),
     );
     changes.emit("records");
-  });
+  }
+  settings.follow("uiLang", retitleAll);
 
   const get = async (id: string): Promise<DiaryRecord | null> =>
     (
@@ -54,6 +55,7 @@ export function createRecords(
   return {
     get,
     update,
+    retitleAll,
     async require(id: string): Promise<DiaryRecord> {
       const record = await get(id);
       if (!record) throw new Error(i18n.t("diary.noSuchRecord"));

@@ -20,8 +20,11 @@ CREATE TABLE records (
   placeLabel TEXT,
   lat REAL,
   lon REAL,
-  deleted INTEGER NOT NULL
+  deleted INTEGER NOT NULL,
+  -- When the row was stored. An import's createdAt can be years earlier.
+  addedAt TEXT NOT NULL DEFAULT (strftime('%Y-%m-%dT%H:%M:%fZ'))
 );
+CREATE INDEX records_by_arrival ON records (addedAt);
 CREATE INDEX records_by_day ON records (dayKey, createdAt, id);
 CREATE INDEX records_by_status ON records (status);
 CREATE INDEX records_by_source ON records (sourceHash) WHERE sourceHash IS NOT NULL;

@@ -1,0 +1,165 @@
+import { TZDate } from "@date-fns/tz";
+import { format } from "date-fns/format";
+
+import { i18n } from "@/localization";
+import type { DiaryRecord } from "@/models";
+import { DATABASE_FILE } from "@/native";
+
+import {
+  EXPORT_FOLDER,
+  RECORDS_FOLDER,
+  recordFolder,
+  type Core,
+} from "../core";
+import type { Notes } from "../notes";
+
+import { filesUnder } from "./folder-files";
+import {
+  DIARY_FILE,
+  FILES_FOLDER,
+  FORMAT_NAME,
+  FORMAT_VERSION,
+  MANIFEST_FILE,
+  RECORD_FILE,
+  TRANSCRIPT_FILE,
+  type Manifest,
+  type OnProgress,
+} from "./format";
+import { DIARY_PARTS, PEOPLE, RECORD_PARTS } from "./parts";
+import { readParts, toJson } from "./rows";
+import { requireSpace } from "./space";
+import { startZip } from "./zip";
+
+export type ExportDeps = Core & { notes: Notes };
+
+export interface ByteSink {
+  /** How much room there is where the bytes go. */
+  freeBytes: number;
+  write(bytes: Uint8Array): Promise<unknown>;
+}
+
+const TEXT_FILE = `${EXPORT_FOLDER}/text`;
+// The same text is written as JSON and as Markdown.
+const TEXT_GROWTH = 2;
+
+/** "2027-01-06/0930 Budget talk 3f2a9c1e": it sorts by time, and is a legal name on every system. */
+function folderOf(
+  { id, title, dayKey, createdAt, timeZone }: DiaryRecord,
+  taken: Set<string>,
+): string {
+  const name = `${dayKey}/${format(new TZDate(createdAt, timeZone), "HHmm")} ${title}`;
+  const short = `${name} ${id.slice(0, 8)}`;
+  const folder = taken.has(short) ? `${name} ${id}` : short;
+  taken.add(folder);
+  return folder;
+}
+
+export async function exportDiary(
+  deps: ExportDeps,
+  sink: ByteSink,
+  onProgress?: OnProgress,
+) {
+  const { database, files, records, settings, system, lifecycle } = deps;
+  const listed = (await records.list()).reverse();
+  if (
+    lifecycle.hasStarted() &&
+    listed.some(({ status }) => status === "recording")
+  )
+    throw new Error(i18n.t("diary.stillRecording"));
+
+  const fileBytes = (await filesUnder(files, RECORDS_FOLDER)).reduce(
+    (sum, { bytes }) => sum + bytes,
+    0,
+  );
+  requireSpace(
+    fileBytes + TEXT_GROWTH * ((await files.size(DATABASE_FILE)) ?? 0),
+    sink.freeBytes,
+  );
+
+  const now = system.now();
+  const manifest: Manifest = {
+    format: FORMAT_NAME,
+    version: FORMAT_VERSION,
+    exportedAt: now.toISOString(),
+    records: [],
+    files: {},
+  };
+  let written = 0;
+  const zip = startZip(async (bytes) => {
+    await sink.write(bytes);
+    written += bytes.length;
+    // Text and audio each take part of the time, and either can be nearly all of a diary.
+    onProgress?.(
+      (Math.min(1, written / (fileBytes + 1)) +
+        manifest.records.length / (listed.length + 1)) /
+        2,
+    );
+  });
+
+  async function addFile(
+    name: string,
+    path: string,
+    bytes: number,
+    madeAt: Date,
+  ) {
+    manifest.files[name] = { bytes, sha256: await files.sha256(path) };
+    await zip.add(
+      name,
+      {
+        size: bytes,
+        read: (offset, length) => files.read(path, offset, length),
+      },
+      madeAt,
+    );
+  }
+
+  // Text goes through a file because only files are hashed natively.
+  async function addText(name: string, text: string, madeAt: Date) {
+    const bytes = new TextEncoder().encode(text);
+    await files.write(TEXT_FILE, bytes);
+    await addFile(name, TEXT_FILE, bytes.length, madeAt);
+  }
+
+  const counts = { records: listed.length, segments: 0, people: 0 };
+  const folders = new Set<string>();
+  try {
+    for (const record of listed) {
+      const [folder, madeAt] = [
+        folderOf(record, folders),
+        new Date(record.createdAt),
+      ];
+      const rows = await readParts(database, RECORD_PARTS, [record.id]);
+      const jobs = (await deps.queue.jobsOf(record.id)).map(({ kind }) => kind);
+      await addText(
+        `${folder}/${RECORD_FILE}`,
+        toJson({ record, ...rows, jobs }),
+        madeAt,
+      );
+      await addText(`${folder}/${TRANSCRIPT_FILE}`, "", madeAt);
+      for (const { path, bytes } of await filesUnder(
+        files,
+        recordFolder(record.id),
+      ))
+        await addFile(
+          `${folder}/${FILES_FOLDER}/${path}`,
+          `${recordFolder(record.id)}/${path}`,
+          bytes,
+          madeAt,
+        );
+      manifest.records.push({ id: record.id, folder });
+      counts.segments += rows.segments.length;
+    }
+    const rows = await readParts(database, [PEOPLE, ...DIARY_PARTS]);
+    const { uiLang, nativeLang, spokenLangs } = settings.get();
+    await addText(
+      DIARY_FILE,
+      toJson({ languages: { uiLang, nativeLang, spokenLangs }, ...rows }),
+      now,
+    );
+    await addText(MANIFEST_FILE, toJson(manifest), now);
+    await zip.finish();
+    return { ...counts, people: rows.people.length, bytes: written };
+  } finally {
+    await files.remove(TEXT_FILE);
+  }
+}

@@ -1,0 +1,69 @@
+import type * as Zip from "@zip.js/zip.js";
+
+import { breathe } from "@/utils";
+
+export interface ByteSource {
+  size: number;
+  read(offset: number, length: number): Promise<Uint8Array>;
+}
+
+type WriteBytes = (bytes: Uint8Array) => Promise<unknown>;
+
+export interface ZipEntry {
+  name: string;
+  bytes: number;
+  isLocked: boolean;
+  copyTo(write: WriteBytes, options?: { checkCrc: boolean }): Promise<unknown>;
+}
+
+function zipLibrary(): typeof Zip {
+  // This build needs no WebAssembly.
+  const library: typeof Zip = require("@zip.js/zip.js/index-native.cjs");
+  library.configure({ useWebWorkers: false, useCompressionStream: false });
+  return library;
+}
+
+function readerOf(source: ByteSource) {
+  const reader = new (zipLibrary().Reader)(undefined);
+  reader.size = source.size;
+  reader.readUint8Array = async (offset, length) => {
+    await breathe();
+    return source.read(offset, Math.min(length, source.size - offset));
+  };
+  return reader;
+}
+
+const streamTo = (write: WriteBytes) =>
+  new WritableStream<Uint8Array>({
+    write: async (bytes) => void (await write(bytes)),
+  });
+
+/** Entries are stored as they are: audio, which is nearly all of a diary, does not shrink. */
+export function startZip(write: WriteBytes) {
+  const writer = new (zipLibrary().ZipWriter)(streamTo(write), { level: 0 });
+  return {
+    add: (name: string, source: ByteSource, lastModDate: Date) =>
+      writer.add(name, readerOf(source), { lastModDate }),
+    finish: () => writer.close(),
+  };
+}
+
+/** The files of a zip, one at a time. Names are not checked here. */
+export async function* zipEntries(
+  source: ByteSource,
+): AsyncGenerator<ZipEntry> {
+  const reader = new (zipLibrary().ZipReader)(readerOf(source), {
+    filenameValidation: "tolerant",
+  });
+  for await (const entry of reader.getEntriesGenerator()) {
+    if (entry.directory) continue;
+    // A Mac that unpacks and packs the folder again spells accents differently.
+    yield {
+      name: entry.filename.normalize("NFC"),
+      bytes: entry.uncompressedSize,
+      isLocked: entry.encrypted,
+      copyTo: (write, options) =>
+        entry.getData(streamTo(write), { checkSignature: options?.checkCrc }),
+    };
+  }
+}
