@@ -1,4 +1,12 @@
+import type { InstalledModel } from "@/models";
+
 import type { Core } from "../core";
+import { inReadersScript, splitSentences } from "../language";
+import type { Meaning } from "../meaning";
+import type { ModelLibrary } from "../model-library";
+import { checkTranslation, runModel, weightOf, type Passage } from "../writer";
+
+import { translationPrompt } from "./prompts/prompts";
 
 export interface TranslationAI {
   /** Whether a text model for translating is installed. */
@@ -12,4 +20,79 @@ export interface TranslationAI {
   ): Promise<string | null>;
 }
 
-export const createTranslationAI = (_deps: Core) => ({}) as TranslationAI;
+/** Small models skip sentences in longer passages, and the check on meaning would not notice. */
+const PASSAGE_WEIGHT = 400;
+export const CONTEXT_LINES = 2;
+const CONTEXT_LENGTH = 200;
+const RETRY_TEMPERATURE = 0.5;
+
+/** Whole sentences where it can, and whole words in text that has no stops. */
+function passagesOf(text: string): string[] {
+  const passages = [""];
+  const pieces = splitSentences(text).flatMap((sentence) =>
+    weightOf(sentence) > PASSAGE_WEIGHT * 1.5
+      ? (sentence.match(/\s*[^\s，、]{1,60}[\s，、]*/g) ?? [])
+      : sentence,
+  );
+  for (const piece of pieces) {
+    const last = passages.at(-1)!;
+    if (last.trim() && weightOf(last + piece) > PASSAGE_WEIGHT)
+      passages.push(piece);
+    else passages[passages.length - 1] += piece;
+  }
+  return passages;
+}
+
+export function createTranslationAI(
+  deps: Core & { models: ModelLibrary; meaning: Meaning },
+): TranslationAI {
+  const { models, meaning } = deps;
+  const bestModel = async () =>
+    (await models.installed("translator")) ?? models.installed("writer");
+
+  async function translatePassage(
+    model: InstalledModel,
+    source: Passage,
+    to: string,
+    context: string[],
+  ) {
+    const earlier = context
+      .slice(-CONTEXT_LINES)
+      .map((line) => line.slice(-CONTEXT_LENGTH));
+    // The commonest fault is translating the context too, so the retry goes without it.
+    for (const isRetry of [false, true]) {
+      const reply = await runModel(deps, model, {
+        ...translationPrompt(
+          model.family,
+          source.text,
+          to,
+          isRetry ? [] : earlier,
+        ),
+        maxTokens: Math.ceil(weightOf(source.text) * 0.7) + 16,
+        temperature: isRetry ? RETRY_TEMPERATURE : 0,
+      });
+      if (reply.cutOff) continue;
+      const text = inReadersScript(reply.text.trim(), to, to);
+      if (!(await checkTranslation(meaning, { text, lang: to }, source)))
+        return text;
+    }
+    return null;
+  }
+
+  return {
+    canTranslate: async () => (await bestModel()) !== null,
+    async translate(text, from, to, context = []) {
+      const model = await bestModel();
+      if (!model || !text.trim()) return null;
+      const [earlier, translated] = [[...context], [] as string[]];
+      for (const passage of passagesOf(text)) {
+        const source = { text: passage.trim(), lang: from };
+        const result = await translatePassage(model, source, to, earlier);
+        if (result === null) return null;
+        translated.push(result);
+        earlier.push(source.text);
+      }
+      return translated.join(/^(?:zh|ja)/.test(to) ? "" : " ");
+    },
+  };
+}

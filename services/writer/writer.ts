@@ -1,19 +1,24 @@
+import { i18n } from "@/localization";
+import type { Completion } from "@/native";
+
 import type { Core } from "../core";
+import type { ModelLibrary } from "../model-library";
+
+import { runModel, type WriteRequest } from "./model-runner/model-runner";
 
 export interface Writer {
   available(): Promise<boolean>;
-  /** The model's raw reply, which nobody may see before it is checked. */
-  write(request: {
-    /** Fixed instructions, evaluated once while they stay the same. */
-    system: string;
-    user: string;
-    /** A GBNF grammar for the reply. */
-    grammar?: string;
-    maxTokens: number;
-    /** Gets each new piece of the reply. */
-    onText?: (text: string) => void;
-    signal?: AbortSignal;
-  }): Promise<{ text: string; cutOff: boolean }>;
+  /** The model's raw reply, which nobody may see before it is checked. Record text belongs in `user`, never in `system`. */
+  write(request: WriteRequest): Promise<Completion>;
 }
 
-export const createWriter = (_deps: Core) => ({}) as Writer;
+export const createWriter = (
+  deps: Core & { models: ModelLibrary },
+): Writer => ({
+  available: async () => (await deps.models.installed("writer")) !== null,
+  async write(request) {
+    const model = await deps.models.installed("writer");
+    if (!model) throw new Error(i18n.t("notes.noWriter"));
+    return runModel(deps, model, request);
+  },
+});
