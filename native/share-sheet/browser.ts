@@ -25,6 +25,25 @@ export function createBrowserShareSheet(files: Files): ShareSheet {
 
   return {
     shareFile: (path, { name, mimeType }) => download(path, name, mimeType),
+    async readPickedZip(read) {
+      const input = Object.assign(document.createElement("input"), {
+        type: "file",
+        accept: ".zip",
+      });
+      await new Promise((resolve) => {
+        input.onchange = input.oncancel = resolve;
+        input.click();
+      });
+      const file = input.files?.[0];
+      if (!file) return null;
+      return read({
+        size: file.size,
+        read: async (offset, length) =>
+          new Uint8Array(
+            await file.slice(offset, offset + length).arrayBuffer(),
+          ),
+      });
+    },
     async saveFile(path) {
       await download(path, path.slice(path.lastIndexOf("/") + 1));
       return true;

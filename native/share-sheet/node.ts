@@ -6,4 +6,5 @@ const refuse = () =>
 export const createNodeShareSheet = (): ShareSheet => ({
   shareFile: refuse,
   saveFile: refuse,
+  readPickedZip: refuse,
 });

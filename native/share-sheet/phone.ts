@@ -1,5 +1,6 @@
-import { Directory, File } from "expo-file-system";
+import { Directory, File, FileMode } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
 import { phoneUri } from "../files/phone";
 
@@ -16,6 +17,26 @@ export const createPhoneShareSheet = (): ShareSheet => ({
         overwrite: true,
       });
     await shareAsync(file.uri, { mimeType });
+  },
+  async readPickedZip(read) {
+    const { result: file } = await File.pickFileAsync({
+      mimeTypes: ["application/zip", "application/octet-stream"],
+    });
+    if (!file) return null;
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+      return await read({
+        size: file.size,
+        async read(offset, length) {
+          handle.offset = offset;
+          return handle.readBytes(length);
+        },
+      });
+    } finally {
+      handle.close();
+      // The iOS picker hands over a copy; Android's, the user's own file.
+      if (Platform.OS === "ios") file.delete();
+    }
   },
   async saveFile(path) {
     try {

@@ -1,11 +1,9 @@
 import type * as Zip from "@zip.js/zip.js";
 
+import type { ByteSource } from "@/native";
 import { breathe } from "@/utils";
 
-export interface ByteSource {
-  size: number;
-  read(offset: number, length: number): Promise<Uint8Array>;
-}
+export type { ByteSource };
 
 type WriteBytes = (bytes: Uint8Array) => Promise<unknown>;
 
