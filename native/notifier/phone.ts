@@ -1,3 +1,61 @@
-import type { Notifier } from "./types";
+import notifee, {
+  AndroidImportance,
+  AuthorizationStatus,
+  TriggerType,
+  type NotificationAndroid,
+} from "react-native-notify-kit";
 
-export const createPhoneNotifier = (): Notifier => ({});
+import { i18n } from "@/localization";
+
+import type { Notice, Notifier } from "./types";
+
+const IMPORTANCE = {
+  activity: AndroidImportance.LOW,
+  alerts: AndroidImportance.DEFAULT,
+};
+
+/** Makes the channel, or renames it into the present language, and returns what every notification in it shares. */
+export async function inChannel(
+  id: keyof typeof IMPORTANCE,
+): Promise<NotificationAndroid> {
+  await notifee.createChannel({
+    id,
+    name: i18n.t(`recorder.channel.${id}`),
+    importance: IMPORTANCE[id],
+  });
+  return {
+    channelId: id,
+    smallIcon: "notification_icon",
+    pressAction: { id: "default" },
+  };
+}
+
+const asNotification = async (notice: Notice) => ({
+  ...notice,
+  android: await inChannel("alerts"),
+});
+
+export function createPhoneNotifier(): Notifier {
+  // A tap only opens the app, but the library insists on a handler.
+  notifee.onBackgroundEvent(async () => {});
+  return {
+    async requestPermission() {
+      const { authorizationStatus } = await notifee.requestPermission();
+      return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+    },
+    async show(notice) {
+      await notifee.cancelTriggerNotification(notice.id);
+      await notifee.displayNotification(await asNotification(notice));
+    },
+    async schedule(notice, at) {
+      await notifee.createTriggerNotification(await asNotification(notice), {
+        type: TriggerType.TIMESTAMP,
+        // The library refuses a time that has passed.
+        timestamp: Math.max(at.getTime(), Date.now() + 1000),
+        // Exact alarms would need a permission of their own.
+        alarmManager: false,
+      });
+    },
+    cancel: (id) => notifee.cancelNotification(id),
+  };
+}
