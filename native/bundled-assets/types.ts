@@ -1,1 +1,6 @@
-export interface BundledAssets {}
+export type BundledAsset = "speechDetector" | "pdfCharacterMaps";
+
+/** Files that ship inside the app. */
+export interface BundledAssets {
+  read(asset: BundledAsset): Promise<Uint8Array>;
+}

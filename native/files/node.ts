@@ -49,6 +49,8 @@ export function createNodeFiles(folders: NodeFolders): Files {
 
   return {
     size,
+    modifiedAt: async (file) =>
+      (await unlessMissing(fs.stat(at(file))))?.mtimeMs ?? null,
     async list(folder) {
       const entries =
         (await unlessMissing(

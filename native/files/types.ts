@@ -5,6 +5,8 @@
 export interface Files {
   /** Null when there is no such file. */
   size(path: string): Promise<number | null>;
+  /** When the file was last written, in ms. Null when there is no such file. */
+  modifiedAt(path: string): Promise<number | null>;
   /** The entries of a folder, or none when it is missing. */
   list(folder: string): Promise<FileEntry[]>;
   /** Up to `length` bytes from `offset`; the whole file by default. */

@@ -1,5 +1,8 @@
-import type { NodeFolders } from "../files/node";
+import { createNodeFiles, type NodeFolders } from "../files/node";
 
+import { httpOverFetch } from "./over-fetch";
 import type { Http } from "./types";
 
-export const createNodeHttp = (_folders: NodeFolders): Http => ({});
+// A computer cannot tell what its connection costs, so it counts as Wi-Fi.
+export const createNodeHttp = (folders: NodeFolders): Http =>
+  httpOverFetch(fetch, createNodeFiles(folders), async () => "wifi");

@@ -1,3 +1,6 @@
 import type { Location } from "./types";
 
-export const createNodeLocation = (): Location => ({});
+export const createNodeLocation = (): Location => ({
+  requestPermission: async () => false,
+  current: async () => null,
+});

@@ -1,3 +1,30 @@
-import type { Location } from "./types";
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  getLastKnownPositionAsync,
+  requestForegroundPermissionsAsync,
+} from "expo-location";
 
-export const createPhoneLocation = (): Location => ({});
+import { FIX_LIMIT_MS, FIX_MAX_AGE_MS, type Location } from "./types";
+
+async function locate() {
+  if (!(await getForegroundPermissionsAsync()).granted) return null;
+  const { coords } =
+    (await getLastKnownPositionAsync({ maxAge: FIX_MAX_AGE_MS })) ??
+    (await getCurrentPositionAsync({
+      accuracy: Accuracy.Balanced,
+      mayShowUserSettingsDialog: false,
+    }));
+  return { lat: coords.latitude, lon: coords.longitude };
+}
+
+export const createPhoneLocation = (): Location => ({
+  requestPermission: async () =>
+    (await requestForegroundPermissionsAsync()).granted,
+  current: () =>
+    Promise.race([
+      locate().catch(() => null),
+      new Promise<null>((resolve) => setTimeout(resolve, FIX_LIMIT_MS, null)),
+    ]),
+});

@@ -1,1 +1,2 @@
 export * from "./model-library";
+export * from "./status/status";

@@ -1,1 +1,2 @@
+export type { RemoteService } from "./hosts";
 export * from "./network";

@@ -1,0 +1,72 @@
+import { concatBytes } from "@/utils/concat-bytes/concat-bytes";
+
+import type { Files } from "../files/types";
+
+import type { Http } from "./types";
+
+const BATCH_BYTES = 4 * 2 ** 20;
+const BATCH_MS = 250;
+
+interface Exchange {
+  abort: AbortController;
+  response?: Response;
+  reader?: ReadableStreamDefaultReader<Uint8Array>;
+}
+
+/** `send` must be a fetch that streams its replies and can leave redirects alone. */
+export function httpOverFetch(
+  send: (url: string, init: RequestInit) => Promise<Response>,
+  files: Files,
+  connection: Http["connection"],
+): Http {
+  const exchanges = new Map<string, Exchange>();
+
+  function answered(id: string) {
+    const exchange = exchanges.get(id);
+    if (!exchange?.response) throw new Error("The request was closed");
+    return exchange as Exchange & { response: Response };
+  }
+
+  return {
+    connection,
+    async open(id, { url, ...request }) {
+      const exchange: Exchange = { abort: new AbortController() };
+      exchanges.set(id, exchange);
+      exchange.response = await send(url, {
+        ...request,
+        redirect: "manual",
+        credentials: "omit",
+        signal: exchange.abort.signal,
+      });
+      const headers: Record<string, string> = {};
+      exchange.response.headers.forEach((value, name) => {
+        headers[name.toLowerCase()] = value;
+      });
+      return { status: exchange.response.status, headers };
+    },
+    text: async (id) => answered(id).response.text(),
+    async saveMore(id, path) {
+      const exchange = answered(id);
+      exchange.reader ??= exchange.response.body?.getReader();
+      const until = performance.now() + BATCH_MS;
+      const parts: Uint8Array[] = [];
+      let length = 0;
+      try {
+        while (!length || (length < BATCH_BYTES && performance.now() < until)) {
+          const part = (await exchange.reader?.read())?.value;
+          if (!part) break;
+          parts.push(part);
+          length += part.length;
+        }
+      } finally {
+        // What arrived before a connection broke is worth keeping.
+        if (length) await files.append(path, concatBytes(parts));
+      }
+      return length;
+    },
+    async close(id) {
+      exchanges.get(id)?.abort.abort();
+      exchanges.delete(id);
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import type { ModelFamily, ModelJob } from "@/models";
+
+import type { Preparation } from "../preparation/preparation";
+
+export interface Pin {
+  /** Its path in the model's folder. */
+  name: string;
+  bytes: number;
+  sha256: string;
+}
+
+export interface HostedFile extends Pin {
+  /** Its path on the file host. */
+  address: string;
+}
+
+export interface ModelDescription {
+  id: string;
+  job: ModelJob;
+  family: ModelFamily;
+  title: string;
+  /** The file or folder that plays each of the family's roles. */
+  roles: Record<string, string>;
+}
+
+export interface CatalogueModel extends ModelDescription {
+  licence: string;
+  needsLargePhone?: boolean;
+  /** The model to get instead, where this one is refused or too large. */
+  nextInLine?: string;
+  downloads: HostedFile[];
+  /** Where the downloads are only raw material. What is made from them is pinned too. */
+  prepared?: { outputs: Pin[]; load(): Preparation };
+}
+
+type PinRow = [name: string, bytes: number, sha256: string];
+
+export const pins = (...rows: PinRow[]): Pin[] =>
+  rows.map(([name, bytes, sha256]) => ({ name, bytes, sha256 }));
+
+/** Files of one revision of a repository, which are kept under `prefix`. */
+export const hosted = (
+  repository: string,
+  revision: string,
+  rows: PinRow[],
+  prefix = "",
+): HostedFile[] =>
+  pins(...rows).map((pin) => ({
+    ...pin,
+    name: prefix + pin.name,
+    address: `/${repository}/resolve/${revision}/${pin.name}`,
+  }));
+
+/** The files that the engine loads. */
+export const loadedFiles = (model: CatalogueModel): Pin[] =>
+  model.prepared?.outputs ?? model.downloads;
+
+export const totalBytes = (files: { bytes: number }[]) =>
+  files.reduce((sum, { bytes }) => sum + bytes, 0);

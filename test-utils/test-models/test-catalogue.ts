@@ -1,0 +1,109 @@
+import {
+  CATALOGUE,
+  WHISPER_SMALL_MODEL,
+} from "@/services/model-library/catalogue/catalogue";
+import {
+  hosted,
+  pins,
+  type CatalogueModel,
+} from "@/services/model-library/catalogue/catalogue-model";
+
+import { prepareLlama } from "./llama-layout";
+
+/** The users' models, and two that are quick to run but too weak to offer. */
+export const TEST_CATALOGUE: CatalogueModel[] = [
+  ...CATALOGUE,
+  {
+    ...WHISPER_SMALL_MODEL,
+    id: "whisper-base",
+    title: "Whisper base",
+    downloads: hosted(
+      "openai/whisper-base",
+      "e37978b90ca9030d5170a5c07aadb050351a65bb",
+      [
+        [
+          "model.safetensors",
+          290_403_936,
+          "07cadb9f25677c8d50df603e66a98fbd842cce45047139baeb16e6219a1e807b",
+        ],
+        [
+          "config.json",
+          1_983,
+          "a153c53883a6799b6f056b4a8d1a515c9926d03994682ba88a7616618d7da0c1",
+        ],
+        [
+          "generation_config.json",
+          3_807,
+          "444b3f636d2fff89dd9ecf549e2a085b61f7ff0fa0246d4628bac6a3b8cc9ba4",
+        ],
+        [
+          "vocab.json",
+          835_550,
+          "8f680bba319e01a653d2e8a5dbc17a9157179e0576e6ce74ce0c06356c6e24f9",
+        ],
+      ],
+    ),
+    prepared: {
+      ...WHISPER_SMALL_MODEL.prepared!,
+      outputs: pins(
+        [
+          "encoder.onnx",
+          29_046_353,
+          "d2cb302c8ab201bbc36dc7b37a05bdfb69ee5f9501b2bc94357ae6d17fd795de",
+        ],
+        [
+          "decoder.onnx",
+          50_048_331,
+          "cefc788fd5ca7d59022d3000c595e365a2d9b8910b344dd2117d2fe1fc3f42e7",
+        ],
+        [
+          "tokens.txt",
+          1_224_290,
+          "70fb3fbbe072cb80c3dd9026a37a1d5d4f4dbe078ffd2dd8e959c7e6d41eeea0",
+        ],
+      ),
+    },
+  },
+  {
+    id: "smollm2",
+    job: "writer",
+    family: "chat",
+    title: "SmolLM2 135M",
+    licence: "Apache-2.0",
+    roles: { model: "model.gguf" },
+    downloads: hosted(
+      "HuggingFaceTB/SmolLM2-135M-Instruct",
+      "12fd25f77366fa6b3b4b768ec3050bf629380bac",
+      [
+        [
+          "model.safetensors",
+          269_060_552,
+          "5af571cbf074e6d21a03528d2330792e532ca608f24ac70a143f6b369968ab8c",
+        ],
+        [
+          "config.json",
+          861,
+          "8eb740e8bbe4cff95ea7b4588d17a2432deb16e8075bc5828ff7ba9be94d982a",
+        ],
+        [
+          "tokenizer.json",
+          2_104_556,
+          "9ca9acddb6525a194ec8ac7a87f24fbba7232a9a15ffa1af0c1224fcd888e47c",
+        ],
+        [
+          "tokenizer_config.json",
+          3_764,
+          "4ec77d44f62efeb38d7e044a1db318f6a939438425312dfa333b8382dbad98df",
+        ],
+      ],
+    ),
+    prepared: {
+      load: () => prepareLlama,
+      outputs: pins([
+        "model.gguf",
+        144_810_528,
+        "c4acddd3cbd6b6f0b6a41f39501336b22a0e3968fb686914614c80a9527ac626",
+      ]),
+    },
+  },
+];
