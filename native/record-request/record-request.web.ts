@@ -1,0 +1,2 @@
+/** A browser has no widgets or shortcuts. */
+export const onRecordRequest = (_listener: () => void) => () => {};
