@@ -6,7 +6,12 @@ import type { Core } from "../core";
 import type { ModelLibrary } from "../model-library";
 
 import { nearestLines } from "./nearest/nearest";
-import { packVector, sketchOf, unpackVector } from "./packing/packing";
+import {
+  cosineOfPacked,
+  packVector,
+  sketchOf,
+  unpackVector,
+} from "./packing/packing";
 import { passagesOf } from "./passages/passages";
 
 // Few enough that a question never waits long behind a record.
@@ -23,6 +28,8 @@ export interface Meaning {
   ofSegments(segments: Line[]): Promise<Float32Array[] | null>;
   /** The `seq` of about the nearest lines in the whole diary, among those with a kept vector. */
   nearest(target: Float32Array, count: number): Promise<number[]>;
+  /** The cosine to `target` of each of these lines that has a kept vector, by `seq`. */
+  closeness(target: Float32Array, seqs: number[]): Promise<Map<number, number>>;
 }
 
 // The line may have been edited or deleted while the model worked.
@@ -111,5 +118,15 @@ export function createMeaning({
       return vectors;
     },
     nearest: (target, count) => nearestLines(database, target, count),
+    async closeness(target, seqs) {
+      const rows = await database.query<{ seq: number; vector: Uint8Array }>(
+        "SELECT seq, vector FROM line_vectors WHERE seq IN (SELECT value FROM json_each(?))",
+        [JSON.stringify(seqs)],
+      );
+      await breathe();
+      return new Map(
+        rows.map(({ seq, vector }) => [seq, cosineOfPacked(vector, target)]),
+      );
+    },
   };
 }

@@ -1,1 +1,4 @@
+export * from "./marks/marks";
+export * from "./matching/matching";
 export * from "./search";
+export * from "./terms/terms";

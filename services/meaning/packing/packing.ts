@@ -14,6 +14,18 @@ export function packVector(vector: Float32Array): Uint8Array {
 export const unpackVector = ({ buffer, byteOffset, length }: Uint8Array) =>
   toUnitLength(new Float32Array(new Int8Array(buffer, byteOffset, length)));
 
+/** The cosine of a packed vector and a unit vector, without unpacking. */
+export function cosineOfPacked(packed: Uint8Array, target: Float32Array) {
+  const values = new Int8Array(packed.buffer, packed.byteOffset, packed.length);
+  let [along, squares] = [0, 0];
+  for (let i = 0; i < values.length; i++) {
+    const value = values[i];
+    along += value * target[i];
+    squares += value * value;
+  }
+  return along / Math.sqrt(squares || 1);
+}
+
 export const SEQ_BYTES = 4;
 
 /** A line's `seq`, then one bit for each dimension: its sign. */

@@ -1,0 +1,47 @@
+import type { Segment } from "@/models";
+
+import { queueJobs, type Core } from "../../core";
+import type { Meaning } from "../../meaning";
+import type { TextIndex } from "../text-index/text-index";
+
+const LINES_A_STEP = 48;
+const HAS_NO_VECTOR =
+  "NOT EXISTS (SELECT 1 FROM line_vectors INDEXED BY line_sketches WHERE seq = segments.seq)";
+
+/** The `index` job gives each line a vector. Returns a function that queues it for every record that lacks some. */
+export function handleIndexJob(
+  { database, queue, meaning }: Core & { meaning: Meaning },
+  index: TextIndex,
+) {
+  queue.handle<number>("index", async ({ record, cursor }) => {
+    await index.catchUp();
+    const lines = await database.query<
+      Pick<Segment, "id" | "text"> & { left: number }
+    >(
+      `SELECT id, text, count(*) OVER () AS "left" FROM segments
+       WHERE recordId = ? AND ${HAS_NO_VECTOR} LIMIT ${LINES_A_STEP}`,
+      [record.id],
+    );
+    const vectors = await meaning.ofSegments(lines);
+    if (!vectors?.length || lines[0].left === lines.length)
+      return { state: "done" };
+    const done = (cursor ?? 0) + lines.length;
+    return {
+      state: "more",
+      cursor: done,
+      progress: done / (done + lines[0].left - lines.length),
+    };
+  });
+
+  return async function queueMissing() {
+    if (!(await meaning.available())) return;
+    const lacking = await database.query<{ id: string }>(
+      `SELECT id FROM records WHERE status = 'ready' AND NOT deleted
+       AND NOT EXISTS (SELECT 1 FROM jobs WHERE recordId = records.id AND kind = 'index')
+       AND EXISTS (SELECT 1 FROM segments WHERE recordId = records.id AND ${HAS_NO_VECTOR})`,
+    );
+    if (!lacking.length) return;
+    await database.write(lacking.flatMap(({ id }) => queueJobs(id, ["index"])));
+    queue.poke();
+  };
+}
