@@ -1,5 +1,7 @@
 import { Stack, type ErrorBoundaryProps } from "expo-router";
 
+import { RecorderHost } from "@/components/domain/recorder/RecorderHost";
+import { AppLock } from "@/components/domain/shell/AppLock";
 import { AppShell, Surroundings } from "@/components/domain/shell/AppShell";
 import { FailedState } from "@/components/shared";
 import { usePalette } from "@/theme";
@@ -30,7 +32,11 @@ function Routes() {
 export default function RootLayout() {
   return (
     <AppShell>
-      <Routes />
+      <AppLock>
+        <RecorderHost>
+          <Routes />
+        </RecorderHost>
+      </AppLock>
     </AppShell>
   );
 }

@@ -1,5 +1,12 @@
-import { Screen } from "@/components/shared";
+import { Redirect } from "expo-router";
+
+import { TimelineScreen } from "@/components/domain/timeline/TimelineScreen";
+import { useSettings } from "@/hooks";
 
 export default function TimelineRoute() {
-  return <Screen back={false} title="Voice Diary" />;
+  return useSettings().onboarded ? (
+    <TimelineScreen />
+  ) : (
+    <Redirect href="/onboarding" />
+  );
 }

@@ -7,10 +7,10 @@ import type { RecordAudio } from "../audio";
 import { recordScratch, type Core } from "../core";
 import type { Notes } from "../notes";
 
-import { recordAsMarkdown, recordAsSubtitles, recordAsText } from "./formats";
+import { recordAsMarkdown, recordAsSubtitles, recordAsText, type RecordContents } from "./formats";
 
 const WRITTEN = {
-  text: { extension: "txt", mimeType: "text/plain", write: recordAsText },
+  text: { extension: "txt", mimeType: "text/plain", write: recordAsText, type RecordContents },
   markdown: {
     extension: "md",
     mimeType: "text/markdown",
@@ -29,11 +29,14 @@ const COPY_STEP_BYTES = 4 * 2 ** 20;
 // With four bytes to a character, this stays under the 255 that file systems allow.
 const LONGEST_TITLE = 56;
 
-function fileName({ dayKey, title }: DiaryRecord, extension: string) {
-  const safe = [...title.replace(/[\s\p{Cc}\p{Cf}/\\:*?"<>|%#]+/gu, " ")]
-    .slice(0, LONGEST_TITLE)
-    .join("");
-  return `${`${dayKey} ${safe.trim()}`.trim()}.${extension}`;
+/** A title that every file system takes as part of a name. It may be empty. */
+export const titleForFile = (title: string) =>
+  [...title.normalize("NFC").replace(/[\s\p{Cc}\p{Cf}/\\:*?"<>|%#]+/gu, " ")].slice(0, LONGEST_TITLE).join("").replace(/^[ .]+|[ .]+$/g, "");
+
+export async function readContents({ records, notes }: Pick<Core, "records"> & { notes: Notes }, record: DiaryRecord): Promise<RecordContents> {
+  const { id } = record;
+  const [segments, speakers, markers, gaps, noteItems] = await Promise.all([records.segments(id), records.speakers(id), records.markers(id), records.gaps(id), notes.ofRecord(id)]);
+  return { record, segments, speakers, markers, gaps, notes: noteItems };
 }
 
 /** Hands a copy of a record to the share sheet. The copy lies in the record's scratch folder, which goes when it does. */
@@ -51,21 +54,8 @@ export async function shareRecord(
   const copy = `${recordScratch(recordId)}/shared/copy`;
 
   async function writeText({ write, ...kind }: (typeof WRITTEN)["text"]) {
-    const [record, segments, speakers, markers, gaps, noteItems] =
-      await Promise.all([
-        records.require(recordId),
-        records.segments(recordId),
-        records.speakers(recordId),
-        records.markers(recordId),
-        records.gaps(recordId),
-        notes.ofRecord(recordId),
-      ]);
-    await files.write(
-      copy,
-      strToU8(
-        write({ record, segments, speakers, markers, gaps, notes: noteItems }),
-      ),
-    );
+const contents = await readContents({ records, notes }, await records.require(recordId));
+await files.write(copy, strToU8(write(contents)));
     return kind;
   }
 
@@ -88,8 +78,7 @@ export async function shareRecord(
   const { extension, mimeType } = await (
     format === "audio" ? copyAudio() : writeText(WRITTEN[format])
   ).finally(letGo);
-  await device.shareSheet.shareFile(copy, {
-    name: fileName(await records.require(recordId), extension),
-    mimeType,
-  });
+const { dayKey, title } = await records.require(recordId);
+const stem = `${dayKey} ${titleForFile(title)}`.trim();
+await device.shareSheet.shareFile(copy, { name: `${stem}.${extension}`, mimeType });
 }

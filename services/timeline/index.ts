@@ -1,2 +1,3 @@
+export * from "./text-state";
 export * from "./timeline";
 export * from "./transcript-rows";

@@ -106,15 +106,3 @@ export function createTimeline({ database, records, queue, settings }: Core) {
     },
   };
 }
-
-const ENOUGH_WORK_MS = 3000;
-
-/** A job's time left at its pace so far. Null while there is too little to go by. */
-export function timeLeftMs({
-  progress,
-  workedMs,
-}: Pick<Job, "progress" | "workedMs">) {
-  return progress > 0 && progress < 1 && workedMs >= ENOUGH_WORK_MS
-    ? (workedMs * (1 - progress)) / progress
-    : null;
-}

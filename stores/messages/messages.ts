@@ -12,6 +12,8 @@ export interface Question {
   message?: string;
   /** The label of the button that agrees. */
   action: string;
+  /** In place of Cancel. */
+  decline?: string;
 }
 
 interface Messages {

@@ -13,6 +13,7 @@ export function ConfirmDialog({
   title,
   message,
   action,
+  decline,
   answer,
 }: Question & { answer: (agreed: boolean) => void }) {
   const { t } = useTranslation();
@@ -39,7 +40,7 @@ export function ConfirmDialog({
       <View style={styles.buttons}>
         <Button
           kind="plain"
-          label={t("common.cancel")}
+          label={decline ?? t("common.cancel")}
           onPress={() => answer(false)}
           style={styles.button}
         />

@@ -19,6 +19,8 @@ interface Props {
   onSave: (text: string) => unknown;
   onClose: () => void;
   children?: ReactNode;
+  /** A way out of the sheet, offered only until there is typed text to lose. */
+  whileUntouched?: ReactNode;
 }
 
 /** Asks for one piece of text, such as a name. */
@@ -31,12 +33,15 @@ export function TextSheet({
   onSave,
   onClose,
   children,
+  whileUntouched,
 }: Props) {
   const { t } = useTranslation();
   const [text, setText] = useState(initial);
   const [saving, setSaving] = useState(false);
   const [error, setError] = useState<string | null>(null);
   const canSave = allowEmpty || text.trim() !== "";
+
+  const untouched = text.trim() === initial.trim() || text.trim() === "";
 
   async function save() {
     if (saving || !canSave) return;
@@ -51,7 +56,6 @@ export function TextSheet({
   }
 
   async function leave() {
-    const untouched = text.trim() === initial.trim() || text.trim() === "";
     if (
       untouched ||
       (await askToConfirm({
@@ -90,6 +94,7 @@ export function TextSheet({
             })}
       />
       {children}
+      {untouched && whileUntouched}
     </Sheet>
   );
 }

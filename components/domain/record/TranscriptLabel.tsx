@@ -1,0 +1,56 @@
+import Languages from "lucide-react-native/icons/languages";
+import { useTranslation } from "react-i18next";
+
+import { Chip, Section } from "@/components/ui";
+import type { RecordView } from "@/services/timeline";
+
+import { FailureNotice, JobProgress, ModelNotice } from "./TextStatus";
+
+interface Props {
+  view: RecordView;
+  translated: boolean;
+  onToggle: (translated: boolean) => void;
+}
+
+/** The heading over the lines, with the translation's toggle and its state. */
+export function TranscriptLabel({
+  view: { record, jobs, translationStates },
+  translated,
+  onToggle,
+}: Props) {
+  const { t } = useTranslation();
+  const hasForeignLines = translationStates.length > 0;
+  const job = jobs.find(({ kind }) => kind === "translate");
+
+  function status() {
+    if (job?.state === "failed")
+      return <FailureNotice recordId={record.id} text={job.errorText} />;
+    if (job?.state === "pending" && record.status === "ready")
+      return <JobProgress label={t("record.state.translating")} job={job} />;
+    if (
+      job?.waitingFor === "model" ||
+      translationStates.includes("needs_model")
+    )
+      return <ModelNotice text={t("record.translation.needsModel")} />;
+  }
+
+  return (
+    <Section
+      label={t(
+        record.durationMs === null ? "record.text" : "record.transcript",
+      )}
+      action={
+        hasForeignLines && (
+          <Chip
+            icon={Languages}
+            label={t("record.translation.toggle")}
+            selected={translated}
+            onPress={() => onToggle(!translated)}
+          />
+        )
+      }
+    >
+      {hasForeignLines && translated && status()}
+    </Section>
+  );
+}
