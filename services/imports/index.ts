@@ -1,2 +1,2 @@
-export * from "./photo-ai";
 export * from "./imports";
+export * from "./photo/photo-ai";

@@ -79,7 +79,7 @@ export function createReadStep(deps: ReadDeps): JobStep<ReadCursor> {
       await close();
       open = {
         recordId: record.id,
-        source: await openSource(deps, record.sourcePath!),
+        source: await openSource(deps, record, cursor.keepsTime),
       };
     }
     const { source } = open;

@@ -45,6 +45,13 @@ export const sourceOf = (lines: Line[], facts: Facts): Source => ({
     lines.slice(index * LINES_IN_PART, (index + 1) * LINES_IN_PART),
 });
 
+export async function linesOf(source: Source): Promise<Line[]> {
+  const parts = Array.from({ length: source.partCount }, (_, index) =>
+    source.part(index),
+  );
+  return (await Promise.all(parts)).flatMap((part) => part ?? []);
+}
+
 export type Collector = ReturnType<typeof collectLines>;
 
 /** Gathers a file's lines, without the blank ones, and stops as soon as they pass the limits. */

@@ -71,7 +71,7 @@ function readDate(text: string, order: Order, today: number): number | null {
   return calendarDay(year, +m, +d);
 }
 
-function orderOfLocale(locale: string): Order {
+export function orderOfLocale(locale = "en"): Order {
   const shown = new Intl.DateTimeFormat(locale).format(new Date(2033, 10, 22));
   if (shown.indexOf("22") < shown.indexOf("11")) return "dmy";
   return shown.indexOf("33") < shown.indexOf("11") ? "ymd" : "mdy";
@@ -90,7 +90,7 @@ const WIDEST_LIKELY_SPREAD = 5;
 export function settleDates(
   dates: string[],
   now: Date,
-  locale = "en",
+  locale?: string,
 ): Map<string, number | null> {
   const today = now.getTime() + DAY_MS;
   let readings = ORDERS.map((order) => {

@@ -1,0 +1,93 @@
+/** A run of text on a page that is turned so that it reads left to right, and downward. */
+export interface Run {
+  text: string;
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+}
+
+export const heightOf = (run: Run) => run.bottom - run.top;
+export const widthOf = (run: Run) => run.right - run.left;
+
+/** A line of prose is at least this many times as wide as it is high. Labels and prices are not. */
+const PROSE_SHAPE = 9;
+const LEAST_COLUMN_LINES = 3;
+
+export const isProse = (run: Run) => widthOf(run) > PROSE_SHAPE * heightOf(run);
+
+function isColumn(runs: Run[]) {
+  const prose = runs.filter(isProse).length;
+  return prose >= LEAST_COLUMN_LINES && prose * 2 >= runs.length;
+}
+
+/** Groups runs whose spans overlap, in order along the axis. */
+function bands(runs: Run[], span: (run: Run) => [number, number]): Run[][] {
+  const groups: Run[][] = [];
+  let reach = -Infinity;
+  for (const run of [...runs].sort((a, b) => span(a)[0] - span(b)[0])) {
+    const [start, end] = span(run);
+    if (start > reach) groups.push([]);
+    groups.at(-1)!.push(run);
+    reach = Math.max(reach, end);
+  }
+  return groups;
+}
+
+const across = (run: Run): [number, number] => [
+  run.left + heightOf(run) / 4,
+  run.right - heightOf(run) / 4,
+];
+const down = (run: Run): [number, number] => [
+  run.top + heightOf(run) * 0.35,
+  run.bottom - heightOf(run) * 0.35,
+];
+
+export const joinRuns = (runs: Run[]): Run => ({
+  text: runs.map(({ text }) => text.trim()).join(" "),
+  left: Math.min(...runs.map((run) => run.left)),
+  right: Math.max(...runs.map((run) => run.right)),
+  top: Math.min(...runs.map((run) => run.top)),
+  bottom: Math.max(...runs.map((run) => run.bottom)),
+});
+
+/** Runs that stand side by side, as one line each. */
+function rows(runs: Run[]): Run[] {
+  const groups: Run[][] = [];
+  for (const run of [...runs].sort(
+    (a, b) => a.top + a.bottom - b.top - b.bottom,
+  )) {
+    const last = groups.at(-1);
+    const isBeside =
+      last &&
+      down(run)[0] < down(last[0])[1] &&
+      last.every(
+        (other) =>
+          across(run)[0] > across(other)[1] ||
+          across(other)[0] > across(run)[1],
+      );
+    if (isBeside) last.push(run);
+    else groups.push([run]);
+  }
+  return groups.map((group) => joinRuns(group.sort((a, b) => a.left - b.left)));
+}
+
+/** The page's lines as a person reads them: down each column of prose, but across the rows of a table or receipt. */
+export function inReadingOrder(runs: Run[]): Run[] {
+  const lines: Run[] = [];
+  const strips = bands(runs, down);
+  for (let first = 0; first < strips.length;) {
+    // The longest stretch of the page from here that a gutter runs through.
+    let [stretch, end] = [strips[first], first + 1];
+    let columns: Run[][] | null = null;
+    for (let next = first; next < strips.length; next++) {
+      if (next > first) stretch = stretch.concat(strips[next]);
+      const sides = bands(stretch, across);
+      if (sides.length === 1 && (columns || next > first + 1)) break;
+      if (sides.filter(isColumn).length > 1) [columns, end] = [sides, next + 1];
+    }
+    lines.push(...(columns ?? [strips[first]]).flatMap(rows));
+    first = end;
+  }
+  return lines;
+}
