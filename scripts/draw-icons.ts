@@ -9,31 +9,32 @@ const FOLDER = "assets/images";
 const SIDE = 1024;
 const { light, dark } = PALETTES;
 const LINES = [
-  { height: 0.2, phase: 2.2 },
-  { height: 0.24, phase: 4.3 },
   { height: 0.36, phase: 0 },
+  { height: 0.24, phase: 2.1 },
+  { height: 0.24, phase: -2.1 },
 ];
 
 /** Three waves that swell in the middle and meet at both ends. `width` is a share of the side. */
 function mark(width: number, colors: string[]) {
   const size = SIDE * width;
-  return LINES.map(({ height, phase }, line) => {
+  const lines = colors.map((color, line) => {
+    const { height, phase } = LINES[line];
     const points = Array.from({ length: 241 }, (_, step) => {
       const along = step / 240;
       const swell = Math.sin(Math.PI * along) ** 2;
-      const y =
-        swell * height * Math.sin(2 * Math.PI * 2 * (along - 0.5) + phase);
+      const y = swell * height * Math.sin(3 * Math.PI * (along - 0.5) + phase);
       return `${SIDE / 2 + (along - 0.5) * size},${SIDE / 2 + y * size}`;
     });
-    return `<polyline points="${points.join(" ")}" fill="none" stroke="${colors[line]}" stroke-width="${size * 0.062}" stroke-linecap="round" stroke-linejoin="round"/>`;
-  }).join("");
+    return `<polyline points="${points.join(" ")}" fill="none" stroke="${color}" stroke-width="${size * 0.062}" stroke-linecap="round" stroke-linejoin="round"/>`;
+  });
+  return lines.reverse().join("");
 }
 
 const ground = (corner = 0) =>
   `<rect width="${SIDE}" height="${SIDE}" rx="${corner}" fill="${dark.card}"/>`;
-const colored = [light.orange, light.cyan, light.accent];
-const onDark = [light.orange, light.cyan, "#6F88FF"];
-const white = colored.map(() => "#FFFFFF");
+const colored = [light.accent, light.cyan, light.orange];
+const onDark = ["#6F88FF", light.cyan, light.orange];
+const white = ["#FFFFFF"];
 
 const PICTURES = {
   icon: { side: SIDE, drawing: ground() + mark(0.72, onDark) },

@@ -7,10 +7,15 @@ import type { RecordAudio } from "../audio";
 import { recordScratch, type Core } from "../core";
 import type { Notes } from "../notes";
 
-import { recordAsMarkdown, recordAsSubtitles, recordAsText, type RecordContents } from "./formats";
+import {
+  recordAsMarkdown,
+  recordAsSubtitles,
+  recordAsText,
+  type RecordContents,
+} from "./formats";
 
 const WRITTEN = {
-  text: { extension: "txt", mimeType: "text/plain", write: recordAsText, type RecordContents },
+  text: { extension: "txt", mimeType: "text/plain", write: recordAsText },
   markdown: {
     extension: "md",
     mimeType: "text/markdown",
@@ -31,11 +36,23 @@ const LONGEST_TITLE = 56;
 
 /** A title that every file system takes as part of a name. It may be empty. */
 export const titleForFile = (title: string) =>
-  [...title.normalize("NFC").replace(/[\s\p{Cc}\p{Cf}/\\:*?"<>|%#]+/gu, " ")].slice(0, LONGEST_TITLE).join("").replace(/^[ .]+|[ .]+$/g, "");
+  [...title.normalize("NFC").replace(/[\s\p{Cc}\p{Cf}/\\:*?"<>|%#]+/gu, " ")]
+    .slice(0, LONGEST_TITLE)
+    .join("")
+    .replace(/^[ .]+|[ .]+$/g, "");
 
-export async function readContents({ records, notes }: Pick<Core, "records"> & { notes: Notes }, record: DiaryRecord): Promise<RecordContents> {
+export async function readContents(
+  { records, notes }: Pick<Core, "records"> & { notes: Notes },
+  record: DiaryRecord,
+): Promise<RecordContents> {
   const { id } = record;
-  const [segments, speakers, markers, gaps, noteItems] = await Promise.all([records.segments(id), records.speakers(id), records.markers(id), records.gaps(id), notes.ofRecord(id)]);
+  const [segments, speakers, markers, gaps, noteItems] = await Promise.all([
+    records.segments(id),
+    records.speakers(id),
+    records.markers(id),
+    records.gaps(id),
+    notes.ofRecord(id),
+  ]);
   return { record, segments, speakers, markers, gaps, notes: noteItems };
 }
 
@@ -54,8 +71,11 @@ export async function shareRecord(
   const copy = `${recordScratch(recordId)}/shared/copy`;
 
   async function writeText({ write, ...kind }: (typeof WRITTEN)["text"]) {
-const contents = await readContents({ records, notes }, await records.require(recordId));
-await files.write(copy, strToU8(write(contents)));
+    const contents = await readContents(
+      { records, notes },
+      await records.require(recordId),
+    );
+    await files.write(copy, strToU8(write(contents)));
     return kind;
   }
 
@@ -78,7 +98,10 @@ await files.write(copy, strToU8(write(contents)));
   const { extension, mimeType } = await (
     format === "audio" ? copyAudio() : writeText(WRITTEN[format])
   ).finally(letGo);
-const { dayKey, title } = await records.require(recordId);
-const stem = `${dayKey} ${titleForFile(title)}`.trim();
-await device.shareSheet.shareFile(copy, { name: `${stem}.${extension}`, mimeType });
+  const { dayKey, title } = await records.require(recordId);
+  const stem = `${dayKey} ${titleForFile(title)}`.trim();
+  await device.shareSheet.shareFile(copy, {
+    name: `${stem}.${extension}`,
+    mimeType,
+  });
 }

@@ -1,5 +1,5 @@
 import { UNKNOWN_LANGUAGE } from "@/constants";
-import type { DiaryRecord, Job, JobKind, Segment, WaitReason } from "@/models";
+import type { DiaryRecord, JobKind, Segment, WaitReason } from "@/models";
 import { baseLanguage } from "@/utils";
 
 import type { Core } from "../core";

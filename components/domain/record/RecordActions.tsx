@@ -18,7 +18,6 @@ import { useSpeechLanguages } from "@/hooks/use-speech-languages/useSpeechLangua
 import type { DiaryRecord } from "@/models";
 import { shareRecord, type ShareFormat } from "@/services/sharing";
 import type { RecordView } from "@/services/timeline";
-import { askToConfirm } from "@/stores";
 
 import { RenameSheet } from "./RecordHeading";
 
@@ -47,15 +46,9 @@ export function RecordActions({
     await beforeDelete();
     goBack();
   });
-  const [transcribeAgain] = useAction(async (lang: string) => {
-    const question = {
-      title: t("record.again.confirmTitle"),
-      message: t("record.again.confirmMessage"),
-      action: t("record.again.confirm"),
-    };
-    if (!hasText || (await askToConfirm(question)))
-      await diary.transcripts.again(record.id, lang === DETECT ? null : lang);
-  });
+  const [transcribeAgain] = useAction((lang: string) =>
+    diary.transcripts.again(record.id, lang === DETECT ? null : lang),
+  );
   const shareItem = (format: ShareFormat, icon: Glyph) => ({
     label: t(`record.share.${format}`),
     icon,
@@ -142,6 +135,7 @@ function LanguageChoice({
     <OptionSheet
       {...sheet}
       title={t("record.again.title")}
+      note={t("record.again.note")}
       options={options}
       value={record.forcedLang ?? DETECT}
     />

@@ -40,7 +40,7 @@ export function SwipeToDelete({
   const styles = useStyles();
   const shift = useSharedValue(0);
   const [openId, setOpenId] = useState<string | null>(null);
-  const [draggedAt, setDraggedAt] = useState(0);
+  const [dragging, setDragging] = useState(false);
   const isOpen = openId === id;
   useEffect(() => shift.set(0), [id, shift]);
   const slide = useAnimatedStyle(() => ({
@@ -50,14 +50,19 @@ export function SwipeToDelete({
   function settle(open: boolean) {
     shift.set(withTiming(open ? -BUTTON_WIDTH : 0, SLIDE));
     setOpenId(open ? id : null);
-    setDraggedAt(Date.now());
+    setTimeout(() => setDragging(false), CLICK_AFTER_DRAG_MS);
+  }
+
+  function beginDrag() {
+    setDragging(true);
+    setOpenId(id);
   }
 
   const pan = Gesture.Pan()
     .enabled(!!onDelete)
     .activeOffsetX([-12, 12])
     .failOffsetY([-12, 12])
-    .onStart(() => scheduleOnRN(setOpenId, id))
+    .onStart(() => scheduleOnRN(beginDrag))
     .onChange(({ changeX }) =>
       shift.set(Math.min(0, Math.max(-BUTTON_WIDTH, shift.get() + changeX))),
     )
@@ -66,7 +71,7 @@ export function SwipeToDelete({
     );
 
   function press() {
-    if (Date.now() - draggedAt < CLICK_AFTER_DRAG_MS) return;
+    if (dragging) return;
     if (isOpen) settle(false);
     else onPress();
   }
