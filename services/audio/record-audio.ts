@@ -36,7 +36,7 @@ export interface RecordAudio {
   waveform(recordId: string, bars: number): Promise<number[]>;
   /** Keeps the record's `audioPath` as it is for a player, until the returned function is called. */
   hold(recordId: string): () => void;
-  /** For a record marked as deleted: resolves once nothing here will write to its folder again. */
+  /** Drops what memory holds of a record. After it, nothing here writes to the folder of one marked as deleted. */
   forget(recordId: string): Promise<void>;
 }
 

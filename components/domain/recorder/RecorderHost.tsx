@@ -11,6 +11,8 @@ import {
 import { goBack } from "@/components/shared";
 import { Icon, Tappable, Text } from "@/components/ui";
 import { useDiary } from "@/hooks";
+import { useRecordAction } from "@/hooks/use-record-action/useRecordAction";
+import { onRecordRequest } from "@/native/record-request/record-request";
 import type { Stopped } from "@/services/recorder";
 import { showMessage } from "@/stores";
 import { showRecorderSheet, useRecorder } from "@/stores/recorder/recorder";
@@ -85,7 +87,9 @@ export function RecorderHost({ children }: { children: ReactNode }) {
   const isAway = useRecorder(
     ({ elapsedMs }) => elapsedMs > 300 && !isOnRecorder,
   );
+  const record = useRecordAction();
   useFollowRecorder(isOnRecorder);
+  useEffect(() => onRecordRequest(() => void record()), [record]);
   return (
     <>
       {isAway && <RunningBar top={insets.top} />}

@@ -31,8 +31,9 @@ export function createRecovery(
 
   /** Takes the record out of `recording`, and says whether it has any audio. One without is removed. */
   async function close({ id, type }: Pick<DiaryRecord, "id" | "type">) {
-    const durationMs = samplesToMs(await audio.length(id));
-    if (!durationMs && !(await records.segments(id)).length) {
+    const sampleCount = await audio.length(id);
+    const durationMs = samplesToMs(sampleCount);
+    if (!sampleCount && !(await records.segments(id)).length) {
       await discard(id);
       return false;
     }
@@ -51,6 +52,7 @@ export function createRecovery(
 
   async function finish(recordId: string) {
     unfinished.add(recordId);
+    await audio.forget(recordId);
     const record = await records.get(recordId);
     if (record && (record.status !== "recording" || (await close(record))))
       await audio.seal(recordId);
