@@ -25,7 +25,8 @@ export interface Voiceprint {
   id: string;
   personId: string | null;
   speakerId: string;
-  band: "wide" | "telephone";
+  /** As heard; cut at 4 kHz as in a call; and without the bass as well. */
+  band: "wide" | "telephone" | "landline";
   embedding: Float32Array;
   voiceModel: string;
 }

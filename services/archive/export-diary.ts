@@ -5,6 +5,7 @@ import { i18n } from "@/localization";
 import type { DiaryRecord } from "@/models";
 import { DATABASE_FILE } from "@/native";
 
+import type { RecordAudio } from "../audio";
 import {
   EXPORT_FOLDER,
   RECORDS_FOLDER,
@@ -30,7 +31,7 @@ import { readParts, toJson } from "./rows";
 import { requireSpace } from "./space";
 import { startZip } from "./zip";
 
-export type ExportDeps = Core & { notes: Notes };
+export type ExportDeps = Core & { notes: Notes; audio: RecordAudio };
 
 export interface ByteSink {
   /** How much room there is where the bytes go. */
@@ -59,11 +60,12 @@ export async function exportDiary(
   sink: ByteSink,
   onProgress?: OnProgress,
 ) {
-  const { database, files, records, settings, system, lifecycle } = deps;
+  const { database, files, records, settings, system, audio } = deps;
   const listed = (await records.list()).reverse();
   if (
-    lifecycle.hasStarted() &&
-    listed.some(({ status }) => status === "recording")
+    listed.some(
+      ({ id, status }) => status === "recording" && audio.isGrowing(id),
+    )
   )
     throw new Error(i18n.t("diary.stillRecording"));
 

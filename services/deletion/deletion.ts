@@ -34,6 +34,7 @@ export function createDeletion({
     for (const { id } of marked) {
       await queue.stepsEnded(id);
       await removeFiles(id);
+      await online.removeRemoteCopy(id);
       await database.write([recordsTable.remove(id)]);
     }
     await files.remove(EXPORT_FOLDER);
@@ -54,13 +55,12 @@ export function createDeletion({
     /** The record leaves every screen at once; the promise resolves when nothing of it is left. */
     async deleteRecord(recordId: string) {
       const record = await records.require(recordId);
-      // Before the start, that status is only what a kill left behind.
-      if (record.status === "recording" && lifecycle.hasStarted())
+      // A kill or a full disk can leave that status behind.
+      if (record.status === "recording" && audio.isGrowing(recordId))
         throw new Error(i18n.t("diary.stillRecording"));
       const mark = () => records.update(recordId, { deleted: true });
       // On a full disk the mark has no room until the files are gone.
       await mark().catch(() => removeFiles(recordId).then(mark));
-      await online.removeRemoteCopy(recordId);
       await turn.runExclusive(purge);
     },
     /** Runs `work` while no record is removed, except by the `purge` that it is given. */

@@ -47,3 +47,25 @@ export async function throughTelephone(
   }
   return result;
 }
+
+const LANDLINE_FLOOR_HZ = 300;
+
+/** Landlines, and most calls between carriers, also lose the bass. This is a second-order Butterworth high-pass. */
+export function withoutBass(samples: Int16Array): Int16Array {
+  const angle = (2 * Math.PI * LANDLINE_FLOOR_HZ) / SAMPLE_RATE;
+  const [cosine, damping] = [Math.cos(angle), Math.sin(angle) / Math.SQRT2];
+  const [gain, back1, back2] = [(1 + cosine) / 2, 2 * cosine, damping - 1].map(
+    (value) => value / (1 + damping),
+  );
+  const result = new Int16Array(samples.length);
+  for (let i = 2, last = 0, beforeLast = 0; i < samples.length; i++) {
+    const value =
+      gain * (samples[i] - 2 * samples[i - 1] + samples[i - 2]) +
+      back1 * last +
+      back2 * beforeLast;
+    beforeLast = last;
+    last = value;
+    result[i] = clip(value);
+  }
+  return result;
+}

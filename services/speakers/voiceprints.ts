@@ -6,11 +6,11 @@ import type { Core } from "../core";
 import type { LocalAI } from "../local-ai";
 import { segmentsTable } from "../store";
 
-import { throughTelephone } from "./telephone-band";
+import { throughTelephone, withoutBass } from "./telephone-band";
 
 export type VoiceprintDeps = Core & { audio: RecordAudio; ai: LocalAI };
 
-const MOST_SAMPLES = msToSamples(30_000);
+const MOST_SAMPLES = msToSamples(20_000);
 
 /** A speaker's longest lines, which are the least likely to hold another voice. */
 async function speechOf(
@@ -47,14 +47,16 @@ export async function voiceprintsOf(
   const speech = await speechOf(deps, speaker);
   const embed = async (samples: Int16Array) =>
     samples.length ? deps.ai.embed(samples) : null;
+  const call = await throughTelephone(speech);
   const voices = {
     wide:
       voiceEmbedding && voiceModel
         ? { embedding: voiceEmbedding, voiceModel }
         : await embed(speech),
-    telephone: await embed(await throughTelephone(speech)),
+    telephone: await embed(call),
+    landline: await embed(withoutBass(call)),
   };
-  return (["wide", "telephone"] as const).flatMap((band) => {
+  return (["wide", "telephone", "landline"] as const).flatMap((band) => {
     const voice = voices[band];
     return voice
       ? {
