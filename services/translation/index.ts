@@ -1,2 +1,3 @@
 export * from "./translation-ai";
 export * from "./translation";
+export * from "./lines/lines";

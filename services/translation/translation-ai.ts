@@ -1,10 +1,16 @@
 import type { InstalledModel } from "@/models";
 
 import type { Core } from "../core";
-import { inReadersScript, splitSentences } from "../language";
+import { inReadersScript } from "../language";
 import type { Meaning } from "../meaning";
 import type { ModelLibrary } from "../model-library";
-import { checkTranslation, runModel, weightOf, type Passage } from "../writer";
+import {
+  checkTranslation,
+  passagesOf,
+  runModel,
+  weightOf,
+  type Passage,
+} from "../writer";
 
 import { translationPrompt } from "./prompts/prompts";
 
@@ -25,23 +31,6 @@ const PASSAGE_WEIGHT = 400;
 export const CONTEXT_LINES = 2;
 const CONTEXT_LENGTH = 200;
 const RETRY_TEMPERATURE = 0.5;
-
-/** Whole sentences where it can, and whole words in text that has no stops. */
-function passagesOf(text: string): string[] {
-  const passages = [""];
-  const pieces = splitSentences(text).flatMap((sentence) =>
-    weightOf(sentence) > PASSAGE_WEIGHT * 1.5
-      ? (sentence.match(/\s*[^\s，、]{1,60}[\s，、]*/g) ?? [])
-      : sentence,
-  );
-  for (const piece of pieces) {
-    const last = passages.at(-1)!;
-    if (last.trim() && weightOf(last + piece) > PASSAGE_WEIGHT)
-      passages.push(piece);
-    else passages[passages.length - 1] += piece;
-  }
-  return passages;
-}
 
 export function createTranslationAI(
   deps: Core & { models: ModelLibrary; meaning: Meaning },
@@ -85,7 +74,7 @@ export function createTranslationAI(
       const model = await bestModel();
       if (!model || !text.trim()) return null;
       const [earlier, translated] = [[...context], [] as string[]];
-      for (const passage of passagesOf(text)) {
+      for (const passage of passagesOf(text, PASSAGE_WEIGHT)) {
         const source = { text: passage.trim(), lang: from };
         const result = await translatePassage(model, source, to, earlier);
         if (result === null) return null;

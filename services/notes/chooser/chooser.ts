@@ -1,0 +1,197 @@
+import type { NoteKind } from "@/models";
+import { breathe } from "@/utils";
+
+import { contentWords, weightOf } from "../../writer";
+import type { FoundNote } from "../found-note/found-note";
+import type { Sentence } from "../sentences/sentences";
+
+/** Under this, not even its meaning or its place in the record could make a sentence a note. */
+export const WORTH_WEIGHING = 1.5;
+const REPLY_LINES = 2;
+const CONTEXT_SENTENCES = 4;
+const SENTENCES_A_BREATH = 40;
+
+/** A sentence among its neighbours. */
+interface Setting {
+  sentence: Sentence;
+  reply: "consent" | "nod" | "refusal" | null;
+  /** From 0 to 1: how much its words are what the talk is about. */
+  onTopic: number;
+}
+
+const when = (holds: unknown, points: number) => (holds ? points : 0);
+const isQuestion = ({ text, has }: Sentence) =>
+  /[?？]\s*$/.test(text) || has("question");
+const hasFigure = ({ text }: Sentence) => /\d/.test(text);
+
+function readability(sentence: Sentence): number {
+  const { words, has, text } = sentence;
+  return (
+    -when(words.length < 2, 0.6) -
+    when(has("unfinished"), 0.8) -
+    when(weightOf(text) > 180, 0.3)
+  );
+}
+
+function taskScore({ sentence, reply }: Setting): number {
+  const { has } = sentence;
+  const cue = Math.max(
+    when(has("task"), 3.8),
+    when(has("promise"), 2.8),
+    when(has("request"), 2.3),
+    when(has("duty"), 1.3),
+  );
+  if (!cue) return 0;
+  return (
+    cue +
+    when(has("errand"), 0.9) +
+    when(has("due"), 1) +
+    when(has("request") && reply, reply === "refusal" ? -2.5 : 0.6) -
+    when(isQuestion(sentence) && !has("request"), 2.5) -
+    when(has("hedge"), 1.2) -
+    when(has("void"), 3) -
+    when(has("chatter") && !(has("errand") && has("due")), 2.5) +
+    readability(sentence)
+  );
+}
+
+function decisionScore({ sentence, reply, onTopic }: Setting): number {
+  const { has, saidWith } = sentence;
+  const proposes = has("proposal") || saidWith("proposal");
+  const cue = Math.max(
+    when(has("decided"), 4.4),
+    when(has("resolve"), 3.1),
+    when(proposes, 1.7),
+  );
+  if (!cue) return 0;
+  const isAccepted = reply === "consent";
+  return (
+    cue +
+    when(isAccepted, 1.4) +
+    when(reply === "nod", 0.4) -
+    when(reply === "refusal", 1.5) +
+    when(saidWith("reversal"), 0.5) +
+    0.8 * onTopic -
+    when(
+      isQuestion(sentence) && !(proposes && isAccepted),
+      has("decided") ? 3 : 1.5,
+    ) -
+    when(has("hedge") && !isAccepted, has("decided") ? 1.6 : 1) -
+    when(has("void"), 3.5) -
+    when(has("chatter"), 2.5) +
+    readability(sentence)
+  );
+}
+
+function keyPointScore({ sentence, onTopic }: Setting): number {
+  const { has, words, text } = sentence;
+  if (words.length < 2 || weightOf(text) < 20) return 0;
+  return (
+    1.7 +
+    1.6 * onTopic +
+    0.15 * Math.min(new Set(words).size, 8) +
+    when(has("stress"), 0.6) +
+    when(hasFigure(sentence), 0.3) -
+    when(isQuestion(sentence), 2) -
+    when(has("pointer"), 0.8) -
+    when(has("hedge"), 0.6) -
+    when(has("chatter"), 1.5) +
+    1.5 * readability(sentence)
+  );
+}
+
+const SCORES: [NoteKind, (setting: Setting) => number][] = [
+  ["key_point", keyPointScore],
+  ["decision", decisionScore],
+  ["todo", taskScore],
+];
+
+function replyTo(sentences: Sentence[], index: number): Setting["reply"] {
+  const { line, at } = sentences[index];
+  const next = sentences.slice(index + 1, index + 5);
+  const found = next.findIndex(
+    (other) =>
+      other.line.speakerId !== line.speakerId && other.at <= at + REPLY_LINES,
+  );
+  // After two more sentences of the speaker's, the reply is to those.
+  if (found < 0 || found > 1) return null;
+  const { saidWith, has } = next[found];
+  return (
+    (["refusal", "consent", "nod"] as const).find(
+      (cue) => saidWith(cue) || has(cue),
+    ) ?? null
+  );
+}
+
+/** Scores sentences by how often their words come back elsewhere. */
+function topicsOf(sentences: Sentence[]): number[] {
+  const counts = new Map<string, number>();
+  const wordSets = sentences.map(({ words }) => [...new Set(words)]);
+  for (const word of wordSets.flat())
+    counts.set(word, (counts.get(word) ?? 0) + 1);
+  const scores = wordSets.map(
+    (words) =>
+      words.reduce((sum, word) => sum + Math.log(counts.get(word)!), 0) /
+      Math.sqrt(words.length + 4),
+  );
+  const best = scores.reduce((most, score) => Math.max(most, score), 0.5);
+  return scores.map((score) => score / best);
+}
+
+/** "I'll look into that" is shown after the sentence that says what. Null when none does. */
+function readableAlone(
+  sentences: Sentence[],
+  index: number,
+): Sentence[] | null {
+  const sentence = sentences[index];
+  const { words, has } = sentence;
+  if (words.length > 3 || (words.length && !has("pointer"))) return [sentence];
+  const subject = sentences
+    .slice(Math.max(0, index - CONTEXT_SENTENCES), index)
+    .findLast(
+      (earlier) =>
+        earlier.words.length >= 2 &&
+        !earlier.has("chatter") &&
+        !earlier.has("consent"),
+    );
+  if (subject) return [subject, sentence];
+  return words.length > 1 ? [sentence] : null;
+}
+
+/** The stems of what was said, which stay the same in whatever language it is read. */
+export const sourceWordsOf = ({ line, words }: Sentence) =>
+  line.translatedText ? contentWords(line.text, line.lang) : words;
+
+/** Every sentence that might make a note, with its score by cues. A sentence may come back as several kinds. */
+export async function chooseSentences(
+  sentences: Sentence[],
+): Promise<FoundNote[]> {
+  const topics = topicsOf(sentences);
+  const found: FoundNote[] = [];
+  for (const [index, sentence] of sentences.entries()) {
+    if (index % SENTENCES_A_BREATH === 0) await breathe();
+    const setting = {
+      sentence,
+      reply: replyTo(sentences, index),
+      onTopic: topics[index],
+    };
+    for (const [kind, scoreOf] of SCORES) {
+      const score = scoreOf(setting);
+      if (score < WORTH_WEIGHING) continue;
+      const parts =
+        kind === "key_point" ? [sentence] : readableAlone(sentences, index);
+      if (!parts) continue;
+      found.push({
+        kind,
+        text: parts.map(({ text }) => text).join(" — "),
+        lang: sentence.lang,
+        segmentId: sentence.line.id,
+        at: sentence.at,
+        score,
+        sourceWords: parts.flatMap(sourceWordsOf),
+        reverses: kind !== "key_point" && sentence.saidWith("reversal"),
+      });
+    }
+  }
+  return found;
+}

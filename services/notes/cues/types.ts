@@ -1,0 +1,55 @@
+/**
+ * The turns of phrase by which one language marks tasks and decisions. Each is a regular expression's alternatives.
+ * They are matched in lower case. In spaced scripts they match whole words, and punctuation reads as a space.
+ */
+export interface Lexicon {
+  /** Sounds that are dropped wherever they stand. */
+  filler: string;
+  /** Words that are dropped from a sentence's start. */
+  opener: string;
+  /** Phrases that are dropped when commas set them off. */
+  aside: string;
+
+  /** Names a task outright: "remind me to". */
+  task: string;
+  /** Someone takes a thing on: "I'll". */
+  promise: string;
+  /** Someone is asked to: "could you". */
+  request: string;
+  /** A thing ought to be done, by nobody in particular: "we need to". */
+  duty: string;
+  /** Verbs of which errands are made. */
+  errand: string;
+  /** A time still to come. */
+  due: string;
+
+  /** Names a decision outright: "we agreed". */
+  decided: string;
+  /** Settles a matter: "we'll go with". */
+  resolve: string;
+  /** Counts only when the others agree: "how about". */
+  proposal: string;
+  /** Takes back something earlier: "instead". */
+  reversal: string;
+
+  /** Marks what the speaker finds important. */
+  stress: string;
+  /** Doubts, wishes and conditions. */
+  hedge: string;
+  /** Not decided, not needed, or already done. */
+  void: string;
+  /** Talk about the talk itself, greetings and set phrases. */
+  chatter: string;
+  /** Cannot be understood without the sentence before: "I'll do that". */
+  pointer: string;
+  /** The last words of a sentence that was broken off. */
+  unfinished: string;
+  /** A question, where no question mark shows it. */
+  question: string;
+
+  /** A reply's start that agrees firmly. */
+  consent: string;
+  /** A reply's start that may only mean "go on". */
+  nod: string;
+  refusal: string;
+}
