@@ -1,1 +1,2 @@
+export { correctionsTable, type Correction } from "./corrections/corrections";
 export * from "./transcripts";

@@ -1,17 +1,115 @@
-import type { Core } from "../core";
+import { SPEECH_LANGUAGES } from "@/constants/speech-languages/speech-languages";
+import { i18n } from "@/localization";
+import { baseLanguage } from "@/utils";
 
-export interface Transcripts {
-  /** "Transcribe again as…". Null detects the language again. */
-  again(recordId: string, lang: string | null): Promise<void>;
-  /** Saves the user's text. Returns a name that it seems to correct, to offer for later records. */
-  editLine(
-    segmentId: string,
-    text: string,
-  ): Promise<{ heard: string; meant: string } | null>;
-  rememberCorrection(correction: {
-    heard: string;
-    meant: string;
-  }): Promise<void>;
+import { DERIVED_JOBS } from "../core";
+import { spokenLanguage } from "../speech";
+import { recordsTable, segmentsTable } from "../store";
+
+import {
+  correctedName,
+  correctionsTable,
+  type Correction,
+} from "./corrections/corrections";
+import { UNTRANSLATED } from "./transcription/line-writes";
+import {
+  canTranscribe,
+  setSourceLang,
+  transcriptionStep,
+  type TranscriptionDeps,
+} from "./transcription/transcription";
+
+export type Transcripts = ReturnType<typeof createTranscripts>;
+
+/** Turns a record's audio into lines, and keeps the user's corrections to them. */
+export function createTranscripts(deps: TranscriptionDeps) {
+  const { database, records, queue, models, options, changes } = deps;
+  queue.handle("transcribe", transcriptionStep(deps));
+
+  /** Whether the recognizer can be told a language. Only Whisper can. */
+  const canChooseLanguage = async () =>
+    Boolean(
+      options.ai?.transcribe ?? (await models.installed("speech", "whisper")),
+    );
+
+  return {
+    canChooseLanguage,
+
+    /** "Transcribe again as…". Null detects the language again. Edited lines and named speakers stay. */
+    async again(recordId: string, lang: string | null): Promise<void> {
+      const record = await records.require(recordId);
+      const forcedLang = lang && baseLanguage(lang);
+      if (record.status === "recording")
+        throw new Error(i18n.t("speech.stillRecording"));
+      if (!(await deps.audio.length(recordId)))
+        throw new Error(i18n.t("speech.noAudio"));
+      if (forcedLang && !SPEECH_LANGUAGES.includes(forcedLang))
+        throw new Error(i18n.t("speech.unknownLanguage"));
+      if (forcedLang && !(await canChooseLanguage()))
+        throw new Error(i18n.t("speech.needsWhisper"));
+      if (!(await canTranscribe(deps)))
+        throw new Error(i18n.t("speech.needsModel"));
+      await queue.add(
+        recordId,
+        ["transcribe"],
+        [
+          recordsTable.update(recordId, {
+            forcedLang,
+            status: "queued",
+            errorText: null,
+          }),
+        ],
+      );
+    },
+
+    /** Saves the user's text. Returns a name that it seems to correct, to offer for later records. */
+    async editLine(
+      segmentId: string,
+      typed: string,
+    ): Promise<Correction | null> {
+      const text = typed.trim();
+      if (!text) throw new Error(i18n.t("speech.emptyLine"));
+      const line = await segmentsTable.get(database, segmentId);
+      if (!line) throw new Error(i18n.t("diary.noSuchRecord"));
+      if (text === line.text) return null;
+      await queue.add(line.recordId, DERIVED_JOBS, [
+        segmentsTable.update(line.id, {
+          text,
+          lang: spokenLanguage(text, line.lang),
+          edited: true,
+          ...UNTRANSLATED,
+        }),
+        setSourceLang(line.recordId),
+      ]);
+      const wasSpoken = line.endMs > line.startMs;
+      return wasSpoken ? correctedName(line.text, text) : null;
+    },
+
+    /** From now on, new transcripts say `meant` wherever the recognizer writes `heard`. */
+    async rememberCorrection({ heard, meant }: Correction): Promise<void> {
+      if (!heard.trim() || !meant.trim())
+        throw new Error(i18n.t("speech.emptyLine"));
+      await database.write([
+        // Changing a name back undoes the earlier correction.
+        {
+          sql: "DELETE FROM corrections WHERE heard IN (?, ?)",
+          params: [heard, meant],
+        },
+        {
+          sql: "UPDATE corrections SET meant = ? WHERE meant = ?",
+          params: [meant, heard],
+        },
+        correctionsTable.insert({ heard, meant }),
+      ]);
+      changes.emit("settings");
+    },
+    corrections: () =>
+      correctionsTable.select(database, "ORDER BY meant, heard"),
+    async forgetCorrection(heard: string): Promise<void> {
+      await database.write([
+        { sql: "DELETE FROM corrections WHERE heard = ?", params: [heard] },
+      ]);
+      changes.emit("settings");
+    },
+  };
 }
-
-export const createTranscripts = (_deps: Core) => ({}) as Transcripts;

@@ -1,0 +1,19 @@
+/** The part of the package that we use. It ships no types. */
+declare module "sherpa-onnx-node" {
+  interface Stream {
+    acceptWaveform(wave: { samples: Float32Array; sampleRate: number }): void;
+  }
+
+  export class OfflineRecognizer {
+    static createAsync(config: object): Promise<OfflineRecognizer>;
+    setConfig(config: object): void;
+    createStream(): Stream;
+    decodeAsync(stream: Stream): Promise<{ text: string; lang: string }>;
+  }
+
+  export class SpeakerEmbeddingExtractor {
+    constructor(config: { model: string; numThreads: number });
+    createStream(): Stream;
+    compute(stream: Stream, shareMemory: boolean): Float32Array;
+  }
+}
