@@ -1,3 +1,8 @@
 import type { SpeechOutput } from "./types";
 
-export const createNodeSpeechOutput = (): SpeechOutput => ({});
+/** The command line has no voice. */
+export const createNodeSpeechOutput = (): SpeechOutput => ({
+  canSpeak: async () => false,
+  speak: async () => {},
+  stop: async () => {},
+});

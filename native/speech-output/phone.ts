@@ -1,3 +1,39 @@
+import * as Speech from "expo-speech";
+import { Platform } from "react-native";
+
+import { chooseVoice } from "./choose-voice";
 import type { SpeechOutput } from "./types";
 
-export const createPhoneSpeechOutput = (): SpeechOutput => ({});
+// expo-speech does not pass on which Android voices need the network. Google's and Samsung's names tell.
+const OFFLINE_ON_ANDROID = /-local$|-SMT/;
+const NOVELTY_ON_IOS = /\.speech\.synthesis\.voice\.|\.eloquence\./;
+
+async function voiceFor(lang: string) {
+  const usable = (await Speech.getAvailableVoicesAsync()).filter(
+    ({ identifier }) =>
+      Platform.OS === "android"
+        ? OFFLINE_ON_ANDROID.test(identifier)
+        : !NOVELTY_ON_IOS.test(identifier),
+  );
+  const enhanced = usable.filter(
+    ({ quality }) => quality === Speech.VoiceQuality.Enhanced,
+  );
+  return chooseVoice([...enhanced, ...usable], (voice) => voice.language, lang);
+}
+
+export const createPhoneSpeechOutput = (): SpeechOutput => ({
+  canSpeak: async (lang) => (await voiceFor(lang)) !== undefined,
+  async speak(text, lang) {
+    const voice = await voiceFor(lang);
+    if (!voice) return;
+    await new Promise<void>((end) =>
+      Speech.speak(text.slice(0, Speech.maxSpeechInputLength), {
+        voice: voice.identifier,
+        onDone: end,
+        onStopped: end,
+        onError: () => end(),
+      }),
+    );
+  },
+  stop: Speech.stop,
+});

@@ -1,1 +1,2 @@
+export * from "./table/table";
 export * from "./word-book";
