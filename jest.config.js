@@ -13,8 +13,8 @@ module.exports = {
       },
     ],
   },
-  // These ship only as ES modules.
-  transformIgnorePatterns: ["/node_modules/(?!eld/|n2words/)"],
+  // It ships only as ES modules.
+  transformIgnorePatterns: ["/node_modules/(?!n2words/)"],
   // Without this, every Math call in a sample loop crosses the sandbox.
   sandboxInjectedGlobals: ["Math"],
   setupFilesAfterEnv: [

@@ -94,7 +94,7 @@ export async function startServer({
     const refusal = gate.refusal(request);
     if (refusal) return refuse(response, refusal);
     const url = new URL(request.url!, gate.origin);
-    if (url.pathname.startsWith(FILES_PATH))
+    if (request.url!.startsWith(FILES_PATH))
       return diaryFile(request, response);
     if (!url.searchParams.has("token")) return pages(request, response);
     // The token moves into a cookie, so that reloads keep it and the address bar does not show it.

@@ -1,3 +1,3 @@
-import type { WatchLink } from "./types";
+import { NO_WATCH } from "./types";
 
-export const createBrowserWatchLink = (): WatchLink => ({});
+export const createBrowserWatchLink = () => NO_WATCH;

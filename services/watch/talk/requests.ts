@@ -1,0 +1,110 @@
+import { Mutex } from "async-mutex";
+import { base64Decode } from "@bufbuild/protobuf/wire";
+
+import { i18n } from "@/localization";
+import { asInt16, messageOf } from "@/utils";
+
+import {
+  pack,
+  Reply,
+  Request,
+  unpack,
+  type Fields,
+} from "../messages/messages";
+
+import { beginTalk, type Talk, type TalkDeps } from "./talks";
+
+type Answer = Fields<typeof Reply>;
+
+/** A watch that has been silent for this long has gone. What it said until then is saved. */
+const SILENCE_MS = 30_000;
+const MOST_CARDS = 20;
+
+/** Answers the watch's requests, in the order in which they came. */
+export function createRequests(deps: TalkDeps) {
+  const { words } = deps;
+  const turn = new Mutex();
+  let session: {
+    id: string;
+    talk: Talk;
+    piece: number;
+    answer: Answer;
+  } | null = null;
+  let silence: ReturnType<typeof setTimeout> | undefined;
+
+  async function abandon() {
+    const talk = session?.talk;
+    session = null;
+    clearTimeout(silence);
+    await talk?.abandon();
+  }
+
+  const close = () => turn.runExclusive(abandon);
+
+  function sessionOf(id: string) {
+    if (session?.id !== id) throw new Error(i18n.t("watch.cutOff"));
+    return session;
+  }
+
+  async function dueCards(): Promise<Answer> {
+    const due = (await words.due()).slice(0, MOST_CARDS);
+    return {
+      cards: due.map(({ id, term, lang, meaning }) => ({
+        wordId: id,
+        term,
+        lang,
+        meaning,
+      })),
+    };
+  }
+
+  async function handle(json: unknown): Promise<Answer> {
+    const request = unpack(Request, json);
+    switch (request?.kind) {
+      case "begin": {
+        await abandon();
+        const talk = await beginTalk(deps, request.purpose, request.wordId);
+        session = { id: request.sessionId, talk, piece: -1, answer: {} };
+        return {};
+      }
+      case "audio": {
+        const own = sessionOf(request.sessionId);
+        // A piece comes again when its reply was lost.
+        if (request.piece > own.piece) {
+          own.answer = {
+            lines: await own.talk.feed(asInt16(base64Decode(request.samples))),
+          };
+          own.piece = request.piece;
+        }
+        return request.piece === own.piece ? own.answer : {};
+      }
+      case "end": {
+        const { talk } = sessionOf(request.sessionId);
+        session = null;
+        return { lines: await talk.end() };
+      }
+      case "grade":
+        await words.review(request.wordId, request.knew ? "good" : "again");
+        return dueCards();
+      case "words":
+        return dueCards();
+      case undefined:
+        throw new Error(i18n.t("watch.mismatch"));
+    }
+  }
+
+  return {
+    close,
+    /** Never rejects: the watch shows the reply's `error`. */
+    answer: (json: unknown) =>
+      turn.runExclusive(async () => {
+        clearTimeout(silence);
+        const answer = await handle(json).catch((error: unknown) => ({
+          error: messageOf(error),
+        }));
+        if (session)
+          silence = setTimeout(() => close().catch(() => {}), SILENCE_MS);
+        return pack(Reply, answer);
+      }),
+  };
+}
