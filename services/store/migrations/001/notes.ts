@@ -42,7 +42,7 @@ CREATE INDEX highlights_by_segment ON highlights (segmentId);
 CREATE TABLE recaps (
   dayKey TEXT PRIMARY KEY,
   generatedAt TEXT NOT NULL,
-  fingerprint INTEGER NOT NULL,
+  recordCount INTEGER NOT NULL,
   weatherJson TEXT,
   healthJson TEXT
 );
@@ -68,9 +68,7 @@ CREATE TRIGGER recap_lines_follow_edits AFTER UPDATE OF text ON segments WHEN ne
   DELETE FROM highlights WHERE segmentId = old.id;
 END;
 
-CREATE TRIGGER recap_leaves_with_last_record AFTER DELETE ON recap_records BEGIN
+CREATE TRIGGER recap_leaves_with_last_record AFTER DELETE ON records BEGIN
   DELETE FROM recaps WHERE dayKey = old.dayKey AND NOT EXISTS (SELECT 1 FROM records WHERE dayKey = old.dayKey);
 END;
-
-CREATE TABLE places (id TEXT PRIMARY KEY, label TEXT NOT NULL, lat REAL NOT NULL, lon REAL NOT NULL);
 `;

@@ -1,0 +1,1 @@
+export { TodosScreen as default } from "@/components/domain/notes/TodosScreen";

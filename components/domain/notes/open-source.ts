@@ -1,0 +1,16 @@
+import { router } from "expo-router";
+
+import type { NoteItem } from "@/models";
+
+/** Opens the record at the line, and plays it if it has audio. */
+export const openSource = ({
+  recordId,
+  segmentId,
+}: Pick<NoteItem, "recordId" | "segmentId">) =>
+  router.push({
+    pathname: "/record/[id]",
+    params: {
+      id: recordId,
+      ...(segmentId && { segment: segmentId, play: "1" }),
+    },
+  });
