@@ -4,29 +4,16 @@ import fs from "node:fs/promises";
 import path from "node:path";
 import { pipeline } from "node:stream/promises";
 
+import { locate, type Folders } from "./locate";
 import type { Files } from "./types";
 
-export interface NodeFolders {
-  home: string;
-  models: string;
-}
+export type NodeFolders = Folders;
 
 /** The absolute path of a `Files` path. One that would leave its folder is refused. */
-export function nodePath(folders: NodeFolders, relative: string): string {
-  const parts = relative.split("/");
-  if (
-    parts.some((part) => part === ".." || /[\\:\0]/.test(part)) ||
-    relative.startsWith("/")
-  )
-    throw new Error(
-      `The path ${JSON.stringify(relative)} is outside the app's folders`,
-    );
-  return parts[0] === "models"
-    ? path.join(folders.models, ...parts.slice(1))
-    : path.join(folders.home, ...parts);
-}
+export const nodePath = (folders: NodeFolders, relative: string) =>
+  path.join(...locate(folders, relative));
 
-async function unlessMissing<T>(work: Promise<T>): Promise<T | null> {
+export async function unlessMissing<T>(work: Promise<T>): Promise<T | null> {
   try {
     return await work;
   } catch (error) {
@@ -90,8 +77,9 @@ export function createNodeFiles(folders: NodeFolders): Files {
       );
       return hash.digest("hex");
     },
-    async freeBytes() {
-      const { bavail, bsize } = await fs.statfs(folders.home);
+    async freeBytes(folder: string = "") {
+      await fs.mkdir(at(folder), { recursive: true, mode: 0o700 });
+      const { bavail, bsize } = await fs.statfs(at(folder));
       return bavail * bsize;
     },
   };

@@ -19,7 +19,8 @@ export interface Files {
   remove(path: string): Promise<void>;
   /** Lower-case hex, read in parts. */
   sha256(path: string): Promise<string>;
-  freeBytes(): Promise<number>;
+  /** On a computer, the models may be on another disk than the diary. */
+  freeBytes(folder?: "models"): Promise<number>;
 }
 
 export interface FileEntry {

@@ -1,3 +1,3 @@
-import type { Health } from "./types";
+import { NO_HEALTH } from "./no-health";
 
-export const createBrowserHealth = (): Health => ({});
+export const createBrowserHealth = () => NO_HEALTH;

@@ -1,3 +1,3 @@
-import type { Health } from "./types";
+import { NO_HEALTH } from "./no-health";
 
-export const createNodeHealth = (): Health => ({});
+export const createNodeHealth = () => NO_HEALTH;

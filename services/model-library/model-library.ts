@@ -167,6 +167,11 @@ export function createModelLibrary(
       replacedBy: failure?.replacedBy ?? null,
       inUse,
       fits: fits(id),
+      isSpare:
+        stage === "absent" &&
+        catalogue.some(
+          (other) => other.nextInLine === id && other.family === family,
+        ),
     };
   }
 

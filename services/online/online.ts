@@ -1,12 +1,31 @@
-import type { DiaryRecord } from "@/models";
-
 import type { Core } from "../core";
+import type { Network, NetworkOptions } from "../network";
 
-export interface Online {
-  /** Null when the toggle is off. Never rejects. */
-  weatherFor(dayKey: string, records: DiaryRecord[]): Promise<unknown>;
-  /** Asks to remove a record's remote copy, if it has one. Never rejects. */
-  removeRemoteCopy(recordId: string): Promise<void>;
+import { createCloud } from "./cloud/cloud";
+import { createLookups, type LookupProvider } from "./lookups/lookups";
+import { createSync, type SyncProvider } from "./sync/sync";
+import { createWeather } from "./weather/weather";
+
+export interface OnlineOptions {
+  lookupProvider?: LookupProvider;
+  syncProvider?: SyncProvider;
 }
 
-export const createOnline = (_deps: Core) => ({}) as Online;
+export type Online = ReturnType<typeof createOnline>;
+
+/** The optional extras. Each is off until its switch is on. */
+export function createOnline(
+  deps: Core & { network: Network; options: OnlineOptions & NetworkOptions },
+) {
+  const { removeRemoteCopy, ...sync } = createSync(
+    deps,
+    deps.options.syncProvider,
+  );
+  return {
+    weatherFor: createWeather(deps),
+    cloud: createCloud(deps),
+    lookUp: createLookups(deps, deps.options.lookupProvider),
+    sync,
+    removeRemoteCopy,
+  };
+}

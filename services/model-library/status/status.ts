@@ -27,6 +27,8 @@ export interface ModelStatus {
   inUse: boolean;
   /** False where the device has too little memory for it. */
   fits: boolean;
+  /** True of a second source for another model, until it is needed. */
+  isSpare: boolean;
 }
 
 export interface LibraryStatus {
@@ -47,3 +49,16 @@ export const bestState = (models: ModelStatus[]): ModelState =>
   (["ready", "downloading", "error"] as const).find((state) =>
     models.some((model) => model.state === state),
   ) ?? "absent";
+
+/** The suggested models that are not on their way yet. */
+export const notStarted = ({ models, suggested }: LibraryStatus) =>
+  models.filter(
+    ({ id, state }) => suggested.includes(id) && state !== "downloading",
+  );
+
+export const bytesLeft = (models: ModelStatus[]) =>
+  models.reduce(
+    (sum, { state, downloadBytes, storedBytes }) =>
+      sum + (state === "ready" ? 0 : Math.max(0, downloadBytes - storedBytes)),
+    0,
+  );

@@ -1,0 +1,1 @@
+export { OnlineScreen as default } from "@/components/domain/online/OnlineScreen";

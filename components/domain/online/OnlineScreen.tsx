@@ -1,0 +1,85 @@
+import CloudSun from "lucide-react-native/icons/cloud-sun";
+import Globe from "lucide-react-native/icons/globe";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import Sparkles from "lucide-react-native/icons/sparkles";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "@/components/shared";
+import { Group, Notice, Section, SwitchRow, Text } from "@/components/ui";
+import { useAction, useDiary, useDiaryQuery, useSettings } from "@/hooks";
+
+import { CloudSettings } from "./CloudSettings";
+
+export function OnlineScreen() {
+  const { t } = useTranslation();
+  const { settings, online, device } = useDiary();
+  const { weather, cloudAI, cloudProvider, webLookups, cloudSync } =
+    useSettings();
+  const [update] = useAction(settings.update);
+  const [lacksLocation, setLacksLocation] = useState(false);
+  const [switchWeather] = useAction(async (on: boolean) => {
+    await settings.update({ weather: on });
+    setLacksLocation(on && !(await device.location.requestPermission()));
+  });
+  const { data: syncNote } = useDiaryQuery(
+    ["sync-note"],
+    ["settings"],
+    async () => online.sync.note(),
+  );
+
+  return (
+    <Screen title={t("online.title")}>
+      <Text variant="detail" tone="soft">
+        {t("online.intro")}
+      </Text>
+      <Section>
+        <Group>
+          <SwitchRow
+            icon={CloudSun}
+            title={t("online.weather.switch")}
+            subtitle={t("online.weather.about")}
+            checked={weather}
+            onChange={switchWeather}
+          />
+        </Group>
+        {weather && lacksLocation && (
+          <Notice tone="caution" text={t("online.weather.noLocation")} />
+        )}
+      </Section>
+      <Section>
+        <Group>
+          <SwitchRow
+            icon={Sparkles}
+            title={t("online.cloud.switch")}
+            subtitle={t("online.cloud.about")}
+            checked={cloudAI}
+            onChange={(on) =>
+              update({ cloudAI: on, cloudProvider: cloudProvider ?? "openai" })
+            }
+          />
+        </Group>
+        {cloudAI && <CloudSettings provider={cloudProvider ?? "openai"} />}
+      </Section>
+      <Section>
+        <Group>
+          <SwitchRow
+            icon={Globe}
+            title={t("online.lookups.switch")}
+            subtitle={t("online.lookups.about")}
+            checked={webLookups}
+            onChange={(on) => update({ webLookups: on })}
+          />
+          <SwitchRow
+            icon={RefreshCw}
+            title={t("online.sync.switch")}
+            subtitle={t("online.sync.about")}
+            checked={cloudSync}
+            onChange={(on) => update({ cloudSync: on })}
+          />
+        </Group>
+        {!!syncNote && <Notice tone="caution" text={syncNote} />}
+      </Section>
+    </Screen>
+  );
+}
