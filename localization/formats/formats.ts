@@ -81,7 +81,7 @@ function createFormats(language: InterfaceLanguage) {
     number: (value: number) => decimal.format(value),
     /** From a fraction of 1. */
     percent: (fraction: number) =>
-      percent.format(Math.floor(fraction * 100) / 100),
+      percent.format(Math.floor(fraction * 100 + 1e-6) / 100),
     /** In decimal units, as phones count storage. */
     size(bytes: number) {
       const step = bytes >= 999.5e6 ? 2 : bytes >= 999.5e3 ? 1 : 0;

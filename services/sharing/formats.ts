@@ -1,13 +1,14 @@
 import type { InterfaceLanguage } from "@/constants";
 import { i18n } from "@/localization";
 import { formatsFor } from "@/localization/formats/formats";
-import type {
-  DiaryRecord,
-  Gap,
-  Marker,
-  NoteItem,
-  Segment,
-  Speaker,
+import {
+  NOTE_KINDS,
+  type DiaryRecord,
+  type Gap,
+  type Marker,
+  type NoteItem,
+  type Segment,
+  type Speaker,
 } from "@/models";
 import { formatDuration } from "@/utils";
 
@@ -34,7 +35,6 @@ interface Notation {
   lineBreak: string;
 }
 
-const NOTE_KINDS = ["key_point", "decision", "todo"] as const;
 const oneLine = (text: string) => text.replace(/\s+/g, " ").trim();
 const labelsOf = ({ speakers }: RecordContents) =>
   new Map<string | null, string>(speakers.map(({ id, label }) => [id, label]));
@@ -84,7 +84,7 @@ function asDocument(contents: RecordContents, write: Notation): string {
       .filter((note) => note.kind === kind)
       .map(({ text, done }) => write.item(text, kind === "todo" ? done : null));
     return items.length
-      ? [write.heading(i18n.t(`record.notes.${kind}`)), items.join("\n")]
+      ? [write.heading(i18n.t(`notes.kind.${kind}`)), items.join("\n")]
       : [];
   });
   const transcript = transcriptRows(contents).map(blockOf).join("");

@@ -1,7 +1,8 @@
 import Languages from "lucide-react-native/icons/languages";
 import { useTranslation } from "react-i18next";
 
-import { Chip, Section } from "@/components/ui";
+import { Button, Chip, Notice, Section } from "@/components/ui";
+import { useAction, useDiary } from "@/hooks";
 import type { RecordView } from "@/services/timeline";
 
 import { FailureNotice, JobProgress, ModelNotice } from "./TextStatus";
@@ -19,6 +20,7 @@ export function TranscriptLabel({
   onToggle,
 }: Props) {
   const { t } = useTranslation();
+  const [retry] = useAction(useDiary().translation.retry);
   const hasForeignLines = translationStates.length > 0;
   const job = jobs.find(({ kind }) => kind === "translate");
 
@@ -32,6 +34,17 @@ export function TranscriptLabel({
       translationStates.includes("needs_model")
     )
       return <ModelNotice text={t("record.translation.needsModel")} />;
+    if (translationStates.includes("failed"))
+      return (
+        <Notice text={t("record.translation.someFailed")}>
+          <Button
+            small
+            kind="secondary"
+            label={t("record.translation.retry")}
+            onPress={() => retry(record.id)}
+          />
+        </Notice>
+      );
   }
 
   return (

@@ -15,6 +15,8 @@ import {
 import { useAction, useDiary, useFormat, useSettings } from "@/hooks";
 import { useSpeechLanguages } from "@/hooks/use-speech-languages/useSpeechLanguages";
 
+import { Corrections } from "./Corrections";
+
 export function LanguagesScreen() {
   const { t } = useTranslation();
   const format = useFormat();
@@ -53,6 +55,7 @@ export function LanguagesScreen() {
           />
         </Group>
       </Section>
+      <Corrections />
       {choosing && (
         <SpokenSheet
           onChange={(languages) => update({ spokenLangs: languages })}
