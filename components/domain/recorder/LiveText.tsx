@@ -37,7 +37,11 @@ export function LiveText({ recordId }: { recordId: string }) {
       <View style={styles.empty}>
         {data && (
           <Text variant="detail" tone="soft" center>
-            {t(`recorder.hint.${data.hasModel ? "listening" : "noModel"}`)}
+            {t(
+              data.hasModel
+                ? "recorder.hint.listening"
+                : "record.state.needsSpeechModel",
+            )}
           </Text>
         )}
       </View>
