@@ -4,7 +4,7 @@ module.exports = {
   modulePathIgnorePatterns: ["<rootDir>/(dist|.cache|ios|android)/"],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   transform: {
-    "\\.[jt]sx?$": [
+    "\\.tsx?$": [
       "@swc/jest",
       {
         jsc: { target: "es2022", parser: { syntax: "typescript" } },
@@ -13,8 +13,6 @@ module.exports = {
       },
     ],
   },
-  // It ships only as ES modules.
-  transformIgnorePatterns: ["/node_modules/(?!n2words/)"],
   // Without this, every Math call in a sample loop crosses the sandbox.
   sandboxInjectedGlobals: ["Math"],
   setupFilesAfterEnv: [

@@ -5,8 +5,13 @@ afterAll(() => globalThis.cleanUpTestDiaries?.());
 globalThis.Float32Array = require("node:vm").runInThisContext("Float32Array");
 
 // Node can `require` an ES module, and jest cannot.
-jest.mock("@/node_modules/eld/src/entries/static.extrasmall.js", () =>
-  process.getBuiltinModule("module").createRequire(__filename)(
-    "../node_modules/eld/src/entries/static.extrasmall.js",
+const nodeRequire = process
+  .getBuiltinModule("module")
+  .createRequire(__filename);
+for (const name of [
+  "../node_modules/eld/src/entries/static.extrasmall.js",
+  ...["en-US", "es-ES", "fr-FR", "de-DE", "pt-PT", "it-IT"].map(
+    (tag) => `n2words/${tag}`,
   ),
-);
+])
+  jest.doMock(name, () => nodeRequire(name));

@@ -1,0 +1,7 @@
+module.exports = (config) => ({
+  type: "watch-widget",
+  name: "VoiceDiaryComplication",
+  displayName: config.name,
+  bundleIdentifier: ".watch.complication",
+  deploymentTarget: "10.0",
+});
