@@ -2,20 +2,14 @@ const { spawnSync } = require("node:child_process");
 const { enableCompileCache } = require("node:module");
 const path = require("node:path");
 
+const { checkBundles } = require("./check-bundles");
+const { runTests } = require("./run-tests");
 const { bundled } = require("./setup/bundle");
 const { applyPatches } = require("./setup/dependencies");
-const { ROOT, run, tool } = require("./setup/shell");
+const { ROOT, run, say, tool } = require("./setup/shell");
 const { ensureWebBuild } = require("./setup/web-build");
 
 const node = (...args) => run(process.execPath, args);
-
-const jest = (args) =>
-  node(
-    "--experimental-vm-modules",
-    "--no-warnings",
-    "node_modules/jest/bin/jest.js",
-    ...args,
-  );
 
 function requireFfmpeg() {
   if (spawnSync("ffmpeg", ["-version"], { stdio: "ignore" }).status !== 0)
@@ -53,17 +47,19 @@ function runOnPhone(platform, args) {
 module.exports = {
   diary,
   start: (args) => diary(["app", ...args]),
-  jest,
   test(args) {
     requireFfmpeg();
     applyPatches();
     ensureWebBuild();
-    jest(args);
+    say("Getting the test models, if they are not cached…");
+    tool("tsx", ["scripts/get-test-models.ts"]);
+    runTests(args);
   },
   bench: (args) => tool("tsx", ["bench/run.ts", ...args]),
   lint: (args) => tool("eslint", ["--max-warnings=0", ...args]),
   typecheck: (args) => tool("tsc", ["--noEmit", ...args]),
   unused: (args) => tool("knip", args),
+  bundles: checkBundles,
   ios: (args) => runOnPhone("ios", args),
   android: (args) => runOnPhone("android", args),
 };

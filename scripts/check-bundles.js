@@ -1,0 +1,66 @@
+const fs = require("node:fs");
+const path = require("node:path");
+
+const { ROOT, tool } = require("./setup/shell");
+
+const OUTPUT = path.join(ROOT, "dist/phones");
+const PLATFORMS = ["ios", "android"];
+
+const NEEDED = [
+  "node_modules/@siteed/sherpa-onnx.rn/",
+  "node_modules/@siteed/audio-studio/",
+  "node_modules/llama.rn/",
+  "node_modules/paddleocr/",
+  "node_modules/expo-sqlite/",
+  "native/open-device.ts",
+];
+const BARRED = [
+  /^(desktop|e2e|bench|scripts|test-utils|native\/bridge)\//,
+  /^(?!node_modules).*(\.(test|web)\.tsx?|\/(node|browser)(-[\w-]+)?\.ts)$/,
+  /^node_modules\/(sherpa-onnx-node|node-llama-cpp|onnxruntime-node|sharp|fast-check)\//,
+];
+const TEST_ONLY_MODELS = /smollm|whisper-(base|tiny)/i;
+
+function faultsOf(platform) {
+  const [map] = fs.globSync(`${OUTPUT}/_expo/static/js/${platform}/*.map`);
+  const sources = JSON.parse(fs.readFileSync(map, "utf8")).sources.map(
+    (source) => source.replace(ROOT, "").replace(/^\//, ""),
+  );
+  const code = fs.readFileSync(map.replace(/\.map$/, ""), "latin1");
+  console.log(
+    `${platform}: ${sources.length} modules, ${(code.length / 1e6).toFixed(1)} MB`,
+  );
+  return [
+    ...NEEDED.filter(
+      (part) => !sources.some((source) => source.startsWith(part)),
+    ).map((part) => `lacks ${part}`),
+    ...sources
+      .filter((source) => BARRED.some((rule) => rule.test(source)))
+      .map((source) => `holds ${source}`),
+    ...(code.match(TEST_ONLY_MODELS)?.slice(0, 1) ?? []).map(
+      (name) => `names the test model ${name}`,
+    ),
+  ].map((fault) => `The ${platform} bundle ${fault}`);
+}
+
+/** Exports both phone bundles. Each must hold the phone's engines, and nothing of the computer's or the tests'. */
+function checkBundles() {
+  process.env.EXPO_OFFLINE = "1";
+  tool(
+    "expo",
+    [
+      "export",
+      ...PLATFORMS.flatMap((platform) => ["--platform", platform]),
+      ...["--source-maps", "--output-dir", OUTPUT],
+      // Hermes's compiler has no build for Linux on Arm.
+      ...(process.platform === "linux" && process.arch !== "x64"
+        ? ["--no-bytecode"]
+        : []),
+    ],
+    { stdio: ["ignore", "ignore", 2] },
+  );
+  const faults = PLATFORMS.flatMap(faultsOf);
+  if (faults.length) throw new Error(faults.join("\n"));
+}
+
+module.exports = { checkBundles };
