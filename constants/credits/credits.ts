@@ -16,6 +16,7 @@ export const CREDITS = {
     { title: "Lucide", licence: "ISC" },
     { title: "Unicode CLDR", licence: "Unicode License v3" },
     { title: "Adobe CMaps", licence: "BSD-3-Clause" },
+    { title: "GeoNames (geonames.org)", licence: "CC BY 4.0" },
     { title: "Open-Meteo", licence: "CC BY 4.0" },
   ],
   libraries: libraries as Record<string, string[]>,

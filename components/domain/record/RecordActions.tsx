@@ -101,9 +101,7 @@ export function RecordActions({
           title={t("record.setPlace")}
           label={t("record.place")}
           initial={record.placeLabel ?? ""}
-          onSave={(label) =>
-            diary.records.update(record.id, { placeLabel: label || null })
-          }
+          onSave={(label) => diary.places.rename(record.id, label)}
           onClose={close}
         />
       )}

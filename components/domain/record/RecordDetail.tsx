@@ -13,6 +13,7 @@ import {
 import { createPlayback } from "@/stores/playback/playback";
 import { space } from "@/theme";
 
+import { NotesPanel } from "../notes/notes-panel";
 import { SpeakerSheet } from "../speakers/SpeakerSheet";
 
 import { EditLineSheet } from "./EditLineSheet";
@@ -113,7 +114,9 @@ export function RecordDetail({ view, opening, loadAll }: Props) {
             <RecordHeading record={record} />
             <TextStatus view={view} />
             <MarkerList markers={view.markers} onPlay={playMarker} />
-            {/*NOTES*/}
+            {record.status === "ready" && view.segments.length > 0 && (
+              <NotesPanel recordId={record.id} onPlay={cursor.openSource} />
+            )}
             {view.segments.length > 0 && (
               <TranscriptLabel
                 view={view}

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import Clock from "lucide-react-native/icons/clock";
-import Download from "lucide-react-native/icons/download";
 import Mic from "lucide-react-native/icons/mic";
 import VolumeX from "lucide-react-native/icons/volume-x";
 import { useTranslation } from "react-i18next";
@@ -20,19 +19,7 @@ import type { Job } from "@/models";
 import { textStateOf, timeLeftMs, type RecordView } from "@/services/timeline";
 import { space } from "@/theme";
 
-export function ModelNotice({ text }: { text: string }) {
-  const { t } = useTranslation();
-  return (
-    <Notice icon={Download} text={text}>
-      <Button
-        small
-        kind="secondary"
-        label={t("record.openModels")}
-        onPress={() => router.push("/settings/models")}
-      />
-    </Notice>
-  );
-}
+import { NeedsDownload } from "../models/NeedsDownload";
 
 export function FailureNotice({
   recordId,
@@ -110,8 +97,9 @@ export function TextStatus({
         </Notice>
       );
     case "needsSpeechModel":
+      return <NeedsDownload job="speech" reason={text} />;
     case "needsPhotoModel":
-      return <ModelNotice text={text} />;
+      return <NeedsDownload job="photo" reason={text} />;
     case "queued":
       return <Notice icon={Clock} text={text} />;
     case "noSpeech":

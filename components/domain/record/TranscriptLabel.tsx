@@ -5,7 +5,9 @@ import { Button, Chip, Notice, Section } from "@/components/ui";
 import { useAction, useDiary } from "@/hooks";
 import type { RecordView } from "@/services/timeline";
 
-import { FailureNotice, JobProgress, ModelNotice } from "./TextStatus";
+import { NeedsDownload } from "../models/NeedsDownload";
+
+import { FailureNotice, JobProgress } from "./TextStatus";
 
 interface Props {
   view: RecordView;
@@ -33,7 +35,12 @@ export function TranscriptLabel({
       job?.waitingFor === "model" ||
       translationStates.includes("needs_model")
     )
-      return <ModelNotice text={t("record.translation.needsModel")} />;
+      return (
+        <NeedsDownload
+          job="translator"
+          reason={t("record.translation.needsModel")}
+        />
+      );
     if (translationStates.includes("failed"))
       return (
         <Notice text={t("record.translation.someFailed")}>

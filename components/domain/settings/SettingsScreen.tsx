@@ -30,9 +30,7 @@ export function SettingsScreen() {
   const diary = useDiary();
   const settings = useSettings();
   const [update] = useAction(diary.settings.update);
-  const [setPlaces] = useAction((places: boolean) =>
-    diary.settings.update({ places }),
-  );
+  const [setPlaces] = useAction(diary.places.setEnabled);
   const [choosingTheme, setChoosingTheme] = useState(false);
   const onOrOff = (on: boolean) => t(on ? "common.on" : "common.off");
   const usesOnline =
