@@ -7,7 +7,8 @@ import { pace } from "../pace/pace";
 
 import { readDictionary } from "./dictionary";
 import { detectorGraph, readerGraph } from "./graphs";
-import { readPicture, type Readers } from "./read-picture";
+import type { Readers } from "./read-line";
+import { readPicture } from "./read-picture";
 
 export interface PhotoAI {
   /** The picture's paragraphs, or none when it has no supported text. Null while the photo model is missing. */

@@ -1,5 +1,4 @@
-import { sizeWithin, type PhotoEngine, type Picture } from "@/native";
-import { asFloat32 } from "@/utils";
+import { sizeWithin, type Picture } from "@/native";
 
 import { languageScores } from "../../language";
 import { paragraphsOf } from "../layout/paragraphs";
@@ -7,37 +6,29 @@ import { inReadingOrder, type Run } from "../layout/reading-order";
 
 import { MAP_SHRINK } from "./graphs";
 import { cutOut, resized, type Area } from "./pixels";
+import {
+  HANGUL,
+  readLine,
+  SURE,
+  weightOf,
+  type Readers,
+  type Reading,
+} from "./read-line";
 import { textAreas } from "./text-areas";
 
 /** Enough for a full page of small print. */
 export const MOST_READ_PIXELS = 3_000_000;
 const MOST_DETECTED_PIXELS = 1_400_000;
 const DETECTOR_STEP = 32;
-const LINE_HEIGHT = 48;
-const WIDEST_LINE = 3200;
 /** The longest lines say which way up the text is, and whether it is Korean. */
 const LINES_TO_TRY = 3;
-const SURE = 0.9;
+const CLEAR = 0.95;
+const PLAINLY_UPRIGHT = 0.985;
 const LEAST_CONFIDENCE = 0.75;
+const LEAST_MEAN_CONFIDENCE = 0.85;
 
-export interface Readers {
-  engine: PhotoEngine;
-  /** By the name of the loaded model. */
-  dictionaries: { reader: string[]; koreanReader?: string[] };
-}
-
-interface Reading {
-  area: Area;
-  text: string;
-  confidence: number;
-}
-
-const HANGUL = /[\uac00-\ud7a3]/;
 const CJK = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7a3]/;
 
-/** More characters, read more surely, weigh more. */
-const weightOf = ({ text, confidence }: Reading) =>
-  text.length * confidence ** 4;
 const totalWeight = (readings: Reading[]) =>
   readings.reduce((sum, reading) => sum + weightOf(reading), 0);
 const flipped = (area: Area) => ({ ...area, angle: area.angle + Math.PI });
@@ -65,53 +56,20 @@ async function detect({ engine }: Readers, picture: Picture) {
   return textAreas(map, width / MAP_SHRINK, scale * MAP_SHRINK);
 }
 
-async function readArea(
-  { engine, dictionaries }: Readers,
+async function readAll(
+  readers: Readers,
   picture: Picture,
-  area: Area,
+  areas: Area[],
   mayBeKorean: boolean,
 ) {
-  const width = Math.max(
-    16,
-    Math.min(WIDEST_LINE, Math.round((LINE_HEIGHT * area.width) / area.height)),
-  );
-  const line = await cutOut(picture, area, width, LINE_HEIGHT);
-
-  async function readWith(
-    model: keyof Readers["dictionaries"],
-  ): Promise<Reading> {
-    const outputs = await engine.run(model, line);
-    const [indices, scores] = [
-      new Int32Array(new Uint8Array(outputs.indices).buffer),
-      asFloat32(outputs.scores),
-    ];
-    let [text, sum, count] = ["", 0, 0];
-    indices.forEach((index, step) => {
-      if (!index || index === indices[step - 1]) return;
-      const character = dictionaries[model]![index];
-      text += character;
-      if (character !== " ") [sum, count] = [sum + scores[step], count + 1];
-    });
-    return { area, text: text.trim(), confidence: count && sum / count };
-  }
-
-  const usual = await readWith("reader");
-  if (!dictionaries.koreanReader || (!mayBeKorean && usual.confidence >= SURE))
-    return usual;
-  const korean = await readWith("koreanReader");
-  return HANGUL.test(korean.text) && weightOf(korean) > weightOf(usual)
-    ? korean
-    : usual;
+  const readings: Reading[] = [];
+  for (const area of areas)
+    readings.push(await readLine(readers, picture, area, mayBeKorean));
+  return readings;
 }
 
 /** Reads lines that run the same way, after trying the longest of them both ways up. */
 async function readAlike(readers: Readers, picture: Picture, areas: Area[]) {
-  async function readAll(some: Area[], mayBeKorean: boolean) {
-    const readings: Reading[] = [];
-    for (const area of some)
-      readings.push(await readArea(readers, picture, area, mayBeKorean));
-    return readings;
-  }
   const sorted = [...areas].sort(
     (a, b) => b.width / b.height - a.width / a.height,
   );
@@ -119,16 +77,24 @@ async function readAlike(readers: Readers, picture: Picture, areas: Area[]) {
     sorted.slice(0, LINES_TO_TRY),
     sorted.slice(LINES_TO_TRY),
   ];
-  const [asFound, turned] = [
-    await readAll(tried, true),
-    await readAll(tried.map(flipped), true),
-  ];
+  const asFound = await readAll(readers, picture, tried, true);
+  const isClear = asFound.every(
+    ({ confidence }) => confidence >= PLAINLY_UPRIGHT,
+  );
+  const turned = isClear
+    ? []
+    : await readAll(readers, picture, tried.map(flipped), true);
   const isUpsideDown = totalWeight(turned) > 1.02 * totalWeight(asFound);
   const first = isUpsideDown ? turned : asFound;
   const hasKorean = first.some(({ text }) => HANGUL.test(text));
   return [
     ...first,
-    ...(await readAll(isUpsideDown ? rest.map(flipped) : rest, hasKorean)),
+    ...(await readAll(
+      readers,
+      picture,
+      isUpsideDown ? rest.map(flipped) : rest,
+      hasKorean,
+    )),
   ];
 }
 
@@ -150,22 +116,34 @@ function runsOf(readings: Reading[]): Run[] {
   });
 }
 
-const LEAST_WORDS_TO_JUDGE = 4;
+const LEAST_WORDS_TO_JUDGE = 6;
 const FOREIGN_LEAD = 0.15;
 
-/** The reader takes other alphabets for English, letter by letter, and spoils them. */
-function isSupported(sure: Reading[], all: Reading[]) {
-  const length = (readings: Reading[]) =>
-    readings.reduce((sum, { area }) => sum + area.width, 0);
-  const text = sure.map((reading) => reading.text).join(" ");
-  const hasClearWords = sure.some(
-    (line) =>
-      line.confidence >= 0.95 && /\p{L}{4}|[\u3040-\ud7a3]{2}/u.test(line.text),
+/** The reader takes other alphabets for English, letter by letter, but doubts them. Beside those, only clear lines are kept. */
+function trusted(readings: Reading[]): Reading[] {
+  const sum = (value: (reading: Reading) => number) =>
+    readings.reduce(
+      (total, reading) => total + value(reading) * reading.area.width,
+      0,
+    );
+  if (
+    sum(({ confidence }) => confidence) >=
+    LEAST_MEAN_CONFIDENCE * sum(() => 1)
+  )
+    return readings.filter(({ confidence }) => confidence >= LEAST_CONFIDENCE);
+  const hasWords = readings.some(
+    ({ text, confidence }) =>
+      confidence >= CLEAR && /\p{L}{4}|[\u3040-\ud7a3]{2}/u.test(text),
   );
-  if (!hasClearWords && length(sure) <= length(all) / 2) return false;
+  return hasWords
+    ? readings.filter(({ confidence }) => confidence >= SURE)
+    : [];
+}
+
+function isInSupportedLanguage(text: string) {
   if (
     CJK.test(text) ||
-    (text.match(/\p{L}{2,}/gu)?.length ?? 0) < LEAST_WORDS_TO_JUDGE
+    (text.match(/\p{L}{3,}/gu)?.length ?? 0) < LEAST_WORDS_TO_JUDGE
   )
     return true;
   const scores = languageScores(text);
@@ -186,23 +164,17 @@ export async function readPicture(
     picture = await resized(picture, picture.width >> 1, picture.height >> 1);
 
   const areas = await detect(readers, picture);
-  const groups: Reading[][] = [];
-  for (const isDownward of [false, true])
-    groups.push(
-      await readAlike(
-        readers,
-        picture,
-        areas.filter((area) => runsDownward(area) === isDownward),
-      ),
-    );
-  const sure = groups
-    .map((readings) =>
-      readings.filter(({ confidence }) => confidence >= LEAST_CONFIDENCE),
-    )
+  const paragraphs = [
+    await readAlike(
+      readers,
+      picture,
+      areas.filter((area) => !runsDownward(area)),
+    ),
+    await readAlike(readers, picture, areas.filter(runsDownward)),
+  ]
+    .map(trusted)
     .filter((readings) => readings.length)
-    .sort((a, b) => totalWeight(b) - totalWeight(a));
-  if (!isSupported(sure.flat(), groups.flat())) return [];
-  return sure.flatMap((readings) =>
-    paragraphsOf(inReadingOrder(runsOf(readings))),
-  );
+    .sort((a, b) => totalWeight(b) - totalWeight(a))
+    .flatMap((readings) => paragraphsOf(inReadingOrder(runsOf(readings))));
+  return isInSupportedLanguage(paragraphs.join(" ")) ? paragraphs : [];
 }

@@ -1,4 +1,4 @@
-import { UNKNOWN_LANGUAGE } from "@/constants";
+import { INTERFACE_LANGUAGE_CODES, UNKNOWN_LANGUAGE } from "@/constants";
 
 import { languageOfText, languageScores } from "../../language";
 import { eachPaced } from "../pace/pace";
@@ -26,11 +26,21 @@ const NOT_WORDS =
 const marginFor = (words: number) =>
   words <= 4 ? 0.2 : words <= 8 ? 0.1 : 0.04;
 const MOST_WORDS_TOO_FEW = 2;
+const MOST_WORDS_FOR_RARE = 5;
 
 const count = (text: string, pattern: RegExp) =>
   text.match(pattern)?.length ?? 0;
 const isLatin = (text: string) =>
   count(text, NOT_LATIN) <= count(text, LATIN_WORD);
+
+/** Initials and repeats, as in the cells of a table, say nothing more about a language. */
+const distinctWords = (text: string) =>
+  new Set(
+    text
+      .toLowerCase()
+      .match(LATIN_WORD)
+      ?.filter((word) => word.length > 1),
+  ).size;
 
 function surroundingsOf(
   sample: string,
@@ -46,10 +56,18 @@ function surroundingsOf(
 function languageOfLine(text: string, around: Surroundings | null): string {
   if (!around) return languageOfText(text);
   const latin = isLatin(text);
-  const words = latin ? count(text, LATIN_WORD) : text.split(" ").length;
+  const words = latin ? distinctWords(text) : text.split(" ").length;
   if (latin && words <= MOST_WORDS_TOO_FEW)
-    return words && around.isLatin ? around.lang : UNKNOWN_LANGUAGE;
-  if (latin !== around.isLatin) return languageOfText(text);
+    return text.search(LATIN_WORD) >= 0 && around.isLatin
+      ? around.lang
+      : UNKNOWN_LANGUAGE;
+  if (latin !== around.isLatin)
+    return languageOfText(
+      text,
+      latin && words <= MOST_WORDS_FOR_RARE
+        ? INTERFACE_LANGUAGE_CODES
+        : undefined,
+    );
   if (text.length <= LONGEST_JAPANESE_WITHOUT_KANA && HAN_ONLY.test(text))
     return around.lang === "ja" ? "ja" : "zh";
   const scores = languageScores(text);

@@ -1,4 +1,4 @@
-import type { DiaryRecord } from "@/models";
+import type { DiaryRecord, RecordType } from "@/models";
 
 import type { RecordAudio } from "../../audio";
 import type { Core, JobStep, StepOutcome } from "../../core";
@@ -32,6 +32,11 @@ export type ReadDeps = Core & ReaderDeps & { audio: RecordAudio };
 type Outcome = StepOutcome<ReadCursor>;
 
 const STEP_MS = 1000;
+const MEDIA_TYPES: RecordType[] = [
+  "import_audio",
+  "import_video",
+  "watch_voice",
+];
 
 export function createReadStep(deps: ReadDeps): JobStep<ReadCursor> {
   const { audio, files, lifecycle } = deps;
@@ -58,9 +63,10 @@ export function createReadStep(deps: ReadDeps): JobStep<ReadCursor> {
       const { hasVideo, createdAt } = await audio.probe(path);
       const type = hasVideo ? "import_video" : "import_audio";
       const madeAt = createdAt ? new Date(createdAt) : undefined;
-      await deps.database.write([
-        await refile(deps, record.id, { type, madeAt }, keepsTime),
-      ]);
+      if (record.type !== "watch_voice")
+        await deps.database.write([
+          await refile(deps, record.id, { type, madeAt }, keepsTime),
+        ]);
       if (!record.audioPath) await audio.decodeInto(record.id, path);
       await files.remove(path);
     }
@@ -125,8 +131,7 @@ export function createReadStep(deps: ReadDeps): JobStep<ReadCursor> {
 
   return async ({ record, cursor }) => {
     const from = cursor ?? firstCursor(true);
-    if (record.type === "import_audio" || record.type === "import_video")
-      return readMedia(record, from);
+    if (MEDIA_TYPES.includes(record.type)) return readMedia(record, from);
     let outcome: Outcome | undefined;
     try {
       return (outcome = await readParts(record, from));
