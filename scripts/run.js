@@ -7,14 +7,19 @@ const {
 } = require("./setup/node");
 const { say } = require("./setup/shell");
 
-async function main([task, ...args]) {
-  if (!nodeIsNewEnough()) return restartOnNewerNode();
-  settleOnThisNode();
-  ensureDependencies();
-  await require("./tasks")[task](args);
+async function runTask(task, args) {
+  try {
+    if (!nodeIsNewEnough()) return restartOnNewerNode();
+    settleOnThisNode();
+    ensureDependencies();
+    await require("./tasks")[task](args);
+  } catch (error) {
+    say(`voice-diary: ${error.message}`);
+    process.exit(1);
+  }
 }
 
-main(process.argv.slice(2)).catch((error) => {
-  say(`voice-diary: ${error.message}`);
-  process.exit(1);
-});
+if (require.main === module)
+  void runTask(process.argv[2], process.argv.slice(3));
+
+module.exports = { runTask };
