@@ -1,1 +1,2 @@
 export * from "./assistant";
+export { chatQuotesTable, chatTurnsTable } from "./history/history";

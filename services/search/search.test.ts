@@ -1,9 +1,7 @@
-import { readdirSync, readFileSync } from "node:fs";
-import path from "node:path";
-
 import fc from "fast-check";
 
 import { openTestDiary, storeRecord } from "@/test-utils/test-diary/test-diary";
+import { wordsOnDisk } from "@/test-utils/words-on-disk/words-on-disk";
 
 import { peopleTable, segmentsTable, speakersTable } from "../store";
 
@@ -17,12 +15,6 @@ const marked = (text, words) =>
   markMatches(text, phrasesOf(words))
     .map((part) => (part.isMatch ? `[${part.text}]` : part.text))
     .join("");
-const bytesIn = (home) =>
-  Buffer.concat(
-    readdirSync(home, { recursive: true, withFileTypes: true })
-      .filter((entry) => entry.isFile())
-      .map((entry) => readFileSync(path.join(entry.parentPath, entry.name))),
-  );
 const addNote = (diary, recordId, kind, text, segmentId) =>
   diary.database.write([
     {
@@ -260,10 +252,15 @@ test("acceptance check 11: a deleted or edited line leaves search and the bytes 
   ]);
   await diary.deletion.deleteRecord(doomed.record.id);
 
-  const bytes = bytesIn(diary.folders.home);
-  expect(bytes.includes("filler3x7")).toBe(true);
-  for (const word of ["ylophonist", "uokkas", "麒", "ombatish"])
-    expect([word, bytes.includes(word)]).toEqual([word, false]);
+  expect(
+    wordsOnDisk(diary.folders.home, [
+      "filler3x7",
+      "ylophonist",
+      "uokkas",
+      "麒",
+      "ombatish",
+    ]),
+  ).toEqual(["filler3x7"]);
   expect(await find(diary, "xylophonist")).toEqual([]);
   await diary.database.script(
     "INSERT INTO search_text (search_text) VALUES ('integrity-check')",

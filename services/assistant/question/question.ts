@@ -1,0 +1,199 @@
+import { baseLanguage } from "@/utils";
+
+import { languageScores } from "../../language";
+import { searchKey, termsOf, type PlacedTerm } from "../../search";
+import { stopWords } from "../../writer";
+import { readDays, type DaySpan } from "../dates/dates";
+
+import { ABOUT_ME, ASKING_WORDS, LEANS_BACK } from "./phrasing";
+
+const OWN_LANGUAGE_BONUS = 0.15;
+const MOST_KEYWORDS = 16;
+const INHERITED_WEIGHT = 0.7;
+const HIRAGANA = /[\u3041-\u3096]/;
+
+export interface Keyword {
+  /** One folded word, or one or two characters. */
+  terms: string[];
+  isWord: boolean;
+  weight: number;
+}
+
+export interface Question {
+  lang: string;
+  /** The question without its names and dates, which would drown its meaning. */
+  subject: string;
+  keywords: Keyword[];
+  /** The labels of the speakers that it names, and the words that name them. */
+  speakers: string[];
+  names: string[][];
+  isAboutMe: boolean;
+  days: DaySpan | null;
+}
+
+export interface Setting {
+  nativeLang: string;
+  todayKey: string;
+  /** Every speaker's label that is a name. */
+  labels: string[];
+}
+
+function languageOf(text: string, nativeLang: string) {
+  const own = baseLanguage(nativeLang);
+  const ranked = Object.entries(languageScores(text))
+    .filter(([lang]) => lang in ASKING_WORDS)
+    .map(([lang, score]) => ({
+      lang,
+      score: score + (lang === own ? OWN_LANGUAGE_BONUS : 0),
+    }))
+    .sort((a, b) => b.score - a.score);
+  return ranked[0]?.lang ?? own;
+}
+
+const fillerSets = new Map<string, Set<string>>();
+
+function fillersOf(lang: string) {
+  if (!fillerSets.has(lang))
+    fillerSets.set(
+      lang,
+      new Set(
+        [...stopWords(lang), ...ASKING_WORDS[lang].split(" ")].map((word) =>
+          searchKey(word).replaceAll(" ", ""),
+        ),
+      ),
+    );
+  return fillerSets.get(lang)!;
+}
+
+/** Where a label, or one word of it, stands in the question. */
+function findName(
+  text: string,
+  terms: PlacedTerm[],
+  label: string,
+  lang: string,
+) {
+  const whole = termsOf(label).filter(({ kind }) => kind !== "symbol");
+  const parts = whole.filter(
+    (term) => term.kind === "word" && term.text.length > 2,
+  );
+  for (const name of [whole, ...parts.map((part) => [part])]) {
+    const at = terms.findIndex((_, from) =>
+      name.every((term, step) => terms[from + step]?.text === term.text),
+    );
+    if (!name.length || at < 0) continue;
+    const { start } = terms[at];
+    const isCapitalized = at > 0 && text[start] !== text[start].toLowerCase();
+    // "Will" is a name only when it is written as one.
+    const isDoubtful = name.length === 1 && fillersOf(lang).has(name[0].text);
+    if (!isDoubtful || isCapitalized)
+      return { label, terms: terms.slice(at, at + name.length) };
+  }
+  return null;
+}
+
+/** Words, and pairs of characters where words have no spaces. Hiragana spell Japanese grammar, and are left out. */
+function keywordsOf(text: string, lang: string): Keyword[] {
+  const fillers = fillersOf(lang);
+  const found: string[][] = [];
+  const words = new Set<string>();
+  let run: string[] = [];
+  function endRun() {
+    // A Korean word starts with its stem.
+    if (lang === "ko") run = run.slice(0, run.length > 3 ? 3 : 2);
+    if (lang === "ko" && fillers.has(run.slice(0, 2).join(""))) run = [];
+    if (run.length === 1) found.push(run);
+    for (let at = 1; at < run.length; at++) found.push([run[at - 1], run[at]]);
+    run = [];
+  }
+  for (const { text: term, kind, start } of termsOf(text)) {
+    const isGrammar =
+      HIRAGANA.test(text[start]) || (lang === "ja" && fillers.has(term));
+    if (kind === "character" && !isGrammar) run.push(term);
+    else endRun();
+    if (kind === "word" && /..|\d/.test(term) && !fillers.has(term))
+      words.add(term);
+  }
+  endRun();
+  const pairs = found.filter(
+    (terms) =>
+      !fillers.has(terms.join("")) &&
+      (lang !== "zh" || !terms.every((term) => fillers.has(term))),
+  );
+  return [
+    ...[...words].map((word) => ({ terms: [word], isWord: true, weight: 1 })),
+    ...pairs.map((terms) => ({
+      terms,
+      isWord: false,
+      // Such a pair more often straddles two words than spells one.
+      weight:
+        lang === "zh" && terms.some((term) => fillers.has(term)) ? 0.3 : 1,
+    })),
+  ].slice(0, MOST_KEYWORDS);
+}
+
+function readQuestion(
+  text: string,
+  { nativeLang, todayKey, labels }: Setting,
+): Question {
+  const lang = languageOf(text, nativeLang);
+  const terms = termsOf(text);
+  const matches = labels.flatMap(
+    (label) => findName(text, terms, label, lang) ?? [],
+  );
+  // "Anna Berg" does not also name Anna Cole.
+  const named = matches.filter(
+    (one) =>
+      !matches.some(
+        (other) =>
+          other.terms.length > one.terms.length &&
+          other.terms.includes(one.terms[0]),
+      ),
+  );
+  let subject = text;
+  for (const { start, end } of named.flatMap((name) => name.terms))
+    subject =
+      subject.slice(0, start) + "\0".repeat(end - start) + subject.slice(end);
+  subject = subject.replace(/\0+(?:['’]s\b)?/g, " ");
+  const date = readDays(subject, lang, todayKey);
+  if (date) subject = subject.replace(date.words, " ");
+  return {
+    lang,
+    subject: subject.replace(/\s+/g, " ").trim(),
+    keywords: keywordsOf(subject, lang),
+    speakers: named.map(({ label }) => label),
+    names: named.map((name) => name.terms.map((term) => term.text)),
+    isAboutMe: ABOUT_ME.test(text),
+    days: date?.days ?? null,
+  };
+}
+
+function followUp(before: Question, now: Question): Question {
+  const who = now.speakers.length || now.isAboutMe ? now : before;
+  const weight = now.keywords.length ? INHERITED_WEIGHT : 1;
+  return {
+    ...who,
+    lang: now.lang,
+    subject: now.keywords.length
+      ? `${before.subject} ${now.subject}`
+      : before.subject,
+    keywords: [
+      ...now.keywords,
+      ...before.keywords.map((keyword) => ({
+        ...keyword,
+        weight: keyword.weight * weight,
+      })),
+    ].slice(0, MOST_KEYWORDS),
+    days: now.days ?? before.days,
+  };
+}
+
+/** Reads the last of a chat's questions. One that leans on those before it takes from them what it leaves out. */
+export function understand(questions: string[], setting: Setting): Question {
+  const text = questions[questions.length - 1];
+  const now = readQuestion(text, setting);
+  const isWhole = now.speakers.length > 0 && now.keywords.length > 1;
+  const isBare = !now.keywords.length && !now.speakers.length && !now.days;
+  return questions.length > 1 && !isWhole && (isBare || LEANS_BACK.test(text))
+    ? followUp(understand(questions.slice(0, -1), setting), now)
+    : now;
+}

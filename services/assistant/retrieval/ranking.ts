@@ -1,0 +1,106 @@
+import type { DaySpan } from "../dates/dates";
+import type { Question } from "../question/question";
+
+import type { Line } from "./candidates";
+
+const DAY_MS = 86_400_000;
+
+/** A line with how well it answers by itself. */
+export interface MeasuredLine extends Line {
+  /** The share of the question that it holds, by keyword. */
+  shares: number[];
+  titleShares: number[];
+  cosine: number;
+}
+
+/** What each sign that a line answers the question counts for: fitted on one LoCoMo conversation, and rounded. */
+const WEIGHTS = {
+  words: 3,
+  wordsNearby: 4.5,
+  wordsOfPrompt: 1.5,
+  meaning: 4.5,
+  meaningBefore: 1,
+  meaningAfter: 1.5,
+  meaningOfPrompt: 1.5,
+  speaker: 3,
+  mention: 1,
+  day: 4,
+  fullness: 1.5,
+  asks: -1.5,
+};
+
+export type Signs = Record<keyof typeof WEIGHTS, number>;
+
+export interface RankedLine {
+  line: MeasuredLine;
+  signs: Signs;
+  score: number;
+}
+
+const sum = (values: number[]) => values.reduce((a, b) => a + b, 0);
+const isQuestion = (line?: Line) => /[?？]\s*$/.test(line?.text ?? "");
+
+/** 1 on the days named. People speak of things for days afterward, and a little beforehand. */
+export function nearnessInTime(dayKey: string, days: DaySpan | null) {
+  if (!days) return 0;
+  const [day, from, to] = [dayKey, days.from, days.to].map(
+    (key) => Date.parse(key) / DAY_MS,
+  );
+  if (day > to) return 0.7 * 0.5 ** ((day - to) / 7);
+  return day < from ? 0.5 ** (from - day) : 1;
+}
+
+export function signsOf(
+  line: MeasuredLine,
+  lines: Map<number, MeasuredLine>,
+  question: Question,
+): Signs {
+  const [before, after] = [line.before, line.after].map((seq) =>
+    lines.get(seq!),
+  );
+  const around = [
+    before,
+    after,
+    lines.get(before?.before as number),
+    lines.get(after?.after as number),
+  ];
+  const prompt = isQuestion(before) ? before : undefined;
+  return {
+    words: sum(line.shares),
+    // A keyword that the line lacks may have been said just before or after it.
+    wordsNearby: sum(
+      line.shares.map((own, at) =>
+        Math.max(
+          own,
+          line.titleShares[at],
+          ...around.map((other) => other?.shares[at] ?? 0),
+        ),
+      ),
+    ),
+    wordsOfPrompt: sum(prompt?.shares ?? []),
+    meaning: line.cosine,
+    meaningBefore: before?.cosine ?? line.cosine / 2,
+    meaningAfter: after?.cosine ?? line.cosine / 2,
+    meaningOfPrompt: prompt?.cosine ?? 0,
+    speaker: question.speakers.includes(line.speaker!)
+      ? 1
+      : question.isAboutMe && line.isMe
+        ? 0.3
+        : 0,
+    mention: Number(
+      question.names.some((name) =>
+        ` ${line.terms} `.includes(` ${name.join(" ")} `),
+      ),
+    ),
+    day: nearnessInTime(line.dayKey, question.days),
+    fullness: Math.log(Math.min(300, line.terms.length + 20)),
+    asks: Number(isQuestion(line)),
+  };
+}
+
+export const scoreOf = (signs: Signs) =>
+  sum(
+    Object.entries(WEIGHTS).map(
+      ([sign, weight]) => signs[sign as keyof Signs] * weight,
+    ),
+  );

@@ -1,0 +1,82 @@
+import type { Database } from "@/native";
+
+import { anyOf, quoted, stemOf, type Search } from "../../search";
+import type { Keyword, Question } from "../question/question";
+
+// BM25's constants. The usual length is that of a spoken sentence or two.
+const SATURATION = 1.2;
+const LENGTH_PULL = 0.4;
+const USUAL_LENGTH = 120;
+
+export type WordEvidence = Awaited<ReturnType<typeof weighKeywords>>;
+
+/** Looks up each keyword's forms in the diary, and how rare it is there. */
+export async function weighKeywords(
+  { database, search }: { database: Database; search: Search },
+  { keywords, lang }: Question,
+) {
+  const stem = (word: string) => stemOf(word, lang);
+
+  async function formsOf({ terms, isWord }: Keyword) {
+    if (!isWord) return [terms.join(" ")];
+    const [word] = terms;
+    const root = stem(word);
+    // A stem may respell the word's end, as "studi" does for "study".
+    const beginning = root.length > 3 ? root.replace(/[ie]$/, "") : root;
+    const relatives =
+      (await search.index.completions(beginning)) ??
+      (await search.index.completions(word)) ??
+      [];
+    return [
+      ...new Set([
+        word,
+        root,
+        ...relatives.filter((other) => stem(other) === root),
+      ]),
+    ];
+  }
+
+  const countOf = async (sql: string, params: string[] = []) =>
+    (
+      await database.query<{ count: number }>(
+        `SELECT count(*) AS count FROM ${sql}`,
+        params,
+      )
+    )[0].count;
+
+  const total = await countOf("search_entries");
+  const weighed: { needles: string[]; match: string; weight: number }[] = [];
+  for (const keyword of keywords) {
+    const forms = await formsOf(keyword);
+    const match = anyOf(forms.map((form) => quoted([form])));
+    const count = Math.max(
+      1,
+      await countOf("search_text WHERE search_text MATCH ?", [match]),
+    );
+    weighed.push({
+      needles: forms.map((form) => ` ${form} `),
+      match,
+      weight: keyword.weight * Math.log(1 + (total + 1) / count),
+    });
+  }
+  const whole = weighed.reduce((sum, { weight }) => sum + weight, 0);
+
+  return {
+    /** The FTS5 query for text with any keyword. */
+    match: weighed.map(({ match }) => match).join(" OR "),
+    /** For each keyword, the share of the question that a line's indexed terms give through it. */
+    sharesIn(terms: string): number[] {
+      const padded = ` ${terms} `;
+      const damping =
+        SATURATION *
+        (1 - LENGTH_PULL + (LENGTH_PULL * terms.length) / USUAL_LENGTH);
+      return weighed.map(({ needles, weight }) => {
+        let count = 0;
+        for (const needle of needles) count += padded.split(needle).length - 1;
+        return (
+          ((weight / whole) * count * (SATURATION + 1)) / (count + damping)
+        );
+      });
+    },
+  };
+}
