@@ -8,7 +8,7 @@ import { AndroidConfig } from "expo/config-plugins";
 
 import { expo } from "@/app.json";
 import { INTERFACE_LANGUAGE_CODES } from "@/constants";
-import { dependencies } from "@/package.json";
+import { SHIPPED_PACKAGES } from "@/scripts/shipped-packages";
 import { temporaryFolder } from "@/test-utils/test-diary/test-diary";
 
 const ROOT = path.join(__dirname, "..");
@@ -178,7 +178,7 @@ test("the watch's and the shortcuts' texts come in every interface language", ()
 
 test("Android's permissions, with those that the libraries bring, are exactly the allow-list in app.json", () => {
   const libraries = [
-    ...Object.keys(dependencies).map((name) => `node_modules/${name}`),
+    ...SHIPPED_PACKAGES.map((name) => `node_modules/${name}`),
     ...fs.globSync("modules/*", { cwd: copy }),
   ];
   const brought = libraries
@@ -237,3 +237,19 @@ test("Android has the widget and the shortcut, and no other app can start their 
     );
   }
 });
+
+test.each(["ios", "android"])(
+  "the engines are linked into the %s app",
+  (platform) => {
+    const autolinking =
+      "node_modules/expo-modules-autolinking/bin/expo-modules-autolinking.js";
+    const linked = execFileSync(
+      process.execPath,
+      [autolinking, "react-native-config", "--json", "--platform", platform],
+      { cwd: ROOT },
+    );
+    expect(Object.keys(JSON.parse(linked).dependencies)).toEqual(
+      expect.arrayContaining(["llama.rn", "@siteed/sherpa-onnx.rn"]),
+    );
+  },
+);
