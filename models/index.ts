@@ -1,4 +1,5 @@
 export * from "./chat-turn/chat-turn";
+export * from "./health-figures/health-figures";
 export * from "./installed-model/installed-model";
 export * from "./job/job";
 export * from "./note/note";
@@ -7,4 +8,5 @@ export * from "./record/record";
 export * from "./segment/segment";
 export * from "./settings/settings";
 export * from "./speaker/speaker";
+export * from "./weather/weather";
 export * from "./word/word";

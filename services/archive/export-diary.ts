@@ -13,6 +13,7 @@ import {
   type Core,
 } from "../core";
 import type { Notes } from "../notes";
+import { readContents, recordAsMarkdown, titleForFile } from "../sharing";
 
 import { filesUnder } from "./folder-files";
 import {
@@ -48,7 +49,7 @@ function folderOf(
   { id, title, dayKey, createdAt, timeZone }: DiaryRecord,
   taken: Set<string>,
 ): string {
-  const name = `${dayKey}/${format(new TZDate(createdAt, timeZone), "HHmm")} ${title}`;
+  const name = `${dayKey}/${format(new TZDate(createdAt, timeZone), "HHmm")} ${titleForFile(title)}`;
   const short = `${name} ${id.slice(0, 8)}`;
   const folder = taken.has(short) ? `${name} ${id}` : short;
   taken.add(folder);
@@ -137,7 +138,11 @@ export async function exportDiary(
         toJson({ record, ...rows, jobs }),
         madeAt,
       );
-      await addText(`${folder}/${TRANSCRIPT_FILE}`, "", madeAt);
+      await addText(
+        `${folder}/${TRANSCRIPT_FILE}`,
+        recordAsMarkdown(await readContents(deps, record)),
+        madeAt,
+      );
       for (const { path, bytes } of await filesUnder(
         files,
         recordFolder(record.id),

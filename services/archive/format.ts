@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { INTERFACE_LANGUAGE_CODES } from "@/constants";
+
 export const FORMAT_NAME = "voice-diary";
 export const FORMAT_VERSION = 1;
 
@@ -28,6 +30,17 @@ export const manifestSchema = manifestHeadSchema.extend({
     z.string(),
     z.object({ bytes: z.number().int().nonnegative(), sha256: z.string() }),
   ),
+});
+
+const language = z.enum(INTERFACE_LANGUAGE_CODES);
+
+/** The only settings in an export. Online extras are never switched on by a restore. */
+export const languagesSchema = z.object({
+  languages: z.object({
+    uiLang: language,
+    nativeLang: language,
+    spokenLangs: z.array(z.string()),
+  }),
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;

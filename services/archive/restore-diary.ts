@@ -1,6 +1,5 @@
-import type { Person } from "@/models";
-import type { Statement } from "@/native";
-import { breathe } from "@/utils";
+import type { JobKind, Person } from "@/models";
+import { breathe, messageOf } from "@/utils";
 
 import { queueJobs, recordFolder, type Core } from "../core";
 import { personNamed, type Speakers } from "../speakers";
@@ -10,14 +9,15 @@ import { filesUnder } from "./folder-files";
 import {
   DIARY_FILE,
   FILES_FOLDER,
+  languagesSchema,
   RECORD_FILE,
   TRANSCRIPT_FILE,
   type Manifest,
   type OnProgress,
 } from "./format";
-import { DIARY_PARTS, PEOPLE, RECORD_PARTS } from "./parts";
+import { DIARY_PARTS, fittingRows, PEOPLE, RECORD_PARTS } from "./parts";
 import { parseRecordFile } from "./record-file";
-import { partsSchema, type Rows } from "./rows";
+import { partsSchema } from "./rows";
 import { requireSpace } from "./space";
 import {
   altered,
@@ -68,6 +68,7 @@ async function stageRecord(
   { database, files }: Core,
   { id, folder }: Listed,
   people: Map<unknown, Person>,
+  newJobs: JobKind[],
 ) {
   const name = `${folder}/${RECORD_FILE}`;
   const content = parseRecordFile(
@@ -80,18 +81,29 @@ async function stageRecord(
     const person = people.get(row.personId);
     if (person) Object.assign(row, { personId: person.id, label: person.name });
   }
-  // Unfinished jobs start again, and the search index is not in the export.
+  // Unfinished and failed jobs start again.
   const status =
     record.status === "ready" || record.status === "recording"
       ? record.status
       : "queued";
-  await database.write([
-    recordsTable.insert({ ...record, status, errorText: null, deleted: true }),
-    ...RECORD_PARTS.flatMap(({ key, table }) =>
-      rows[key].map((row) => table.insert(row)),
-    ),
-    ...queueJobs(id, [...new Set([...jobs, "index" as const])]),
-  ]);
+  await database
+    .write([
+      recordsTable.insert({
+        ...record,
+        status,
+        errorText: null,
+        deleted: true,
+      }),
+      ...RECORD_PARTS.flatMap(({ key, table }) =>
+        rows[key].map((row) => table.insert(row)),
+      ),
+      ...queueJobs(id, [...jobs, ...newJobs]),
+    ])
+    .catch((error: unknown) =>
+      Promise.reject(
+        /constraint/i.test(messageOf(error)) ? altered(name) : error,
+      ),
+    );
   const from = unpacked(`${id}/${FILES_FOLDER}`);
   for (const { path } of await filesUnder(files, from))
     await files.move(`${from}/${path}`, `${recordFolder(id)}/${path}`);
@@ -103,11 +115,22 @@ async function storeUnpacked(
   wanted: Listed[],
   onProgress?: OnProgress,
 ) {
-  const { database, files, purge } = deps;
-  const { data: rows } = partsSchema([PEOPLE, ...DIARY_PARTS]).safeParse(
-    await readJson(files, unpacked(DIARY_FILE), DIARY_FILE),
-  );
-  if (!rows) throw altered(DIARY_FILE);
+  const { database, files, settings, purge } = deps;
+  const json = await readJson(files, unpacked(DIARY_FILE), DIARY_FILE);
+  const { data: rows } = partsSchema([PEOPLE, ...DIARY_PARTS]).safeParse(json);
+  const languages = languagesSchema.safeParse(json).data?.languages;
+  if (!rows || !languages) throw altered(DIARY_FILE);
+
+  const isUnused =
+    !settings.get().onboarded &&
+    !(await database.query("SELECT 1 FROM records LIMIT 1")).length;
+  if (isUnused) await settings.update(languages);
+  // The search index is not in the export.
+  const newJobs: JobKind[] =
+    languages.nativeLang === settings.get().nativeLang
+      ? ["index"]
+      : ["translate", "index"];
+
   const { known, added } = await mergePeople(
     deps,
     rows.people as unknown as Person[],
@@ -116,15 +139,18 @@ async function storeUnpacked(
   let segments = 0;
   try {
     for (const [index, listed] of wanted.entries()) {
-      segments += await stageRecord(deps, listed, known);
+      segments += await stageRecord(deps, listed, known, newJobs);
       onProgress?.(
         UNPACKING_SHARE + ((1 - UNPACKING_SHARE) * index) / wanted.length,
       );
       await breathe();
     }
+    const fitting = await fittingRows(database, rows);
     await database.write([
       ...wanted.map(({ id }) => recordsTable.update(id, { deleted: false })),
-      ...diaryRows(rows),
+      ...DIARY_PARTS.flatMap(({ key, table }) =>
+        fitting[key].map((row) => table.insert(row, "ON CONFLICT DO NOTHING")),
+      ),
     ]);
   } catch (error) {
     await purge();
@@ -133,11 +159,6 @@ async function storeUnpacked(
   }
   return { segments, people: added.length };
 }
-
-const diaryRows = (rows: Rows): Statement[] =>
-  DIARY_PARTS.flatMap(({ key, table }) =>
-    rows[key].map((row) => table.insert(row, "ON CONFLICT DO NOTHING")),
-  );
 
 /** Adds what the diary lacks, and changes nothing that it has. Either all of that is restored, or none. */
 export async function restoreDiary(

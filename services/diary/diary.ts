@@ -13,7 +13,7 @@ import { createMeaning } from "../meaning";
 import { createModelLibrary, type ModelOptions } from "../model-library";
 import { createNetwork, type NetworkOptions } from "../network";
 import { createNotes, createNotesAI } from "../notes";
-import { createOnline } from "../online";
+import { createOnline, type OnlineOptions } from "../online";
 import { createPlaces } from "../places";
 import { createRecaps } from "../recap";
 import { createRecorder } from "../recorder";
@@ -28,7 +28,8 @@ import { createWordBook } from "../words";
 import { createWriter } from "../writer";
 
 export type DiaryOptions = ModelOptions &
-  NetworkOptions & { ai?: Partial<LocalAI> };
+  NetworkOptions &
+  OnlineOptions & { ai?: Partial<LocalAI> };
 
 export type Diary = Awaited<ReturnType<typeof openDiary>>;
 
