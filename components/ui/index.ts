@@ -13,5 +13,6 @@ export * from "./sheet/ExplainerSheet";
 export * from "./sheet/OptionSheet";
 export * from "./sheet/Sheet";
 export * from "./sheet/TextSheet";
+export * from "./tabs/Tabs";
 export * from "./tappable/Tappable";
 export * from "./text/Text";

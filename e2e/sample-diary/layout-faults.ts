@@ -22,7 +22,7 @@ const FIND_FAULTS = String.raw`(() => {
       if (new Set([...range.getClientRects()].map(({ top }) => Math.round(top))).size > 1) say("broken inside a word");
     }
   }
-  for (const control of document.querySelectorAll("button, input, [role=button], [role=link], [role=switch], [role=radio], [role=checkbox], [role=menuitem], [role=slider]")) {
+  for (const control of document.querySelectorAll("button, input, [role=button], [role=link], [role=switch], [role=radio], [role=checkbox], [role=menuitem], [role=tab], [role=slider]")) {
     const { width, height } = control.getBoundingClientRect();
     if (isShown(control) && Math.min(width, height) < 43.5) faults.push("under 44 points: " + (control.ariaLabel ?? control.textContent).slice(0, 60));
   }

@@ -20,8 +20,8 @@ interface Props {
   view: RecordView;
   playback: Playback;
   onPlay: () => void;
-  /** The transcript should go to where the player is. */
   onMove: () => void;
+  onLocate: () => void;
 }
 
 export function PlayerDock({
@@ -29,6 +29,7 @@ export function PlayerDock({
   playback,
   onPlay,
   onMove,
+  onLocate,
 }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -101,7 +102,7 @@ export function PlayerDock({
               size={20}
               tone="soft"
               label={t("record.player.locate")}
-              onPress={onMove}
+              onPress={onLocate}
             />
           )}
         </View>

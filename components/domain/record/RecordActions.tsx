@@ -101,7 +101,11 @@ export function RecordActions({
           title={t("record.setPlace")}
           label={t("record.place")}
           initial={record.placeLabel ?? ""}
-          onSave={(label) => diary.places.rename(record.id, label)}
+          onSave={(label) =>
+            label
+              ? diary.places.rename(record.id, label)
+              : diary.records.update(record.id, { placeLabel: null })
+          }
           onClose={close}
         />
       )}

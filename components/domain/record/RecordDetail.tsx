@@ -1,6 +1,5 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { ListScreen } from "@/components/shared";
 import { useDiary } from "@/hooks";
@@ -11,20 +10,15 @@ import {
   type TranscriptRow,
 } from "@/services/timeline";
 import { createPlayback } from "@/stores/playback/playback";
-import { space } from "@/theme";
 
-import { NotesPanel } from "../notes/notes-panel";
 import { SpeakerSheet } from "../speakers/SpeakerSheet";
 
 import { EditLineSheet } from "./EditLineSheet";
 import { EventRow } from "./EventRow";
 import { LineRow } from "./LineRow";
-import { MarkerList } from "./MarkerList";
 import { PlayerDock } from "./PlayerDock";
 import { RecordActions } from "./RecordActions";
-import { RecordHeading } from "./RecordHeading";
-import { TextStatus } from "./TextStatus";
-import { TranscriptLabel } from "./TranscriptLabel";
+import { canHaveNotes, RecordTop, type RecordTab } from "./RecordTop";
 import { useLineCursor, type Opening } from "./useLineCursor";
 
 const HEADING_HEIGHT = 44;
@@ -41,7 +35,12 @@ export function RecordDetail({ view, opening, loadAll }: Props) {
   const { record, speakers } = view;
   const diary = useDiary();
   const [playback] = useState(() => createPlayback(diary, record.id));
-  const rows = useMemo(() => transcriptRows(view), [view]);
+  const [chosenTab, setTab] = useState<RecordTab>("lines");
+  const tab = canHaveNotes(view) ? chosenTab : "lines";
+  const rows = useMemo(
+    () => (tab === "lines" ? transcriptRows(view) : []),
+    [view, tab],
+  );
   const { list, ...cursor } = useLineCursor({
     view,
     rows,
@@ -62,6 +61,17 @@ export function RecordDetail({ view, opening, loadAll }: Props) {
   function playMarker(atMs: number) {
     loadAll();
     void playback.playFrom(atMs);
+  }
+
+  // With audio, a note plays in place. Without, its source comes into view.
+  function openSource(segmentId: string) {
+    if (!record.audioPath) setTab("lines");
+    cursor.pick(segmentId, { scroll: !record.audioPath });
+  }
+
+  function locate() {
+    setTab("lines");
+    cursor.showSpoken();
   }
 
   function renderRow({ item: row }: { item: TranscriptRow }) {
@@ -95,6 +105,7 @@ export function RecordDetail({ view, opening, loadAll }: Props) {
               playback={playback}
               onPlay={loadAll}
               onMove={cursor.showSpoken}
+              onLocate={locate}
             />
           )
         }
@@ -110,21 +121,15 @@ export function RecordDetail({ view, opening, loadAll }: Props) {
           setPastHeading(nativeEvent.contentOffset.y > HEADING_HEIGHT)
         }
         ListHeaderComponent={
-          <View style={styles.header}>
-            <RecordHeading record={record} />
-            <TextStatus view={view} />
-            <MarkerList markers={view.markers} onPlay={playMarker} />
-            {record.status === "ready" && view.segments.length > 0 && (
-              <NotesPanel recordId={record.id} onPlay={cursor.openSource} />
-            )}
-            {view.segments.length > 0 && (
-              <TranscriptLabel
-                view={view}
-                translated={translated}
-                onToggle={setTranslated}
-              />
-            )}
-          </View>
+          <RecordTop
+            view={view}
+            tab={tab}
+            translated={translated}
+            onTab={setTab}
+            onTranslated={setTranslated}
+            onMarker={playMarker}
+            onNote={openSource}
+          />
         }
       />
       {sheet?.kind === "edit" && (
@@ -144,7 +149,3 @@ export function RecordDetail({ view, opening, loadAll }: Props) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: space.lg, paddingBottom: space.sm },
-});

@@ -115,15 +115,9 @@ export function useLineCursor({
     /** The line last tapped. It keeps its Edit button while playback moves on. */
     pickedId,
     onLoad: () => setLaidOut(true),
-    /** A tap on a line of the transcript. */
-    pick(segmentId: string) {
+    pick(segmentId: string, { scroll = false } = {}) {
       setPickedId(segmentId);
-      ask({ line: { segmentId, play: true }, scroll: false });
-    },
-    /** A tap on a note. With audio it plays in place; without, its source comes into view. */
-    openSource(segmentId: string) {
-      setPickedId(segmentId);
-      ask({ line: { segmentId, play: true }, scroll: !hasAudio });
+      ask({ line: { segmentId, play: true }, scroll });
     },
     showSpoken: () => ask({ scroll: true }),
   };
