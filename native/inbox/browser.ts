@@ -1,5 +1,5 @@
 import type { Files } from "../files/types";
 
-import type { Inbox } from "./types";
+import { EMPTY_INBOX } from "./types";
 
-export const createBrowserInbox = (_files: Files): Inbox => ({});
+export const createBrowserInbox = (_files: Files) => EMPTY_INBOX;

@@ -1,3 +1,3 @@
-import type { Inbox } from "./types";
+import { EMPTY_INBOX } from "./types";
 
-export const createNodeInbox = (): Inbox => ({});
+export const createNodeInbox = () => EMPTY_INBOX;

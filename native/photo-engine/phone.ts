@@ -1,3 +1,4 @@
+import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
 import type { OnnxSession } from "@siteed/sherpa-onnx.rn";
 import { File } from "expo-file-system";
 import {
@@ -24,8 +25,6 @@ import {
 const STRIP_PIXELS = 64_000;
 /** A multiple of 3, so that the pieces' Base64 can be joined. */
 const BASE64_SLICE = 3 * 2 ** 16;
-
-const base64 = (): typeof import("base64-js") => require("base64-js");
 
 async function render(context: ImageManipulatorContext): Promise<ImageRef> {
   try {
@@ -59,13 +58,11 @@ async function jpegOf(image: ImageRef, compress: number) {
   }
 }
 
-async function toBase64(bytes: Uint8Array) {
+async function encoded(bytes: Uint8Array) {
   const pieces: string[] = [];
   for (let start = 0; start < bytes.length; start += BASE64_SLICE) {
     if (start) await breathe();
-    pieces.push(
-      base64().fromByteArray(bytes.subarray(start, start + BASE64_SLICE)),
-    );
+    pieces.push(toBase64(bytes.subarray(start, start + BASE64_SLICE)));
   }
   return pieces.join("");
 }
@@ -134,14 +131,14 @@ export function createPhonePhotoEngine(): PhotoEngine {
           [PICTURE_INPUT]: {
             type: "uint8",
             dims: [1, height, width, 4],
-            data: await toBase64(rgba),
+            data: await encoded(rgba),
           },
         }),
       );
       return Object.fromEntries(
         Object.entries(outputs).map(([name, { data }]) => [
           name,
-          base64().toByteArray(data),
+          fromBase64(data),
         ]),
       );
     },

@@ -3,13 +3,15 @@ import { Mutex } from "async-mutex";
 import { i18n } from "@/localization";
 import type { DiaryRecord, RecordType } from "@/models";
 
-import { queueJobs, recordFolder, SCRATCH_FOLDER } from "../core";
+import { queueJobs, recordFolder } from "../core";
 import { recordsTable } from "../store";
 
+import { createArrivals } from "./arrivals/arrivals";
 import {
   extensionOf,
   HEAD_BYTES,
   kindOfFile,
+  mediaExtension,
   type FileKind,
 } from "./file-kind/file-kind";
 import { timeFromName, titleFromName } from "./file-name/file-name";
@@ -74,7 +76,7 @@ export function createImports(deps: ReadDeps) {
       sourceHash,
     });
     const folder = recordFolder(record.id);
-    record.sourcePath = `${folder}/source.${extensionOf(file.name) || "bin"}`;
+    record.sourcePath = `${folder}/source.${mediaExtension(head) ?? (extensionOf(file.name) || "bin")}`;
     const cursor = JSON.stringify(firstCursor(file.madeAt !== undefined));
     await files.move(file.path, record.sourcePath);
     try {
@@ -113,13 +115,5 @@ export function createImports(deps: ReadDeps) {
     });
   }
 
-  /** Typed, pasted or shared text. It may turn out to be a chat. */
-  async function addText(text: string): Promise<Added> {
-    const path = `${SCRATCH_FOLDER}/${system.newId()}`;
-    // The byte order mark settles the encoding.
-    await files.write(path, new TextEncoder().encode(`\ufeff${text}`));
-    return addFile({ path, name: "text.txt" });
-  }
-
-  return { addFile, addText };
+  return { addFile, ...createArrivals(deps, addFile) };
 }

@@ -4,19 +4,27 @@ export type FileKind =
 export const HEAD_BYTES = 1024;
 
 /** Matched against the first bytes, in order. Each is long enough that no sentence starts with it. */
-const SIGNATURES: [RegExp, FileKind][] = [
+const SIGNATURES: [RegExp, FileKind, mediaExtension?: string][] = [
   [/^PK(\x03\x04|\x05\x06|\x07\x08)/, "zip"],
   [/^\xd0\xcf\x11\xe0/, "compound"],
   [/^(\xef\xbb\xbf)?\s*\{\\rtf/, "rtf"],
   [/^(\xff\xd8\xff|\x89PNG|GIF8[79]a|RIFF....WEBP|II\*\0|MM\0\*)/s, "picture"],
   [/^\0...ftyp(hei[cxms]|hev[cx]|m[is]f1|avi[fs])/s, "picture"],
-  [/^\0...ftypM4[ABP]/s, "audio"],
-  [/^\0...(ftyp|moov|mdat|wide|free)/s, "video"],
-  [/^(\x1a\x45\xdf\xa3|RIFF....AVI )/s, "video"],
-  [/^(ID3[\x02-\x04]|fLaC|OggS\0|#!AMR|caff\0|\x30\x26\xb2\x75)/, "audio"],
-  [/^((RIFF|RF64|BW64)....WAVE|FORM....AIF[FC])/s, "audio"],
-  // An MPEG or AAC frame. FF FE would be one too, but is how UTF-16 text starts.
-  [/^\xff[\xe2\xe3\xf0-\xf5\xf8-\xfd]/, "audio"],
+  [/^\0...ftypM4[ABP]/s, "audio", "m4a"],
+  [/^\0...(ftypqt|moov|mdat|wide|free)/s, "video", "mov"],
+  [/^\0...ftyp3g/s, "video", "3gp"],
+  [/^\0...ftyp/s, "video", "mp4"],
+  [/^\x1a\x45\xdf\xa3/, "video", "webm"],
+  [/^RIFF....AVI /s, "video", "avi"],
+  [/^(RIFF|RF64|BW64)....WAVE/s, "audio", "wav"],
+  [/^FORM....AIF[FC]/s, "audio", "aiff"],
+  [/^fLaC/, "audio", "flac"],
+  [/^OggS\0/, "audio", "ogg"],
+  [/^#!AMR/, "audio", "amr"],
+  [/^caff\0/, "audio", "caf"],
+  [/^\xff[\xf0\xf1\xf8\xf9]/, "audio", "aac"],
+  // FF FE would be an MPEG frame too, but is how UTF-16 text starts.
+  [/^(ID3[\x02-\x04]|\xff[\xe2\xe3\xf2-\xf5\xfa-\xfd])/, "audio", "mp3"],
   [/(^|[\r\n\0\xbf])%PDF-\d/, "pdf"],
 ];
 
@@ -36,13 +44,16 @@ const EXTENSIONS: [RegExp, FileKind][] = [
 export const extensionOf = (name: string) =>
   /\.((?=\d*[a-z])[a-z\d]{1,8})$/i.exec(name)?.[1].toLowerCase() ?? "";
 
-/** The content decides, since shared files often have a wrong name or none. */
-export function kindOfFile(head: Uint8Array, name: string): FileKind {
-  const matching = (table: [RegExp, FileKind][], text: string) =>
-    table.find(([pattern]) => pattern.test(text))?.[1];
-  return (
-    matching(SIGNATURES, String.fromCharCode(...head)) ??
-    matching(EXTENSIONS, extensionOf(name)) ??
-    "text"
-  );
+function signatureOf(head: Uint8Array) {
+  const text = String.fromCharCode(...head);
+  return SIGNATURES.find(([pattern]) => pattern.test(text));
 }
+
+/** The content decides, since shared files often have a wrong name or none. */
+export const kindOfFile = (head: Uint8Array, name: string): FileKind =>
+  (signatureOf(head) ??
+    EXTENSIONS.find(([pattern]) => pattern.test(extensionOf(name))))?.[1] ??
+  "text";
+
+/** iOS chooses its decoder by the extension, so audio and video are stored under their true one. */
+export const mediaExtension = (head: Uint8Array) => signatureOf(head)?.[2];
