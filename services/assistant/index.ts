@@ -1,2 +1,2 @@
 export * from "./assistant";
-export { chatQuotesTable, chatTurnsTable } from "./history/history";
+export { chatQuotesTable, chatTurnsTable, quotesOf } from "./history/history";

@@ -6,6 +6,7 @@ import { i18n } from "@/localization";
 import type { ReviewGrade, Word } from "@/models";
 import { baseLanguage, isForeign } from "@/utils";
 
+import { quotesOf } from "../assistant";
 import { queueJobs } from "../core";
 import type { LocalAI } from "../local-ai";
 import { BREAK, searchKey } from "../search";
@@ -78,6 +79,11 @@ export function createWordBook(deps: WordsDeps & SceneDeps & { ai: LocalAI }) {
         `WHERE NOT dismissed AND dueAt <= ? ORDER BY dueAt LIMIT ${WORDS_A_REVIEW}`,
         [system.now().toISOString()],
       ),
+    /** The line in which the word was heard. */
+    sourceOf: async ({ sourceSegmentId }: Word) =>
+      (await quotesOf(database, sourceSegmentId ? [sourceSegmentId] : [])).at(
+        0,
+      ) ?? null,
     dismiss: (id: string) => update(id, { dismissed: true }),
 
     /** Schedules the next review by SM-2. A forgotten word comes back in a few minutes. */

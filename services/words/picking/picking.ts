@@ -21,10 +21,17 @@ const COUNTING = /^[一二两三四五六七八九十百千万]/;
 
 let chineseParser: Budoux.Parser | undefined;
 
+// The package's entry also loads an HTML library and four other languages.
+function loadChineseParser() {
+  const { Parser } =
+    require("@/node_modules/budoux/dist/parser.js") as typeof Budoux;
+  return new Parser(
+    require("@/node_modules/budoux/dist/data/models/zh-hans.js").model,
+  );
+}
+
 function chineseWords(text: string) {
-  chineseParser ??= (
-    require("budoux") as typeof Budoux
-  ).loadDefaultSimplifiedChineseParser();
+  chineseParser ??= loadChineseParser();
   return (text.match(/[\u4e00-\u9fff]+/g) ?? []).flatMap((run) => {
     let at = 0;
     // The parser reads Simplified; the word is taken as it was written.

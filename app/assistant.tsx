@@ -1,0 +1,1 @@
+export { AssistantScreen as default } from "@/components/domain/assistant/AssistantScreen";

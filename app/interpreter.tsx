@@ -1,0 +1,1 @@
+export { InterpreterScreen as default } from "@/components/domain/interpreter/InterpreterScreen";

@@ -1,0 +1,101 @@
+import BookA from "lucide-react-native/icons/book-a";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Dock, EmptyState, ListScreen, Loaded } from "@/components/shared";
+import { Button, Group, Row } from "@/components/ui";
+import { useDiaryQuery, useFormat } from "@/hooks";
+import type { Word } from "@/models";
+import { space } from "@/theme";
+
+import { NeedsDownload } from "../models/NeedsDownload";
+
+import { SceneSheet } from "./SceneSheet";
+import { ReviewSheet, WordSheet } from "./WordSheets";
+
+export function WordsScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [sheet, setSheet] = useState<Word | "scene" | "review" | null>(null);
+  const close = () => setSheet(null);
+  const query = useDiaryQuery(
+    ["words"],
+    ["words", "models"],
+    async ({ words, ai, system }) => {
+      const [all, now] = [await words.list(), system.now().toISOString()];
+      return {
+        all,
+        dueCount: all.filter(({ dueAt }) => dueAt <= now).length,
+        lacksMeanings:
+          all.some(({ meaning }) => !meaning) && !(await ai.canTranslate()),
+      };
+    },
+  );
+  const { all = [], dueCount, lacksMeanings } = query.data ?? {};
+
+  return (
+    <>
+      <ListScreen
+        title={t("words.title")}
+        data={all}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <Group style={styles.spaced}>
+            <Row
+              title={item.term}
+              value={format.language(item.lang)}
+              subtitle={[item.meaning, item.scene].filter(Boolean).join(" · ")}
+              onPress={() => setSheet(item)}
+            />
+          </Group>
+        )}
+        ListHeaderComponent={
+          lacksMeanings ? (
+            <View style={styles.spaced}>
+              <NeedsDownload
+                job="translator"
+                reason={t("words.needsTranslator")}
+              />
+            </View>
+          ) : null
+        }
+        ListEmptyComponent={
+          <Loaded query={query}>
+            {() => (
+              <EmptyState
+                icon={BookA}
+                title={t("words.emptyTitle")}
+                body={t("words.emptyBody")}
+              />
+            )}
+          </Loaded>
+        }
+        dock={
+          <Dock>
+            {!!dueCount && (
+              <Button
+                label={t("words.review.start", {
+                  number: format.number(dueCount),
+                })}
+                onPress={() => setSheet("review")}
+              />
+            )}
+            <Button
+              kind="secondary"
+              label={t("words.scene.title")}
+              onPress={() => setSheet("scene")}
+            />
+          </Dock>
+        }
+      />
+      {sheet === "scene" && <SceneSheet onClose={close} />}
+      {sheet === "review" && <ReviewSheet onClose={close} />}
+      {sheet && typeof sheet === "object" && (
+        <WordSheet word={sheet} onClose={close} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ spaced: { marginBottom: space.sm } });
