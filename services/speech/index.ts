@@ -6,3 +6,4 @@ export * from "./recognizer/spoken-language";
 export * from "./speech-ai";
 export * from "./turns/voice";
 export * from "./utterances/utterances";
+export { joinSamples } from "./signal/signal";

@@ -32,6 +32,10 @@ export function createTranscripts(deps: TranscriptionDeps) {
       options.ai?.transcribe ?? (await models.installed("speech", "whisper")),
     );
 
+  /** The write-ahead log would still hold the words that an edit replaced. */
+  const forgetOldWords = () =>
+    database.script("PRAGMA wal_checkpoint(TRUNCATE)");
+
   return {
     canChooseLanguage,
 
@@ -81,6 +85,7 @@ export function createTranscripts(deps: TranscriptionDeps) {
         }),
         setSourceLang(line.recordId),
       ]);
+      await forgetOldWords();
       const wasSpoken = line.endMs > line.startMs;
       return wasSpoken ? correctedName(line.text, text) : null;
     },

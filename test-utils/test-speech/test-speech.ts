@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
 import { SAMPLE_RATE } from "@/constants";
-import type { DiaryRecord } from "@/models";
+import type { DiaryRecord, Segment } from "@/models";
 import type { Diary } from "@/services";
 import { joinSamples } from "@/services/speech/signal/signal";
 import { recordsTable } from "@/services/store";
@@ -142,3 +142,37 @@ export async function storeRecording(
   await diary.queue.add(record.id, ["transcribe"]);
   return record;
 }
+
+/** Transcribes samples on a diary whose queue is running, and gives the result. Throws the cause of a failure. */
+export async function transcribed(
+  diary: Diary,
+  samples: Int16Array,
+  given: Partial<DiaryRecord> = {},
+) {
+  const { id } = await storeRecording(diary, samples, given);
+  return transcriptOf(diary, id);
+}
+
+export async function transcriptOf(diary: Diary, recordId: string) {
+  await diary.queue.idle();
+  const record = await diary.records.require(recordId);
+  if (record.errorText) throw new Error(record.errorText);
+  const lines = await diary.records.segments(recordId);
+  return {
+    record,
+    lines,
+    speakers: await diary.records.speakers(recordId),
+    text: lines.map(({ text }) => text).join(" "),
+  };
+}
+
+/** The lines whose middle lies in a part. */
+export const linesIn = (
+  lines: Segment[],
+  part: { startMs: number; endMs: number },
+) =>
+  lines.filter(
+    ({ startMs, endMs }) =>
+      (startMs + endMs) / 2 >= part.startMs &&
+      (startMs + endMs) / 2 < part.endMs,
+  );

@@ -1,6 +1,6 @@
 /** Full-width stops need no space after them; the others do, which spares "3.5" and "example.com". */
 const SENTENCE_END =
-  /[。！？]+[」』）”’]*\s*|[.!?…؟।]+(?: ?»|["'”“’«)\]])*\s+|[!?]+(?=[\u3040-\u9fff])|\n\s*/g;
+  /[。！？]+[」』）”’]*\s*|[.!?…؟।]{1,8}(?: ?»|["'”“’«)\]]){0,4}\s+|[!?]{1,8}(?=[\u3040-\u9fff])|\n\s*/g;
 
 const SHORT_FORM =
   /(?:^|[\s("¿¡])(?:[A-HJ-Za-z]|(?:[A-Za-z]\.)+[A-Za-z]|Mrs?|Ms|Dra?|Prof|Sra?|Srta|St|Jr|Mme|Mlle|Sig|Dott|Hr|Fr|Nr|Av|vs|bzw|ca|ggf|approx|ej)$/;

@@ -19,15 +19,15 @@ type Embed = (samples: Int16Array) => Promise<Float32Array>;
 const E = (n: string, d: number) => +(process.env["X_" + n] ?? d);
 const HOP = msToSamples(E("HOP", 1000));
 /** Shorter pauses are breaths and stop consonants, and stay inside what is embedded. */
-const BREATH = msToSamples(E("BREATH", 250));
+const BREATH = msToSamples(E("BREATH", 300));
 const LONG_PAUSE = msToSamples(E("LONGP", 700));
 const CUT_REACH = msToSamples(600);
 
 /** How alike two neighbours must be to be one turn. People seldom take over without a pause. */
 const NEEDED = {
-  inFlow: E("SAMEF", 0.3),
-  afterPause: E("SAMEP", 0.35),
-  afterLongPause: E("SAMEL", 0.45),
+  inFlow: E("SAMEF", 0.48),
+  afterPause: E("SAMEP", 0.45),
+  afterLongPause: E("SAMEL", 0.55),
 };
 /** A moment of speech says little about its voice, so less is asked of it. */
 const TELLING_SECONDS = E("TELL", 1.4);
@@ -54,7 +54,11 @@ async function piecesOf(
     pieces.push({
       start,
       end,
-      voice: voiceFrom(embedding, (end - start) / SAMPLE_RATE),
+      voice: voiceFrom(
+        embedding,
+        Math.min(lengthOf(flow), VOICE_SAMPLES) / SAMPLE_RATE,
+        (end - start) / SAMPLE_RATE,
+      ),
     });
   }
   return pieces;

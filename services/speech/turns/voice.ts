@@ -1,21 +1,40 @@
 import { dot } from "@/utils";
 
-/** What has been heard of one voice: its unit embeddings, summed by the seconds that each stands for. */
+/** What has been heard of one voice. */
 export interface Voice {
+  /** Its unit embeddings, summed by how much each tells. */
   sum: Float32Array;
+  /** What to divide `sum` by, to get the mean embedding of 2 s of it. */
+  weight: number;
   seconds: number;
 }
 
-export const voiceFrom = (embedding: Float32Array, seconds: number): Voice => ({
-  sum: embedding.map((value) => value * seconds),
-  seconds,
-});
+/** An embedding of this much speech is half voice and half chance. */
+const HALF_SURE_SECONDS = +(process.env.X_HALF ?? 1.3);
+const FULL_SECONDS = 2;
+const clarity = (seconds: number) =>
+  Math.sqrt(seconds / (seconds + HALF_SURE_SECONDS));
+
+/** A voice from one embedding, which was made from `embedded` seconds of speech and stands for `seconds` of them. */
+export function voiceFrom(
+  embedding: Float32Array,
+  embedded: number,
+  seconds: number,
+): Voice {
+  const clear = clarity(embedded) / clarity(FULL_SECONDS);
+  return {
+    sum: embedding.map((value) => value * seconds * clear),
+    weight: seconds * clear * clear,
+    seconds,
+  };
+}
 
 export const joinVoices = (a: Voice, b: Voice): Voice => ({
   sum: a.sum.map((value, index) => value + b.sum[index]),
+  weight: a.weight + b.weight,
   seconds: a.seconds + b.seconds,
 });
 
-/** The mean cosine between a moment of one voice and a moment of the other. It does not grow with their lengths. */
+/** The cosine to expect between 2 s of one voice and 2 s of the other, however long each was heard: about 0.6 for one person. */
 export const likeness = (a: Voice, b: Voice) =>
-  dot(a.sum, b.sum) / (a.seconds * b.seconds);
+  dot(a.sum, b.sum) / (a.weight * b.weight);

@@ -22,11 +22,12 @@ const voicesTable = defineTable<HeardVoice>("heard_voices", {
   recordId: "plain",
   speakerId: "plain",
   sum: "vector",
+  weight: "plain",
   seconds: "plain",
   lang: "plain",
 });
 
-const SURELY_SAME = +(process.env.X_SURELY ?? 0.5);
+const SURELY_SAME = +(process.env.X_SURELY ?? 0.58);
 /** This bound keeps each step's work the same, however long the record. */
 const MOST_VOICES = 64;
 
@@ -163,7 +164,7 @@ export async function openCast(core: Core, recordId: string) {
       }
     }
     const upsert =
-      "ON CONFLICT (id) DO UPDATE SET speakerId = excluded.speakerId, sum = excluded.sum, seconds = excluded.seconds, lang = excluded.lang";
+      "ON CONFLICT (id) DO UPDATE SET speakerId = excluded.speakerId, sum = excluded.sum, weight = excluded.weight, seconds = excluded.seconds, lang = excluded.lang";
     return [
       ...writes,
       ...[...changed].map((voice) => voicesTable.insert(voice, upsert)),

@@ -4,9 +4,9 @@ import type { Voice } from "../../speech";
 
 const E = (n: string, d: number) => +(process.env["X_" + n] ?? d);
 /** Two groups are one person when their moments are this alike on average… */
-const SAME_LIKENESS = E("GL", 0.38);
+const SAME_LIKENESS = E("GL", 0.47);
 /** …or when their pooled embeddings are, which shows once both have been heard for a while. */
-const SAME_POOLED = E("GP", 0.65);
+const SAME_POOLED = E("GP", 0.7);
 /** Less speech than this is too little to call a person. */
 const LEAST_SECONDS = E("LS", 1.5);
 /** Laughter, whispers and people talking at once add up over a long record, and are somewhat like whoever made them. */
@@ -18,6 +18,7 @@ const STRAY = {
 
 interface Group {
   members: number[];
+  weight: number;
   seconds: number;
   /** The speaker whom the user confirmed, if any. */
   pin: string | null;
@@ -33,15 +34,16 @@ export function groupVoices(
   for (let a = 0; a < voices.length; a++)
     for (let b = a; b < voices.length; b++)
       products[a][b] = products[b][a] = dot(voices[a].sum, voices[b].sum);
-  const groups: Group[] = voices.map(({ seconds }, index) => ({
+  const groups: Group[] = voices.map(({ weight, seconds }, index) => ({
     members: [index],
+    weight,
     seconds,
     pin: pins[index] ?? null,
   }));
   let left = voices.map((_, index) => index);
 
   const likeness = (a: number, b: number) =>
-    products[a][b] / (groups[a].seconds * groups[b].seconds);
+    products[a][b] / (groups[a].weight * groups[b].weight);
   const pooled = (a: number, b: number) =>
     products[a][b] / Math.sqrt(products[a][a] * products[b][b]);
 
@@ -52,6 +54,7 @@ export function groupVoices(
     products[a][a] = own;
     groups[a] = {
       members: [...groups[a].members, ...groups[b].members],
+      weight: groups[a].weight + groups[b].weight,
       seconds: groups[a].seconds + groups[b].seconds,
       pin: groups[a].pin ?? groups[b].pin,
     };

@@ -7,6 +7,7 @@ CREATE TABLE heard_voices (
   recordId TEXT NOT NULL REFERENCES records ON DELETE CASCADE,
   speakerId TEXT REFERENCES speakers ON DELETE SET NULL,
   sum BLOB NOT NULL,
+  weight REAL NOT NULL,
   seconds REAL NOT NULL,
   lang TEXT
 );
