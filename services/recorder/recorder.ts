@@ -53,7 +53,7 @@ export function createRecorder(core: Core & { audio: RecordAudio }) {
   const { device, files, lifecycle, queue, records } = core;
   const events = mitt<RecorderEvents>();
   const commands = new Mutex();
-  const capture = createCapture(device);
+  const capture = createCapture(core);
   const pocket = createPocket(core);
   const recovery = createRecovery(core, (id) => id === state.recordId);
   let state = IDLE;

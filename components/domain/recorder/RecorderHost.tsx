@@ -1,4 +1,5 @@
 import { router, usePathname } from "expo-router";
+import { StatusBar } from "expo-status-bar";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -62,6 +63,7 @@ function RunningBar({ top }: { top: number }) {
   const phase = useRecorder((state) => state.phase);
   return (
     <View role="navigation" style={[styles.bar, { paddingTop: top }]}>
+      <StatusBar style="light" />
       <Tappable
         accessibilityHint={t("recorder.backToRecording")}
         onPress={() => router.navigate("/recorder")}

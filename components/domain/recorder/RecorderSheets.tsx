@@ -71,9 +71,13 @@ function FullSheet() {
   );
 }
 
-const SHEETS = { consent: ConsentSheet, denied: DeniedSheet, full: FullSheet };
+const SHEETS = {
+  consent: <ConsentSheet />,
+  denied: <DeniedSheet />,
+  full: <FullSheet />,
+};
 
 export function RecorderSheets() {
-  const Sheet = useRecorder(({ sheet }) => sheet && SHEETS[sheet]);
-  return Sheet && <Sheet />;
+  const sheet = useRecorder((state) => state.sheet);
+  return sheet && SHEETS[sheet];
 }

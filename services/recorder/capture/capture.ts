@@ -1,7 +1,8 @@
 import { Mutex } from "async-mutex";
 
-import type { Device, MicrophoneEvent } from "@/native";
+import type { MicrophoneEvent } from "@/native";
 
+import type { Core } from "../../core";
 import { createResampler } from "../resampler/resampler";
 
 const TICK_MS = 1000;
@@ -15,12 +16,15 @@ export interface CaptureListener {
   ended?(): void;
 }
 
-export type Capture = ReturnType<typeof createCapture>;
-
 /** Keeps the microphone delivering: whenever samples stop, for whatever reason, it restarts until they come again. */
-export function createCapture({ microphone, system }: Device) {
+export function createCapture({
+  device: { microphone },
+  lifecycle,
+  system,
+}: Core) {
   const turn = new Mutex();
-  let stopWatching: (() => void) | null = null;
+  /** Runs while the microphone is open. */
+  let ticker: ReturnType<typeof setInterval> | null = null;
   let silentTicks = 0;
   let restartIsQueued = false;
 
@@ -30,27 +34,27 @@ export function createCapture({ microphone, system }: Device) {
     void turn.runExclusive(async () => {
       restartIsQueued = false;
       // After a refusal the next ticks try again.
-      if (stopWatching) await microphone.restart().catch(() => {});
+      if (ticker) await microphone.restart().catch(() => {});
+      // However long that took, the microphone gets its full time to deliver.
+      silentTicks -= silentTicks % SILENT_TICKS_TO_RESTART;
     });
   }
 
   function watch(listener: CaptureListener) {
     silentTicks = 0;
-    const ticker = setInterval(() => {
+    ticker = setInterval(() => {
       if (++silentTicks % SILENT_TICKS_TO_RESTART) return;
       listener.lost?.("stall");
       if (!turn.isLocked()) restart();
     }, TICK_MS);
-    const stopListening = system.listen((event) => {
+  }
+
+  lifecycle.onClose(
+    system.listen((event) => {
       if (event === "foreground" && silentTicks >= SILENT_TICKS_TO_RESTART)
         restart();
-    });
-    stopWatching = () => {
-      clearInterval(ticker);
-      stopListening();
-      stopWatching = null;
-    };
-  }
+    }),
+  );
 
   function relayTo(listener: CaptureListener) {
     const resample = createResampler();
@@ -80,8 +84,9 @@ export function createCapture({ microphone, system }: Device) {
     /** Never rejects: what was captured must be saved whatever state the microphone is in. */
     close: () =>
       turn.runExclusive(async () => {
-        if (!stopWatching) return;
-        stopWatching();
+        if (!ticker) return;
+        clearInterval(ticker);
+        ticker = null;
         await microphone.close().catch(() => {});
       }),
   };
