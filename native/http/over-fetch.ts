@@ -2,7 +2,7 @@ import { concatBytes } from "@/utils/concat-bytes/concat-bytes";
 
 import type { Files } from "../files/types";
 
-import type { Http } from "./types";
+import { CONNECTION_FAILED, type Http } from "./types";
 
 const BATCH_BYTES = 4 * 2 ** 20;
 const BATCH_MS = 250;
@@ -11,6 +11,13 @@ interface Exchange {
   abort: AbortController;
   response?: Response;
   reader?: ReadableStreamDefaultReader<Uint8Array>;
+}
+
+// The platform's own message is dropped, since it may quote a header, and so a key.
+function connectionFailed(): never {
+  throw Object.assign(new Error("The connection failed"), {
+    code: CONNECTION_FAILED,
+  });
 }
 
 /** `send` must be a fetch that streams its replies and can leave redirects alone. */
@@ -23,7 +30,7 @@ export function httpOverFetch(
 
   function answered(id: string) {
     const exchange = exchanges.get(id);
-    if (!exchange?.response) throw new Error("The request was closed");
+    if (!exchange?.response) connectionFailed();
     return exchange as Exchange & { response: Response };
   }
 
@@ -37,14 +44,14 @@ export function httpOverFetch(
         redirect: "manual",
         credentials: "omit",
         signal: exchange.abort.signal,
-      });
+      }).catch(connectionFailed);
       const headers: Record<string, string> = {};
       exchange.response.headers.forEach((value, name) => {
         headers[name.toLowerCase()] = value;
       });
       return { status: exchange.response.status, headers };
     },
-    text: async (id) => answered(id).response.text(),
+    text: async (id) => answered(id).response.text().catch(connectionFailed),
     async saveMore(id, path) {
       const exchange = answered(id);
       exchange.reader ??= exchange.response.body?.getReader();
@@ -53,7 +60,8 @@ export function httpOverFetch(
       let length = 0;
       try {
         while (!length || (length < BATCH_BYTES && performance.now() < until)) {
-          const part = (await exchange.reader?.read())?.value;
+          const part = (await exchange.reader?.read().catch(connectionFailed))
+            ?.value;
           if (!part) break;
           parts.push(part);
           length += part.length;

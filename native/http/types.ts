@@ -14,6 +14,9 @@ export interface HttpHead {
   headers: Record<string, string>;
 }
 
+/** The `code` of an error that the network caused. Others, such as a full disk, are passed on as they are. */
+export const CONNECTION_FAILED = "CONNECTION_FAILED";
+
 /** Only the network service may use this. Each exchange is named by its caller, and must be closed. */
 export interface Http {
   connection(): Promise<Connection>;

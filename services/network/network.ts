@@ -1,5 +1,5 @@
 import { i18n } from "@/localization";
-import type { HttpHead, HttpRequest } from "@/native";
+import { CONNECTION_FAILED, type HttpHead, type HttpRequest } from "@/native";
 
 import type { Core } from "../core";
 
@@ -33,6 +33,10 @@ export interface RemoteRequest extends Omit<HttpRequest, "url"> {
 export interface RemoteStream extends HttpHead {
   /** Appends the next part of the body to a file. Returns its length, which is 0 at the end. */
   saveMore(path: string): Promise<number>;
+}
+
+function broken(error: { code?: string }): never {
+  throw error.code === CONNECTION_FAILED ? new NetworkError("broken") : error;
 }
 
 export type Network = ReturnType<typeof createNetwork>;
@@ -73,11 +77,6 @@ export function createNetwork({
     });
   }
 
-  // The platform's own message may quote a header, and so a key.
-  const broken = (): never => {
-    throw new NetworkError("broken");
-  };
-
   async function open(
     id: string,
     service: RemoteService,
@@ -95,7 +94,11 @@ export function createNetwork({
         .catch(broken);
       if (!REDIRECTS.includes(head.status)) return head;
       await http.close(id);
-      url = new URL(head.headers.location ?? "", url);
+      try {
+        url = new URL(head.headers.location ?? "", url);
+      } catch {
+        break;
+      }
       if (!mayRedirect(service, origin, url)) break;
     }
     throw new NetworkError("redirected");

@@ -8,8 +8,12 @@ import { lock } from "proper-lockfile";
 import type { ModelJob } from "@/models";
 import { createNodeFiles } from "@/native/files/node";
 import { loadedFiles } from "@/services/model-library/catalogue/catalogue-model";
-import { RECEIPT_FILE } from "@/services/model-library/shelf/shelf";
+import {
+  RECEIPT_FILE,
+  type Receipt,
+} from "@/services/model-library/shelf/shelf";
 
+import { serveFile } from "../model-host/model-host";
 import { sharedFile } from "../shared-data/shared-data";
 import { openTestDiary, temporaryFolder } from "../test-diary/test-diary";
 
@@ -77,6 +81,9 @@ async function cached({ id, shared }: TestModel) {
   }
 }
 
+const readReceipt = (folder: string): Receipt =>
+  JSON.parse(fs.readFileSync(path.join(folder, RECEIPT_FILE), "utf8"));
+
 function link(from: string, to: string) {
   try {
     fs.linkSync(from, to);
@@ -95,9 +102,7 @@ export async function testModels(...names: TestModelName[]) {
   for (const name of names) {
     const model: TestModel = TEST_MODELS[name];
     const source = await cached(model);
-    const receipt = JSON.parse(
-      fs.readFileSync(path.join(source, RECEIPT_FILE), "utf8"),
-    );
+    const receipt = readReceipt(source);
     if (model.job) Object.assign(receipt, { id: name, job: model.job });
     const folder = path.join(models, receipt.id);
     fs.mkdirSync(folder);
@@ -106,4 +111,23 @@ export async function testModels(...names: TestModelName[]) {
     fs.writeFileSync(path.join(folder, RECEIPT_FILE), JSON.stringify(receipt));
   }
   return { models };
+}
+
+/** A real model for a local file host to serve: its catalogue entry, with its prepared files as the downloads, and the host's reply. */
+export async function hostedTestModel(name: TestModelName) {
+  const { id } = TEST_MODELS[name];
+  const folder = await cached({ id });
+  const { prepared: _, ...entry } = TEST_CATALOGUE.find(
+    (model) => model.id === id,
+  )!;
+  const { checked } = readReceipt(folder);
+  return {
+    model: {
+      ...entry,
+      downloads: checked.map((pin) => ({ ...pin, address: `/${pin.name}` })),
+    },
+    reply: serveFile({
+      content: (address) => fs.readFileSync(path.join(folder, address)),
+    }),
+  };
 }

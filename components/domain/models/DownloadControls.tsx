@@ -134,7 +134,12 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     marginBottom: -space.sm,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  words: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 150,
+    paddingVertical: space.sm,
+  },
   buttons: {
     flexDirection: "row",
     flexWrap: "wrap",

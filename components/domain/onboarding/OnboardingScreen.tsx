@@ -66,6 +66,9 @@ function ModelStep(props: StepProps) {
   const [download] = useAction(() => models.download());
   const missing = library.data ? notStarted(library.data) : [];
   const hasFailed = missing.some(({ state }) => state === "error");
+  const speechIsComing =
+    library.data?.modelState === "ready" ||
+    library.data?.modelState === "downloading";
   const buttons = missing.length ? (
     <>
       <Button
@@ -81,11 +84,7 @@ function ModelStep(props: StepProps) {
       />
       <Button
         kind="plain"
-        label={t(
-          library.data?.modelState === "ready"
-            ? "common.continue"
-            : "common.notNow",
-        )}
+        label={t(speechIsComing ? "common.continue" : "common.notNow")}
         onPress={props.onNext}
       />
     </>

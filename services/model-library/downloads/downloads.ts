@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 
 import { i18n } from "@/localization";
+import type { ModelJob } from "@/models";
 import { messageOf } from "@/utils";
 
 import type { Core } from "../../core";
@@ -13,6 +14,8 @@ import { DownloadError } from "../transfer/problems";
 
 const WIFI_CHECK_MS = 2000;
 const REPORT_GAP_MS = 200;
+/** These go ahead of the rest, the last one first. Recordings wait for speech, and get speakers only if voices is there by then. */
+const FIRST_JOBS: (ModelJob | undefined)[] = ["speech", "voices"];
 
 export interface Activity {
   stage: InstallStage | "waitingForWifi";
@@ -189,11 +192,12 @@ export function createDownloads({
     /** Resolves when nothing is left to download. Failures are kept for `failureOf`. */
     async get(ids: string[], offered?: OfferedFiles) {
       for (const id of ids) failures.delete(id);
-      // Recordings wait for speech, so it goes ahead of all that has not begun.
       const rank = (id: string) =>
-        id === current?.id ? 0 : modelOf(id)?.job === "speech" ? 1 : 2;
+        id === current?.id
+          ? FIRST_JOBS.length
+          : FIRST_JOBS.indexOf(modelOf(id)?.job);
       await editWanted((queued) =>
-        [...queued, ...ids].sort((a, b) => rank(a) - rank(b)),
+        [...queued, ...ids].sort((a, b) => rank(b) - rank(a)),
       );
       await work(offered);
     },

@@ -55,7 +55,7 @@ async function download(
   const { files, offered, signal, report } = work;
   const total = totalBytes(downloads);
   const missing = total - (await folderBytes(files, modelFolder(id)));
-  if ((await files.freeBytes("models")) < Math.max(0, missing) + SPARE_BYTES)
+  if ((await files.freeBytes("models")) < missing + SPARE_BYTES)
     throw new DownloadError("storage");
 
   let done = 0;
