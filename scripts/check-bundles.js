@@ -10,7 +10,7 @@ const NEEDED = [
   "node_modules/@siteed/sherpa-onnx.rn/",
   "node_modules/@siteed/audio-studio/",
   "node_modules/llama.rn/",
-  "node_modules/paddleocr/",
+  "native/photo-engine/phone.ts",
   "node_modules/expo-sqlite/",
   "native/open-device.ts",
 ];

@@ -18,7 +18,6 @@ type Answer = Fields<typeof Reply>;
 
 /** A watch that has been silent for this long has gone. What it said until then is saved. */
 const SILENCE_MS = 30_000;
-const MOST_CARDS = 20;
 
 /** Answers the watch's requests, in the order in which they came. */
 export function createRequests(deps: TalkDeps) {
@@ -47,7 +46,7 @@ export function createRequests(deps: TalkDeps) {
   }
 
   async function dueCards(): Promise<Answer> {
-    const due = (await words.due()).slice(0, MOST_CARDS);
+    const due = await words.due();
     return {
       cards: due.map(({ id, term, lang, meaning }) => ({
         wordId: id,
