@@ -18,9 +18,9 @@ const SECOND = Buffer.alloc(32_000, 1);
 
 function commandLine({ models = temporaryFolder() } = {}) {
   const [home, cwd] = [temporaryFolder(), temporaryFolder()];
-  const { npm_package_json, ...inherited } = process.env;
   const env = {
-    ...inherited,
+    ...process.env,
+    npm_package_json: undefined,
     VOICE_DIARY_HOME: home,
     VOICE_DIARY_MODELS: models,
     TZ: "Asia/Tokyo",

@@ -26,8 +26,8 @@ export function onInterrupt(stop: (status: number) => unknown) {
   }
 }
 
-/** Opens the diary for as long as `use` runs, with no recovery and no queue. */
-export async function reading(use: (diary: Diary) => Promise<unknown>) {
+/** Opens the diary for as long as `work` runs, with no recovery and no queue. */
+export async function reading(work: (diary: Diary) => Promise<unknown>) {
   const diary = await openDiary(createNodeDevice(computerFolders()));
   let interrupted: Promise<void> | undefined;
   // A step that is cut off counts against its job as a crash, so the running one may end.
@@ -38,7 +38,7 @@ export async function reading(use: (diary: Diary) => Promise<unknown>) {
     });
   });
   try {
-    await use(diary);
+    await work(diary);
   } finally {
     await interrupted;
     await diary.close();
@@ -46,9 +46,9 @@ export async function reading(use: (diary: Diary) => Promise<unknown>) {
 }
 
 /** The same, as the only process that changes the diary. */
-export async function writing(use: (diary: Diary) => Promise<unknown>) {
+export async function writing(work: (diary: Diary) => Promise<unknown>) {
   const unlock = lockHome(computerFolders().home);
-  await reading(use).finally(unlock);
+  await reading(work).finally(unlock);
 }
 
 /** Restores interrupted recordings, as a launch of the app does. */
