@@ -44,7 +44,7 @@ test("acceptance check 10: a photo of an English sign becomes a record with its 
   await pick(app, "Photos and videos", { "IMG_0412.jpg": sign });
   await row(app, /IMG_0412.*Ready to read/).click();
 
-  await app.page.getByText("North Entrance").waitFor();
+  await app.page.getByText("North Entrance").last().waitFor();
   await app.page.waitForFunction(() =>
     [...document.images].some(
       (image) => image.src.includes("picture.jpg") && image.naturalWidth > 0,
@@ -77,7 +77,7 @@ test("several files at once: each gets its own result, with repeats and failures
   expect(await app.accessFaults()).toEqual([]);
 
   await row(app, /Minutes/).click();
-  await app.page.getByText("東京で会議があります").waitFor();
+  await app.page.getByText("東京で会議があります").last().waitFor();
   expect([...app.errors, ...app.outsideRequests]).toEqual([]);
 });
 
@@ -89,6 +89,6 @@ test("pasted text becomes a record, and a link in it is not fetched", async () =
     .fill("Call the plumber <b>today</b> https://example.com/plumber");
   await app.page.getByRole("button", { name: "Save" }).click();
   await row(app, /Text.*Ready to read/).click();
-  await app.page.getByText("Call the plumber <b>today</b>").waitFor();
+  await app.page.getByText("Call the plumber <b>today</b>").last().waitFor();
   expect([...app.errors, ...app.outsideRequests]).toEqual([]);
 });

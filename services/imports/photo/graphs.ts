@@ -18,7 +18,7 @@ import {
  * The numbers are the field numbers of onnx.proto.
  */
 const [GRAPH, NODE, INITIALIZER, INPUT, OUTPUT] = [7, 1, 5, 11, 12];
-const [FLOAT, UINT8, INT32] = [1, 2, 6];
+const [FLOAT, UINT8] = [1, 2];
 
 /** The detector's map is this many times smaller each way than its picture. */
 export const MAP_SHRINK = 2;
@@ -149,8 +149,8 @@ export const detectorGraph = (model: Uint8Array) =>
 export const readerGraph = (model: Uint8Array) =>
   rewired(model, [0.5, 0.5, 0.5], [0.5, 0.5, 0.5], (output) => [
     node("ArgMax", [output], "indices_wide", { axis: 2 }),
-    node("Cast", ["indices_wide"], "indices", { to: INT32 }),
+    node("Cast", ["indices_wide"], "indices", { to: FLOAT }),
     node("GlobalMaxPool", [output], "scores"),
-    port(OUTPUT, "indices", INT32),
+    port(OUTPUT, "indices", FLOAT),
     port(OUTPUT, "scores", FLOAT),
   ]);

@@ -49,7 +49,7 @@ async function look(
     LINE_HEIGHT,
   );
   const outputs = await engine.run(model, line);
-  const indices = new Int32Array(new Uint8Array(outputs.indices).buffer);
+  const indices = asFloat32(outputs.indices);
   const scores = asFloat32(outputs.scores);
   let [text, sum, count] = ["", 0, 0];
   indices.forEach((index, step) => {

@@ -10,6 +10,8 @@ export interface Dialect {
   roles: Map<string, Role>;
   /** Only the text inside `letters` elements counts. */
   hasLetters?: boolean;
+  /** A block inside a paragraph ends it, as in a web page. Elsewhere it is a footnote or a text box. */
+  endsAtInnerBlock?: boolean;
   /** How many cells a cell stands for. */
   repeats?(attributes: Attributes): number;
 }
@@ -34,7 +36,7 @@ interface Block {
  * `also` sees the elements that are not hidden.
  */
 export function flow(
-  { roles, hasLetters, repeats }: Dialect,
+  { roles, hasLetters, endsAtInnerBlock, repeats }: Dialect,
   add: (text: string) => void,
   also: MarkupHandler = {},
 ): MarkupHandler & { insert(text: string): void } {
@@ -74,8 +76,8 @@ export function flow(
       else if (role === "break") write("\n");
       else if (role) {
         const outer = blocks.at(-1);
-        // In a web page, text that stands before an inner block is a paragraph of its own.
-        if (outer?.text && !hasLetters) {
+
+        if (outer?.text && endsAtInnerBlock) {
           emit(outer.text);
           outer.text = "";
         }

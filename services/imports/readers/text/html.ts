@@ -4,6 +4,7 @@ import { parseHtml } from "../markup/markup";
 import { collectLines, type Line } from "../source";
 
 const HTML = {
+  endsAtInnerBlock: true,
   roles: rolesOf({
     paragraph:
       "main p div h1 h2 h3 h4 h5 h6 li dt dd pre blockquote caption figcaption section article header footer",
