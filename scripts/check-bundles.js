@@ -1,7 +1,7 @@
 const fs = require("node:fs");
 const path = require("node:path");
 
-const { ROOT, tool } = require("./setup/shell");
+const { QUIETLY, ROOT, tool } = require("./setup/shell");
 
 const OUTPUT = path.join(ROOT, "dist/phones");
 const PLATFORMS = ["ios", "android"];
@@ -57,7 +57,7 @@ function checkBundles() {
         ? ["--no-bytecode"]
         : []),
     ],
-    { stdio: ["ignore", "ignore", 2] },
+    QUIETLY,
   );
   const faults = PLATFORMS.flatMap(faultsOf);
   if (faults.length) throw new Error(faults.join("\n"));

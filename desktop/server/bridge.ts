@@ -25,6 +25,7 @@ export function createBridge(device: Device) {
     BRIDGED.map((ability) => [ability, Object.keys(device[ability])]),
   ) as Record<BridgedName, string[]>;
   const underWay = new Set<Promise<void>>();
+  const exchanges = new Set<string>();
   let holder: { socket: WebSocket; gone: Promise<unknown> } | null = null;
 
   async function answer(call: Call, send: (reply: Reply) => void) {
@@ -38,6 +39,10 @@ export function createBridge(device: Device) {
               send({ kind: "callback", id, position, args })
           : arg,
       );
+      if (ability === "http" && method === "open")
+        exchanges.add(String(args[0]));
+      if (ability === "http" && method === "close")
+        exchanges.delete(String(args[0]));
       const value = await (device[ability] as unknown as Methods)[method](
         ...args,
       );
@@ -48,11 +53,15 @@ export function createBridge(device: Device) {
     }
   }
 
-  const settled = () => Promise.allSettled(underWay);
+  /** Ends what a page that has gone left behind. Only that page would have timed its requests out. */
+  function settle() {
+    const closing = [...exchanges].map((id) => device.http.close(id));
+    exchanges.clear();
+    return Promise.allSettled([...closing, ...underWay]);
+  }
 
   return {
-    /** Resolves when the calls that have begun are over. */
-    settled,
+    settle,
     async serve(socket: WebSocket) {
       const send = (reply: Reply) => socket.send(encodeFrame(reply));
       const gone = new Promise((resolve) => socket.once("close", resolve));
@@ -62,7 +71,7 @@ export function createBridge(device: Device) {
         return socket.close(OPEN_ELSEWHERE);
       holder = { socket, gone };
       // The last page's writes must land before this one's recovery looks at the files.
-      await settled();
+      await settle();
 
       socket.on("message", (frame: Buffer) => {
         const work = (async () => answer(decodeFrame(frame), send))()

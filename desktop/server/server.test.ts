@@ -156,3 +156,20 @@ test("one page at a time has the diary, and an unreadable frame ends only that p
   await expect(files.size("a")).rejects.toThrow("has stopped");
   expect(await (await connect()).abilities.files.size("a")).toBeNull();
 });
+
+test("a request that a closed page left hanging does not hold up the next page", async () => {
+  const silent = http.createServer().listen(0, "127.0.0.1");
+  await once(silent, "listening");
+  const first = socketWith({ cookie });
+  const { abilities } = await connect(first);
+  const opening = abilities.http.open("a", {
+    url: `http://127.0.0.1:${silent.address().port}/`,
+  });
+  const [request] = await once(silent, "request");
+  const dropped = once(request.socket, "close");
+  first.close();
+  await expect(opening).rejects.toThrow("has stopped");
+  await connect();
+  await dropped;
+  silent.close();
+});

@@ -119,7 +119,7 @@ export async function startServer({
     async close() {
       for (const socket of sockets.clients) socket.terminate();
       server.close().closeAllConnections();
-      await bridge.settled();
+      await bridge.settle();
     },
   };
 }

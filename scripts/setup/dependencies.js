@@ -1,7 +1,7 @@
 const fs = require("node:fs");
 const path = require("node:path");
 
-const { ROOT, TO_STDERR, npm, say, tool } = require("./shell");
+const { QUIETLY, ROOT, npm, say, tool } = require("./shell");
 
 const MODULES = path.join(ROOT, "node_modules");
 
@@ -17,8 +17,7 @@ function isInstalled([name, version]) {
 }
 
 // .npmrc turns install scripts off, so no postinstall hook can do this.
-const applyPatches = () =>
-  tool("patch-package", ["--error-on-fail"], TO_STDERR);
+const applyPatches = () => tool("patch-package", ["--error-on-fail"], QUIETLY);
 
 function ensureDependencies() {
   const { dependencies, devDependencies } = manifestIn(ROOT);

@@ -12,15 +12,18 @@ const USER_CACHE = path.join(
 
 /** Set-up talks on standard error, since standard output may be someone's JSON. */
 const say = (line) => console.error(line);
-const TO_STDERR = { stdio: ["ignore", 2, 2] };
+
+/** Shows what the command said only if it fails. */
+const QUIETLY = { stdio: ["ignore", "pipe", "pipe"], maxBuffer: 2 ** 28 };
 
 function run(command, args, options) {
-  const { error, status, signal } = spawnSync(command, args, {
+  const { error, status, signal, stdout, stderr } = spawnSync(command, args, {
     cwd: ROOT,
     stdio: "inherit",
     ...options,
   });
   if (status === 0) return;
+  for (const held of [stdout, stderr]) if (held) process.stderr.write(held);
   const name = path.basename(command === process.execPath ? args[0] : command);
   throw new Error(
     `${name} failed: ${error?.message ?? signal ?? `exit status ${status}`}`,
@@ -44,7 +47,7 @@ const npm = (args, options) =>
       "--no-fund",
       "--loglevel=error",
     ],
-    { ...TO_STDERR, ...options },
+    { stdio: ["ignore", 2, 2], ...options },
   );
 
-module.exports = { ROOT, TO_STDERR, USER_CACHE, npm, run, say, tool };
+module.exports = { QUIETLY, ROOT, USER_CACHE, npm, run, say, tool };

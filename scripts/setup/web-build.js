@@ -1,7 +1,7 @@
 const fs = require("node:fs");
 const path = require("node:path");
 
-const { ROOT, say, tool } = require("./shell");
+const { QUIETLY, ROOT, say, tool } = require("./shell");
 const { stampOf } = require("./stamp");
 
 const WEB_BUILD = path.join(ROOT, "dist/web");
@@ -22,9 +22,11 @@ function ensureWebBuild() {
   if (fs.existsSync(stampFile)) return WEB_BUILD;
   say("Building the app for the browser, which takes a minute or two…");
   process.env.EXPO_OFFLINE = "1";
-  tool("expo", ["export", "--platform", "web", "--output-dir", WEB_BUILD], {
-    stdio: ["ignore", "ignore", 2],
-  });
+  tool(
+    "expo",
+    ["export", "--platform", "web", "--output-dir", WEB_BUILD],
+    QUIETLY,
+  );
   fs.writeFileSync(stampFile, "");
   return WEB_BUILD;
 }
