@@ -5,7 +5,8 @@ import type { NoteKind, Segment } from "@/models";
 import type { Diary } from "@/services";
 import { queueJobs, recordFolder } from "@/services/core";
 import { notesTable } from "@/services/notes/tables/tables";
-import { gapsTable, markersTable } from "@/services/store";
+import { gapsTable, markersTable, speakersTable } from "@/services/store";
+import { wordsTable } from "@/services/words/table/table";
 import { storeRecord } from "@/test-utils/test-diary/test-diary";
 
 /** Gives a record a hum that swells like speech. Nothing is queued, so the file stays as it is. */
@@ -84,6 +85,7 @@ async function storeMeeting(diary: Diary) {
   const { id: recordId, createdAt } = meeting.record;
   await giveAudio(diary, recordId, 42);
   await diary.database.write([
+    speakersTable.update(meeting.speakers[0].id, { labelIsDefault: true }),
     markersTable.insert({ id: "marker", recordId, atMs: 20_000, createdAt }),
     gapsTable.insert({
       id: "gap",
@@ -222,6 +224,30 @@ export async function storeSampleDiary(diary: Diary) {
     durationMs: null,
     createdAt: at(4, 10, 0),
   });
+  const { id: sourceSegmentId, recordId } = meeting.segments[2];
+  await diary.database.write([
+    wordsTable.insert({
+      id: "word",
+      term: "granja",
+      sameness: "granja",
+      lang: "es",
+      meaning: "farm",
+      meaningLang: "en",
+      recordId,
+      sourceSegmentId,
+      scene: null,
+      dueAt: at(1, 0, 0),
+      ease: 2.5,
+      reps: 0,
+      intervalDays: 0,
+      dismissed: false,
+    }),
+    ...queueJobs(recordId, ["index"]),
+  ]);
+  await diary.queue.run(["index"]);
+  await diary.queue.idle();
+  await diary.recaps.generate(meeting.record.dayKey);
+  await diary.assistant.ask("Who sends the menu to the printer?");
   return { meeting, chat, document, photo, waiting, failed };
 }
 

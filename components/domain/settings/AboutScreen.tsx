@@ -56,7 +56,7 @@ export function AboutScreen() {
         credits={CREDITS.engines}
         footnote={t("settings.about.espeak")}
       />
-      <Credits label={t("settings.models")} credits={CATALOGUE} />
+      <Credits label={t("models.title")} credits={CATALOGUE} />
       <Credits label={t("settings.about.data")} credits={CREDITS.data} />
       <Section label={t("settings.about.libraries")}>
         <Card style={styles.libraries}>

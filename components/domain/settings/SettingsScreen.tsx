@@ -56,12 +56,12 @@ export function SettingsScreen() {
         />
         <Row
           icon={Cpu}
-          title={t("settings.models")}
+          title={t("models.title")}
           onPress={() => router.push("/settings/models")}
         />
         <Row
           icon={Users}
-          title={t("timeline.people")}
+          title={t("people.title")}
           onPress={() => router.push("/people")}
         />
       </Group>
@@ -78,13 +78,13 @@ export function SettingsScreen() {
           />
           <Row
             icon={Cloud}
-            title={t("settings.online")}
+            title={t("online.title")}
             value={onOrOff(usesOnline)}
             onPress={() => router.push("/settings/online")}
           />
           <Row
             icon={HeartPulse}
-            title={t("settings.health")}
+            title={t("health.title")}
             value={onOrOff(settings.healthHelper)}
             onPress={() => router.push("/settings/health")}
           />
@@ -109,7 +109,7 @@ export function SettingsScreen() {
         <Group>
           <Row
             icon={Archive}
-            title={t("settings.data.title")}
+            title={t("archive.title")}
             subtitle={
               settings.lastExportAt
                 ? t("settings.data.lastExport", {

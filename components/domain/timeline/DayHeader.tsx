@@ -1,22 +1,27 @@
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Icon, Tappable, Text } from "@/components/ui";
-import { useFormat } from "@/hooks";
+import { useDiary, useFormat } from "@/hooks";
 import { space, TOUCH_TARGET } from "@/theme";
 
 export function DayHeader({ dayKey }: { dayKey: string }) {
   const { t } = useTranslation();
   const format = useFormat();
+  // "Today" must not outlive the day while the app waits in the background.
+  const name = useSyncExternalStore(useDiary().system.listen, () =>
+    format.day(dayKey),
+  );
   return (
     <Tappable
       onPress={() => router.push(`/recap/${dayKey}`)}
       style={styles.header}
     >
       <Text variant="label" tone="soft" style={styles.day}>
-        {format.day(dayKey)}
+        {name}
       </Text>
       <Text variant="action" tone="accent">
         {t("timeline.recap")}

@@ -64,12 +64,12 @@ export function TimelineActions({ onPickDay }: { onPickDay: () => void }) {
         label={t("timeline.menu")}
         items={[
           {
-            label: t("timeline.words"),
+            label: t("words.title"),
             icon: BookA,
             onPress: () => router.push("/words"),
           },
           {
-            label: t("timeline.people"),
+            label: t("people.title"),
             icon: Users,
             onPress: () => router.push("/people"),
           },

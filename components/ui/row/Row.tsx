@@ -44,7 +44,11 @@ export function Row({
   );
   const content = (
     <>
-      {icon && <Icon glyph={icon} size={22} tone={tone ?? "soft"} />}
+      {icon && (
+        <View style={!!subtitle && styles.besideTitle}>
+          <Icon glyph={icon} size={22} tone={tone ?? "soft"} />
+        </View>
+      )}
       <View style={styles.words}>
         <View style={styles.headline}>
           <Text variant="strong" tone={tone} style={styles.shrinks}>
@@ -136,6 +140,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: 14,
   },
+  besideTitle: { alignSelf: "flex-start" },
   words: { flex: 1, gap: 2 },
   // A value that does not fit beside the title moves under it.
   headline: {
