@@ -17,8 +17,10 @@ export const showMicrophoneFailure = (error: unknown) =>
     ? showRecorderSheet("denied")
     : showFailure(error);
 
-/** Listens for one utterance, until a pause or `finish`, and hands it to `use`. Leaving the screen drops it. */
-export function useSpokenInput(use: (samples: Int16Array) => Promise<void>) {
+/** Listens for one utterance, until a pause or `finish`, and hands it to `onHeard`. Leaving the screen drops it. */
+export function useSpokenInput(
+  onHeard: (samples: Int16Array) => Promise<void>,
+) {
   const diary = useDiary();
   const [phase, setPhase] = useState<"idle" | "listening" | "working">("idle");
   const end = useRef<(how: "finished" | "dropped") => void>(null);
@@ -51,7 +53,7 @@ export function useSpokenInput(use: (samples: Int16Array) => Promise<void>) {
     const rest = await cutter.flush();
     const [first] = [...heard, ...rest];
     if (!first) throw new Error(i18n.t("assistant.heardNothing"));
-    await use(first.samples);
+    await onHeard(first.samples);
   }
 
   return {

@@ -126,7 +126,10 @@ describe("without a writer", () => {
     );
     expect(await next("Who booked the ferry?")).toEqual([TRIP]);
     expect((await next("Where does it go?"))[0]).toBe(TRIP);
-    expect(await diary.assistant.history(100)).toHaveLength(8);
+    expect(
+      await next("When does she get the new refrigerator delivered?"),
+    ).not.toContain(TRIP);
+    expect(await diary.assistant.history(100)).toHaveLength(10);
     await diary.assistant.clear();
     expect(await diary.assistant.history(100)).toEqual([]);
   });

@@ -18,7 +18,7 @@ import {
   withQuotes,
   type StoredTurn,
 } from "./history/history";
-import { understand } from "./question/question";
+import { prepareToUnderstand, understand } from "./question/question";
 import { chooseEvidence } from "./retrieval/evidence";
 import { rankLines, type RetrievalDeps } from "./retrieval/retrieval";
 
@@ -72,6 +72,7 @@ export function createAssistant(
       "SELECT DISTINCT label FROM speakers WHERE NOT labelIsDefault",
     );
     const people = named.map(({ label }) => label);
+    await prepareToUnderstand();
     const question = understand(questions, {
       nativeLang,
       todayKey,

@@ -14,14 +14,6 @@ const IN_SPANISH =
 const IN_ENGLISH =
   "Good morning. Tomorrow we are going to visit my family in the city.";
 
-const nextTurn = (turns, count) =>
-  new Promise((done) => {
-    const timer = setInterval(
-      () => turns.length >= count && done(clearInterval(timer)),
-      10,
-    );
-  });
-
 /** Real speech detection, with a recognizer that gives the lines in turn. */
 async function openWithScript(lines, speechOutput) {
   const microphone = createScriptedMicrophone();
@@ -52,14 +44,11 @@ async function openWithScript(lines, speechOutput) {
 }
 
 test("both directions are translated, and saved turn by turn as a record", async () => {
-  const { diary, microphone, turns, start } = await openWithScript([
-    english,
-    spanish,
-  ]);
+  const { diary, microphone, start } = await openWithScript([english, spanish]);
   const session = await start();
   const { samples, parts } = joinClips([english, spanish], 1000);
   await microphone.speak(samples);
-  await nextTurn(turns, 2);
+  await session.caughtUp();
   expect(await diary.records.segments(session.recordId)).toHaveLength(2);
   await expect(start()).rejects.toThrow("already running");
 

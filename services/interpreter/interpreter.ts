@@ -29,6 +29,8 @@ export interface InterpreterSession {
   recordId: string;
   otherLang: InterfaceLanguage;
   feed(samples: Int16Array): Promise<void>;
+  /** Resolves when every utterance that has ended is translated. */
+  caughtUp(): Promise<void>;
   /** What is heard until `speech` settles, and a moment after, is not interpreted. */
   muteWhile(speech: Promise<unknown>): Promise<void>;
   /** Saves the session, and gives its record's id, or null if no sound came. */
@@ -61,6 +63,7 @@ export function createInterpreter(
   const events = mitt<InterpreterEvents>();
   const starting = new Mutex();
   let current: InterpreterSession | null = null;
+  let isClosing = false;
   const report = (error: unknown) => events.emit("failure", messageOf(error));
 
   function show(session: InterpreterSession | null) {
@@ -90,7 +93,7 @@ export function createInterpreter(
     ]);
     return async () => {
       stopSharing();
-      if (isQueueRunning) await queue.run();
+      if (isQueueRunning && !isClosing) await queue.run();
     };
   }
 
@@ -180,11 +183,12 @@ export function createInterpreter(
       await stop().catch(() => {});
       throw error;
     }
-    const { feed, muteWhile } = session;
+    const { feed, caughtUp, muteWhile } = session;
     const handle = {
       recordId: record.id,
       otherLang: pair.otherLang,
       feed,
+      caughtUp,
       muteWhile,
       stop,
     };
@@ -192,7 +196,10 @@ export function createInterpreter(
     return handle;
   }
 
-  lifecycle.onClose(() => current?.stop());
+  lifecycle.onClose(() => {
+    isClosing = true;
+    return current?.stop();
+  });
 
   return {
     events,

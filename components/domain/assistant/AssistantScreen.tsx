@@ -5,6 +5,7 @@ import Trash from "lucide-react-native/icons/trash";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type ScrollView } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import {
   EmptyState,
@@ -17,7 +18,6 @@ import { useAction, useDiary, useDiaryQuery } from "@/hooks";
 import type { ChatTurn } from "@/models";
 import { askToConfirm } from "@/stores";
 import { space } from "@/theme";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { NeedsDownload } from "../models/NeedsDownload";
 import { confirmCloud } from "../online/confirm-cloud";

@@ -18,7 +18,7 @@ export interface DaySpan {
   to: string;
 }
 
-function readersFor(lang: string) {
+export function readersFor(lang: string) {
   const { en, de, es, fr, it, ja, pt, zh } =
     require("chrono-node") as typeof Chrono;
   return lang === "zh"

@@ -15,6 +15,10 @@ export const ASKING_WORDS: Record<string, string> = {
 export const ABOUT_ME =
   /\b(?:i|yo|dije|je|j'ai|ich|eu|io)\b|我(?![们們])|私|僕|내가|제가/i;
 
-/** The question leans on the one before it. */
-export const LEANS_BACK =
-  /^\W*(?:and|so|but|also|then|(?:what|how) about|y|et|und|e)\s|\b(?:he|she|him|her|his|they|them|their|it|there|else|ella|ellos|eso|allí|elle|ils|cela|er|sie|dort|davon|dazu|ele|ela|isso|lui|lei|loro)\b|\b(?:that|this|those)\W*$|(?:^|\s)(?:él|ça|là)(?![a-z])|[他她它]|那[个個里裡]|呢[?？]?$|彼|それ|その|そこ|그[는가녀거것건럼]|거기/i;
+/** The question goes on with the subject of the one before it. */
+export const SAME_SUBJECT =
+  /^\W*(?:and|so|but|also|then|(?:what|how) about|y|et|und|e)\s|\b(?:it|there|else|eso|cela|dort|davon|dazu|isso)\b|\b(?:that|this|those|them)\W*$|(?:^|\s)(?:ça|là|allí)(?![a-z])|它|那[个個里裡]|呢[?？]?$|それ|その|そこ|그[거것건럼]|거기/i;
+
+/** It speaks of someone who was named before. */
+export const SAME_PERSON =
+  /\b(?:he|she|him|her|his|they|their|ella|ellos|elle|ils|er|sie|ele|ela|lui|lei|loro)\b|(?:^|\s)él(?![a-z])|-t-il\b|[他她彼]|그[는가녀]/i;

@@ -1,13 +1,12 @@
-import { baseLanguage } from "@/utils";
+import { baseLanguage, breathe } from "@/utils";
 
-import { languageScores } from "../../language";
 import { searchKey, termsOf, type PlacedTerm } from "../../search";
 import { stopWords } from "../../writer";
-import { readDays, type DaySpan } from "../dates/dates";
+import { readDays, readersFor, type DaySpan } from "../dates/dates";
 
-import { ABOUT_ME, ASKING_WORDS, LEANS_BACK } from "./phrasing";
+import { ABOUT_ME, ASKING_WORDS, SAME_PERSON, SAME_SUBJECT } from "./phrasing";
 
-const OWN_LANGUAGE_BONUS = 0.15;
+const SPACED_LANGUAGES = ["en", "es", "fr", "de", "pt", "it"];
 const MOST_KEYWORDS = 16;
 const INHERITED_WEIGHT = 0.7;
 const HIRAGANA = /[\u3041-\u3096]/;
@@ -38,18 +37,6 @@ export interface Setting {
   labels: string[];
 }
 
-function languageOf(text: string, nativeLang: string) {
-  const own = baseLanguage(nativeLang);
-  const ranked = Object.entries(languageScores(text))
-    .filter(([lang]) => lang in ASKING_WORDS)
-    .map(([lang, score]) => ({
-      lang,
-      score: score + (lang === own ? OWN_LANGUAGE_BONUS : 0),
-    }))
-    .sort((a, b) => b.score - a.score);
-  return ranked[0]?.lang ?? own;
-}
-
 const fillerSets = new Map<string, Set<string>>();
 
 function fillersOf(lang: string) {
@@ -63,6 +50,21 @@ function fillersOf(lang: string) {
       ),
     );
   return fillerSets.get(lang)!;
+}
+
+/** A question is too short for letter statistics, but is rich in function words. */
+function languageOf(text: string, terms: PlacedTerm[], nativeLang: string) {
+  const own = baseLanguage(nativeLang);
+  const [best] = SPACED_LANGUAGES.map((lang) => ({
+    lang,
+    count:
+      terms.filter((term) => fillersOf(lang).has(term.text)).length +
+      (lang === own ? 0.5 : 0),
+  })).sort((a, b) => b.count - a.count);
+  if (best.count >= terms.filter(({ kind }) => kind === "character").length / 2)
+    return best.lang;
+  if (/[\uac00-\ud7a3]/.test(text)) return "ko";
+  return HIRAGANA.test(text) || own === "ja" ? "ja" : "zh";
 }
 
 /** Where a label, or one word of it, stands in the question. */
@@ -135,8 +137,8 @@ function readQuestion(
   text: string,
   { nativeLang, todayKey, labels }: Setting,
 ): Question {
-  const lang = languageOf(text, nativeLang);
   const terms = termsOf(text);
+  const lang = languageOf(text, terms, nativeLang);
   const matches = labels.flatMap(
     (label) => findName(text, terms, label, lang) ?? [],
   );
@@ -167,22 +169,18 @@ function readQuestion(
   };
 }
 
-function followUp(before: Question, now: Question): Question {
-  const who = now.speakers.length || now.isAboutMe ? now : before;
+function withSubjectOf(before: Question, now: Question): Question {
   const weight = now.keywords.length ? INHERITED_WEIGHT : 1;
+  const inherited = before.keywords.map((keyword) => ({
+    ...keyword,
+    weight: keyword.weight * weight,
+  }));
   return {
-    ...who,
-    lang: now.lang,
+    ...now,
     subject: now.keywords.length
       ? `${before.subject} ${now.subject}`
       : before.subject,
-    keywords: [
-      ...now.keywords,
-      ...before.keywords.map((keyword) => ({
-        ...keyword,
-        weight: keyword.weight * weight,
-      })),
-    ].slice(0, MOST_KEYWORDS),
+    keywords: [...now.keywords, ...inherited].slice(0, MOST_KEYWORDS),
     days: now.days ?? before.days,
   };
 }
@@ -191,9 +189,38 @@ function followUp(before: Question, now: Question): Question {
 export function understand(questions: string[], setting: Setting): Question {
   const text = questions[questions.length - 1];
   const now = readQuestion(text, setting);
-  const isWhole = now.speakers.length > 0 && now.keywords.length > 1;
-  const isBare = !now.keywords.length && !now.speakers.length && !now.days;
-  return questions.length > 1 && !isWhole && (isBare || LEANS_BACK.test(text))
-    ? followUp(understand(questions.slice(0, -1), setting), now)
-    : now;
+  const hasWho = now.speakers.length > 0 || now.isAboutMe;
+  // Characters come in overlapping pairs, so twice as many say as much.
+  const size = now.keywords.reduce(
+    (sum, { isWord, weight }) => sum + (isWord ? 1 : weight / 2),
+    0,
+  );
+  const keepsPerson = SAME_PERSON.test(text);
+  const keepsSubject = SAME_SUBJECT.test(text)
+    ? size <= (hasWho ? 1 : 2)
+    : size <= (keepsPerson ? 1 : 0) && !hasWho && !now.days;
+  if (questions.length === 1 || !(keepsPerson || keepsSubject)) return now;
+
+  const before = understand(questions.slice(0, -1), setting);
+  const { speakers, names, isAboutMe } = hasWho ? now : before;
+  return {
+    ...(keepsSubject ? withSubjectOf(before, now) : now),
+    speakers,
+    names,
+    isAboutMe,
+  };
+}
+
+let isPrepared = false;
+
+/** Loads the word lists and the date reader one by one, which at once would hold up the screen. */
+export async function prepareToUnderstand() {
+  if (isPrepared) return;
+  for (const lang of Object.keys(ASKING_WORDS)) {
+    fillersOf(lang);
+    await breathe();
+  }
+  readersFor("en");
+  await breathe();
+  isPrepared = true;
 }

@@ -3,14 +3,14 @@ import { isForeign } from "@/utils";
 import type { Question } from "../question/question";
 
 import type { Line } from "./candidates";
-import type { RankedLine } from "./ranking";
+import { scoreOf, type RankedLine } from "./ranking";
 
 const MOST_QUOTES = 5;
 /** How much a line must bear on the question: to be quoted beside a better one, to be shown at all, and to be called an answer. */
 const BEARING = { beside: 0.25, alone: 0.42, sure: 0.56 };
 const MOST_SCORE_BEHIND = 6;
 /** By this much, another speaker's line shows that the question has the wrong person. */
-const WRONG_PERSON_MARGIN = 0.25;
+const WRONG_PERSON_MARGIN = 1.5;
 
 export interface Evidence {
   lines: Line[];
@@ -36,6 +36,19 @@ function bearingOf({ line, signs }: RankedLine, question: Question): number {
   return cosine + Math.max(words, lift) + signs.day * 0.15;
 }
 
+function hasWrongPerson(lines: RankedLine[], { speakers }: Question) {
+  const bestOf = (some: RankedLine[]) =>
+    Math.max(
+      ...some.map(({ signs }) => scoreOf({ ...signs, speaker: 0, mention: 0 })),
+    );
+  const theirs = lines.filter(
+    ({ signs }) => signs.speaker === 1 || signs.mention,
+  );
+  return (
+    speakers.length > 0 && bestOf(lines) - bestOf(theirs) > WRONG_PERSON_MARGIN
+  );
+}
+
 /** The lines to quote, best first. None when nothing bears on the question. */
 export function chooseEvidence(
   ranked: RankedLine[],
@@ -51,13 +64,8 @@ export function chooseEvidence(
     Math.max(0, ...lines.map(({ bears }) => bears));
   if (most(chosen) < BEARING.alone) return { lines: [], isSure: false };
 
-  const isTheirs = ({ signs }: RankedLine) =>
-    signs.speaker === 1 || signs.mention === 1;
-  const hasWrongPerson =
-    question.speakers.length > 0 &&
-    most(bearing) - most(bearing.filter(isTheirs)) > WRONG_PERSON_MARGIN;
   return {
     lines: chosen.map(({ line }) => line),
-    isSure: most(chosen) >= BEARING.sure && !hasWrongPerson,
+    isSure: most(chosen) >= BEARING.sure && !hasWrongPerson(bearing, question),
   };
 }

@@ -1,3 +1,4 @@
+import { termsOf } from "../../search";
 import type { DaySpan } from "../dates/dates";
 import type { Question } from "../question/question";
 
@@ -39,6 +40,18 @@ export interface RankedLine {
 
 const sum = (values: number[]) => values.reduce((a, b) => a + b, 0);
 const isQuestion = (line?: Line) => /[?？]\s*$/.test(line?.text ?? "");
+
+/** Whether a line speaks of someone, and not merely to them, as "Thanks, Anna!" does. */
+function speaksOf({ text, terms }: Line, name: string[]) {
+  if (!` ${terms} `.includes(` ${name.join(" ")} `)) return false;
+  const placed = termsOf(text);
+  return placed.some(
+    ({ start }, at) =>
+      name.every((term, step) => placed[at + step]?.text === term) &&
+      !/,\s*$/.test(text.slice(0, start)) &&
+      !/^[,!，！]/.test(text.slice(placed[at + name.length - 1].end)),
+  );
+}
 
 /** 1 on the days named. People speak of things for days afterward, and a little beforehand. */
 export function nearnessInTime(dayKey: string, days: DaySpan | null) {
@@ -87,11 +100,7 @@ export function signsOf(
       : question.isAboutMe && line.isMe
         ? 0.3
         : 0,
-    mention: Number(
-      question.names.some((name) =>
-        ` ${line.terms} `.includes(` ${name.join(" ")} `),
-      ),
-    ),
+    mention: Number(question.names.some((name) => speaksOf(line, name))),
     day: nearnessInTime(line.dayKey, question.days),
     fullness: Math.log(Math.min(300, line.terms.length + 20)),
     asks: Number(isQuestion(line)),

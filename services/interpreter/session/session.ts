@@ -46,7 +46,11 @@ export function createSession(
 
   const announceQuiet = () => waitingForQuiet.splice(0).forEach((go) => go());
 
+  const caughtUp = () =>
+    feeding.runExclusive(() => {}).then(() => turns.runExclusive(() => {}));
+
   return {
+    caughtUp,
     async feed(samples: Int16Array) {
       if (isOver) return;
       const isOwnVoice = voices > 0 || echoLeft > 0;
@@ -85,7 +89,7 @@ export function createSession(
       await feeding
         .runExclusive(async () => interpret(await cutter.flush()))
         .catch(onFailure);
-      await turns.runExclusive(() => {});
+      await caughtUp();
     },
   };
 }

@@ -2,7 +2,7 @@ import type { Term } from "../terms/terms";
 import type { TextIndex } from "../text-index/text-index";
 
 /** Beginnings up to this long have lists of their own in the index. */
-const LONGEST_INDEXED_BEGINNING = 3;
+const LONGEST_INDEXED_BEGINNING = 5;
 
 /** Terms hold no quotation marks, so nothing that the user types is read as FTS5 syntax. */
 export const quoted = (terms: string[]) => `"${terms.join(" ")}"`;

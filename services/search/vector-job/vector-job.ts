@@ -13,25 +13,28 @@ export function handleIndexJob(
   { database, queue, meaning }: Core & { meaning: Meaning },
   index: TextIndex,
 ) {
-  queue.handle<number>("index", async ({ record, cursor }) => {
-    await index.catchUp();
-    const lines = await database.query<
-      Pick<Segment, "id" | "text"> & { left: number }
-    >(
-      `SELECT id, text, count(*) OVER () AS "left" FROM segments
-       WHERE recordId = ? AND ${HAS_NO_VECTOR} LIMIT ${LINES_A_STEP}`,
-      [record.id],
-    );
-    const vectors = await meaning.ofSegments(lines);
-    if (!vectors?.length || lines[0].left === lines.length)
-      return { state: "done" };
-    const done = (cursor ?? 0) + lines.length;
-    return {
-      state: "more",
-      cursor: done,
-      progress: done / (done + lines[0].left - lines.length),
-    };
-  });
+  queue.handle<{ after: number; total: number }>(
+    "index",
+    async ({ record, cursor }) => {
+      await index.catchUp();
+      const lines = await database.query<
+        Pick<Segment, "id" | "text"> & { seq: number; lacking: number }
+      >(
+        `SELECT seq, id, text, count(*) OVER () AS lacking FROM segments
+       WHERE recordId = ? AND +seq > ? AND ${HAS_NO_VECTOR} ORDER BY +seq LIMIT ${LINES_A_STEP}`,
+        [record.id, cursor?.after ?? 0],
+      );
+      const vectors = await meaning.ofSegments(lines);
+      if (!vectors || lines.length < LINES_A_STEP) return { state: "done" };
+      const { seq: after, lacking } = lines[lines.length - 1];
+      const total = cursor?.total ?? lacking;
+      return {
+        state: "more",
+        cursor: { after, total },
+        progress: 1 - (lacking - lines.length) / total,
+      };
+    },
+  );
 
   return async function queueMissing() {
     if (!(await meaning.available())) return;
