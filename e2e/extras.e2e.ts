@@ -118,6 +118,7 @@ test("cloud AI: a key is saved, the session is confirmed once, and a refusal fal
   await page.getByText(/Anthropic: Slow down\./).waitFor();
   await page
     .getByText(/garden party is on Friday/)
+    .filter({ visible: true })
     .first()
     .waitFor();
 

@@ -31,11 +31,10 @@ export function createNodeFiles(folders: NodeFolders): Files {
     });
     return at(relative);
   };
-  const size = async (file: string) =>
-    (await unlessMissing(fs.stat(at(file))))?.size ?? null;
 
   return {
-    size,
+    size: async (file) =>
+      (await unlessMissing(fs.stat(at(file))))?.size ?? null,
     modifiedAt: async (file) =>
       (await unlessMissing(fs.stat(at(file))))?.mtimeMs ?? null,
     async list(folder) {
@@ -49,7 +48,8 @@ export function createNodeFiles(folders: NodeFolders): Files {
           isFolder: entry.isDirectory(),
           bytes: entry.isDirectory()
             ? 0
-            : ((await size(path.posix.join(folder, entry.name))) ?? 0),
+            : ((await unlessMissing(fs.stat(path.join(at(folder), entry.name))))
+                ?.size ?? 0),
         })),
       );
     },

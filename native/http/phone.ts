@@ -14,9 +14,12 @@ async function connection(): Promise<Connection> {
     : "metered";
 }
 
+// Otherwise the system keeps a copy of each exchange, with its place or its lines, in the app's cache.
+const fetchUncached = (url: string, init: RequestInit) =>
+  (fetch as typeof globalThis.fetch)(url, {
+    ...init,
+    headers: { ...init.headers, "Cache-Control": "no-store" },
+  });
+
 export const createPhoneHttp = (): Http =>
-  httpOverFetch(
-    fetch as typeof globalThis.fetch,
-    createPhoneFiles(),
-    connection,
-  );
+  httpOverFetch(fetchUncached, createPhoneFiles(), connection);

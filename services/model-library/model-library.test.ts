@@ -35,7 +35,7 @@ function offer(contents) {
     fs.mkdirSync(path.dirname(path.join(home, name)), { recursive: true });
     fs.writeFileSync(path.join(home, name), content);
   }
-  return createNodeFiles({ home, models: home });
+  return createNodeFiles({ home, models: temporaryFolder() });
 }
 
 test("acceptance check 12: a record waits for the model, and is transcribed after its download", async () => {
@@ -170,7 +170,11 @@ describe("a folder of files", () => {
     link.connection = "offline";
     await models.download(
       [],
-      offer({ "a/b/anything": second, "model.safetensors": prepared }),
+      offer({
+        "models/b/anything": second,
+        "Screenshot 10:20.png": "",
+        "model.safetensors": prepared,
+      }),
     );
     expect((await models.installed("speech")).id).toBe("second");
     expect((await models.installed("meaning")).id).toBe("prepared");

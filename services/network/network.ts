@@ -104,16 +104,16 @@ export function createNetwork({
     throw new NetworkError("redirected");
   }
 
-  /** Closes the exchange however `use` ends. */
+  /** Closes the exchange however `read` ends. */
   async function exchange<Result>(
     service: RemoteService,
     request: RemoteRequest,
-    use: (id: string, opening: Promise<HttpHead>) => Promise<Result>,
+    read: (id: string, opening: Promise<HttpHead>) => Promise<Result>,
   ) {
     const id = system.newId();
     let wanted = true;
     try {
-      return await use(
+      return await read(
         id,
         open(id, service, request, () => wanted),
       );

@@ -41,13 +41,13 @@ function LanguageStep(props: StepProps) {
       <Group>
         <LanguageRow
           icon={Smartphone}
-          title={t("onboarding.welcome.uiLang")}
+          title={t("settings.languages.interface")}
           value={uiLang}
           onChoose={chooseInterface}
         />
         <LanguageRow
           icon={Languages}
-          title={t("onboarding.welcome.nativeLang")}
+          title={t("settings.languages.native")}
           subtitle={t("onboarding.welcome.nativeLangHint")}
           value={nativeLang}
           onChoose={(language) => update({ nativeLang: language })}

@@ -17,6 +17,8 @@ export type Preparation = (
 
 /** About 20 ms of arithmetic without a JIT. */
 export const WEIGHTS_PER_STEP = 2 ** 17;
+/** A phone writes on the JavaScript thread. */
+const BYTES_PER_WRITE = 4 * 2 ** 20;
 
 export const ready = (content: Uint8Array): Piece => ({
   bytes: content.length,
@@ -38,8 +40,14 @@ export async function writePieces(
   for (const { bytes, make } of pieces) {
     if (start + bytes > written) {
       const content = await make((part) => onStep(start + part * bytes));
-      await files.append(path, content.subarray(Math.max(0, written - start)));
-      await onStep(start + bytes);
+      for (
+        let at = Math.max(0, written - start);
+        at < bytes;
+        at += BYTES_PER_WRITE
+      ) {
+        await files.append(path, content.subarray(at, at + BYTES_PER_WRITE));
+        await onStep(start + bytes);
+      }
     }
     start += bytes;
   }

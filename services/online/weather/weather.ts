@@ -1,5 +1,3 @@
-import { z } from "zod";
-
 import type { DiaryRecord } from "@/models";
 import type { DayWeather } from "@/models/weather/weather";
 import type { Coordinates } from "@/native";
@@ -11,6 +9,7 @@ import type { Network } from "../../network";
 const TIME_LIMIT_MS = 8000;
 
 function parseForecast(text: string): DayWeather {
+  const { z } = require("zod") as typeof import("zod");
   const figure = z.tuple([z.number().nullable()]).transform(([value]) => value);
   const daily = z.object({
     weather_code: figure,
