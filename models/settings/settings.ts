@@ -17,6 +17,8 @@ export interface Settings {
   /** Models whose download was asked for and has not ended. */
   wantedModels: string[];
   lastExportAt: string | null;
+  /** Something was deleted, and the database file has not been rewritten since. */
+  scrubDue: boolean;
   places: boolean;
   weather: boolean;
   webLookups: boolean;

@@ -24,6 +24,8 @@ export const createPhoneSystem = (): System => ({
         listener("memory-warning"),
       ),
     ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
+    // The browser has no memory warning to subscribe to.
+    return () =>
+      subscriptions.forEach((subscription) => subscription?.remove());
   },
 });

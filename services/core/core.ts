@@ -8,6 +8,7 @@ import { createModelMemory } from "./model-memory/model-memory";
 import { SCRATCH_FOLDER } from "./paths/paths";
 import { createQueue } from "./queue/queue";
 import { createRecords } from "./records/records";
+import { createScrubber } from "./scrubber/scrubber";
 import { openSettings } from "./settings/settings";
 
 /** What every feature builds on. */
@@ -20,6 +21,7 @@ export async function openCore(device: Device) {
   const lifecycle = createLifecycle();
   const settings = await openSettings(device, changes);
   const records = createRecords(device, changes, settings);
+  const scrubber = createScrubber(device, settings, lifecycle);
   const queue = createQueue(database, changes);
   const memory = createModelMemory(system, () => void queue.wake("foreground"));
 
@@ -43,6 +45,7 @@ export async function openCore(device: Device) {
     lifecycle,
     settings,
     records,
+    scrubber,
     queue,
     memory,
   };

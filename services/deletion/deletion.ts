@@ -16,6 +16,7 @@ export function createDeletion({
   queue,
   records,
   lifecycle,
+  scrubber,
   audio,
   online,
 }: Core & { audio: RecordAudio; online: Online }) {
@@ -35,11 +36,9 @@ export function createDeletion({
       await queue.stepsEnded(id);
       await removeFiles(id);
       await online.removeRemoteCopy(id);
-      await database.write([recordsTable.remove(id)]);
     }
     await files.remove(EXPORT_FOLDER);
-    // The log still holds the pages as they were.
-    await database.script("PRAGMA wal_checkpoint(TRUNCATE)");
+    await scrubber.erase(marked.map(({ id }) => recordsTable.remove(id)));
     for (const topic of [
       "records",
       "people",

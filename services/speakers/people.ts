@@ -15,9 +15,9 @@ export interface PersonSummary extends Person {
 
 export type People = ReturnType<typeof createPeople>;
 
-export function createPeople({ database, changes }: Core) {
-  async function change(statements: Statement[]) {
-    await database.write(statements);
+export function createPeople({ database, changes, scrubber }: Core) {
+  async function change(statements: Statement[], write = database.write) {
+    await write(statements);
     changes.emit("people");
     changes.emit("records");
   }
@@ -73,13 +73,16 @@ export function createPeople({ database, changes }: Core) {
 
     /** Forgets the name and the voice. Their lines stay, as "Other person". */
     remove: (id: string) =>
-      change([
-        {
-          sql: "UPDATE speakers SET labelIsDefault = 1, confirmed = 1, voiceEmbedding = NULL, voiceModel = NULL WHERE personId = ?",
-          params: [id],
-        },
-        peopleTable.remove(id),
-        writeDefaultLabels(),
-      ]),
+      change(
+        [
+          {
+            sql: "UPDATE speakers SET labelIsDefault = 1, confirmed = 1, voiceEmbedding = NULL, voiceModel = NULL WHERE personId = ?",
+            params: [id],
+          },
+          peopleTable.remove(id),
+          writeDefaultLabels(),
+        ],
+        scrubber.erase,
+      ),
   };
 }

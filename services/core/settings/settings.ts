@@ -19,6 +19,7 @@ function defaultSettings(locales: string[]): Settings {
     chosenModels: {},
     wantedModels: [],
     lastExportAt: null,
+    scrubDue: false,
     places: false,
     weather: false,
     webLookups: false,
