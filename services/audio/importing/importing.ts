@@ -25,9 +25,16 @@ const fallsShort = (decodedMs: number, statedMs: number) =>
 
 /** Reads other apps' audio and video files. Every error names its cause in the user's language. */
 export function createImporting({ device: { audioCodec }, files }: Core) {
+  // An import asks about its file just before decoding it, and a probe costs as much as decoding a minute.
+  let last: { key: string; facts: MediaFacts } | undefined;
+
   async function probe(path: string): Promise<MediaFacts> {
-    if (!(await files.size(path))) throw refusal("empty");
-    return audioCodec.probe(path).catch(explain);
+    const bytes = await files.size(path);
+    if (!bytes) throw refusal("empty");
+    const key = `${bytes} ${path}`;
+    if (last?.key !== key)
+      last = { key, facts: await audioCodec.probe(path).catch(explain) };
+    return last.facts;
   }
 
   return {

@@ -8,6 +8,7 @@ import {
   type RecordAudio,
 } from "../../audio";
 import type { Core } from "../../core";
+import { joinSamples } from "../../speech/signal/signal";
 import { gapsTable, markersTable } from "../../store";
 
 const WAKE_EVERY_SAMPLES = SAMPLE_RATE;
@@ -22,15 +23,6 @@ export const storageLevel = (freeBytes: number): StorageLevel =>
     : freeBytes <= WARN_BELOW_FREE_BYTES
       ? "low"
       : "enough";
-
-function joined(blocks: Int16Array[]): Int16Array {
-  if (blocks.length === 1) return blocks[0];
-  const all = new Int16Array(
-    blocks.reduce((sum, { length }) => sum + length, 0),
-  );
-  blocks.reduce((at, block) => (all.set(block, at), at + block.length), 0);
-  return all;
-}
 
 export type Take = ReturnType<typeof createTake>;
 
@@ -57,7 +49,7 @@ export function createTake(
   async function writeWaiting() {
     try {
       while (waiting.length) {
-        const [samples, before] = [joined(waiting.splice(0)), written];
+        const [samples, before] = [joinSamples(waiting.splice(0)), written];
         await audio.append(recordId, samples);
         written += samples.length;
         const passed = (every: number) =>
