@@ -10,7 +10,7 @@ const LANE_FRAMES = 96;
 /** The detector needs to have heard a second before it can be trusted. */
 const WARM_UP_FRAMES = 32;
 export const WARM_UP_SAMPLES = FRAME_LEAD + WARM_UP_FRAMES * FRAME_SAMPLES;
-export const MOST_DETECTOR_GAIN = +(process.env.X_GAIN ?? 60);
+export const MOST_DETECTOR_GAIN = 60;
 
 export function createDetector({
   device: { voiceEngine },

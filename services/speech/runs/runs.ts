@@ -4,9 +4,9 @@ import { msToSamples } from "@/utils";
 import { lengthOf, quietestPoint, type Span } from "../signal/signal";
 
 /** Speech begins and ends at the lower chance, and must reach the higher one for a few frames. */
-const EDGE_CHANCE = +(process.env.X_EDGE ?? 0.2);
-const SURE_CHANCE = +(process.env.X_SURE ?? 0.5);
-const SURE_FRAMES = +(process.env.X_SUREN ?? 3);
+const EDGE_CHANCE = 0.2;
+const SURE_CHANCE = 0.5;
+const SURE_FRAMES = 3;
 const SHORTEST_PAUSE_FRAMES = 3;
 
 /** The audio kept around speech, so that soft first and last sounds are heard. */

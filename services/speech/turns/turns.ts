@@ -16,21 +16,20 @@ export interface Turn {
 type Piece = Span & { voice: Voice };
 type Embed = (samples: Int16Array) => Promise<Float32Array>;
 
-const E = (n: string, d: number) => +(process.env["X_" + n] ?? d);
-const HOP = msToSamples(E("HOP", 1000));
+const HOP = msToSamples(1000);
 /** Shorter pauses are breaths and stop consonants, and stay inside what is embedded. */
-const BREATH = msToSamples(E("BREATH", 300));
-const LONG_PAUSE = msToSamples(E("LONGP", 700));
+const BREATH = msToSamples(300);
+const LONG_PAUSE = msToSamples(700);
 const CUT_REACH = msToSamples(600);
 
 /** How alike two neighbours must be to be one turn. People seldom take over without a pause. */
 const NEEDED = {
-  inFlow: E("SAMEF", 0.48),
-  afterPause: E("SAMEP", 0.45),
-  afterLongPause: E("SAMEL", 0.55),
+  inFlow: 0.48,
+  afterPause: 0.45,
+  afterLongPause: 0.55,
 };
 /** A moment of speech says little about its voice, so less is asked of it. */
-const TELLING_SECONDS = E("TELL", 1.4);
+const TELLING_SECONDS = 1.4;
 
 /** Pieces of about a second, each with the voice of the 2 s around it. */
 async function piecesOf(

@@ -10,7 +10,7 @@ export interface Voice {
 }
 
 /** An embedding of this much speech is half voice and half chance. */
-const HALF_SURE_SECONDS = +(process.env.X_HALF ?? 1.3);
+const HALF_SURE_SECONDS = 1.3;
 const FULL_SECONDS = 2;
 const clarity = (seconds: number) =>
   Math.sqrt(seconds / (seconds + HALF_SURE_SECONDS));

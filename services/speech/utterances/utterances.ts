@@ -33,7 +33,7 @@ export function createUtteranceCutter(
 ) {
   const detector = createDetector(deps);
   const limits = {
-    pause: Math.max(msToSamples(pauseMs), 2 * MARGIN),
+    pause: Math.max(msToSamples(pauseMs), MARGIN + FRAME_SAMPLES),
     longest: msToSamples(longestMs),
   };
   const turn = new Mutex();

@@ -3,12 +3,11 @@ import { msToSamples } from "@/utils";
 import { bestCut, groupRuns, runsWithin } from "../runs/runs";
 import { extentOf, totalLength, type Span } from "../signal/signal";
 
-const E = (n: string, d: number) => +(process.env["X_" + n] ?? d);
 /** A window has one language, and people change language between sentences. */
-const SENTENCE_PAUSE = msToSamples(E("SENTP", 500));
+const SENTENCE_PAUSE = msToSamples(500);
 /** A few words are recognized badly alone, so they stay with a neighbour this near. */
-const FEW_WORDS = msToSamples(E("FEW", 1500));
-const NEAR = msToSamples(E("NEAR", 1000));
+const FEW_WORDS = msToSamples(1500);
+const NEAR = msToSamples(1000);
 export const LONGEST_WINDOW = msToSamples(20_000);
 
 function shorten(samples: Int16Array, runs: Span[]): Span[][] {

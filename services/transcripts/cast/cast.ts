@@ -27,7 +27,7 @@ const voicesTable = defineTable<HeardVoice>("heard_voices", {
   lang: "plain",
 });
 
-const SURELY_SAME = +(process.env.X_SURELY ?? 0.58);
+const SURELY_SAME = 0.58;
 /** This bound keeps each step's work the same, however long the record. */
 const MOST_VOICES = 64;
 

@@ -2,18 +2,17 @@ import { dot } from "@/utils";
 
 import type { Voice } from "../../speech";
 
-const E = (n: string, d: number) => +(process.env["X_" + n] ?? d);
 /** Two groups are one person when their moments are this alike on average… */
-const SAME_LIKENESS = E("GL", 0.47);
+const SAME_LIKENESS = 0.47;
 /** …or when their pooled embeddings are, which shows once both have been heard for a while. */
-const SAME_POOLED = E("GP", 0.7);
+const SAME_POOLED = 0.7;
 /** Less speech than this is too little to call a person. */
-const LEAST_SECONDS = E("LS", 1.5);
+const LEAST_SECONDS = 1.5;
 /** Laughter, whispers and people talking at once add up over a long record, and are somewhat like whoever made them. */
 const STRAY = {
-  share: E("SS", 0.03),
-  leastSeconds: E("SL", 4),
-  likeness: E("SK", 0.25),
+  share: 0.03,
+  leastSeconds: 4,
+  likeness: 0.25,
 };
 
 interface Group {
