@@ -22,7 +22,7 @@ export async function openCore(device: Device) {
   const settings = await openSettings(device, changes);
   const records = createRecords(device, changes, settings);
   const scrubber = createScrubber(device, settings, lifecycle);
-  const queue = createQueue(database, changes);
+  const queue = createQueue(database, changes, (): boolean => memory.isFull());
   const memory = createModelMemory(system, () => void queue.wake("foreground"));
 
   changes.on("models", () => void queue.wake("model"));

@@ -17,6 +17,8 @@ export interface LoadableModel {
 /** Thrown instead of loading a large model while that could get a recording killed. */
 export class ModelsPausedError extends Error {}
 
+const ANY_LARGE = { engine: "", size: "large" } as const;
+
 export type ModelMemory = ReturnType<typeof createModelMemory>;
 
 /** Decides which models are in memory, and lets one caller at a time use each. */
@@ -33,7 +35,10 @@ export function createModelMemory(system: System, onResume: () => void) {
     return turns.get(name)!;
   }
 
-  function mustLeaveFor(next: LoadableModel, held: LoadableModel) {
+  function mustLeaveFor(
+    next: Pick<LoadableModel, "engine" | "size">,
+    held: LoadableModel,
+  ) {
     if (held.engine === next.engine) return true;
     if (held.size === "small" || next.size === "small") return false;
     if (held.size === "huge" || next.size === "huge") return true;
@@ -52,7 +57,7 @@ export function createModelMemory(system: System, onResume: () => void) {
   }
 
   const releaseLarge = () =>
-    turnOf({ engine: "", size: "large" }).runExclusive(async () => {
+    turnOf(ANY_LARGE).runExclusive(async () => {
       for (const model of [...loaded.values()])
         if (model.size !== "small") await unload(model);
     });
@@ -70,6 +75,9 @@ export function createModelMemory(system: System, onResume: () => void) {
         }
         return work();
       }),
+    /** Whether loading another large model would release one. */
+    isFull: () =>
+      [...loaded.values()].some((held) => mustLeaveFor(ANY_LARGE, held)),
     releaseLarge,
     releaseAll: () => release(() => true),
     /** While paused, no large model is in memory. */

@@ -12,6 +12,9 @@ export const TEXT_JOBS: JobKind[] = ["read", "transcribe"];
 /** These build on the text, and run again when it changes. */
 export const DERIVED_JOBS: JobKind[] = ["translate", "notes", "index", "words"];
 
+/** These may load a language model. */
+export const WRITING_JOBS: JobKind[] = ["translate", "notes", "words"];
+
 /** Each lane runs one step at a time. File work has its own, so that it never waits for a model. */
 export const LANES: JobKind[][] = [
   ["read", "compress"],

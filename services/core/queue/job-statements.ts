@@ -43,6 +43,13 @@ export async function nextJob(
   return job;
 }
 
+export const isTranscribingLive = async (database: Database) =>
+  (
+    await database.query(
+      "SELECT 1 FROM jobs WHERE state = 'waiting' AND kind = 'transcribe' AND waitingFor = 'audio' LIMIT 1",
+    )
+  ).length > 0;
+
 // Only the recorder takes a record out of "recording".
 export const setStatus = (
   recordId: string,

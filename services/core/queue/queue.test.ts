@@ -143,3 +143,34 @@ test("the writes of a step are dropped when its job was restarted meanwhile", as
   await drain(core);
   expect(await texts(core, id)).toEqual(["run 2"]);
 });
+
+test("notes wait for the end of a live recording whose speech model fills the memory", async () => {
+  const core = await open();
+  const model = {
+    engine: "speech",
+    key: "big",
+    size: "huge",
+    load: async () => {},
+    release: async () => {},
+  };
+  const ran = [];
+  core.queue.handle("transcribe", ({ record }) =>
+    core.memory.use(model, async () =>
+      record.status === "recording"
+        ? { state: "waiting", waitingFor: "audio" }
+        : { state: "done" },
+    ),
+  );
+  core.queue.handle(
+    "notes",
+    async ({ record }) => (ran.push(record.title), { state: "done" }),
+  );
+  await queued(core, { title: "earlier" });
+  const live = await queued(core, { title: "live", status: "recording" });
+  await drain(core);
+  expect(ran).toEqual([]);
+  await core.records.update(live, { status: "queued" });
+  await core.queue.wake("audio");
+  await core.queue.idle();
+  expect(ran.sort()).toEqual(["earlier", "live"]);
+});

@@ -9,9 +9,16 @@ import { jobsTable, recordsTable } from "../../store";
 import type { Changes } from "../changes/changes";
 import { ModelsPausedError } from "../model-memory/model-memory";
 
-import { LANES, TEXT_JOBS, type JobStep, type StepOutcome } from "./job-kinds";
+import {
+  LANES,
+  TEXT_JOBS,
+  WRITING_JOBS,
+  type JobStep,
+  type StepOutcome,
+} from "./job-kinds";
 import {
   failJob,
+  isTranscribingLive,
   nextJob,
   queueJobs,
   requireJob,
@@ -30,7 +37,11 @@ type QueueEvents = {
 export type Queue = ReturnType<typeof createQueue>;
 
 /** The durable queue. Jobs are rows, worked off a step at a time. */
-export function createQueue(database: Database, changes: Changes) {
+export function createQueue(
+  database: Database,
+  changes: Changes,
+  memoryIsFull: () => boolean,
+) {
   const events = mitt<QueueEvents>();
   const steps = new Map<JobKind, JobStep<unknown>>();
   const lanes = LANES.map((kinds) => ({
@@ -97,9 +108,19 @@ export function createQueue(database: Database, changes: Changes) {
   async function work(lane: (typeof lanes)[number]) {
     while (lane.poked) {
       lane.poked = false;
+      // Between the sentences of a live recording, these would swap the speech model out and in again.
+      const deferred =
+        memoryIsFull() && (await isTranscribingLive(database))
+          ? WRITING_JOBS
+          : [];
       const job = await nextJob(
         database,
-        lane.kinds.filter((kind) => allowed.includes(kind) && steps.has(kind)),
+        lane.kinds.filter(
+          (kind) =>
+            allowed.includes(kind) &&
+            steps.has(kind) &&
+            !deferred.includes(kind),
+        ),
       );
       if (!job || holds || !allowed.includes(job.kind)) continue;
       const step = runStep(job);
