@@ -1,4 +1,4 @@
-import type * as Chrono from "chrono-node";
+import type { Chrono, ParsedResult } from "chrono-node";
 import {
   endOfMonth,
   endOfWeek,
@@ -18,13 +18,22 @@ export interface DaySpan {
   to: string;
 }
 
-export function readersFor(lang: string) {
-  const { en, de, es, fr, it, ja, pt, zh } =
-    require("chrono-node") as typeof Chrono;
-  return lang === "zh"
-    ? [zh.hans, zh.hant]
-    : [{ de, es, fr, it, ja, pt }[lang] ?? en];
-}
+// The package's entry loads all sixteen of its languages, and Jest cannot resolve its others.
+const READERS: Record<string, () => { casual: Chrono }[]> = {
+  en: () => [require("@/node_modules/chrono-node/dist/cjs/locales/en")],
+  de: () => [require("@/node_modules/chrono-node/dist/cjs/locales/de")],
+  es: () => [require("@/node_modules/chrono-node/dist/cjs/locales/es")],
+  fr: () => [require("@/node_modules/chrono-node/dist/cjs/locales/fr")],
+  it: () => [require("@/node_modules/chrono-node/dist/cjs/locales/it")],
+  ja: () => [require("@/node_modules/chrono-node/dist/cjs/locales/ja")],
+  pt: () => [require("@/node_modules/chrono-node/dist/cjs/locales/pt")],
+  zh: () => [
+    require("@/node_modules/chrono-node/dist/cjs/locales/zh/hans"),
+    require("@/node_modules/chrono-node/dist/cjs/locales/zh/hant"),
+  ],
+};
+
+export const readersFor = (lang: string) => (READERS[lang] ?? READERS.en)();
 
 const WEEKDAYS =
   "Monday Tuesday Wednesday Thursday Friday Saturday Sunday".split(" ");
@@ -71,7 +80,7 @@ const MONTH = /month|monat|mois|mese/i;
 const YEAR = /year|jahr|année|anno/i;
 const WEEK_FROM_MONDAY = { weekStartsOn: 1 } as const;
 
-function daysOf({ start, end, text }: Chrono.ParsedResult, today: Date) {
+function daysOf({ start, end, text }: ParsedResult, today: Date) {
   if (NOT_A_DAY.test(text)) return null;
   let day = start.date();
   const isRelative = !/\d{4}/.test(text);

@@ -63,7 +63,7 @@ export function withQuotes(turn: StoredTurn, quotes: Quote[]): ChatTurn {
   };
 }
 
-export function createHistory({ database, changes, system }: Core) {
+export function createHistory({ database, changes, scrubber, system }: Core) {
   /** The last turns, oldest first. */
   async function latest(count: number): Promise<ChatTurn[]> {
     const turns = await chatTurnsTable.select(
@@ -109,8 +109,7 @@ export function createHistory({ database, changes, system }: Core) {
       changes.emit("chat");
     },
     async clear() {
-      await database.write([{ sql: "DELETE FROM chat_turns" }]);
-      await database.script("PRAGMA wal_checkpoint(TRUNCATE)");
+      await scrubber.erase([{ sql: "DELETE FROM chat_turns" }]);
       changes.emit("chat");
     },
   };
