@@ -1,4 +1,6 @@
+import type { HealthFigures } from "../health-figures/health-figures";
 import type { NoteKind, Sphere } from "../note/note";
+import type { DayWeather } from "../weather/weather";
 
 /** In the order in which they are shown. */
 export const RECAP_SECTIONS = [
@@ -38,8 +40,8 @@ export interface DayRecap {
   generatedAt: string;
   /** Empty sections are left out. */
   sectionsJson: Partial<Record<RecapSection, RecapLine[]>>;
-  weatherJson: unknown;
-  healthJson: unknown;
+  weatherJson: DayWeather | null;
+  healthJson: HealthFigures | null;
   /** How many of the day's `totalRecords` it covers. The rest were not finished, or came later. */
   coveredRecords: number;
   totalRecords: number;

@@ -15,7 +15,7 @@ type StoredRecap = Pick<
   "dayKey" | "generatedAt" | "weatherJson" | "healthJson"
 > & { recordCount: number };
 
-const recapsTable = defineTable<StoredRecap>("recaps", {
+export const recapsTable = defineTable<StoredRecap>("recaps", {
   dayKey: "plain",
   generatedAt: "plain",
   recordCount: "plain",
@@ -23,13 +23,18 @@ const recapsTable = defineTable<StoredRecap>("recaps", {
   healthJson: "json",
 });
 
-const sentencesTable = defineTable<RecapSentence>("recap_lines", {
+export const recapLinesTable = defineTable<RecapSentence>("recap_lines", {
   dayKey: "plain",
   section: "plain",
   segmentId: "plain",
   kind: "plain",
   text: "plain",
 });
+
+export const recapRecordsTable = defineTable<{
+  recordId: string;
+  dayKey: string;
+}>("recap_records", { recordId: "plain", dayKey: "plain" });
 
 const FINISHED = `
 SELECT id FROM records WHERE dayKey = ? AND status = 'ready' AND NOT deleted
@@ -46,6 +51,9 @@ export function createRecaps(
   const idsOf = async (sql: string, dayKey: string) =>
     (await database.query<{ id: string }>(sql, [dayKey])).map(({ id }) => id);
 
+  const read = async (dayKey: string): Promise<StoredRecap | undefined> =>
+    (await recapsTable.select(database, "WHERE dayKey = ?", [dayKey]))[0];
+
   async function isOutOfDate(
     { dayKey, recordCount }: StoredRecap,
     covered: string[],
@@ -58,7 +66,7 @@ export function createRecaps(
       finished.some((id) => !covered.includes(id))
     )
       return true;
-    const kept = await sentencesTable.select(
+    const kept = await recapLinesTable.select(
       database,
       "WHERE dayKey = ? ORDER BY rowid",
       [dayKey],
@@ -70,9 +78,7 @@ export function createRecaps(
   }
 
   async function get(dayKey: string): Promise<DayRecap | null> {
-    const [stored] = await recapsTable.select(database, "WHERE dayKey = ?", [
-      dayKey,
-    ]);
+    const stored = await read(dayKey);
     if (!stored) return null;
     const covered = await idsOf(COVERED, dayKey);
     const totalRecords = (await records.ofDay(dayKey)).length;
@@ -94,9 +100,13 @@ export function createRecaps(
     async generate(dayKey: string): Promise<DayRecap> {
       if (!isDayKey(dayKey))
         throw new Error(i18n.t("recap.badDay", { day: dayKey }));
+      const [earlier, dayRecords] = [
+        await read(dayKey),
+        await records.ofDay(dayKey),
+      ];
       const [weatherJson, healthJson] = await Promise.all([
-        online.weatherFor(dayKey, await records.ofDay(dayKey)),
-        health.figuresFor(dayKey),
+        online.weatherFor(dayKey, dayRecords, earlier?.weatherJson),
+        health.figuresFor(dayKey, dayRecords[0]?.timeZone),
       ]);
       // Read after the slow part, so that a record deleted meanwhile is not covered.
       const finished = await idsOf(FINISHED, dayKey);
@@ -112,11 +122,10 @@ export function createRecaps(
           weatherJson,
           healthJson,
         }),
-        ...finished.map((id) => ({
-          sql: "INSERT INTO recap_records VALUES (?, ?)",
-          params: [id, dayKey],
-        })),
-        ...sentences.map((sentence) => sentencesTable.insert(sentence)),
+        ...finished.map((recordId) =>
+          recapRecordsTable.insert({ recordId, dayKey }),
+        ),
+        ...sentences.map((sentence) => recapLinesTable.insert(sentence)),
       ]);
       changes.emit("recap");
       return (await get(dayKey))!;

@@ -37,7 +37,7 @@ export function NoteRow({ note, onPress, onEdit }: Props) {
       />
       <IconButton
         icon={Pencil}
-        size={18}
+        size={16}
         tone="faint"
         label={t("notes.editLine", { text })}
         onPress={onEdit}

@@ -12,6 +12,9 @@ import { RECAP_SECTIONS } from "@/models";
 import { isDayKey } from "@/services/recap";
 import { space } from "@/theme";
 
+import { BodyCard } from "../health/BodyCard";
+import { WeatherCard } from "../online/WeatherCard";
+
 import { RecapCard } from "./RecapCard";
 
 export function RecapScreen() {
@@ -110,7 +113,8 @@ export function RecapScreen() {
                   records={records}
                 />
               ))}
-              {/*CARDS*/}
+              <BodyCard figures={recap.healthJson} />
+              <WeatherCard weather={recap.weatherJson} />
             </>
           );
         }}

@@ -1,14 +1,16 @@
 import type { NoteKind } from "@/models";
 import { breathe } from "@/utils";
 
-import { contentWords, weightOf } from "../../writer";
+import { contentWords, hasNumber, weightOf } from "../../writer";
+import type { Cue } from "../cues/cues";
 import type { FoundNote } from "../found-note/found-note";
 import type { Sentence } from "../sentences/sentences";
 
-/** Under this, not even its meaning or its place in the record could make a sentence a note. */
-export const WORTH_WEIGHING = 1.5;
+/** The score of a sentence with no cue. Only its meaning can make it a note, and under this not even that. */
+const UNMARKED = 1.4;
 const REPLY_LINES = 2;
 const CONTEXT_SENTENCES = 4;
+const LONGEST_CONTEXT = 100;
 const SENTENCES_A_BREATH = 40;
 
 /** A sentence among its neighbours. */
@@ -19,66 +21,85 @@ interface Setting {
   onTopic: number;
 }
 
+const CUE_SCORES: Record<NoteKind, [Cue, number][]> = {
+  todo: [
+    ["task", 4],
+    ["promise", 2.8],
+    ["request", 2.3],
+    ["duty", 1.9],
+  ],
+  decision: [
+    ["decided", 4.4],
+    ["resolve", 3],
+    ["proposal", 2],
+    ["requirement", 1.7],
+  ],
+  key_point: [],
+};
+
+const cueScore = (kind: NoteKind, { has, saidWith }: Sentence) =>
+  CUE_SCORES[kind].find(
+    ([cue]) => has(cue) || (cue === "proposal" && saidWith(cue)),
+  )?.[1] ?? UNMARKED;
+
+/** "You will be doing the design" has a decision's "will be", but a task's wording is the clearer. */
+const isOtherKind = (kind: NoteKind, sentence: Sentence) =>
+  kind !== "key_point" &&
+  cueScore(kind === "todo" ? "decision" : "todo", sentence) >
+    cueScore(kind, sentence) + 1;
+
 const when = (holds: unknown, points: number) => (holds ? points : 0);
 const isQuestion = ({ text, has }: Sentence) =>
   /[?？]\s*$/.test(text) || has("question");
-const hasFigure = ({ text }: Sentence) => /\d/.test(text);
 
-function readability(sentence: Sentence): number {
-  const { words, has, text } = sentence;
-  return (
-    -when(words.length < 2, 0.6) -
-    when(has("unfinished"), 0.8) -
-    when(weightOf(text) > 180, 0.3)
+/** What someone else once said is not the speaker's task or decision. */
+const quotes = ({ text }: Sentence) => /["“「«„][^"”」»“]{15}/.test(text);
+
+/** Zero for a clean sentence of a good length, and less for any other. */
+function readability({ words, has, text }: Sentence): number {
+  return -(
+    when(words.length < 2, 0.6) +
+    when(has("unfinished"), 0.8) +
+    when(has("stumble"), 0.5) +
+    Math.max(0, weightOf(text) - 130) / 150
   );
 }
 
 function taskScore({ sentence, reply }: Setting): number {
   const { has } = sentence;
-  const cue = Math.max(
-    when(has("task"), 3.8),
-    when(has("promise"), 2.8),
-    when(has("request"), 2.3),
-    when(has("duty"), 1.3),
-  );
-  if (!cue) return 0;
   return (
-    cue +
-    when(has("errand"), 0.9) +
-    when(has("due"), 1) +
-    when(has("request") && reply, reply === "refusal" ? -2.5 : 0.6) -
+    cueScore("todo", sentence) +
+    when(has("errand"), 0.6) +
+    when(has("due"), 0.6) +
+    when(has("request") && reply, reply === "refusal" ? -2.5 : 0.8) -
     when(isQuestion(sentence) && !has("request"), 2.5) -
     when(has("hedge"), 1.2) -
-    when(has("void"), 3) -
+    when(has("void"), 4) -
+    when(quotes(sentence), 2) -
     when(has("chatter") && !(has("errand") && has("due")), 2.5) +
     readability(sentence)
   );
 }
 
 function decisionScore({ sentence, reply, onTopic }: Setting): number {
-  const { has, saidWith } = sentence;
+  const { has, saidWith, words } = sentence;
   const proposes = has("proposal") || saidWith("proposal");
-  const cue = Math.max(
-    when(has("decided"), 4.4),
-    when(has("resolve"), 3.1),
-    when(proposes, 1.7),
-  );
-  if (!cue) return 0;
-  const isAccepted = reply === "consent";
-  return (
-    cue +
-    when(isAccepted, 1.4) +
-    when(reply === "nod", 0.4) -
-    when(reply === "refusal", 1.5) +
+  const isAccepted = proposes && reply === "consent";
+  const details =
+    when(has("choice"), 0.6) +
+    when(hasNumber(sentence), 0.3) +
     when(saidWith("reversal"), 0.5) +
-    0.8 * onTopic -
-    when(
-      isQuestion(sentence) && !(proposes && isAccepted),
-      has("decided") ? 3 : 1.5,
-    ) -
+    0.6 * onTopic;
+  return (
+    cueScore("decision", sentence) +
+    details +
+    (isAccepted ? 1.4 : when(reply, reply === "refusal" ? -1.2 : 0.3)) -
+    when(isQuestion(sentence) && !isAccepted, has("decided") ? 3.5 : 2.2) -
     when(has("hedge") && !isAccepted, has("decided") ? 1.6 : 1) -
-    when(has("void"), 3.5) -
-    when(has("chatter"), 2.5) +
+    when(has("void"), 5) -
+    when(quotes(sentence), 1.5) -
+    when(has("chatter"), 2.5) -
+    when(has("pointer") && words.length < 3, 0.7) +
     readability(sentence)
   );
 }
@@ -88,10 +109,11 @@ function keyPointScore({ sentence, onTopic }: Setting): number {
   if (words.length < 2 || weightOf(text) < 20) return 0;
   return (
     1.7 +
-    1.6 * onTopic +
+    1.4 * onTopic +
     0.15 * Math.min(new Set(words).size, 8) +
     when(has("stress"), 0.6) +
-    when(hasFigure(sentence), 0.3) -
+    when(hasNumber(sentence), 0.5) -
+    when(!/[.!。！]$/.test(text), 0.3) -
     when(isQuestion(sentence), 2) -
     when(has("pointer"), 0.8) -
     when(has("hedge"), 0.6) -
@@ -154,7 +176,12 @@ function readableAlone(
         !earlier.has("chatter") &&
         !earlier.has("consent"),
     );
-  if (subject) return [subject, sentence];
+  if (
+    subject &&
+    readability(subject) === 0 &&
+    weightOf(subject.text) < LONGEST_CONTEXT
+  )
+    return [subject, sentence];
   return words.length > 1 ? [sentence] : null;
 }
 
@@ -177,7 +204,7 @@ export async function chooseSentences(
     };
     for (const [kind, scoreOf] of SCORES) {
       const score = scoreOf(setting);
-      if (score < WORTH_WEIGHING) continue;
+      if (score < UNMARKED || isOtherKind(kind, sentence)) continue;
       const parts =
         kind === "key_point" ? [sentence] : readableAlone(sentences, index);
       if (!parts) continue;
@@ -188,6 +215,7 @@ export async function chooseSentences(
         segmentId: sentence.line.id,
         at: sentence.at,
         score,
+        cue: cueScore(kind, sentence) - UNMARKED,
         sourceWords: parts.flatMap(sourceWordsOf),
         reverses: kind !== "key_point" && sentence.saidWith("reversal"),
       });

@@ -13,7 +13,10 @@ import { pt } from "./pt";
 import type { Lexicon } from "./types";
 import { zh } from "./zh";
 
-export type Cue = Exclude<keyof Lexicon, "filler" | "opener" | "aside">;
+export type Cue = Exclude<
+  keyof Lexicon,
+  "filler" | "opener" | "aside" | "joint"
+>;
 
 const LEXICONS: Record<string, Lexicon> = {
   en,
@@ -46,7 +49,10 @@ function patternOf(lang: string, cue: Cue): RegExp {
       : ["(?:^| )", "(?= |$)"];
     const start = REPLIES.includes(cue) ? "^" : before;
     const end = cue === "unfinished" ? "[，、,. ]*$" : after;
-    patterns.set(key, new RegExp(`${start}(?:${LEXICONS[lang][cue]})${end}`));
+    patterns.set(
+      key,
+      new RegExp(`${start}(?:${LEXICONS[lang][cue] ?? "(?!)"})${end}`),
+    );
   }
   return patterns.get(key)!;
 }

@@ -9,6 +9,8 @@ export interface Lexicon {
   opener: string;
   /** Phrases that are dropped when commas set them off. */
   aside: string;
+  /** Words before which a run-on sentence may be cut. */
+  joint: string;
 
   /** Names a task outright: "remind me to". */
   task: string;
@@ -29,12 +31,16 @@ export interface Lexicon {
   resolve: string;
   /** Counts only when the others agree: "how about". */
   proposal: string;
+  /** Says how a thing must or will be: "it has to be". */
+  requirement: string;
+  /** Verbs of choosing between options. */
+  choice: string;
   /** Takes back something earlier: "instead". */
   reversal: string;
 
   /** Marks what the speaker finds important. */
   stress: string;
-  /** Doubts, wishes and conditions. */
+  /** Doubts, wishes, conditions, habits and the past. */
   hedge: string;
   /** Not decided, not needed, or already done. */
   void: string;
@@ -44,6 +50,8 @@ export interface Lexicon {
   pointer: string;
   /** The last words of a sentence that was broken off. */
   unfinished: string;
+  /** Words that cannot follow each other, because the speaker started over between them. */
+  stumble?: string;
   /** A question, where no question mark shows it. */
   question: string;
 

@@ -8,6 +8,8 @@ export interface FoundNote extends Passage {
   segmentId: string;
   /** From `WORTH_SHOWING` up, it is shown. */
   score: number;
+  /** How much of the score is owed to a turn of phrase such as "we agreed". Zero for none. */
+  cue?: number;
   /** The index of its line. */
   at: number;
   /** Word stems of the source, as it was said. */

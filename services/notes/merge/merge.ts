@@ -8,7 +8,7 @@ import {
   type FoundNote,
   type WeighedNote,
 } from "../found-note/found-note";
-import { prototypesOf, type Prototypes } from "../prototypes/prototypes";
+import { probe } from "../probes/probes";
 
 /** What the whole record is like. */
 export interface Extent {
@@ -20,11 +20,15 @@ export interface Extent {
 
 const MOST_OF_A_KIND = 10;
 const TWO_HOURS_WEIGHT = 120_000;
+const BRIEF_WEIGHT = 600;
 const MEETING_WEIGHT = 5000;
 const KEY_POINT_WEIGHT = 250;
 const HIGHLIGHTS = 4;
 const SAME_COSINE = 0.8;
 const SAME_WORDS = 0.75;
+/** The most that meaning can add to a score, or take from it. */
+const MEANING_SWAY = 1.8;
+const SHORTLIST = 2.5;
 const SUBJECT_COSINE = 0.45;
 
 interface Candidate extends FoundNote {
@@ -43,12 +47,18 @@ function roomFor(kind: NoteKind, { weight, voices }: Extent): number {
   return kind === "todo" && voices <= 1 ? most * 3 : most;
 }
 
-/** Meetings hand out tasks at the end. Before that, "I'll…" is mostly about the meeting itself. */
-function placeBonus({ kind, at }: FoundNote, extent: Extent): number {
-  if (!isMeeting(extent) || kind === "key_point") return 0;
+/** What a note gains or loses by its place, and by the kind of record. */
+function placeBonus({ kind, at, cue }: FoundNote, extent: Extent): number {
+  if (kind === "key_point") return 0;
+  // The more sentences there are, the more of them sound like a task by chance.
+  const chance =
+    cue === 0 ? 0.4 * Math.max(0, Math.log2(extent.weight / BRIEF_WEIGHT)) : 0;
+  if (!isMeeting(extent)) return (kind === "todo" ? 0.4 : 0) - chance;
+  // Meetings hand out tasks at the end. Before that, "I'll…" is mostly about the meeting itself.
   const place = at / extent.lines;
-  if (kind === "decision") return 0.6 * place - 0.1;
-  return place > 0.8 ? 0.7 : -0.8;
+  return (
+    (kind === "decision" ? 0.5 * place + 0.1 : place > 0.8 ? 1 : -0.8) - chance
+  );
 }
 
 const byScore = (a: FoundNote, b: FoundNote) => b.score - a.score;
@@ -59,21 +69,29 @@ export function shortlist(found: FoundNote[], extent: Extent): FoundNote[] {
   return NOTE_KINDS.flatMap((kind) =>
     found
       .filter(
-        (note) => note.kind === kind && standing(note) > WORTH_SHOWING - 1,
+        (note) =>
+          note.kind === kind && standing(note) > WORTH_SHOWING - MEANING_SWAY,
       )
       .sort((a, b) => standing(b) - standing(a))
-      .slice(0, 2 * Math.max(roomFor(kind, extent), HIGHLIGHTS)),
+      .slice(0, SHORTLIST * Math.max(roomFor(kind, extent), HIGHLIGHTS)),
   );
 }
 
 function meaningBonus(
-  { kind, vector }: Candidate,
-  prototypes: Prototypes,
+  { kind, cue = 0 }: FoundNote,
+  vector: Float32Array,
   gist: Float32Array,
+  extent: Extent,
 ): number {
-  const idle = dot(vector!, prototypes.chatter);
-  if (kind === "key_point") return 1.5 * (dot(vector!, gist) - idle) - 0.3;
-  return 2 * (dot(vector!, prototypes[kind]) - idle);
+  const idle = 0.25 * Math.max(0, probe("chatter", vector) + 1);
+  if (kind === "key_point") return 1.2 * dot(vector, gist) - 0.5 - idle;
+  // In a meeting much sounds like a decision, and "we decided" is one whatever it is about.
+  const trust = isMeeting(extent) || cue > 2.5 ? 0.3 : 0.6;
+  const bonus = Math.max(
+    -MEANING_SWAY,
+    Math.min(MEANING_SWAY, trust * probe(kind, vector)),
+  );
+  return bonus - idle;
 }
 
 const cosine = (a: Candidate, b: Candidate) =>
@@ -85,6 +103,8 @@ const overlap = (a: Candidate, b: Candidate) =>
 function saysTheSame(a: Candidate, b: Candidate): boolean {
   const shared = Math.max(overlap(a, b), overlap(b, a));
   if (a.text.includes(b.text) || b.text.includes(a.text)) return true;
+  if (a.kind === "key_point" && b.kind === a.kind && cosine(a, b) > SAME_COSINE)
+    return true;
   if (a.segmentId === b.segmentId && a.written !== b.written)
     return shared > 0.4;
   return shared >= SAME_WORDS || (shared > 0.6 && cosine(a, b) > SAME_COSINE);
@@ -121,7 +141,6 @@ export async function mergeNotes(
 ) {
   const texts = [...new Set(found.map(({ text }) => text))];
   const vectors = texts.length ? await meaning.embed(texts) : null;
-  const prototypes = vectors && (await prototypesOf(meaning));
   const gist = vectors && poolVectors(vectors);
 
   const candidates = found
@@ -133,8 +152,8 @@ export async function mergeNotes(
         words: contentWords(note.text, note.lang),
       };
       candidate.score += placeBonus(note, extent);
-      if (prototypes && gist && !note.written)
-        candidate.score += meaningBonus(candidate, prototypes, gist);
+      if (vector && gist && !note.written)
+        candidate.score += meaningBonus(note, vector, gist, extent);
       return candidate;
     })
     .sort(byScore);
@@ -156,14 +175,10 @@ export async function mergeNotes(
   );
 
   // A line leans the way of its record, unless it is clearly about something else.
-  const lean = (vector: Float32Array) =>
-    dot(vector, prototypes!.work) - dot(vector, prototypes!.life);
   function sphereOf({ vector }: Candidate): Sphere {
-    const habit = isMeeting(extent) ? 0.1 : -0.02;
-    const known = prototypes && gist && vector;
-    return habit + (known ? lean(vector) + 0.5 * lean(gist) : 0) > 0
-      ? "work"
-      : "life";
+    const lean =
+      vector && gist ? probe("work", vector) + 0.6 * probe("work", gist) : 0;
+    return lean + (isMeeting(extent) ? 1 : -0.2) > 0 ? "work" : "life";
   }
   const weighed = (note: Candidate): WeighedNote => ({
     ...note,

@@ -6,9 +6,9 @@ import { splitSentences } from "../../language";
 import { contentWords, passagesOf, weightOf } from "../../writer";
 import { ADDRESSES_MODEL, cuesIn, type Cue } from "../cues/cues";
 import { readingOf } from "../found-note/found-note";
-import { tidy } from "../tidy/tidy";
+import { cutRunOn, tidy } from "../tidy/tidy";
 
-const LONGEST = 240;
+const LONGEST = 300;
 /** Others may say "yeah" this many times in the middle of someone's sentence. */
 const INTERJECTIONS = 2;
 const LINES_A_BREATH = 40;
@@ -32,7 +32,7 @@ function continues(earlier: Piece, { text, line }: Piece): boolean {
   return (
     earlier.line.speakerId === line.speakerId &&
     /^[a-zà-ÿ]/.test(text) &&
-    weightOf(earlier.text + text) < LONGEST &&
+    weightOf(earlier.text + text) < LONGEST / 2 &&
     !/[.!?。！？]$/.test(earlier.text) &&
     (earlier.text.endsWith(",") ||
       cuesIn(earlier.text, earlier.lang)("unfinished"))
@@ -60,6 +60,7 @@ export async function sentencesOf(lines: Segment[]): Promise<Sentence[]> {
     if (reading.lang !== UNKNOWN_LANGUAGE) lang = reading.lang;
     if (ADDRESSES_MODEL.test(line.text)) continue;
     splitSentences(reading.text)
+      .flatMap((sentence) => cutRunOn(sentence, lang))
       .flatMap((sentence) => passagesOf(sentence, LONGEST))
       .forEach((text, index) => {
         const piece = { line, at, lang, text: text.trim() };

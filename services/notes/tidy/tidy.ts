@@ -1,26 +1,28 @@
 import { baseLanguage } from "@/utils";
 
-import { fold, stopWords } from "../../writer";
+import { fold, stopWords, weightOf } from "../../writer";
 import { isUnspaced, lexiconOf } from "../cues/cues";
 
+const RUN_ON = 170;
+const SHORTEST_PART = 30;
 const LIST_MARK = /^\s*(?:[-*•·▪]\s+|\d{1,2}\)\s+)?(?:\[ \]\s*|☐\s*)?/;
-const STUTTER = /(^| )((?:[^\s\d,]+ ){0,3}[^\s\d,]+)(?:,? \2)+(?=[ ,.?!]|$)/gi;
+const STUTTER = /(^| )((?:[^\s\d,]+ ){0,5}[^\s\d,]+)(?:,? \2)+(?=[ ,.?!]|$)/gi;
 /** These are doubled on purpose. */
 const REFLEXIVE = /^(?:nous|vous|had|die|der|das|sie|no)$/i;
 const CJK_STUTTER = /([我你他她就这這那])\1+|(我们|我們|就是|然后|然後)\2+/g;
 /** The first sounds of a word that was begun again: "the mi minutes", "we w want". */
 const FALSE_START =
-  /(^| )(?:(?!go )([a-z]{2}) (?=\2)|[b-df-hj-np-tv-w] (?=[a-z]))/g;
+  /(^| )(?:(?!go )([a-z]{2}) (?=\2)|[b-df-hj-np-tv-w] (?=[a-z])|i (?=i[a-z])|^[B-HJ-Z] (?=[A-Z][a-z]+,? |so |yea))/g;
 
 const patterns = new Map<
   string,
-  Record<"filler" | "aside" | "opener", RegExp>
+  Record<"filler" | "aside" | "opener" | "joint", RegExp>
 >();
 
 function patternsOf(lang: string) {
   const lexicon = lexiconOf(lang);
   if (lexicon && !patterns.has(lang)) {
-    const { filler, aside, opener } = lexicon;
+    const { filler, aside, opener, joint } = lexicon;
     patterns.set(
       lang,
       isUnspaced(lang)
@@ -28,6 +30,7 @@ function patternsOf(lang: string) {
             filler: new RegExp(`(?:${filler})[，、, ]*`, "g"),
             aside: new RegExp(`(^|[，、])(?:${aside})[，、]`, "g"),
             opener: new RegExp(`^(?:(?:${opener})[，、, ]*)+`),
+            joint: new RegExp(`[，、,](?=${joint})`, "g"),
           }
         : {
             filler: new RegExp(
@@ -36,6 +39,7 @@ function patternsOf(lang: string) {
             ),
             aside: new RegExp(`(^|,) ?(?:${aside}),`, "gi"),
             opener: new RegExp(`^(?:(?:${opener})[,:]? +)+`, "i"),
+            joint: new RegExp(` (?=(?:${joint})[ ,'])`, "g"),
           },
     );
   }
@@ -66,10 +70,28 @@ export function tidy(sentence: string, language: string): string {
     text = text.replace(drop.filler, (sound) =>
       /[A-Z]{2}/.test(sound) ? sound : "",
     );
-    text = withoutStutters(text.replace(drop.aside, "$1").trim(), lang);
+    text = text.replace(drop.aside, "$1").trim();
+    // Mending one slip can uncover another around it.
+    text = withoutStutters(withoutStutters(text, lang), lang);
     text = text.replace(drop.opener, "");
   }
   return text
     .replace(/^[\s,，、.。…]+|[\s,，、;；]+$/g, "")
     .replace(/^[¿¡]?[a-zà-ÿ](?![A-Z]|\S*[@/])/, (start) => start.toUpperCase());
+}
+
+/** Cuts a run-on sentence where a new thought begins, into as few parts as fit. */
+export function cutRunOn(sentence: string, language: string): string[] {
+  const joint = patternsOf(baseLanguage(language))?.joint;
+  if (!joint || weightOf(sentence) <= RUN_ON) return [sentence];
+  const starts = [...sentence.matchAll(joint)].map(({ index }) => index + 1);
+  const parts = [""];
+  for (const [at, start] of [0, ...starts].entries()) {
+    const clause = sentence.slice(start, starts[at]);
+    const last = parts.at(-1)!;
+    if (weightOf(last) > SHORTEST_PART && weightOf(last + clause) > RUN_ON)
+      parts.push(clause);
+    else parts[parts.length - 1] += clause;
+  }
+  return parts;
 }

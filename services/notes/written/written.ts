@@ -11,6 +11,7 @@ import {
 } from "../../writer";
 import { sourceWordsOf } from "../chooser/chooser";
 import { WORTH_SHOWING, type FoundNote } from "../found-note/found-note";
+import { probe } from "../probes/probes";
 import type { Sentence } from "../sentences/sentences";
 
 const MOST_LINES = 8;
@@ -19,6 +20,7 @@ const REPLY_TOKENS = 480;
 const WRITTEN_SCORE = WORTH_SHOWING + 2;
 /** Cues this clear count even where the writer saw nothing. */
 const UNMISTAKABLE = WORTH_SHOWING + 1.5;
+const CUED = WORTH_SHOWING - 0.5;
 const NEARBY_LINES = 2;
 
 const KINDS: Record<string, NoteKind> = {
@@ -91,6 +93,19 @@ export async function writeNotes(
     .split("\n")
     .slice(0, reply.cutOff ? -1 : MOST_LINES);
 
+  // A true sentence can still be filed wrongly, so its source must sound like that kind too.
+  async function couldBe(kind: NoteKind, cited: Sentence[]) {
+    if (kind === "key_point") return true;
+    const isCued = (note: FoundNote) =>
+      note.kind === kind &&
+      note.cue &&
+      note.score >= CUED &&
+      cited.some(({ text }) => note.text.endsWith(text));
+    if (chosen.some(isCued)) return true;
+    const vectors = await meaning.embed(cited.map(({ text }) => text));
+    return vectors?.some((vector) => probe(kind, vector) > 0) ?? false;
+  }
+
   async function check(
     row: string,
   ): Promise<{ note?: FoundNote; cited: Sentence[] }> {
@@ -112,11 +127,8 @@ export async function writeNotes(
       cited.every((source) => isNegated(source.text)) &&
       !isNegated(text) &&
       !cited.some(({ has }) => has("task"));
-    // A true sentence can still be filed wrongly, so a decision or a task needs some cue near it.
-    const hasCue =
-      kind === "key_point" ||
-      chosen.some((note) => note.kind === kind && isNear(note, cited));
-    if (fault || losesNegation || !hasCue) return { cited };
+    if (fault || losesNegation || !(await couldBe(kind, cited)))
+      return { cited };
     const [{ line, at }] = cited;
     const sourceWords = cited.flatMap(sourceWordsOf);
     const reverses =

@@ -151,3 +151,5 @@ export function hasForeignNumber(passage: Passage, sources: Passage[]) {
       run.some(({ sure, readings }) => sure && !readings.some(isKnown)),
   );
 }
+
+export const hasNumber = (passage: Passage) => hasForeignNumber(passage, []);

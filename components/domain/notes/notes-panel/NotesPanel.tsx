@@ -15,8 +15,8 @@ import { FailureNotice, JobProgress } from "../../record/TextStatus";
 import { NoteRow } from "../NoteRow";
 import { AddNoteSheet, EditNoteSheet } from "../NoteSheets";
 
-/** The transcript is below, so each kind shows only its best lines at first. */
-const FIRST_LINES = 3;
+/** Each kind shows its best lines at first, so that all three are in reach. */
+const FIRST_LINES = 5;
 
 interface Props {
   recordId: string;
@@ -48,8 +48,8 @@ export function NotesPanel({ recordId, onPlay }: Props) {
 
   return (
     <Section
-      label={t("notes.title")}
-      footnote={origin && t(`notes.${origin}`)}
+      label={t(`notes.${origin ?? "title"}`)}
+      footnote={origin && t("notes.advice")}
       action={
         <View style={styles.actions}>
           {!job && (
