@@ -66,7 +66,11 @@ export function createBridge(device: Device) {
       const send = (reply: Reply) => socket.send(encodeFrame(reply));
       const gone = new Promise((resolve) => socket.once("close", resolve));
       socket.on("error", () => socket.terminate());
-      if (holder) await Promise.race([holder.gone, delay(RELOAD_GRACE_MS)]);
+      if (holder)
+        await Promise.race([
+          holder.gone,
+          delay(RELOAD_GRACE_MS, null, { ref: false }),
+        ]);
       if (holder && holder.socket.readyState === socket.OPEN)
         return socket.close(OPEN_ELSEWHERE);
       holder = { socket, gone };

@@ -171,5 +171,5 @@ test("a request that a closed page left hanging does not hold up the next page",
   await expect(opening).rejects.toThrow("has stopped");
   await connect();
   await dropped;
-  silent.close();
+  silent.close().closeAllConnections();
 });

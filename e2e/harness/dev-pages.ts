@@ -2,7 +2,7 @@ import http, { type RequestListener } from "node:http";
 
 // Built like a release, without the overlays and sockets of development, but incrementally.
 const BUNDLE =
-  "/node_modules/expo-router/entry.bundle?platform=web&dev=false&minify=false&lazy=false&transform.routerRoot=app";
+  "/index.bundle?platform=web&dev=false&minify=false&lazy=false&transform.routerRoot=app";
 
 const PAGE = `<!doctype html><html lang="en"><meta charset="utf-8"><title>Voice Diary</title>
 <meta name="viewport" content="width=device-width, initial-scale=1">
