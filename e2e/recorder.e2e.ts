@@ -130,7 +130,7 @@ test("acceptance check 4: a marker set at 0:20 plays from 0:20, in a recording t
     Audio.prototype.play = function () { window.began ??= this.currentTime; window.audio = this; return play.call(this); };
   }`);
   await button(page, /^Marker at 0:2/).click();
-  await page.waitForFunction("window.audio?.currentTime > window.began");
+  await page.waitForFunction(() => window.audio?.currentTime > window.began);
   expect(await page.evaluate("began")).toBeCloseTo(atMs / 1000, 2);
   expect(
     await app.device.database.query(

@@ -276,7 +276,7 @@ it("any sequence of start, pause, call, marker, stop, kill and full disk gives b
         fc.array(action, { minLength: 10, maxLength: 40 }),
         play,
       ),
-      { seed: 4, numRuns: Number(process.env.RUNS ?? 60) },
+      { seed: 4, numRuns: 60 },
     )
     .finally(jest.useRealTimers);
   expect(checked).toBeGreaterThan(50);
