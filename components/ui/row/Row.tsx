@@ -42,6 +42,11 @@ export function Row({
   const chevron = onPress && !trailing && (
     <Icon glyph={ChevronRight} size={18} tone="faint" />
   );
+  const valueText = !!value && (
+    <Text variant="label" tone="soft" style={styles.shrinks}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {icon && (
@@ -54,11 +59,7 @@ export function Row({
           <Text variant="strong" tone={tone} style={styles.shrinks}>
             {title}
           </Text>
-          {!!value && (
-            <Text variant="label" tone="soft" style={styles.shrinks}>
-              {value}
-            </Text>
-          )}
+          {!subtitle && valueText}
         </View>
         {!!subtitle && (
           <Text variant="detail" tone="soft">
@@ -66,6 +67,9 @@ export function Row({
           </Text>
         )}
       </View>
+      {!!subtitle && valueText && (
+        <View style={styles.besideWords}>{valueText}</View>
+      )}
       {mark === undefined ? chevron : mark}
     </>
   );
@@ -141,6 +145,7 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
   },
   besideTitle: { alignSelf: "flex-start" },
+  besideWords: { maxWidth: "40%" },
   words: { flex: 1, gap: 2 },
   // A value that does not fit beside the title moves under it.
   headline: {
