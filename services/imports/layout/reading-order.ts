@@ -5,6 +5,8 @@ export interface Run {
   right: number;
   top: number;
   bottom: number;
+  /** It was joined from the cells of a table or form. */
+  isRow?: boolean;
 }
 
 export const heightOf = (run: Run) => run.bottom - run.top;
@@ -13,6 +15,7 @@ export const widthOf = (run: Run) => run.right - run.left;
 /** A line of prose is at least this many times as wide as it is high. Labels and prices are not. */
 const PROSE_SHAPE = 9;
 const LEAST_COLUMN_LINES = 3;
+const LONGEST_BULLET = 4;
 
 export const isProse = (run: Run) => widthOf(run) > PROSE_SHAPE * heightOf(run);
 
@@ -45,6 +48,7 @@ const down = (run: Run): [number, number] => [
 
 export const joinRuns = (runs: Run[]): Run => ({
   text: runs.map(({ text }) => text.trim()).join(" "),
+  isRow: runs.filter(({ text }) => text.length > LONGEST_BULLET).length > 1,
   left: Math.min(...runs.map((run) => run.left)),
   right: Math.max(...runs.map((run) => run.right)),
   top: Math.min(...runs.map((run) => run.top)),

@@ -73,9 +73,13 @@ function languageOfLine(text: string, around: Surroundings | null): string {
   const scores = languageScores(text);
   const lead =
     Math.max(0, ...Object.values(scores)) - (scores[around.lang] ?? 0);
-  return lead < marginFor(words) / (latin ? 1 : 4)
-    ? around.lang
-    : languageOfText(text);
+  if (lead < marginFor(words) / (latin ? 1 : 4)) return around.lang;
+  // A list of names fits some rare language a little better than any other.
+  const isPlain = !latin || lead >= marginFor(0);
+  return languageOfText(
+    text,
+    isPlain ? undefined : [around.lang, ...INTERFACE_LANGUAGE_CODES],
+  );
 }
 
 /** Each line's language. A short line leans on what else its sender wrote, or on the lines around it. */

@@ -20,12 +20,20 @@ import { readTextFile } from "./text/text-file";
 
 export type ReaderDeps = Core & PhotoDeps;
 
-/** A locked DOCX, XLSX or PPTX is wrapped in the container of the older formats, and says how in plain text. */
-async function isLockedOfficeFile({ files, path, extension }: ImportedFile) {
-  const head = new TextDecoder().decode(await files.read(path, 0, 65_536));
-  return /^(doc|xls|ppt)[xm]$/.test(extension)
-    ? !/W\0o\0r\0[dk]\0|P\0o\0w\0e\0r\0/.test(head)
-    : head.includes([..."EncryptedPackage"].join("\0"));
+const COMPOUND_HEAD_BYTES = 65_536;
+
+/** A locked DOCX, XLSX or PPTX is wrapped in the container of the older formats, which names its contents in UTF-16. */
+async function refusalOfCompoundFile({ files, path, extension }: ImportedFile) {
+  const head = new TextDecoder()
+    .decode(await files.read(path, 0, COMPOUND_HEAD_BYTES))
+    .replaceAll("\0", "");
+  if (head.includes("EncryptedPackage")) return "locked";
+  if (
+    /WordDocument|Workbook|PowerPoint Document/.test(head) ||
+    /^(doc|xls|ppt)$/.test(extension)
+  )
+    return "oldOffice";
+  return /^(doc|xls|ppt)[xm]$/.test(extension) ? "locked" : "unsupported";
 }
 
 /** Opens any file but audio and video with the reader that its content calls for. */
@@ -41,9 +49,7 @@ export async function openSource(
   const file = { files, system, path, bytes, extension: extensionOf(path) };
   const kind = kindOfFile(await files.read(path, 0, HEAD_BYTES), path);
   if (kind === "compound")
-    throw new UnreadableFile(
-      (await isLockedOfficeFile(file)) ? "locked" : "oldOffice",
-    );
+    throw new UnreadableFile(await refusalOfCompoundFile(file));
   if (kind === "audio" || kind === "video")
     throw new UnreadableFile("unsupported");
   requireBytesWithin(bytes, MOST_BYTES[kind]);

@@ -76,6 +76,8 @@ export async function readZipFile(file: ImportedFile): Promise<Source> {
   if (!main) {
     if (/^(docx|xlsx|pptx|od[tsp])$/.test(file.extension))
       throw new UnreadableFile("damaged");
+    if (/^(epub|pages|numbers|key|hwpx|apk)$/.test(file.extension))
+      throw new UnreadableFile("unsupported");
     return readChat(archive, file);
   }
   const read = OFFICE_READERS.find(([pattern]) => pattern.test(main))?.[1];

@@ -76,7 +76,7 @@ export async function listedParts(
 
 /** When the document was last saved. Its stated creation is often that of the template it came from. */
 export async function savedAt(archive: Archive): Promise<Date | undefined> {
-  let [element, time] = ["", ""];
+  let [element, time, isStale] = ["", "", false];
   await archive.parse(
     archive.has("meta.xml") ? "meta.xml" : "docProps/core.xml",
     {
@@ -84,8 +84,12 @@ export async function savedAt(archive: Archive): Promise<Date | undefined> {
       close: () => (element = ""),
       text(text) {
         if (element === "modified" || element === "date") time += text;
+        // These libraries leave their template's time in every file.
+        if (/using python-pptx|by python-docx/.test(text)) isStale = true;
       },
     },
   );
-  return time ? new Date(time.trim().replace(/\.\d+/, "")) : undefined;
+  return time && !isStale
+    ? new Date(time.trim().replace(/\.\d+/, ""))
+    : undefined;
 }
