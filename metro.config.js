@@ -28,6 +28,15 @@ config.resolver.resolveRequest = (context, name, platform) => {
     throw new Error(
       `${context.originModulePath} imports ${name}, which must stay out of the web bundle`,
     );
+  // Its other builds import Node's zlib.
+  if (name === "jschardet")
+    return {
+      type: "sourceFile",
+      filePath: path.join(
+        __dirname,
+        "node_modules/jschardet/dist/jschardet.esm.min.js",
+      ),
+    };
   return context.resolveRequest(context, name, platform);
 };
 
