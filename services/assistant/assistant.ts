@@ -27,7 +27,7 @@ const TURNS_REMEMBERED = 6;
 const MOST_LOOKUPS = 3;
 const UNWRITTEN: Written = { sentences: [], isRefused: false };
 
-export interface AskOptions {
+interface AskOptions {
   /** Neither reads nor writes the chat's history. */
   afresh?: boolean;
   /** Ends the answer with what has passed the checks so far. */

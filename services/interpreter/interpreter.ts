@@ -19,7 +19,7 @@ import { recordsTable } from "../store";
 import { createSession } from "./session/session";
 import { reachToward, type Pair, type TurnDeps } from "./turns/turns";
 
-export interface SessionOptions extends Omit<Pair, "nativeLang"> {
+interface SessionOptions extends Omit<Pair, "nativeLang"> {
   /** The samples come through `feed`, as from the watch, and the phone neither listens nor speaks. */
   external?: boolean;
   onTurn?(turn: Segment): void;

@@ -24,7 +24,7 @@ export interface SearchFilters {
   toDay?: string;
 }
 
-export interface SearchRequest extends SearchFilters {
+interface SearchRequest extends SearchFilters {
   words: string;
   limit?: number;
   /** The `next` of the page before. */

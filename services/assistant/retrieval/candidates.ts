@@ -23,7 +23,7 @@ export interface Line {
   after: number | null;
 }
 
-export type LineFacts = Pick<Line, "seq" | "speaker" | "dayKey">;
+type LineFacts = Pick<Line, "seq" | "speaker" | "dayKey">;
 
 const neighbour = (side: "<" | ">", order: "ASC" | "DESC") => `ifnull(
   (SELECT seq FROM segments WHERE recordId = line.recordId AND startMs = line.startMs AND seq ${side} line.seq

@@ -30,7 +30,7 @@ const WEIGHTS = {
   asks: -1.5,
 };
 
-export type Signs = Record<keyof typeof WEIGHTS, number>;
+type Signs = Record<keyof typeof WEIGHTS, number>;
 
 export interface RankedLine {
   line: MeasuredLine;

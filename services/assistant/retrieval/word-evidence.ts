@@ -8,8 +8,6 @@ const SATURATION = 1.2;
 const LENGTH_PULL = 0.4;
 const USUAL_LENGTH = 120;
 
-export type WordEvidence = Awaited<ReturnType<typeof weighKeywords>>;
-
 /** Looks up each keyword's forms in the diary, and how rare it is there. */
 export async function weighKeywords(
   { database, search }: { database: Database; search: Search },

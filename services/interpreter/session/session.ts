@@ -14,7 +14,7 @@ const PAUSE_MS = 400;
 /** The loudspeaker's sound still reaches the microphone this long after the voice has ended. */
 const ECHO_SAMPLES = msToSamples(600);
 
-export interface Listeners {
+interface Listeners {
   onTurn(turn: Segment): void;
   onFailure(error: unknown): void;
   /** Audio could not be stored, so the session must end. */

@@ -8,6 +8,10 @@ const LAST_SECOND = 2 ** 33 - 1;
 export const placeOfTime = (time: string) =>
   `((${LAST_SECOND} - max(0, min(${LAST_SECOND}, ifnull(unixepoch(${time}), 0) + ${SECONDS_FROM_1900_TO_1970}))) << 30)`;
 
+/** A deleted word stays in the index's pages until they are merged. FTS5's `secure-delete` is a hundred times slower a line. */
+export const MERGE_SEARCH_INDEX =
+  "INSERT INTO search_text (search_text) VALUES ('optimize')";
+
 const follow = (
   table: string,
   column: string,
