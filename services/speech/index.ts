@@ -1,6 +1,7 @@
 export type { SpeechDeps } from "./detector/detector";
 export * from "./lines/lines";
 export * from "./listener/listener";
+export { isStockPhrase } from "./recognizer/guards";
 export { joinTexts } from "./recognizer/recognizer";
 export * from "./recognizer/spoken-language";
 export * from "./speech-ai";

@@ -11,7 +11,6 @@ import {
   correctionsTable,
   type Correction,
 } from "./corrections/corrections";
-import { UNTRANSLATED } from "./transcription/line-writes";
 import {
   canTranscribe,
   setSourceLang,
@@ -31,10 +30,6 @@ export function createTranscripts(deps: TranscriptionDeps) {
     Boolean(
       options.ai?.transcribe ?? (await models.installed("speech", "whisper")),
     );
-
-  /** The write-ahead log would still hold the words that an edit replaced. */
-  const forgetOldWords = () =>
-    database.script("PRAGMA wal_checkpoint(TRUNCATE)");
 
   return {
     canChooseLanguage,
@@ -81,11 +76,11 @@ export function createTranscripts(deps: TranscriptionDeps) {
           text,
           lang: spokenLanguage(text, line.lang),
           edited: true,
-          ...UNTRANSLATED,
         }),
         setSourceLang(line.recordId),
       ]);
-      await forgetOldWords();
+      // The replaced words may be what the user wanted gone.
+      await deps.scrubber.erase([]);
       const wasSpoken = line.endMs > line.startMs;
       return wasSpoken ? correctedName(line.text, text) : null;
     },
@@ -111,7 +106,7 @@ export function createTranscripts(deps: TranscriptionDeps) {
     corrections: () =>
       correctionsTable.select(database, "ORDER BY meant, heard"),
     async forgetCorrection(heard: string): Promise<void> {
-      await database.write([
+      await deps.scrubber.erase([
         { sql: "DELETE FROM corrections WHERE heard = ?", params: [heard] },
       ]);
       changes.emit("settings");

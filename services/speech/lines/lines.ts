@@ -15,7 +15,7 @@ const DRIFT_SHARE = 0.2;
 /** A second of pause is worth this many drifts of distance. */
 const PAUSE_WORTH = 2;
 /** A line longer than this is parted even where no pause shows the place. */
-const LONG_LINE = msToSamples(12_000);
+const LONG_LINE = msToSamples(10_000);
 
 /** The time at which `spoken` samples of speech have passed. */
 function timeAfter(runs: Span[], spoken: number): number {

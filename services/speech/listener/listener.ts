@@ -6,7 +6,13 @@ import {
   type SpeechDeps,
 } from "../detector/detector";
 import { embedVoice } from "../embedder/embedder";
-import { findRuns, MARGIN, runsWithin, settledEnd } from "../runs/runs";
+import {
+  findRuns,
+  isDoubtful,
+  MARGIN,
+  runsWithin,
+  settledEnd,
+} from "../runs/runs";
 import { extentOf, type Span } from "../signal/signal";
 import { findTurns, type Turn } from "../turns/turns";
 import { LONGEST_WINDOW, windowsOf } from "../windows/windows";
@@ -21,6 +27,8 @@ export interface SpeechWindow {
   runs: Span[];
   /** The runs with their margins: what the recognizer should hear. */
   audio: Span;
+  /** The detector was not sure that this is speech. */
+  isDoubtful: boolean;
 }
 
 export interface Heard {
@@ -41,10 +49,8 @@ export function createListener(deps: SpeechDeps) {
     isLast: boolean,
   ): Promise<Heard> {
     const samples = withLeadIn.subarray(leadIn);
-    const found = findRuns(
-      await detector.chancesOf(withLeadIn, leadIn),
-      !isLast,
-    );
+    const chances = await detector.chancesOf(withLeadIn, leadIn);
+    const found = findRuns(chances, !isLast);
     const end = isLast ? samples.length : settledEnd(samples, found, SETTLING);
     const runs = runsWithin(found, { start: 0, end });
 
@@ -68,6 +74,7 @@ export function createListener(deps: SpeechDeps) {
       ];
       return {
         runs: windowRuns,
+        isDoubtful: isDoubtful(chances, windowRuns),
         audio: {
           start: Math.max(
             own.start - MARGIN,

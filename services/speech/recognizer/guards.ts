@@ -23,6 +23,13 @@ export function spokenWords(result: string): string {
     : text;
 }
 
+/** What Whisper writes when it is given a sound with no words. People say these too. */
+const STOCK_PHRASE =
+  /^(?:you|so|oh|bye|bye-bye|the end|thank you(?: very much)?|thanks?(?: you)? for watching|(?:please )?subscribe.*|vielen dank|gracias(?: por ver.*)?|merci|obrigad[oa]|grazie|(?:ご視聴)?ありがとうございました|[谢謝]{2}.{0,2}|(?:시청해 ?주셔서 )?감사합니다|продолжение следует)[.!…。！]*$/i;
+
+export const isStockPhrase = (text: string) =>
+  STOCK_PHRASE.test(text.replace(/^¡/, ""));
+
 /** In syllables a second. Quick Japanese reaches 10. */
 const FASTEST_PACE = 12;
 const SLOWEST_PACE = 1.3;

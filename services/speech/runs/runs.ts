@@ -6,6 +6,7 @@ import { lengthOf, quietestPoint, type Span } from "../signal/signal";
 /** Speech begins and ends at the lower chance, and must reach the higher one for a few frames. */
 const EDGE_CHANCE = 0.2;
 const SURE_CHANCE = 0.5;
+const CERTAIN_CHANCE = 0.85;
 const SURE_FRAMES = 3;
 const SHORTEST_PAUSE_FRAMES = 3;
 
@@ -36,6 +37,14 @@ export function findRuns(chances: ArrayLike<number>, mayGoOn = false): Span[] {
   if (first >= 0) close(mayGoOn || sure >= SURE_FRAMES);
   return runs;
 }
+
+/** Whether the detector never became certain of these runs. It does within moments of real speech. */
+export const isDoubtful = (chances: Float32Array, runs: Span[]) =>
+  !runs.some(({ start, end }) =>
+    chances
+      .subarray(start / FRAME_SAMPLES, end / FRAME_SAMPLES)
+      .some((chance) => chance >= CERTAIN_CHANCE),
+  );
 
 export const pausesBetween = (runs: Span[]): Span[] =>
   runs
@@ -77,6 +86,9 @@ export function groupRuns(runs: Span[], pause: number): Span[][] {
   return groups;
 }
 
+const wholeFrames = (samples: number) =>
+  Math.max(0, samples - (samples % FRAME_SAMPLES));
+
 /**
  * How much of audio that is still growing can be worked on: up to the last pause of `pause` samples.
  * Speech that has gone on for `longest` samples without one is cut where it hurts least.
@@ -88,11 +100,13 @@ export function settledEnd(
 ): number {
   const open = groupRuns(runs, pause).at(-1);
   if (!open || samples.length - open.at(-1)!.end >= pause)
-    return Math.max(0, samples.length - MARGIN);
-  const end = Math.max(0, open[0].start - MARGIN);
+    return wholeFrames(samples.length - MARGIN);
+  const end = wholeFrames(open[0].start - MARGIN);
   if (samples.length - end < longest) return end;
-  return bestCut(samples, open, {
-    start: end + longest / 2,
-    end: samples.length - MARGIN,
-  });
+  return wholeFrames(
+    bestCut(samples, open, {
+      start: end + longest / 2,
+      end: samples.length - MARGIN,
+    }),
+  );
 }

@@ -66,7 +66,7 @@ export function createUtteranceCutter(
       runs,
       limits,
     );
-    const end = isLast ? held.length : settled - (settled % FRAME_SAMPLES);
+    const end = isLast ? held.length : settled;
     const utterances = groupRuns(
       runsWithin(runs, { start: 0, end }),
       limits.pause,

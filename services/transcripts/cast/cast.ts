@@ -3,64 +3,19 @@ import type { Statement } from "@/native";
 import { toUnitLength } from "@/utils";
 
 import type { Core } from "../../core";
-import { joinVoices, likeness, type Voice } from "../../speech";
-import { defineTable, speakersTable } from "../../store";
+import { joinVoices, type Voice } from "../../speech";
+import { speakersTable } from "../../store";
 
 import { groupVoices } from "./grouping";
-
-/** Turns that surely share a voice. A speaker is a group of these, which may still change while more is heard. */
-export interface HeardVoice extends Voice {
-  id: string;
-  recordId: string;
-  speakerId: string | null;
-  /** The language that it last spoke at some length. */
-  lang: string | null;
-}
-
-const voicesTable = defineTable<HeardVoice>("heard_voices", {
-  id: "plain",
-  recordId: "plain",
-  speakerId: "plain",
-  sum: "vector",
-  weight: "plain",
-  seconds: "plain",
-  lang: "plain",
-});
+import {
+  makeRoom,
+  nearestVoice,
+  saveVoice,
+  voicesOf,
+  type HeardVoice,
+} from "./heard-voices";
 
 const SURELY_SAME = 0.58;
-/** This bound keeps each step's work the same, however long the record. */
-const MOST_VOICES = 64;
-
-export const forgetVoices = (recordId: string): Statement => ({
-  sql: "DELETE FROM heard_voices WHERE recordId = ?",
-  params: [recordId],
-});
-
-export const linkLine = (segmentId: string, { id }: HeardVoice): Statement => ({
-  sql: "INSERT OR REPLACE INTO heard_lines VALUES (?, ?)",
-  params: [segmentId, id],
-});
-
-export const voicesOf = ({ database }: Core, recordId: string) =>
-  voicesTable.select(database, "WHERE recordId = ? ORDER BY rowid", [recordId]);
-
-function nearest(voices: HeardVoice[], voice: Voice) {
-  const scores = voices.map((known) => likeness(known, voice));
-  const score = Math.max(...scores);
-  return {
-    known: voices[scores.indexOf(score)] as HeardVoice | undefined,
-    score,
-  };
-}
-
-export function sameVoice(
-  voices: HeardVoice[],
-  voice: Voice,
-  needed = SURELY_SAME,
-) {
-  const { known, score } = nearest(voices, voice);
-  return score >= needed ? known : undefined;
-}
 
 /** A record's voices and speakers, for one step: `add` its turns, then `assign`. */
 export async function openCast(core: Core, recordId: string) {
@@ -70,19 +25,20 @@ export async function openCast(core: Core, recordId: string) {
   const confirmed = new Set(
     speakers.filter((speaker) => speaker.confirmed).map(({ id }) => id),
   );
-  const changed = new Set<HeardVoice>();
   const pinOf = ({ speakerId }: HeardVoice) =>
     speakerId && confirmed.has(speakerId) ? speakerId : null;
 
   // The user merged this voice's speaker into another, and its lines show which.
-  for (const voice of voices.filter(({ speakerId }) => !speakerId)) {
+  const orphans = voices.filter(({ speakerId }) => !speakerId);
+  for (const voice of orphans) {
     const [line] = await database.query<{ speakerId: string | null }>(
       "SELECT speakerId FROM heard_lines JOIN segments ON id = segmentId WHERE voiceId = ? LIMIT 1",
       [voice.id],
     );
     voice.speakerId = line?.speakerId ?? null;
-    changed.add(voice);
   }
+  const room = makeRoom(voices);
+  const changed = new Set([...orphans, ...room.changed]);
 
   /** `formerly` is who said this in the transcript that is being replaced. */
   function add(
@@ -94,11 +50,7 @@ export async function openCast(core: Core, recordId: string) {
     const candidates = pin
       ? voices.filter((known) => pinOf(known) === pin)
       : voices;
-    let heard = sameVoice(
-      candidates,
-      voice,
-      voices.length < MOST_VOICES ? SURELY_SAME : -1,
-    );
+    let heard = nearestVoice(candidates, voice, SURELY_SAME);
     if (heard)
       Object.assign(heard, joinVoices(heard, voice), {
         lang: lang ?? heard.lang,
@@ -145,7 +97,7 @@ export async function openCast(core: Core, recordId: string) {
       }))
       .sort((a, b) => b.whole.seconds - a.whole.seconds);
     const taken = new Set<string>();
-    const writes: Statement[] = [];
+    const writes = [...room.writes];
     for (const { members, whole } of groups) {
       const speaker = keptSpeaker(members, taken);
       taken.add(speaker.id);
@@ -163,11 +115,9 @@ export async function openCast(core: Core, recordId: string) {
         changed.add(voice);
       }
     }
-    const upsert =
-      "ON CONFLICT (id) DO UPDATE SET speakerId = excluded.speakerId, sum = excluded.sum, weight = excluded.weight, seconds = excluded.seconds, lang = excluded.lang";
     return [
       ...writes,
-      ...[...changed].map((voice) => voicesTable.insert(voice, upsert)),
+      ...voices.filter((voice) => changed.has(voice)).map(saveVoice),
     ];
   }
 

@@ -12,6 +12,7 @@ const LEAST_SECONDS = 1.5;
 const STRAY = {
   share: 0.03,
   leastSeconds: 4,
+  mostSeconds: 30,
   likeness: 0.25,
 };
 
@@ -77,9 +78,11 @@ export function groupVoices(
     }
   }
 
-  const strayBelow = Math.max(
-    STRAY.leastSeconds,
-    STRAY.share * voices.reduce((sum, { seconds }) => sum + seconds, 0),
+  const share =
+    STRAY.share * voices.reduce((sum, { seconds }) => sum + seconds, 0);
+  const strayBelow = Math.min(
+    STRAY.mostSeconds,
+    Math.max(STRAY.leastSeconds, share),
   );
   mergeWhile((a, b) => likeness(a, b) - SAME_LIKENESS);
   mergeWhile((a, b) => pooled(a, b) - SAME_POOLED);

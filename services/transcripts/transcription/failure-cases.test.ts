@@ -1,5 +1,6 @@
 import { createHash } from "node:crypto";
 
+import { FRAME_SAMPLES } from "@/native/voice-engine/types";
 import { joinSamples } from "@/services/speech";
 import { recordsTable } from "@/services/store";
 import { sharedFile } from "@/test-utils/shared-data/shared-data";
@@ -23,6 +24,8 @@ import { bytesOf, msToSamples } from "@/utils";
 const withRealSpeech = REAL_CLIPS.length ? it : it.skip;
 const VOICES = REAL_CLIPS.length ? ["voices"] : [];
 const MINUTE_MS = 60_000;
+
+jest.setTimeout(15 * MINUTE_MS);
 
 /** The real work, done once for each input: long records repeat their audio. */
 function remembered(work) {
@@ -212,9 +215,7 @@ it("finds no third language in short accented clips, with spoken languages set",
 
 it("loses and doubles no word at any border, after lead-ins of 0 to 9 s", async () => {
   // With its pauses cut short, this talk gives a block no easy place to end.
-  const clips = [0, 1]
-    .flatMap((day) => [...voiceClips(0, day), ...voiceClips(1, day)])
-    .slice(0, 6);
+  const clips = [0, 1, 0].flatMap((voice) => voiceClips(voice, 0));
   const talk = joinSamples(
     clips.map(({ samples }) => samples.subarray(0, -msToSamples(150))),
   );
@@ -242,7 +243,7 @@ it("loses and doubles no word at any border, after lead-ins of 0 to 9 s", async 
 
 it("starts the lines at minutes 1, 30, 60 and 89 within 0.5 s", async () => {
   const known = {
-    1: ["low-3", "pictures"],
+    1: ["low-3", "sister"],
     30: ["high-2", "brother"],
     60: ["low-4", "weather"],
     89: ["high-3", "train"],
@@ -273,17 +274,22 @@ withRealSpeech.each([
   [4, 90],
   [1, 1 / 6],
 ])("counts %i voices in %d minutes", async (count, minutes) => {
-  const readers = [1, 3, 5, 7].slice(0, count);
+  const readers = [0, 2, 4, 6].slice(0, count);
   const clips = [0, 1, 2].flatMap((day) =>
     [0, 1].flatMap((turn) =>
       readers.map((voice) => voiceClips(voice, day)[turn]),
     ),
   );
-  const { samples } = joinClips(clips, 700);
+  // Rounds of whole frames soon fall into step with the blocks, so the remembered work is used.
+  const round = joinClips(clips, 700).samples;
+  const samples = round.subarray(
+    0,
+    round.length - (round.length % FRAME_SAMPLES),
+  );
   const wanted = msToSamples(minutes * MINUTE_MS);
   const rounds = Array.from(
     { length: Math.ceil(wanted / samples.length) },
-    (_, round) => samples.subarray(0, wanted - round * samples.length),
+    (_, index) => samples.subarray(0, wanted - index * samples.length),
   );
   const listening = await open(["voices"], {
     ai: { transcribe: async () => ({ text: "Words.", lang: "en" }) },

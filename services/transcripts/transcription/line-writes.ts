@@ -4,7 +4,8 @@ import type { Statement } from "@/native";
 import type { Core } from "../../core";
 import { writeDefaultLabels } from "../../speakers/labels";
 import { segmentsTable, speakersTable } from "../../store";
-import { linkLine, openCast } from "../cast/cast";
+import { openCast } from "../cast/cast";
+import { linkLine } from "../cast/heard-voices";
 
 import type { Line, SpokenTurn } from "./spoken-turns";
 
@@ -12,7 +13,7 @@ type Times = Pick<Line, "startMs" | "endMs">;
 
 const LONGEST_LINE_MS = 60_000;
 
-export const UNTRANSLATED = {
+const UNTRANSLATED = {
   translatedText: null,
   translatedLang: null,
   translationState: null,

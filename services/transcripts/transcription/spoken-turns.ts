@@ -5,6 +5,7 @@ import { samplesToMs } from "@/utils";
 import type { Core } from "../../core";
 import type { LocalAI } from "../../local-ai";
 import {
+  isStockPhrase,
   joinTexts,
   likeness,
   spokenLanguage,
@@ -12,7 +13,7 @@ import {
   type Heard,
   type Voice,
 } from "../../speech";
-import { sameVoice, voicesOf } from "../cast/cast";
+import { nearestVoice, voicesOf } from "../cast/heard-voices";
 import { applyCorrections, correctionsTable } from "../corrections/corrections";
 
 export type Line = Pick<Segment, "startMs" | "endMs" | "text" | "lang">;
@@ -68,13 +69,14 @@ export async function recognizeTurns(
     );
     const usual =
       before?.lang ??
-      (voice ? sameVoice(voices, voice, SOMEWHAT_ALIKE)?.lang : lastLang);
-    for (const { runs, audio } of windows) {
+      (voice ? nearestVoice(voices, voice, SOMEWHAT_ALIKE)?.lang : lastLang);
+    for (const { runs, audio, isDoubtful } of windows) {
       const likelyLang = turn.lang ?? usual ?? undefined;
       const heard = await deps.ai.transcribe(
         samples.subarray(audio.start, audio.end),
         { langs, likelyLang },
       );
+      if (isDoubtful && isStockPhrase(heard.text)) continue;
       for (const { start, end, text } of timedLines(
         applyCorrections(heard.text, corrections),
         runs,

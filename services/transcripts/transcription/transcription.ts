@@ -13,7 +13,7 @@ import {
   LEAD_IN_SAMPLES,
   type SpeechDeps,
 } from "../../speech";
-import { forgetVoices } from "../cast/cast";
+import { forgetVoices } from "../cast/heard-voices";
 
 import { lineWrites } from "./line-writes";
 import { recognizeTurns } from "./spoken-turns";
@@ -130,10 +130,12 @@ export function transcriptionStep(deps: TranscriptionDeps): JobStep<Cursor> {
       return { state: "waiting", waitingFor: "model", cursor };
 
     const length = await audio.length(record.id);
-    if (
-      record.status === "recording" &&
-      length < cursor.heardTo + LEAST_NEW_SAMPLES
-    )
+    // Each listen goes over the unfinished sentence again, so a long one is checked less often.
+    const wanted = Math.max(
+      LEAST_NEW_SAMPLES,
+      (cursor.heardTo - cursor.at) / 4,
+    );
+    if (record.status === "recording" && length < cursor.heardTo + wanted)
       return { state: "waiting", waitingFor: "audio", cursor };
     return transcribeBlock(record, cursor, length);
   };
