@@ -10,10 +10,12 @@ import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { Card, Icon, IconButton, Menu, Tappable, Text } from "@/components/ui";
 import { space } from "@/theme";
+
+const NARROWEST_FOR_FOUR = 350;
 
 const SHORTCUTS = [
   { name: "ask", icon: MessageCircleQuestion, route: "/assistant" },
@@ -25,13 +27,15 @@ const SHORTCUTS = [
 /** The everyday tools, above the days. */
 export function Shortcuts() {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const share = width / fontScale < NARROWEST_FOR_FOUR ? "50%" : "25%";
   return (
     <Card role="navigation" style={styles.strip}>
       {SHORTCUTS.map(({ name, icon, route }) => (
         <Tappable
           key={name}
           onPress={() => router.push(route)}
-          style={styles.shortcut}
+          style={[styles.shortcut, { width: share }]}
         >
           <Icon glyph={icon} size={22} tone="soft" />
           <Text variant="caption" tone="soft" center>
@@ -93,11 +97,8 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   shortcut: {
-    flexGrow: 1,
-    minWidth: 72,
     alignItems: "center",
     gap: space.xs,
     paddingVertical: space.md,
-    paddingHorizontal: space.xs,
   },
 });
