@@ -15,13 +15,19 @@ export const FONT_FILES = {
   PublicSans_600SemiBold,
 };
 
-// Phones fall back to a system face for other scripts by themselves; browsers must be told.
+// For other scripts, phones find a system face of the same weight by themselves. Browsers must be told.
+const inBrowser = (font: string) => ({
+  fontFamily: `${font}, system-ui, sans-serif`,
+  fontWeight: /\d+/.exec(font)![0] as TextStyle["fontWeight"],
+  fontSynthesis: "none",
+});
+
 const face = (
   font: keyof typeof FONT_FILES,
   fontSize: number,
   lineHeight: number,
 ): TextStyle => ({
-  fontFamily: Platform.OS === "web" ? `${font}, system-ui, sans-serif` : font,
+  ...(Platform.OS === "web" ? inBrowser(font) : { fontFamily: font }),
   fontSize,
   lineHeight,
   letterSpacing: fontSize > 12 ? fontSize / -100 : 0,
