@@ -17,6 +17,10 @@ import {
 const CONTAINERS =
   "aac,ac3,aiff,amr,ape,asf,au,avi,caf,eac3,flac,flv,matroska,mov,mp3,mpeg,mpegts,ogg,w64,wav,wv";
 const AS_PCM = `-map 0:a:0 -ac 1 -ar ${SAMPLE_RATE} -c:a pcm_s16le`.split(" ");
+const AS_AAC =
+  `-c:a aac -aac_coder fast -b:a ${COMPRESSED_BITS_PER_SECOND} -movflags +faststart -f ipod`.split(
+    " ",
+  );
 const CUT_SHORT = /moov atom not found|partial file|ended prematurely/i;
 
 interface Probed {
@@ -111,13 +115,11 @@ export function createNodeAudioCodec(folders: NodeFolders): AudioCodec {
       ]);
       return asInt16(output);
     },
-    encode: (wavPath, m4aPath) =>
-      convert(
-        wavPath,
-        `-c:a aac -aac_coder fast -b:a ${COMPRESSED_BITS_PER_SECOND} -movflags +faststart -f ipod`.split(
-          " ",
-        ),
-        m4aPath,
-      ),
+    async encode(wavPath, m4aPath) {
+      await convert(wavPath, AS_AAC, m4aPath);
+      // It is about to be the only copy.
+      const file = await fs.open(nodePath(folders, m4aPath), "r+");
+      await file.sync().finally(() => file.close());
+    },
   };
 }

@@ -162,6 +162,18 @@ describe("compression", () => {
     expect((await diary.records.get(id)).audioPath).toBe(compressedFile(id));
   });
 
+  it("finds the compressed file again when a power cut undid the database's last writes", async () => {
+    const { diary, audio, id, compress } = await setUp();
+    await audio.append(id, speechLike(3));
+    await audio.seal(id);
+    await compress();
+    await diary.records.update(id, { audioPath: joinedFile(id) });
+    await diary.queue.add(id, ["compress"]);
+    await diary.queue.idle();
+    expect((await diary.records.get(id)).audioPath).toBe(compressedFile(id));
+    expect(await audio.read(id, 0, 5 * RATE)).toHaveLength(3 * RATE);
+  });
+
   it("accepts a copy that is 30 ms late, as Android's encoder may leave it", () => {
     const samples = speechLike(30);
     const late = new Int16Array(samples.length + 480);

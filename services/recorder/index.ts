@@ -1,2 +1,2 @@
 export * from "./recorder";
-export { IDLE, type RecorderPhase, type RecorderState } from "./states/states";
+export { IDLE, type RecorderState } from "./states/states";

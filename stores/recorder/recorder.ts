@@ -2,7 +2,7 @@ import { create } from "zustand";
 
 import { IDLE, type RecorderState } from "@/services/recorder";
 
-export type RecorderSheetName = "consent" | "denied" | "full";
+type RecorderSheetName = "consent" | "denied" | "full";
 
 /** A copy of the recorder's state for the screens, and the sheet that is open about it. */
 export const useRecorder = create<

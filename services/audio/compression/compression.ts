@@ -33,8 +33,11 @@ export function compressionStep(
     if (audioPath === compressed) await files.remove(raw);
     if (audioPath !== raw || !durationMs) return { state: "done" };
     const sampleCount = msToSamples(durationMs);
+    const isEncoded = (await files.size(compressed)) !== null;
+    // A power cut can undo the database's last writes, though the raw file is gone.
+    const onlyCopyIsLeft = isEncoded && (await files.size(raw)) === null;
 
-    if (!cursor || (await files.size(compressed)) === null) {
+    if (!isEncoded || !(cursor || onlyCopyIsLeft)) {
       const bytes = (durationMs / 1000) * (COMPRESSED_BITS_PER_SECOND / 8);
       if ((await files.freeBytes()) < bytes * ROOM_TO_SPARE)
         return { state: "waiting", waitingFor: "audio" };
@@ -46,8 +49,8 @@ export function compressionStep(
       return { state: "more", cursor: { checkedSamples: 0 }, progress: 0.5 };
     }
 
-    const from = cursor.checkedSamples;
-    if (from >= sampleCount)
+    const from = cursor?.checkedSamples ?? 0;
+    if (from >= sampleCount || onlyCopyIsLeft)
       return (await adopt(id))
         ? { state: "done" }
         : { state: "waiting", waitingFor: "audio" };
