@@ -2,6 +2,7 @@ import { Mutex } from "async-mutex";
 
 import { DATABASE_FILE, type Device, type Statement } from "@/native";
 
+import { MERGE_SEARCH_INDEX } from "../../store/migrations/001/search";
 import type { Lifecycle } from "../lifecycle/lifecycle";
 import type { DiarySettings } from "../settings/settings";
 
@@ -23,7 +24,7 @@ export function createScrubber(
   async function scrub() {
     if (!settings.get().scrubDue) return;
     try {
-      await database.script("VACUUM");
+      await database.script(`${MERGE_SEARCH_INDEX}; VACUUM`);
       await emptyLog();
       await settings.update({ scrubDue: false });
     } catch {
