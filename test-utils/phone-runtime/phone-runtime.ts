@@ -60,7 +60,9 @@ async function programFor(samples: Record<string, Uint8Array | string>) {
     conditions: ["react-native"],
     mainFields: ["react-native", "browser", "main"],
     target: "es2020",
+    // Hermes mishandles some async functions, which Expo rewrites too.
     supported: {
+      "async-await": false,
       "async-generator": false,
       "for-await": false,
       "dynamic-import": false,
@@ -83,7 +85,7 @@ export async function readAsOnPhone(
     const file = path.join(temporaryFolder(), "program.js");
     writeFileSync(file, program);
     return JSON.parse(
-      execFileSync(hermes, ["-w", "-Xes6-block-scoping", file], {
+      execFileSync(hermes, ["-w", "-lazy", "-Xes6-block-scoping", file], {
         encoding: "utf8",
         maxBuffer: Infinity,
       }),
