@@ -6,7 +6,16 @@ export async function provideWebGlobals() {
   Object.assign(globalThis, { TextDecoder });
 
   // The rest is for PDF.js.
-  require("core-js/es/iterator");
+  require("core-js/modules/es.iterator.constructor.js");
+  require("core-js/modules/es.iterator.every.js");
+  require("core-js/modules/es.iterator.filter.js");
+  require("core-js/modules/es.iterator.find.js");
+  require("core-js/modules/es.iterator.flat-map.js");
+  require("core-js/modules/es.iterator.for-each.js");
+  require("core-js/modules/es.iterator.map.js");
+  require("core-js/modules/es.iterator.reduce.js");
+  require("core-js/modules/es.iterator.some.js");
+  require("core-js/modules/es.iterator.to-array.js");
   if (!("transferToFixedLength" in ArrayBuffer.prototype))
     Object.assign(ArrayBuffer.prototype, {
       // It only ever shortens a buffer that it has done with.
