@@ -40,7 +40,6 @@ BEGIN DELETE FROM line_vectors WHERE seq = old.seq; END;
 CREATE INDEX segments_by_sending ON segments (sentAt) WHERE sentAt IS NOT NULL;
 
 CREATE VIRTUAL TABLE search_text USING fts5 (terms, tokenize = 'ascii', prefix = '1 2 3 4 5');
-INSERT INTO search_text (search_text, rank) VALUES ('secure-delete', 1);
 CREATE VIRTUAL TABLE search_terms USING fts5vocab (search_text, instance);
 
 CREATE TABLE search_entries (
