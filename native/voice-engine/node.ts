@@ -6,47 +6,35 @@ import { SAMPLE_RATE } from "@/constants";
 import { nodePath, type NodeFolders } from "../files/node";
 import { loadSherpa } from "../speech-engine/node";
 
-import { runSilero, type SileroInputs } from "./silero";
+import { sileroDetector, type SileroInputs } from "./silero";
 import type { VoiceEngine } from "./types";
 
-const loadOnnx = () => require("onnxruntime-node") as typeof Onnx;
+async function openSession(file: string) {
+  const { InferenceSession, Tensor } =
+    require("onnxruntime-node") as typeof Onnx;
+  const session = await InferenceSession.create(file, {
+    intraOpNumThreads: 1,
+    logSeverityLevel: 3,
+  });
+  return {
+    run: (inputs: SileroInputs) =>
+      session.run(
+        Object.fromEntries(
+          Object.entries(inputs).map(([name, { type, data, dims }]) => [
+            name,
+            new Tensor(type, data, dims),
+          ]),
+        ),
+      ),
+    release: () => session.release(),
+  };
+}
 
 export function createNodeVoiceEngine(folders: NodeFolders): VoiceEngine {
-  let detector: Onnx.InferenceSession | null = null;
   let embedder: SpeakerEmbeddingExtractor | null = null;
 
-  function run(inputs: SileroInputs) {
-    if (!detector) throw new Error("No speech detector is loaded");
-    const { Tensor } = loadOnnx();
-    return detector.run(
-      Object.fromEntries(
-        Object.entries(inputs).map(([name, { type, data, dims }]) => [
-          name,
-          new Tensor(type, data, dims),
-        ]),
-      ),
-    );
-  }
-
-  async function releaseDetector() {
-    await detector?.release();
-    detector = null;
-  }
-
   return {
-    releaseDetector,
-    async loadDetector(path) {
-      await releaseDetector();
-      detector = await loadOnnx().InferenceSession.create(
-        nodePath(folders, path),
-        {
-          intraOpNumThreads: 1,
-          logSeverityLevel: 3,
-        },
-      );
-    },
-    detect: (lanes, state) => runSilero(run, lanes, state),
-
+    ...sileroDetector((path) => openSession(nodePath(folders, path))),
     async loadEmbedder(path, numThreads) {
       embedder = new (loadSherpa().SpeakerEmbeddingExtractor)({
         model: nodePath(folders, path),

@@ -1,6 +1,11 @@
 import { SAMPLE_RATE } from "@/constants";
 
-import { FRAME_LEAD, FRAME_SAMPLES, type Detection } from "./types";
+import {
+  FRAME_LEAD,
+  FRAME_SAMPLES,
+  type Detection,
+  type VoiceEngine,
+} from "./types";
 
 const INPUT_SAMPLES = FRAME_LEAD + FRAME_SAMPLES;
 const STATE_WIDTH = 128;
@@ -18,7 +23,7 @@ type RunSilero = (
  * Runs Silero as a plain ONNX model. sherpa-onnx's own detector gives only yes or no, and takes one
  * native call for every few frames; here one call takes a frame from every lane.
  */
-export async function runSilero(
+async function runSilero(
   run: RunSilero,
   lanes: Float32Array[],
   given: Float32Array | null,
@@ -56,4 +61,28 @@ export async function runSilero(
     );
   }
   return { chances, state };
+}
+
+/** The detector's half of a voice engine, over a platform's own ONNX session. */
+export function sileroDetector(
+  open: (path: string) => Promise<{ run: RunSilero; release(): Promise<void> }>,
+): Pick<VoiceEngine, "loadDetector" | "detect" | "releaseDetector"> {
+  let session: Awaited<ReturnType<typeof open>> | null = null;
+
+  async function releaseDetector() {
+    await session?.release();
+    session = null;
+  }
+
+  return {
+    releaseDetector,
+    async loadDetector(path) {
+      await releaseDetector();
+      session = await open(path);
+    },
+    async detect(lanes, state) {
+      if (!session) throw new Error("No speech detector is loaded");
+      return runSilero(session.run.bind(session), lanes, state);
+    },
+  };
 }

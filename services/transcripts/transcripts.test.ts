@@ -188,6 +188,7 @@ describe("editing a line", () => {
         lang: "es",
         translatedText: "Good",
         translatedLang: "en",
+        translationState: "checked",
       },
     ]);
     await expect(

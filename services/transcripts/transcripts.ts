@@ -18,8 +18,6 @@ import {
   type TranscriptionDeps,
 } from "./transcription/transcription";
 
-export type Transcripts = ReturnType<typeof createTranscripts>;
-
 /** Turns a record's audio into lines, and keeps the user's corrections to them. */
 export function createTranscripts(deps: TranscriptionDeps) {
   const { database, records, queue, models, options, changes } = deps;

@@ -7,7 +7,7 @@ import { extentOf, lengthOf, totalLength, type Span } from "../signal/signal";
 
 import { syllablesIn } from "./syllables";
 
-export type TimedLine = Span & { text: string };
+type TimedLine = Span & { text: string };
 
 /** How far the pace of speech may put a sentence's end from where its syllables predict. */
 const LEAST_DRIFT = msToSamples(500);

@@ -23,7 +23,7 @@ export const LEAD_IN_SAMPLES = WARM_UP_SAMPLES;
 
 const SETTLING = { pause: msToSamples(1000), longest: LONGEST_WINDOW };
 
-export interface SpeechWindow {
+interface SpeechWindow {
   runs: Span[];
   /** The runs with their margins: what the recognizer should hear. */
   audio: Span;

@@ -7,7 +7,7 @@ const ONLY_BRACKETS = /^(?:\s*[(（][^)）]*(?:[)）]|$))+[\s.。]*$/;
 /** Credits from the subtitles that Whisper learned from, and Qwen3-ASR's own prompt. Nobody says these alone. */
 const NEVER_SPOKEN =
   /^language(?: \w+)?$|amara\.org|^(?:subtitles|subs|captions|untertitel\S*|sous-titr\S+|subtítulos|sottotitoli|legendas?|субтитры) (?:by|von|im auftrag|des zdf|par|réalisés|por|realizados|creati|a cura|pela|сделал|создавал)|^字幕(?:由|製作|制作|志愿者|by|[:：])|^MBC 뉴스/i;
-const LETTER = /[0-9a-z\u00c0-\u1fff\u3041-\u9fff\uac00-\ud7a3]/i;
+const LETTER = /[\p{L}\p{N}]/u;
 
 /** The words in an engine's result, without its remarks about noise and music, or its dialogue dashes. */
 export function spokenWords(result: string): string {

@@ -51,7 +51,7 @@ export const pausesBetween = (runs: Span[]): Span[] =>
     .slice(1)
     .map((run, index) => ({ start: runs[index].end, end: run.start }));
 
-export const middleOf = ({ start, end }: Span) => (start + end) >> 1;
+const middleOf = ({ start, end }: Span) => (start + end) >> 1;
 
 /** The best place within `range` to cut speech: its longest pause, or else its quietest moment. */
 export function bestCut(
