@@ -48,13 +48,13 @@ export const TEST_CATALOGUE: CatalogueModel[] = [
       outputs: pins(
         [
           "encoder.onnx",
-          29_046_353,
-          "d2cb302c8ab201bbc36dc7b37a05bdfb69ee5f9501b2bc94357ae6d17fd795de",
+          29_045_988,
+          "d75b753938b512611416bb1022257c7e169c764d9d04b1d83c7acd8990ccfc07",
         ],
         [
           "decoder.onnx",
-          50_048_331,
-          "cefc788fd5ca7d59022d3000c595e365a2d9b8910b344dd2117d2fe1fc3f42e7",
+          103_158_836,
+          "83c662b386c6447794aab3482ae624110c810a82629b08e5cdaa2d2bca3e658d",
         ],
         [
           "tokens.txt",

@@ -48,13 +48,13 @@ export const WHISPER_SMALL_MODEL: CatalogueModel = {
     outputs: pins(
       [
         "encoder.onnx",
-        112_434_862,
-        "ac48ee96fd03ba579578b488873c3be3e3ec179cd5a6c93861f44296922d945a",
+        112_433_729,
+        "bd2a7519b06bd82cc2c940d2e0951b72f4627b84391178af5092d1c47dc43f7f",
       ],
       [
         "decoder.onnx",
-        141_532_387,
-        "22a795859a75e1e71cb5ef4f8a3089c88ac252b78cfa6c10fac4dbfb9691ed68",
+        221_199_420,
+        "f688f2185d35bdfd91106fbfb09564c15668db09fec7229c755df9a1d67d24ee",
       ],
       [
         "tokens.txt",

@@ -4,12 +4,8 @@ import { bytesOf } from "@/utils";
 import { concatBytes } from "@/utils/concat-bytes/concat-bytes";
 
 import { totalBytes } from "../catalogue/catalogue-model";
-import {
-  ready,
-  WEIGHTS_PER_STEP,
-  type Piece,
-} from "../preparation/preparation";
-import type { Tensor } from "../preparation/safetensors";
+import { ready, type Piece } from "../preparation/preparation";
+import { encodedPieces, type Tensor } from "../preparation/safetensors";
 
 import { raw32, raw64, rawText, text, u32 } from "./gguf-values";
 
@@ -67,21 +63,6 @@ function toBlocks(weights: Float32Array) {
   return bytesOf(blocks);
 }
 
-function tensorPieces(tensor: Tensor, exact: boolean): Piece[] {
-  return Array.from(
-    { length: Math.ceil(tensor.size / WEIGHTS_PER_STEP) },
-    (_, step) => {
-      const first = step * WEIGHTS_PER_STEP;
-      const count = Math.min(WEIGHTS_PER_STEP, tensor.size - first);
-      return {
-        bytes: exact ? count * 4 : (count / BLOCK) * BLOCK_BYTES,
-        make: async () =>
-          (exact ? bytesOf : toBlocks)(await tensor.read(first, count)),
-      };
-    },
-  );
-}
-
 const padded = (pieces: Piece[]) => [
   ...pieces,
   ready(
@@ -131,7 +112,10 @@ export function ggufPieces(
         raw64(totalBytes(content)),
       ]),
     );
-    content.push(...padded(tensorPieces(tensor, exact)));
+    const pieces = exact
+      ? encodedPieces(tensor, 4, bytesOf)
+      : encodedPieces(tensor, BLOCK_BYTES / BLOCK, toBlocks);
+    content.push(...padded(pieces));
   }
 
   const head = concatBytes([

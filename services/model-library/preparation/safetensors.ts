@@ -1,6 +1,8 @@
 import type { Files } from "@/native";
 import { asFloat32, asInt16 } from "@/utils";
 
+import { WEIGHTS_PER_STEP, type Piece } from "./preparation";
+
 interface Entry {
   dtype: string;
   shape: number[];
@@ -52,3 +54,21 @@ export async function openTensors(files: Files, path: string) {
   }
   return tensors;
 }
+
+/** A tensor's weights in their own order, a step's worth to a piece. */
+export const encodedPieces = (
+  tensor: Tensor,
+  bytesPerWeight: number,
+  encode: (weights: Float32Array) => Uint8Array,
+): Piece[] =>
+  Array.from(
+    { length: Math.ceil(tensor.size / WEIGHTS_PER_STEP) },
+    (_, step) => {
+      const first = step * WEIGHTS_PER_STEP;
+      const count = Math.min(WEIGHTS_PER_STEP, tensor.size - first);
+      return {
+        bytes: count * bytesPerWeight,
+        make: async () => encode(await tensor.read(first, count)),
+      };
+    },
+  );

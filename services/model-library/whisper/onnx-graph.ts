@@ -6,7 +6,7 @@ import { concatBytes } from "@/utils/concat-bytes/concat-bytes";
 import { totalBytes } from "../catalogue/catalogue-model";
 import { ready, type Piece } from "../preparation/preparation";
 
-export const ELEMENT = { float: 1, int8: 3, int64: 7 } as const;
+export const ELEMENT = { float: 1, int8: 3, int16: 5, int64: 7 } as const;
 type Element = (typeof ELEMENT)[keyof typeof ELEMENT];
 type Attributes = Record<string, number | number[]>;
 
@@ -49,22 +49,23 @@ export class OnnxGraph {
   private readonly nodes: Uint8Array[] = [];
   private readonly constants: Piece[] = [];
 
-  constant(element: Element, shape: number[], content: Piece): string {
+  constant(element: Element, shape: number[], ...content: Piece[]): string {
+    const bytes = totalBytes(content);
     const name = `c${this.constants.length}`;
     const head = concatBytes([
       ...shape.map((length) => integer(1, length)),
       integer(2, element),
       text(8, name),
-      opening(9, content.bytes),
+      opening(9, bytes),
     ]);
     this.constants.push(
-      ready(concatBytes([opening(5, head.length + content.bytes), head])),
-      content,
+      ready(concatBytes([opening(5, head.length + bytes), head])),
+      ...content,
     );
     return name;
   }
 
-  private integers(shape: number[], values: number[]) {
+  protected integers(shape: number[], values: number[]) {
     // Each is a 32-bit number and its sign, little-endian.
     const halves = Int32Array.from(
       values.flatMap((value) => [value, value >> 31]),

@@ -3,8 +3,8 @@ import type { WhisperLayers } from "./whisper-layers";
 
 /** The encoder's frames in the 30 s on which Whisper was trained. */
 const FULL_FRAMES = 1500;
-const FRAMES_KEPT_AFTER_SOUND = 25;
-const POOLED_FRAMES = 50;
+const FRAMES_KEPT_AFTER_SOUND = 40;
+const POOLED_FRAMES = 100;
 
 /**
  * Adds positions to the encoder's frames. Zeros at the end of the input are replaced by a few frames spread over the

@@ -2,11 +2,11 @@ import fc from "fast-check";
 
 import { createNodeFiles } from "@/native/files/node";
 import { temporaryFolder } from "@/test-utils/test-diary/test-diary";
-import { asFloat32 } from "@/utils";
+import { asFloat32, asInt16 } from "@/utils";
 
 import { writePieces } from "../preparation/preparation";
 
-import { quantized } from "./quantize";
+import { FIXED_POINT_ONE, fixedPoint, quantized } from "./quantize";
 
 const WIDTH = 5;
 const rest = async () => {};
@@ -63,4 +63,22 @@ test("a preparation that is restarted at any byte writes the same file", () => {
     }),
     { seed: 2, numRuns: 50 },
   );
+});
+
+test("embeddings are rounded to the nearest step, on both sides of zero", async () => {
+  const weights = Float32Array.of(
+    -2,
+    -1.6 / FIXED_POINT_ONE,
+    -0,
+    0.4 / FIXED_POINT_ONE,
+    0.6 / FIXED_POINT_ONE,
+    0.25,
+  );
+  const [piece] = fixedPoint({
+    size: weights.length,
+    read: async () => weights,
+  });
+  expect([...asInt16(await piece.make(rest))]).toEqual([
+    -32768, -2, 0, 0, 1, 4096,
+  ]);
 });

@@ -5,7 +5,7 @@ import {
   type Piece,
   type Rest,
 } from "../preparation/preparation";
-import type { Tensor } from "../preparation/safetensors";
+import { encodedPieces, type Tensor } from "../preparation/safetensors";
 
 // Seven bits, because the 8-bit multiply of AVX2 saturates.
 const LARGEST = 63;
@@ -72,3 +72,16 @@ export function quantized(matrix: Tensor): { values: Piece; scales: Piece } {
     },
   };
 }
+
+/** Sixteen bits then reach from -2 to 2, which holds Whisper's token embeddings. */
+export const FIXED_POINT_ONE = 2 ** 14;
+
+function toFixedPoint(weights: Float32Array) {
+  const values = new Int16Array(weights.length);
+  for (let i = 0; i < values.length; i++)
+    values[i] = ((weights[i] * FIXED_POINT_ONE + 32768.5) | 0) - 32768;
+  return bytesOf(values);
+}
+
+export const fixedPoint = (tensor: Tensor) =>
+  encodedPieces(tensor, 2, toFixedPoint);

@@ -1,9 +1,10 @@
 import { bytesOf } from "@/utils";
 
-import type { Tensor } from "../preparation/safetensors";
+import { ready } from "../preparation/preparation";
+import { encodedPieces, type Tensor } from "../preparation/safetensors";
 
 import { ELEMENT, OnnxGraph } from "./onnx-graph";
-import { quantized } from "./quantize";
+import { FIXED_POINT_ONE, fixedPoint, quantized } from "./quantize";
 
 /** The layers that Whisper's encoder and decoder share. Each takes and returns the names of values in the graph. */
 export class WhisperLayers extends OnnxGraph {
@@ -18,30 +19,56 @@ export class WhisperLayers extends OnnxGraph {
   floats(name: string): string {
     const tensor = this.tensors.get(`model.${name}`);
     if (!tensor) return "";
-    return this.constant(ELEMENT.float, tensor.shape, {
-      bytes: tensor.size * 4,
-      make: async () => bytesOf(await tensor.read()),
-    });
+    return this.constant(
+      ELEMENT.float,
+      tensor.shape,
+      ...encodedPieces(tensor, 4, bytesOf),
+    );
   }
 
-  matrix(name: string) {
+  /** Looks up rows of a table, which is kept in 16 bits. */
+  rowsOf(name: string, indices: string) {
+    const tensor = this.tensors.get(`model.${name}.weight`)!;
+    const table = this.constant(
+      ELEMENT.int16,
+      tensor.shape,
+      ...fixedPoint(tensor),
+    );
+    const rows = this.op("Cast", [this.op("Gather", [table, indices])], {
+      to: ELEMENT.float,
+    });
+    const one = ready(bytesOf(Float32Array.of(FIXED_POINT_ONE)));
+    return this.op("Div", [rows, this.constant(ELEMENT.float, [], one)]);
+  }
+
+  linear(x: string, name: string, output?: string) {
     const tensor = this.tensors.get(`model.${name}.weight`)!;
     const [outputs, inputs] = tensor.shape;
     const { values, scales } = quantized(tensor);
-    return {
-      values: this.constant(ELEMENT.int8, [inputs, outputs], values),
-      scales: this.constant(ELEMENT.float, [outputs], scales),
-    };
-  }
-
-  linear(x: string, name: string, { values, scales } = this.matrix(name)) {
-    return this.op("DynamicQuantizeMatMul@com.microsoft", [
+    const operands = [
       x,
-      values,
-      scales,
+      this.constant(ELEMENT.int8, [inputs, outputs], values),
+      this.constant(ELEMENT.float, [outputs], scales),
       "",
       this.floats(`${name}.bias`),
-    ]);
+    ];
+    return this.op("DynamicQuantizeMatMul@com.microsoft", operands, {}, output);
+  }
+
+  byHead(x: string, width: number) {
+    const shape = this.list(-1, this.heads, width / this.heads);
+    return this.op("Transpose", [this.op("Reshape", [x, shape])], {
+      perm: [1, 0, 2],
+    });
+  }
+
+  /** Copies a layer's heads one by one, since the runtime shares that among its threads, and a single copy not. */
+  headsOf(allHeads: string, layer: number) {
+    const heads = Array.from(
+      { length: this.heads },
+      (_, head) => layer * this.heads + head,
+    );
+    return this.op("Gather", [allHeads, this.integers([1, this.heads], heads)]);
   }
 
   add = (a: string, b: string) => this.op("Add", [a, b]);
