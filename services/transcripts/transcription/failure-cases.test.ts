@@ -1,10 +1,9 @@
-import { createHash } from "node:crypto";
-
 import { FRAME_SAMPLES } from "@/native/voice-engine/types";
 import { joinSamples } from "@/services/speech";
 import { recordsTable } from "@/services/store";
 import { sharedFile } from "@/test-utils/shared-data/shared-data";
 import { openTestDiary } from "@/test-utils/test-diary/test-diary";
+import { remembering } from "@/test-utils/test-speech/remembering";
 import { testModels } from "@/test-utils/test-models/test-models";
 import {
   joinClips,
@@ -19,7 +18,7 @@ import {
   voiceClips,
 } from "@/test-utils/test-speech/test-speech";
 import { scoredUnits, wordErrors } from "@/test-utils/test-speech/word-errors";
-import { bytesOf, msToSamples } from "@/utils";
+import { msToSamples } from "@/utils";
 
 const withRealSpeech = REAL_CLIPS.length ? it : it.skip;
 const VOICES = REAL_CLIPS.length ? ["voices"] : [];
@@ -27,28 +26,12 @@ const MINUTE_MS = 60_000;
 
 jest.setTimeout(15 * MINUTE_MS);
 
-/** The real work, done once for each input: long records repeat their audio. */
-function remembered(work) {
-  const results = new Map();
-  return async (input, ...rest) => {
-    const hash = createHash("md5");
-    for (const part of [input].flat()) hash.update(bytesOf(part));
-    const key = hash.digest("hex");
-    if (!results.has(key)) results.set(key, await work(input, ...rest));
-    return results.get(key);
-  };
-}
-
 async function open(models, options?) {
   const diary = await openTestDiary({
     ...(await testModels(...models)),
     options,
     device: ({ voiceEngine }) => ({
-      voiceEngine: {
-        ...voiceEngine,
-        detect: remembered(voiceEngine.detect),
-        embed: remembered(voiceEngine.embed),
-      },
+      voiceEngine: remembering(voiceEngine),
     }),
   });
   await diary.queue.run(["transcribe"]);
