@@ -171,6 +171,11 @@ test.each([
     "내일 서울에서 만나요",
   ],
   [
+    "UTF-8 with a stray zero",
+    "Call Zoë at the café.\0\n",
+    "Call Zoë at the café.",
+  ],
+  [
     "a start like a bitmap's",
     "BMW service is on Monday at the café",
     "BMW service is on Monday at the café",

@@ -15,6 +15,7 @@ export async function provideWebGlobals() {
   require("core-js/modules/es.iterator.map.js");
   require("core-js/modules/es.iterator.reduce.js");
   require("core-js/modules/es.iterator.some.js");
+  require("core-js/modules/es.iterator.take.js");
   require("core-js/modules/es.iterator.to-array.js");
   if (!("transferToFixedLength" in ArrayBuffer.prototype))
     Object.assign(ArrayBuffer.prototype, {

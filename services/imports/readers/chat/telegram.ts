@@ -27,10 +27,17 @@ interface Export {
 
 const HEAD_LENGTH = 4000;
 
-export const isTelegramJson = (text: string) =>
-  /^\s*\{[^]*("type":\s*"\w+",\s*"id":\s*-?\d+,\s*"messages":\s*\[|"about":\s*"[^"]*Telegram)/.test(
-    text.slice(0, HEAD_LENGTH),
+export function isTelegramJson(text: string) {
+  const head = text.slice(0, HEAD_LENGTH);
+  const isChat =
+    /"messages":\s*\[/.test(head) &&
+    /"(date_unixtime|from_id|actor_id)":|"type":\s*"(\w+_chat|\w+group|\w+_channel|saved_messages)"/.test(
+      head,
+    );
+  return (
+    /^\s*\{/.test(head) && (isChat || /"about":\s*"[^"]*Telegram/.test(head))
   );
+}
 
 export const isTelegramPage = (text: string) =>
   /<title>Exported Data<\/title>[^]*class="history"/.test(

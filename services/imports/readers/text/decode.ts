@@ -6,9 +6,8 @@ const ENCODINGS: Record<string, string> = {
   ascii: "utf-8",
   "utf-8": "utf-8",
   "utf-8-sig": "utf-8",
+  // Only with a byte order mark: one stray zero can make a short text look like UTF-16.
   "utf-16": "utf-16",
-  "utf-16-le": "utf-16le",
-  "utf-16-be": "utf-16be",
   cp932: "shift_jis",
   euc_jis_2004: "euc-jp",
   iso2022_jp_2: "iso-2022-jp",
