@@ -10,8 +10,6 @@ import type { ByteSource } from "./zip";
 
 const OVERDUE_MS = 30 * 24 * 3_600_000;
 
-export type Archive = ReturnType<typeof createArchive>;
-
 /** The user's own backup: one zip that holds the whole diary. */
 export function createArchive(
   deps: ExportDeps & Omit<RestoreDeps, "purge"> & { deletion: Deletion },

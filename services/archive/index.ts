@@ -1,2 +1,1 @@
 export * from "./archive";
-export { zipEntries, type ByteSource, type ZipEntry } from "./zip";

@@ -1,6 +1,6 @@
 import type { Database } from "@/native";
 
-import { chatQuotesTable, chatTurnsTable } from "../assistant/history/history";
+import { chatQuotesTable, chatTurnsTable } from "../assistant";
 import { highlightsTable, notesTable } from "../notes";
 import { recapLinesTable, recapRecordsTable, recapsTable } from "../recap";
 import {

@@ -13,8 +13,6 @@ export interface PersonSummary extends Person {
   lastDayKey: string | null;
 }
 
-export type People = ReturnType<typeof createPeople>;
-
 export function createPeople({ database, changes, scrubber }: Core) {
   async function change(statements: Statement[], write = database.write) {
     await write(statements);

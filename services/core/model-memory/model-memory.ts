@@ -19,8 +19,6 @@ export class ModelsPausedError extends Error {}
 
 const ANY_LARGE = { engine: "", size: "large" } as const;
 
-export type ModelMemory = ReturnType<typeof createModelMemory>;
-
 /** Decides which models are in memory, and lets one caller at a time use each. */
 export function createModelMemory(system: System, onResume: () => void) {
   const loaded = new Map<string, LoadableModel>();

@@ -34,8 +34,6 @@ type QueueEvents = {
   step: { recordId: string; kind: JobKind; elapsedMs: number };
 };
 
-export type Queue = ReturnType<typeof createQueue>;
-
 /** The durable queue. Jobs are rows, worked off a step at a time. */
 export function createQueue(
   database: Database,

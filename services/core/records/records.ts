@@ -24,8 +24,6 @@ type Given<Row, Needed extends keyof Row> = Pick<Row, Needed> & Partial<Row>;
 
 const defaultTitle = (type: RecordType) => i18n.t(`diary.defaultTitle.${type}`);
 
-export type Records = ReturnType<typeof createRecords>;
-
 export function createRecords(
   { database, system }: Device,
   changes: Changes,
