@@ -10,7 +10,7 @@ import {
 import { notesStep, type NotesDeps } from "./notes-job/notes-job";
 import { notesTable } from "./tables/tables";
 
-export const LONGEST_NOTE = 1000;
+const LONGEST_NOTE = 1000;
 /** Lines that the user adds come after all others. */
 const ADDED_RANK = 1e6;
 

@@ -10,8 +10,6 @@ import { distanceKm, nearestTown } from "./towns/nearest-town";
 const SAME_PLACE_KM = 0.2;
 const SAME_PLACE_DEGREES = 0.002;
 
-export type Places = ReturnType<typeof createPlaces>;
-
 /** A place has no row of its own. Its name lives on its records, and so goes with the last of them. */
 export function createPlaces({
   device,
@@ -44,7 +42,6 @@ export function createPlaces({
   recorder.events.on("started", (id) => void locate(id).catch(() => {}));
 
   return {
-    locate,
     /** Turning it on asks for the location permission, and throws when that is refused. */
     async setEnabled(places: boolean) {
       if (places && !(await device.location.requestPermission()))

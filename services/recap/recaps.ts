@@ -42,8 +42,6 @@ SELECT id FROM records WHERE dayKey = ? AND status = 'ready' AND NOT deleted
 ORDER BY createdAt, id`;
 const COVERED = "SELECT recordId AS id FROM recap_records WHERE dayKey = ?";
 
-export type Recaps = ReturnType<typeof createRecaps>;
-
 export function createRecaps(
   deps: Core & { online: Online; health: HealthHelper; words: WordBook },
 ) {

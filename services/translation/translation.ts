@@ -11,9 +11,9 @@ export interface Translation {
   retry(recordId: string): Promise<void>;
 }
 
-// The first term lets SQLite use the index of unfinished lines.
+/** The lines that a job would do better with what is installed now. */
 const IMPROVABLE = {
-  text: "translationState != 'failed'",
+  text: "(translationState = 'needs_model' OR (translationState = 'rough' AND recordId NOT IN (SELECT id FROM records WHERE type = 'interpreter')))",
   audio:
     "translationState = 'needs_model' AND endMs > startMs AND NOT edited AND recordId IN (SELECT id FROM records WHERE audioPath IS NOT NULL)",
 };
@@ -35,6 +35,7 @@ export function createTranslation(deps: TranslateDeps): Translation {
   async function catchUp() {
     const reach = await reachOf(deps);
     if (reach === "none") return;
+    // The first term lets SQLite use the index of unfinished lines.
     await queueRecords(
       `SELECT DISTINCT recordId FROM segments
        WHERE translationState IN ('needs_model', 'rough', 'failed') AND ${IMPROVABLE[reach]}`,

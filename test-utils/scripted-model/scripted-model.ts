@@ -2,6 +2,8 @@ import type { InstalledModel, ModelFamily, ModelJob } from "@/models";
 import type { LanguageModel, Prompt } from "@/native";
 import type { Diary } from "@/services";
 
+import { openTestDiary } from "../test-diary/test-diary";
+
 type Reply = string | { text: string; cutOff: boolean };
 type Script = (prompt: Prompt) => Reply | Promise<Reply>;
 
@@ -50,4 +52,14 @@ export function installScriptedModel(
   diary.device.languageModel = model;
   diary.changes.emit("models");
   return model;
+}
+
+/** A fresh diary that borrows another's meaning model, which takes seconds to load. */
+export async function openBeside(
+  lender: Diary,
+  options?: Parameters<typeof openTestDiary>[0],
+) {
+  const diary = await openTestDiary(options);
+  diary.meaning.embed = (texts) => lender.meaning.embed(texts);
+  return diary;
 }

@@ -123,4 +123,6 @@ export function RecapScreen() {
   );
 }
 
-const styles = StyleSheet.create({ heading: { gap: space.xs } });
+const styles = StyleSheet.create({
+  heading: { gap: space.xs, paddingHorizontal: space.xs },
+});

@@ -3,11 +3,13 @@ import { breathe } from "@/utils";
 
 import { contentWords, hasNumber, weightOf } from "../../writer";
 import type { Cue } from "../cues/cues";
-import type { FoundNote } from "../found-note/found-note";
+import { TURN_MARK, type FoundNote } from "../found-note/found-note";
 import type { Sentence } from "../sentences/sentences";
 
 /** The score of a sentence with no cue. Only its meaning can make it a note, and under this not even that. */
 const UNMARKED = 1.4;
+/** What a sentence loses by naming almost nothing, unless the one before it is shown too. */
+const THIN = 0.6;
 const REPLY_LINES = 2;
 const CONTEXT_SENTENCES = 4;
 const LONGEST_CONTEXT = 100;
@@ -16,7 +18,7 @@ const SENTENCES_A_BREATH = 40;
 /** A sentence among its neighbours. */
 interface Setting {
   sentence: Sentence;
-  reply: "consent" | "nod" | "refusal" | null;
+  reply: ReturnType<typeof replyOf>;
   /** From 0 to 1: how much its words are what the talk is about. */
   onTopic: number;
 }
@@ -58,7 +60,7 @@ const quotes = ({ text }: Sentence) => /["“「«„][^"”」»“]{15}/.test(
 /** Zero for a clean sentence of a good length, and less for any other. */
 function readability({ words, has, text }: Sentence): number {
   return -(
-    when(words.length < 2, 0.6) +
+    when(words.length < 2, THIN) +
     when(has("unfinished"), 0.8) +
     when(has("stumble"), 0.5) +
     Math.max(0, weightOf(text) - 130) / 150
@@ -128,22 +130,22 @@ const SCORES: [NoteKind, (setting: Setting) => number][] = [
   ["todo", taskScore],
 ];
 
-function replyTo(sentences: Sentence[], index: number): Setting["reply"] {
+/** What the next speaker said to a sentence. */
+function answerTo(sentences: Sentence[], index: number): Sentence | undefined {
   const { line, at } = sentences[index];
-  const next = sentences.slice(index + 1, index + 5);
-  const found = next.findIndex(
-    (other) =>
-      other.line.speakerId !== line.speakerId && other.at <= at + REPLY_LINES,
-  );
-  // After two more sentences of the speaker's, the reply is to those.
-  if (found < 0 || found > 1) return null;
-  const { saidWith, has } = next[found];
-  return (
-    (["refusal", "consent", "nod"] as const).find(
-      (cue) => saidWith(cue) || has(cue),
-    ) ?? null
-  );
+  // After two more sentences of the speaker's, a reply is to those.
+  return sentences
+    .slice(index + 1, index + 3)
+    .find(
+      (other) =>
+        other.line.speakerId !== line.speakerId && other.at <= at + REPLY_LINES,
+    );
 }
+
+const replyOf = (answer?: Sentence) =>
+  (["refusal", "consent", "nod"] as const).find(
+    (cue) => answer?.saidWith(cue) || answer?.has(cue),
+  );
 
 /** Scores sentences by how often their words come back elsewhere. */
 function topicsOf(sentences: Sentence[]): number[] {
@@ -197,9 +199,10 @@ export async function chooseSentences(
   const found: FoundNote[] = [];
   for (const [index, sentence] of sentences.entries()) {
     if (index % SENTENCES_A_BREATH === 0) await breathe();
+    const answer = answerTo(sentences, index);
     const setting = {
       sentence,
-      reply: replyTo(sentences, index),
+      reply: replyOf(answer),
       onTopic: topics[index],
     };
     for (const [kind, scoreOf] of SCORES) {
@@ -208,13 +211,20 @@ export async function chooseSentences(
       const parts =
         kind === "key_point" ? [sentence] : readableAlone(sentences, index);
       if (!parts) continue;
+      // A question is a decision only together with its answer.
+      const isSettled =
+        kind === "decision" &&
+        setting.reply === "consent" &&
+        isQuestion(sentence);
       found.push({
         kind,
-        text: parts.map(({ text }) => text).join(" — "),
+        text: parts.map(({ text }) => text).join(TURN_MARK),
+        answer: isSettled && answer?.has("consent") ? answer.text : undefined,
         lang: sentence.lang,
         segmentId: sentence.line.id,
         at: sentence.at,
-        score,
+        score:
+          score + when(parts.length > 1 && sentence.words.length < 2, THIN),
         cue: cueScore(kind, sentence) - UNMARKED,
         sourceWords: parts.flatMap(sourceWordsOf),
         reverses: kind !== "key_point" && sentence.saidWith("reversal"),

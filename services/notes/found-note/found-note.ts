@@ -17,11 +17,15 @@ export interface FoundNote extends Passage {
   /** It takes back an earlier decision or task on the same subject. */
   reverses?: boolean;
   written?: boolean;
+  /** The "yes" that is shown after a question. It plays no part in weighing. */
+  answer?: string;
 }
 
 export type WeighedNote = FoundNote & { sphere: Sphere };
 
 export const WORTH_SHOWING = 3;
+/** Stands between two sentences of one note. */
+export const TURN_MARK = " — ";
 
 /** A line as the reader sees it: its translation where it has one. */
 export const readingOf = (line: Segment): Passage =>

@@ -4,6 +4,7 @@ import { dot, poolVectors } from "@/utils";
 import type { Meaning } from "../../meaning";
 import { contentWords, shareAmong } from "../../writer";
 import {
+  TURN_MARK,
   WORTH_SHOWING,
   type FoundNote,
   type WeighedNote,
@@ -182,6 +183,7 @@ export async function mergeNotes(
   }
   const weighed = (note: Candidate): WeighedNote => ({
     ...note,
+    text: note.answer ? note.text + TURN_MARK + note.answer : note.text,
     sphere: sphereOf(note),
   });
   return {

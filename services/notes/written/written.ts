@@ -19,8 +19,9 @@ const REPLY_TOKENS = 480;
 /** A checked line of the writer's goes before the sentences that cues alone would choose. */
 const WRITTEN_SCORE = WORTH_SHOWING + 2;
 /** Cues this clear count even where the writer saw nothing. */
-const UNMISTAKABLE = WORTH_SHOWING + 1.5;
-const CUED = WORTH_SHOWING - 0.5;
+const UNMISTAKABLE = WORTH_SHOWING + 0.4;
+const CUED = WORTH_SHOWING - 1;
+const LIKELY_LOG_ODDS = 1.5;
 const NEARBY_LINES = 2;
 
 const KINDS: Record<string, NoteKind> = {
@@ -100,10 +101,12 @@ export async function writeNotes(
       note.kind === kind &&
       note.cue &&
       note.score >= CUED &&
-      cited.some(({ text }) => note.text.endsWith(text));
+      cited.some(({ text }) => note.text.includes(text));
     if (chosen.some(isCued)) return true;
     const vectors = await meaning.embed(cited.map(({ text }) => text));
-    return vectors?.some((vector) => probe(kind, vector) > 0) ?? false;
+    return (
+      vectors?.some((vector) => probe(kind, vector) > LIKELY_LOG_ODDS) ?? false
+    );
   }
 
   async function check(
@@ -150,15 +153,12 @@ export async function writeNotes(
   }
 
   const [written, doubted]: [FoundNote[], Sentence[]] = [[], []];
-  for (const row of rows.filter((row) => row !== "NONE")) {
+  for (const row of rows) {
     const { note, cited } = await check(row);
     if (note) written.push(note);
     else doubted.push(...cited);
   }
-  const isSound =
-    reply.text.trim() === "NONE" ||
-    (written.length > 0 && written.length * 2 >= rows.length);
-  if (!isSound) return chosen;
+  if (!written.length || written.length * 2 < rows.length) return chosen;
 
   const standsIn = (note: FoundNote) =>
     !written.some(({ kind, at }) => kind === note.kind && at === note.at) &&

@@ -76,8 +76,7 @@ export const translateStep =
       const text = await (goal === "rough"
         ? translateAudio(deps, line)
         : ai.translate(line.text, line.lang, to, context));
-      if (text !== null) return save(line, text, to, goal);
-      return state === "rough" ? [] : save(line, null, to, "failed");
+      return save(line, text, to, text === null ? "failed" : goal);
     }
 
     const writes: Statement[] = [];

@@ -30,7 +30,7 @@ const table = (entries: string) =>
   );
 
 const SCALES = table(
-  "hundred=100 thousand=1e3 k=1e3 mil=1e3 mille=1e3 mila=1e3 tausend=1e3 m=1e6 million=1e6 millions=1e6 millón=1e6 millones=1e6 millionen=1e6 mio=1e6 milhão=1e6 milhões=1e6 milione=1e6 milioni=1e6 bn=1e9 billion=1e9 milliard=1e9 milliards=1e9 milliarde=1e9 milliarden=1e9 bilhão=1e9 bilhões=1e9 miliardo=1e9 miliardi=1e9 十=10 百=100 千=1e3 万=1e4 萬=1e4 亿=1e8 億=1e8 십=10 백=100 천=1e3 만=1e4 억=1e8",
+  "hundred=100 thousand=1e3 k=1e3 mil=1e3 mille=1e3 mila=1e3 tausend=1e3 m=1e6 million=1e6 millions=1e6 millón=1e6 millones=1e6 millionen=1e6 mio=1e6 milhão=1e6 milhões=1e6 milione=1e6 milioni=1e6 bn=1e9 billion=1e9 milliard=1e9 milliards=1e9 milliarde=1e9 milliarden=1e9 bilhão=1e9 bilhões=1e9 miliardo=1e9 miliardi=1e9 十=10 百=100 千=1e3 万=1e4 萬=1e4 亿=1e8 億=1e8 trillion=1e12 billones=1e12 billionen=1e12 trilhões=1e12 兆=1e12 조=1e12 십=10 백=100 천=1e3 만=1e4 억=1e8",
 );
 /** These can stand for a number, but are too often other words to count as one. */
 const LOOSE = table(
@@ -75,6 +75,8 @@ function readingsOf(digits: string): number[] {
 interface Numeral {
   readings: number[];
   isScale: boolean;
+  /** With the numeral before it, it makes an amount beyond doubt: "15 million", or 五十. */
+  makesAmount?: boolean;
   /** It is a number beyond doubt. */
   sure: boolean;
 }
@@ -85,7 +87,7 @@ function runsOf({ text, lang }: Passage): Numeral[][] {
   const tokens = fold(text).replace(/-/g, " ").match(TOKEN) ?? [];
   const runs: Numeral[][] = [[]];
   for (let at = 0; at < tokens.length; at++) {
-    const numeral = { readings: [] as number[], isScale: false, sure: true };
+    const numeral: Numeral = { readings: [], isScale: false, sure: true };
     let [word, last] = ["", at];
     for (let end = at; end < at + LONGEST_SPELLING && tokens[end]; end++) {
       word += tokens[end];
@@ -97,7 +99,14 @@ function runsOf({ text, lang }: Passage): Numeral[][] {
     if (!numeral.readings.length) {
       const value = SCALES.get(token) ?? loose.get(token);
       if (value !== undefined) numeral.readings = [value];
-      Object.assign(numeral, { sure: false, isScale: SCALES.has(token) });
+      numeral.sure = false;
+      numeral.isScale = SCALES.has(token);
+      // "5 m" may be metres.
+      numeral.makesAmount =
+        numeral.isScale &&
+        !/^[km]$/.test(token) &&
+        (runs.at(-1)!.at(-1)?.sure ||
+          /^[二两兩三四五六七八九]$/.test(tokens[at - 1] ?? ""));
     }
     if (numeral.readings.length) runs.at(-1)!.push(numeral);
     else if (runs.at(-1)!.length) runs.push([]);
@@ -132,7 +141,9 @@ function valuesOf(passage: Passage): number[] {
 
 /** Whether `passage` has a number, in digits or in words, that none of `sources` gives in any form. */
 export function hasForeignNumber(passage: Passage, sources: Passage[]) {
-  const runs = runsOf(passage).filter((run) => run.some(({ sure }) => sure));
+  const runs = runsOf(passage).filter((run) =>
+    run.some(({ sure, makesAmount }) => sure || makesAmount),
+  );
   if (!runs.length) return false;
   const known = sources.flatMap(valuesOf);
   const tellsTime = [passage, ...sources].some(({ text }) => CLOCK.test(text));
@@ -145,11 +156,18 @@ export function hasForeignNumber(passage: Passage, sources: Passage[]) {
         Math.abs(other - value) < 1e-6 ||
         (tellsTime && Math.abs(other - value) === 12 && other + value <= 36),
     );
-  return runs.some(
-    (run) =>
+  return runs.some((run) => {
+    const scaleAt = run.findIndex(({ makesAmount }) => makesAmount);
+    if (scaleAt >= 0)
+      return !run.some(
+        (_, end) =>
+          end >= scaleAt && totalsOf(run.slice(0, end + 1)).some(isKnown),
+      );
+    return (
       !(run.length > 1 && totalsOf(run).some(isKnown)) &&
-      run.some(({ sure, readings }) => sure && !readings.some(isKnown)),
-  );
+      run.some(({ sure, readings }) => sure && !readings.some(isKnown))
+    );
+  });
 }
 
 export const hasNumber = (passage: Passage) => hasForeignNumber(passage, []);
