@@ -9,6 +9,10 @@ import { chunkFile, chunkFolder, joinedFile } from "../audio-files";
 const CHUNK_BYTES = CHUNK_SAMPLES * 2;
 const JOIN_STEP_BYTES = 6 * CHUNK_BYTES;
 
+/** V8 lets some 70 MB of spent buffers pile up during a long join. Hermes has no such method. */
+const release = ({ buffer }: Uint8Array) =>
+  void (buffer as Partial<ArrayBuffer>).transfer?.(0);
+
 /** The part of each chunk that the bytes from `from` to `to` lie in. */
 function* chunkParts(from: number, to: number) {
   for (let at = from; at < to;) {
@@ -49,11 +53,10 @@ export function createRawAudio(files: Files) {
     await Promise.all(
       [...chunkParts(from, from + into.length)].map(async (part) => {
         const file = chunkFile(recordId, part.index);
-        if (await files.size(file))
-          into.set(
-            await files.read(file, part.offset, part.length),
-            part.at - from,
-          );
+        if (!(await files.size(file))) return;
+        const bytes = await files.read(file, part.offset, part.length);
+        into.set(bytes, part.at - from);
+        release(bytes);
       }),
     );
   }
@@ -103,6 +106,7 @@ export function createRawAudio(files: Files) {
       await readChunks(recordId, from, bytes);
       if (!from) await files.write(file, wavHeader(sampleCount));
       await files.append(file, bytes);
+      release(bytes);
       if ((await joinedBytes(recordId)) !== to)
         throw new Error(i18n.t("recorder.audio.notSaved"));
 

@@ -52,11 +52,15 @@ export function createRecovery(
 
   async function finish(recordId: string) {
     unfinished.add(recordId);
-    await audio.forget(recordId);
-    const record = await records.get(recordId);
-    if (record && (record.status !== "recording" || (await close(record))))
-      await audio.seal(recordId);
-    unfinished.delete(recordId);
+    try {
+      const record = await records.get(recordId);
+      if (record && (record.status !== "recording" || (await close(record))))
+        await audio.seal(recordId);
+      unfinished.delete(recordId);
+    } finally {
+      // No longer growing, so it can be deleted even if its row still says "recording".
+      await audio.forget(recordId);
+    }
   }
 
   const originOf = (recordId: string): Promise<Partial<Origin>> =>
