@@ -43,8 +43,6 @@ const FIRST_TYPES: Partial<Record<FileKind, RecordType>> = {
   picture: "photo_text",
 };
 
-export type Imports = ReturnType<typeof createImports>;
-
 export function createImports(deps: ReadDeps) {
   const { database, files, records, queue, changes, system } = deps;
   // Two copies that arrive together must not both pass as new.

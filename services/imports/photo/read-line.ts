@@ -18,6 +18,7 @@ export interface Reading {
 }
 
 export const SURE = 0.9;
+export const CJK = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7a3]/;
 export const HANGUL = /[\uac00-\ud7a3]/;
 
 const LINE_HEIGHT = 48;
@@ -26,7 +27,10 @@ const [NARROWEST_LINE, WIDEST_LINE] = [16, 4000];
 const [LEAST_PITCH, MOST_PITCH] = [18, 24];
 /** A step this unsure may be a dropped character. Below `HOPELESS`, a second look would not help. */
 const [DOUBT, HOPELESS] = [0.6, 0.7];
-const SECOND_LOOK_HEIGHT = 1.15;
+/** A short line costs little to read again. */
+const [SLIGHT_DOUBT, MOST_CHEAP_STEPS] = [0.9, 100];
+/** Latin letters are read better with more room above and below them. */
+const LATIN_SECOND_LOOK_HEIGHT = 1.35;
 
 const clamp = (value: number, least: number, most: number) =>
   Math.max(least, Math.min(most, value));
@@ -62,7 +66,10 @@ async function look(
     area,
     text: text.trim(),
     confidence: count && sum / count,
-    hasDoubt: scores.some((score) => score < DOUBT),
+    hasDoubt: scores.some(
+      (score) =>
+        score < (scores.length <= MOST_CHEAP_STEPS ? SLIGHT_DOUBT : DOUBT),
+    ),
   };
 }
 
@@ -76,7 +83,10 @@ async function readWith(
   const first = await look(readers, model, picture, area, width);
   if (!first.hasDoubt || first.confidence < HOPELESS) return first;
   const { length } = first.text;
-  const taller = { ...area, height: area.height * SECOND_LOOK_HEIGHT };
+  const taller = {
+    ...area,
+    height: area.height * (CJK.test(first.text) ? 1 : LATIN_SECOND_LOOK_HEIGHT),
+  };
   const second = await look(
     readers,
     model,

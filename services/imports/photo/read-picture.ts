@@ -7,6 +7,7 @@ import { inReadingOrder, type Run } from "../layout/reading-order";
 import { MAP_SHRINK } from "./graphs";
 import { cutOut, resized, type Area } from "./pixels";
 import {
+  CJK,
   HANGUL,
   readLine,
   SURE,
@@ -26,8 +27,6 @@ const CLEAR = 0.95;
 const PLAINLY_UPRIGHT = 0.985;
 const LEAST_CONFIDENCE = 0.75;
 const LEAST_MEAN_CONFIDENCE = 0.85;
-
-const CJK = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7a3]/;
 
 const totalWeight = (readings: Reading[]) =>
   readings.reduce((sum, reading) => sum + weightOf(reading), 0);

@@ -6,7 +6,8 @@ import type { Line } from "../readers/source";
 const LONGEST_PARAGRAPH = 500;
 const LONGEST_MESSAGE = 4000;
 
-const UNPRINTABLE = /[\0-\x08\x0b-\x1f\x7f\u00ad\u200b\ufeff\ue000-\uf8ff]/g;
+const UNPRINTABLE =
+  /[\0-\x08\x0b-\x1f\x7f\u00ad\u200b\ufeff\ue000-\uf8ff]|[\udb80-\udbff][\udc00-\udfff]/g;
 
 function* pieces(text: string, most: number): Generator<string> {
   for (let start = 0; start < text.length;) {

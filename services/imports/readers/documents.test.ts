@@ -272,6 +272,19 @@ test.each(["a column at a time", "across the columns"])(
   },
 );
 
+test("a raised digit does not join the number before it", async () => {
+  const run = (text, style = "") =>
+    `<w:r><w:rPr>${style}</w:rPr><w:t>${text}</w:t></w:r>`;
+  const paragraph = `<w:p>${run("10")}${run("2", '<w:vertAlign w:val="superscript"/>')}${run(" by 3")}</w:p>`;
+  expect(await textsOf("a.docx", docx(paragraph))).toEqual(["10² by 3"]);
+  expect(
+    await textsOf(
+      "a.pdf",
+      pdf(["BT /L 10 Tf 72 700 Td (750) Tj /L 6 Tf 17 4 Td (1) Tj ET"]),
+    ),
+  ).toEqual(["750¹"]);
+});
+
 test("the content decides the kind, not the name", async () => {
   expect(
     await textsOf("photo.jpg", pdf([latinAt(72, 700, "A PDF after all")])),

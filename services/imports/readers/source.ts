@@ -75,3 +75,7 @@ export function rowText(cells: string[]): string {
   while (texts.at(-1) === "") texts.pop();
   return texts.slice(Math.max(0, texts.findIndex(Boolean))).join(" | ");
 }
+
+/** Keeps a footnote's mark or an exponent from becoming part of the number before it. */
+export const raised = (text: string) =>
+  text.replace(/\d/g, (digit) => "⁰¹²³⁴⁵⁶⁷⁸⁹"[+digit]);

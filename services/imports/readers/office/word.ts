@@ -1,7 +1,7 @@
 import type { Archive } from "../archive/archive";
 import { flow } from "../markup/flow";
 import { prefixed } from "../markup/markup";
-import { collectLines, type Line } from "../source";
+import { collectLines, raised, type Line } from "../source";
 
 import { OFFICE_TEXT, relationsOf } from "./package";
 import { addOnce, countPages } from "./pages";
@@ -20,10 +20,12 @@ export async function readWordDocument(
 
   await readParts(["header"], addOnce(collector));
   const pages = countPages(collector);
-  let wasLaidOut = false;
+  let [wasLaidOut, isRaised] = [false, false];
   const body = flow(OFFICE_TEXT, pages.add, {
     text: pages.text,
     open(name, attributes) {
+      if (name === "r" || name === "vertAlign")
+        isRaised = prefixed(attributes, "val") === "superscript";
       if (name === "noBreakHyphen") body.insert("-");
       if (name === "lastRenderedPageBreak") wasLaidOut = true;
       if (
@@ -33,7 +35,10 @@ export async function readWordDocument(
         pages.turn();
     },
   });
-  await archive.parse(main, body);
+  await archive.parse(main, {
+    ...body,
+    text: (text) => body.text?.(isRaised ? raised(text) : text),
+  });
   // Only Word notes where pages end. Forced breaks alone would give wrong numbers.
   if (!wasLaidOut) for (const line of collector.lines) line.anchor = undefined;
   await readParts(

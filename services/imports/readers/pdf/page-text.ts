@@ -7,6 +7,8 @@ import {
   type Run,
 } from "../../layout/reading-order";
 
+import { raised } from "../source";
+
 import type { PdfPage } from "./document";
 
 type Item = Extract<
@@ -33,6 +35,10 @@ function runOf({ str, transform, width, height, dir }: Item): Run {
   };
 }
 
+const isRaised = (run: Run, before: Run) =>
+  heightOf(run) < 0.85 * heightOf(before) &&
+  before.bottom - run.bottom > 0.2 * heightOf(before);
+
 /** The page's lines in the order in which they are drawn, each cut at its wide gaps. */
 function drawnLines(items: Item[]): Run[][] {
   const lines: Run[][] = [];
@@ -51,7 +57,7 @@ function drawnLines(items: Item[]): Run[][] {
     else
       line![line!.length - 1] = {
         ...(heightOf(run) > heightOf(last) ? run : last),
-        text: last.text + run.text,
+        text: last.text + (isRaised(run, last) ? raised(run.text) : run.text),
         left: Math.min(last.left, run.left),
         right: Math.max(last.right, run.right),
       };
