@@ -250,5 +250,3 @@ export async function storeSampleDiary(diary: Diary) {
   await diary.assistant.ask("Who sends the menu to the printer?");
   return { meeting, chat, document, photo, waiting, failed };
 }
-
-export type SampleDiary = Awaited<ReturnType<typeof storeSampleDiary>>;

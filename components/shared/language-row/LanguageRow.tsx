@@ -15,7 +15,7 @@ interface SheetProps {
 }
 
 /** Picks one of the ten languages, each shown under its own name. */
-export function LanguageSheet(props: SheetProps & { onClose: () => void }) {
+function LanguageSheet(props: SheetProps & { onClose: () => void }) {
   const format = useFormat();
   const options = INTERFACE_LANGUAGE_CODES.map((value) => {
     const [label, detail] = [
