@@ -90,6 +90,7 @@ export function createInterpreter(
         langs: [baseLanguage(otherLang)],
       }),
       ai.translate("1", otherLang, nativeLang),
+      deps.meaning.embed(["1"]),
     ]);
     return async () => {
       stopSharing();
