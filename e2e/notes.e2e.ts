@@ -1,6 +1,5 @@
 import { DAY, storeDay } from "@/test-utils/everyday/day";
 import { storeRecord } from "@/test-utils/test-diary/test-diary";
-import { testModels } from "@/test-utils/test-models/test-models";
 
 import { openApp } from "./harness";
 
@@ -8,7 +7,6 @@ const REPORT = "I'll send the incident report to the client by Thursday.";
 
 async function openDay(route, seed = storeDay) {
   const app = await openApp({
-    ...(await testModels("minilm")),
     settings: { places: true },
     width: 360,
     seed,

@@ -56,6 +56,7 @@ export async function sentencesOf(lines: Segment[]): Promise<Sentence[]> {
   // "OK" and "👍" have no language of their own.
   let lang = UNKNOWN_LANGUAGE;
   for (const [at, line] of lines.entries()) {
+    if (at % LINES_A_BREATH === 0) await breathe();
     const reading = readingOf(line);
     if (reading.lang !== UNKNOWN_LANGUAGE) lang = reading.lang;
     if (ADDRESSES_MODEL.test(line.text)) continue;
