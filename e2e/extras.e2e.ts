@@ -125,7 +125,7 @@ test("cloud AI: a key is saved, the session is confirmed once, and a refusal fal
   server.next.push(
     replyWith(200, {
       content: [
-        { type: "text", text: "The garden party is on Friday afternoon. [1]" },
+        { type: "text", text: "[1] The garden party is on Friday afternoon." },
       ],
     }),
   );

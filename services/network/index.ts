@@ -1,2 +1,1 @@
-export type { RemoteService } from "./hosts";
 export * from "./network";

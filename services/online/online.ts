@@ -1,5 +1,5 @@
 import type { Core } from "../core";
-import type { Network, NetworkOptions } from "../network";
+import type { Network } from "../network";
 
 import { createCloud } from "./cloud/cloud";
 import { createLookups, type LookupProvider } from "./lookups/lookups";
@@ -15,7 +15,7 @@ export type Online = ReturnType<typeof createOnline>;
 
 /** The optional extras. Each is off until its switch is on. */
 export function createOnline(
-  deps: Core & { network: Network; options: OnlineOptions & NetworkOptions },
+  deps: Core & { network: Network; options: OnlineOptions },
 ) {
   const { removeRemoteCopy, ...sync } = createSync(
     deps,

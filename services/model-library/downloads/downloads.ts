@@ -47,8 +47,6 @@ function pause(ms: number, signal: AbortSignal) {
   });
 }
 
-export type Downloads = ReturnType<typeof createDownloads>;
-
 /** Works off `settings.wantedModels`, one model at a time. That list outlives a kill, and so does the download. */
 export function createDownloads({
   files,
