@@ -1,2 +1,2 @@
-export { correctionsTable, type Correction } from "./corrections/corrections";
+export { correctionsTable } from "./corrections/corrections";
 export * from "./transcripts";
