@@ -27,8 +27,7 @@ const [NARROWEST_LINE, WIDEST_LINE] = [16, 4000];
 const [LEAST_PITCH, MOST_PITCH] = [18, 24];
 /** A step this unsure may be a dropped character. Below `HOPELESS`, a second look would not help. */
 const [DOUBT, HOPELESS] = [0.6, 0.7];
-/** A short line costs little to read again. */
-const [SLIGHT_DOUBT, MOST_CHEAP_STEPS] = [0.9, 100];
+
 /** Latin letters are read better with more room above and below them. */
 const LATIN_SECOND_LOOK_HEIGHT = 1.35;
 
@@ -66,10 +65,7 @@ async function look(
     area,
     text: text.trim(),
     confidence: count && sum / count,
-    hasDoubt: scores.some(
-      (score) =>
-        score < (scores.length <= MOST_CHEAP_STEPS ? SLIGHT_DOUBT : DOUBT),
-    ),
+    hasDoubt: scores.some((score) => score < DOUBT),
   };
 }
 
