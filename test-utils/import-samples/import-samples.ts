@@ -21,7 +21,7 @@ export async function pictureOf(
       font: `Public Sans Medium ${points}`,
       fontfile: FONT,
       width,
-      spacing: points / 4,
+      spacing: Math.round(points / 4),
       rgba: true,
     },
   })

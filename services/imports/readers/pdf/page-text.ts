@@ -6,7 +6,6 @@ import {
   joinRuns,
   type Run,
 } from "../../layout/reading-order";
-
 import { raised } from "../source";
 
 import type { PdfPage } from "./document";
