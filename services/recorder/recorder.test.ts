@@ -410,3 +410,38 @@ it("records standard input that is split inside samples, until it ends", async (
   expect(await saved).toEqual({ recordId: id, storageIsFull: false });
   expect(isNumbered(await diary.audio.read(id, 0, 1e6), 11 * RATE)).toBe(true);
 });
+
+describe("while the database is busy", () => {
+  async function speakBeforeTheRow() {
+    const parts = await setUp();
+    const { write } = parts.diary.database;
+    const free = Promise.withResolvers();
+    jest
+      .spyOn(parts.diary.database, "write")
+      .mockImplementationOnce((statements) =>
+        free.promise.then(() => write(statements)),
+      );
+    const started = parts.recorder.start();
+    while (!parts.microphone.isOpen()) await settle();
+    await settle();
+    await parts.microphone.speak(numbered(0, 3 * RATE));
+    return { ...parts, free, started };
+  }
+
+  it("the first words are kept", async () => {
+    const { recorder, whole, free, started } = await speakBeforeTheRow();
+    free.resolve();
+    const id = await started;
+    await recorder.stop();
+    expect(isNumbered(await whole(id), 3 * RATE)).toBe(true);
+  });
+
+  it("a row that cannot be stored refuses the recording, and lets go of the microphone", async () => {
+    const { diary, microphone, phase, free, started } =
+      await speakBeforeTheRow();
+    free.reject(new Error("disk I/O error"));
+    await expect(started).rejects.toThrow("disk I/O error");
+    expect([phase(), microphone.isOpen()]).toEqual(["idle", false]);
+    expect(await diary.files.list("records")).toEqual([]);
+  });
+});

@@ -120,14 +120,19 @@ export function createRecorder(core: Core & { audio: RecordAudio }) {
       else if (take === own) show({ storageIsLow: level === "low" });
     });
     move("starting", { recordId: record.id, storageIsLow: storage === "low" });
-    try {
-      await queue.add(record.id, ["transcribe"], [recordsTable.insert(record)]);
-      await open(listenerOf(own));
-    } catch (error) {
+    // The microphone does not wait for the row: the database may be busy for seconds, as after a delete.
+    const steps = await Promise.allSettled([
+      queue.add(record.id, ["transcribe"], [recordsTable.insert(record)]),
+      open(listenerOf(own)),
+    ]);
+    const failed = steps.find((step) => step.status === "rejected");
+    if (failed) {
       move("stopping");
-      await recovery.close(record).catch(() => {});
+      await capture.close();
+      await own.flush();
+      await recovery.discard(record.id).catch(() => {});
       move("idle", IDLE);
-      throw error;
+      throw failed.reason;
     }
     take = own;
     if (state.phase === "starting") move("recording");

@@ -24,6 +24,7 @@ export function createRecovery(
   const unfinished = new Set<string>();
 
   async function discard(recordId: string) {
+    await audio.forget(recordId);
     await files.remove(recordFolder(recordId));
     await database.write([recordsTable.remove(recordId)]);
     changes.emit("record", recordId);
@@ -88,7 +89,7 @@ export function createRecovery(
   }
 
   async function findOrphans() {
-    // Folders first: a row is always written before its folder.
+    // Folders first: a row is always sent to the database before its folder is made.
     const folders = await files.list(RECORDS_FOLDER);
     const rows = await database.query<{ id: string }>("SELECT id FROM records");
     const known = new Set(rows.map(({ id }) => id));
@@ -129,6 +130,7 @@ export function createRecovery(
 
   return {
     close,
+    discard,
     /** Closes the record if need be, and joins its audio. After a failure it is tried again when there may be room. */
     finish: (recordId: string) => turn.runExclusive(() => finish(recordId)),
     /** Lets the recording keep its day and time even if the database is lost. */
