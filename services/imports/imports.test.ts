@@ -235,3 +235,30 @@ test("shared items are taken in at launch and on return, and one that cannot be 
   ]);
   expect(await diary.files.list("scratch")).toEqual([]);
 });
+
+test.each([
+  ["zh-Hans", "我们明天开会讨论预算。"],
+  ["zh-Hant", "我們明天開會討論預算。"],
+  ["en", "我們明天開會討論預算。"],
+])(
+  "imported Chinese for a reader of %s, with Japanese untouched",
+  async (nativeLang, chinese) => {
+    const diary = await openTestDiary();
+    await diary.settings.update({ nativeLang });
+    const japanese = "明日の会議は図書館で行います。";
+    await diary.files.write(
+      "scratch/a.txt",
+      Buffer.from(`我們明天開會討論預算。\n\n${japanese}`),
+    );
+    const { record } = await diary.imports.addFile({
+      path: "scratch/a.txt",
+      name: "a.txt",
+    });
+    await diary.queue.run(["read"]);
+    await diary.queue.idle();
+    expect(await diary.records.segments(record.id)).toMatchObject([
+      { text: chinese },
+      { text: japanese },
+    ]);
+  },
+);

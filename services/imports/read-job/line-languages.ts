@@ -17,6 +17,8 @@ const LATIN_WORD = /[a-z\u00c0-\u024f]+(?:['’][a-z]+)?/gi;
 const HAN_ONLY =
   /^[^\u3040-\u30ff\uac00-\ud7a3]*[\u3400-\u9fff][^\u3040-\u30ff\uac00-\ud7a3]*$/;
 const CHINESE_GRAMMAR = /[的了是在我你他们們这這吗嗎请請]/;
+/** Unlike some of those, these are in no Japanese heading such as 目的 or 完了. */
+const NEVER_JAPANESE = /[你妳们們这這吗嗎吧呢么麼很请说說]/;
 const LONGEST_JAPANESE_WITHOUT_KANA = 24;
 /** Links, and what a chat app writes in place of an attachment. */
 const NOT_WORDS =
@@ -69,7 +71,7 @@ function languageOfLine(text: string, around: Surroundings | null): string {
         : undefined,
     );
   if (text.length <= LONGEST_JAPANESE_WITHOUT_KANA && HAN_ONLY.test(text))
-    return around.lang === "ja" ? "ja" : "zh";
+    return around.lang === "ja" && !NEVER_JAPANESE.test(text) ? "ja" : "zh";
   const scores = languageScores(text);
   const lead =
     Math.max(0, ...Object.values(scores)) - (scores[around.lang] ?? 0);

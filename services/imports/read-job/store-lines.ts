@@ -1,7 +1,9 @@
 import { UNKNOWN_LANGUAGE } from "@/constants";
 import type { Statement } from "@/native";
+import { baseLanguage } from "@/utils";
 
 import type { Core } from "../../core";
+import { inReadersScript } from "../../language";
 import { segmentsTable, speakersTable } from "../../store";
 import { eachPaced } from "../pace/pace";
 import type { Line } from "../readers/source";
@@ -21,18 +23,21 @@ export const NO_LINES: Tally = { lines: 0, charactersByLang: {}, around: null };
 export const mainLanguage = ({ charactersByLang }: Tally) =>
   Object.entries(charactersByLang).sort((a, b) => b[1] - a[1])[0]?.[0] ?? null;
 
-/** The statements that add lines to a record, with a speaker for each new sender. Written text keeps its own script. */
+/** The statements that add lines to a record, with a speaker for each new sender. */
 export async function storeLines(
   { records, settings }: Core,
   recordId: string,
   read: Line[],
   before: Tally,
 ): Promise<{ writes: Statement[]; tally: Tally }> {
+  const { nativeLang } = settings.get();
+  // Someone who reads neither Chinese script has no use for a converted document.
+  const readsChinese = baseLanguage(nativeLang) === "zh";
   const lines = await segmentLines(read);
   const { langs, around } = await languagesOfLines(
     lines,
     before.around,
-    settings.get().nativeLang,
+    nativeLang,
   );
   const charactersByLang = { ...before.charactersByLang };
   const speakerIds = new Map(
@@ -57,7 +62,7 @@ export async function storeLines(
         charactersByLang[lang] = (charactersByLang[lang] ?? 0) + text.length;
       const segment = records.draftSegment({
         recordId,
-        text,
+        text: readsChinese ? inReadersScript(text, lang, nativeLang) : text,
         lang,
         speakerId: sender ? speakerIdOf(sender) : null,
         sentAt,
