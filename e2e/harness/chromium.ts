@@ -10,7 +10,7 @@ const MAC_CHROME =
 function findChromium(): string {
   const onPath = (process.env.PATH ?? "")
     .split(path.delimiter)
-    .flatMap((folder) => NAMES.map((name) => path.join(folder, name)));
+    .flatMap((folder: string) => NAMES.map((name) => path.join(folder, name)));
   const found =
     process.env.VOICE_DIARY_CHROMIUM ??
     [...onPath, MAC_CHROME].find(existsSync);
