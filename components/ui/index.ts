@@ -7,6 +7,7 @@ export * from "./marks/Marks";
 export * from "./menu/Menu";
 export * from "./messages/MessageHost";
 export * from "./notice/Notice";
+export * from "./overlay/layers";
 export * from "./progress/Progress";
 export * from "./row/Row";
 export * from "./sheet/ExplainerSheet";

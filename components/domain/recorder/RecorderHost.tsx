@@ -1,7 +1,7 @@
 import { router, usePathname } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
@@ -10,7 +10,7 @@ import {
 } from "react-native-safe-area-context";
 
 import { goBack } from "@/components/shared";
-import { Icon, Tappable, Text } from "@/components/ui";
+import { AboveSheets, Banner, Icon, Tappable, Text } from "@/components/ui";
 import { useDiary } from "@/hooks";
 import { useRecordAction } from "@/hooks/use-record-action/useRecordAction";
 import { onRecordRequest } from "@/native/record-request/record-request";
@@ -57,12 +57,22 @@ function useFollowRecorder(isOnRecorder: boolean) {
   }, [recorder, isOnRecorder, t]);
 }
 
-function RunningBar({ top }: { top: number }) {
+function RunningBar({
+  top,
+  onHeight,
+}: {
+  top: number;
+  onHeight: (height: number) => void;
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const phase = useRecorder((state) => state.phase);
   return (
-    <View role="navigation" style={[styles.bar, { paddingTop: top }]}>
+    <View
+      role="navigation"
+      style={[styles.bar, { paddingTop: top }]}
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+    >
       <StatusBar style="light" />
       <Tappable
         accessibilityHint={t("recorder.backToRecording")}
@@ -81,6 +91,8 @@ function RunningBar({ top }: { top: number }) {
   );
 }
 
+const SHEETS = <RecorderSheets />;
+
 /** Wraps the routes, since a recording outlives every screen. Above any other screen, a bar leads back to it. */
 export function RecorderHost({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
@@ -89,16 +101,23 @@ export function RecorderHost({ children }: { children: ReactNode }) {
   const isAway = useRecorder(
     ({ elapsedMs }) => elapsedMs > 300 && !isOnRecorder,
   );
+  const [barHeight, setBarHeight] = useState(0);
+  const banner = useMemo(
+    () => ({ height: isAway ? barHeight : 0, topInset: insets.top }),
+    [isAway, barHeight, insets.top],
+  );
   const record = useRecordAction();
   useFollowRecorder(isOnRecorder);
   useEffect(() => onRecordRequest(() => void record()), [record]);
   return (
     <>
-      {isAway && <RunningBar top={insets.top} />}
+      {isAway && <RunningBar top={insets.top} onHeight={setBarHeight} />}
       <SafeAreaInsetsContext value={isAway ? { ...insets, top: 0 } : insets}>
-        {children}
+        <Banner value={banner}>
+          <AboveSheets value={SHEETS}>{children}</AboveSheets>
+        </Banner>
       </SafeAreaInsetsContext>
-      <RecorderSheets />
+      {SHEETS}
     </>
   );
 }

@@ -4,7 +4,7 @@ import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 import { Linking, Platform } from "react-native";
 
-import { Button, ExplainerSheet } from "@/components/ui";
+import { Button, createNewestHook, ExplainerSheet } from "@/components/ui";
 import { useAction, useDiary } from "@/hooks";
 import { useRecordAction } from "@/hooks/use-record-action/useRecordAction";
 import { showRecorderSheet, useRecorder } from "@/stores/recorder/recorder";
@@ -77,7 +77,9 @@ const SHEETS = {
   full: <FullSheet />,
 };
 
+const useIsNewest = createNewestHook();
+
 export function RecorderSheets() {
   const sheet = useRecorder((state) => state.sheet);
-  return sheet && SHEETS[sheet];
+  return useIsNewest() && sheet && SHEETS[sheet];
 }

@@ -4,7 +4,7 @@ import {
   type FlashListRef,
 } from "@shopify/flash-list";
 import { BlurTargetView } from "expo-blur";
-import { useRef, useState, type ReactNode, type Ref } from "react";
+import { use, useRef, useState, type ReactNode, type Ref } from "react";
 import {
   KeyboardAvoidingView,
   Platform,
@@ -14,6 +14,7 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Banner } from "@/components/ui";
 import { COLUMN_WIDTH, space, themedStyles } from "@/theme";
 
 import { FrostTarget } from "./Frost";
@@ -47,7 +48,8 @@ function Frame({
     <KeyboardAvoidingView
       testID={testID}
       behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
+      // It takes its own top for the window's.
+      keyboardVerticalOffset={use(Banner).height - insets.bottom}
       style={styles.page}
     >
       <View style={styles.page}>

@@ -6,7 +6,7 @@ import { corner, lift, space, themedStyles } from "@/theme";
 
 import { Button } from "../button/Button";
 import { Hairline } from "../card/Card";
-import { Overlay } from "../overlay/Overlay";
+import { noteOverlayClosed, Overlay } from "../overlay/Overlay";
 import { Text } from "../text/Text";
 
 export function ConfirmDialog({
@@ -18,10 +18,15 @@ export function ConfirmDialog({
 }: Question & { answer: (agreed: boolean) => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  function choose(agreed: boolean) {
+    // Whoever asked may go on before this has unmounted.
+    noteOverlayClosed();
+    answer(agreed);
+  }
   return (
     <Overlay
       label={title}
-      onClose={() => answer(false)}
+      onClose={() => choose(false)}
       layout={styles.layout}
       panel={styles.panel}
       rise={24}
@@ -41,14 +46,14 @@ export function ConfirmDialog({
         <Button
           kind="plain"
           label={decline ?? t("common.cancel")}
-          onPress={() => answer(false)}
+          onPress={() => choose(false)}
           style={styles.button}
         />
         <View style={styles.divider} />
         <Button
           kind="plain"
           label={action}
-          onPress={() => answer(true)}
+          onPress={() => choose(true)}
           style={styles.button}
         />
       </View>

@@ -1,6 +1,6 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { useEffect, useSyncExternalStore } from "react";
+import { AccessibilityInfo, Keyboard, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -14,6 +14,18 @@ const ABOVE_DOCK = 136;
 const SHORTEST_STAY_MS = 3000;
 const READING_MS_PER_CHARACTER = 70;
 
+function onKeyboardChange(listener: () => void) {
+  const events = [
+    Keyboard.addListener("keyboardDidShow", listener),
+    Keyboard.addListener("keyboardDidHide", listener),
+  ];
+  return () => events.forEach((event) => event.remove());
+}
+
+// The browser's Keyboard has no `metrics`, and is never visible.
+const keyboardHeight = () =>
+  Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
+
 export function MessagePill({
   text,
   failed,
@@ -23,6 +35,7 @@ export function MessagePill({
 }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const keyboard = useSyncExternalStore(onKeyboardChange, keyboardHeight);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(text);
     const stay = Math.max(
@@ -38,7 +51,10 @@ export function MessagePill({
   return (
     <Animated.View
       entering={FadeIn.duration(200)}
-      style={[styles.place, { bottom: bottom + ABOVE_DOCK }]}
+      style={[
+        styles.place,
+        { bottom: Math.max(bottom, keyboard) + ABOVE_DOCK },
+      ]}
     >
       <View role={failed ? "alert" : "status"} style={styles.pill}>
         {failed && <Icon glyph={TriangleAlert} size={18} tone="onInverted" />}

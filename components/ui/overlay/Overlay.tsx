@@ -20,10 +20,14 @@ import { usePalette } from "@/theme";
 const IOS_DISMISSAL_MS = 350;
 let settledAt = 0;
 
-/** iOS refuses to present anything while a modal is still going away. */
+/** iOS refuses to present or dismiss anything while a modal is still going away. */
 export function afterOverlays(present: () => void) {
   const timer = setTimeout(present, Math.max(0, settledAt - Date.now()));
   return () => clearTimeout(timer);
+}
+
+export async function overlaysSettled() {
+  if (settledAt > Date.now()) await new Promise<void>(afterOverlays);
 }
 
 export function noteOverlayClosed() {

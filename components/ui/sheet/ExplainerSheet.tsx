@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { corner, lift, space, themedStyles } from "@/theme";
 
 import { Icon, type Glyph } from "../icon/Icon";
 import { MessageHost } from "../messages/MessageHost";
+import { useWindowInsets } from "../overlay/layers";
 import { Overlay } from "../overlay/Overlay";
 import { Text } from "../text/Text";
 
@@ -27,7 +27,7 @@ export function ExplainerSheet({
   children,
 }: Props) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const insets = useWindowInsets();
   return (
     <Overlay
       label={title}

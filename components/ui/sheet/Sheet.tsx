@@ -1,8 +1,7 @@
 import X from "lucide-react-native/icons/x";
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import {
   COLUMN_WIDTH,
@@ -15,6 +14,7 @@ import {
 
 import { IconButton } from "../button/Button";
 import { MessageHost } from "../messages/MessageHost";
+import { AboveSheets, useWindowInsets } from "../overlay/layers";
 import { Overlay } from "../overlay/Overlay";
 import { Text } from "../text/Text";
 
@@ -30,7 +30,7 @@ interface Props {
 export function Sheet({ title, onClose, footer, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const insets = useWindowInsets();
   return (
     <Overlay
       label={title}
@@ -38,7 +38,12 @@ export function Sheet({ title, onClose, footer, children }: Props) {
       layout={[styles.layout, { paddingTop: insets.top + space.xxl }]}
       panel={[styles.panel, { paddingBottom: insets.bottom }]}
       rise={300}
-      above={<MessageHost />}
+      above={
+        <>
+          <MessageHost />
+          {use(AboveSheets)}
+        </>
+      }
     >
       <View style={styles.header}>
         <Text

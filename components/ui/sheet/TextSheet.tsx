@@ -1,13 +1,19 @@
-import { useState, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform, type TextInput } from "react-native";
 
 import { askToConfirm } from "@/stores/messages/messages";
 import { messageOf } from "@/utils";
 
 import { Button } from "../button/Button";
 import { Field } from "../field/Field";
+import { overlaysSettled } from "../overlay/Overlay";
 
 import { Sheet } from "./Sheet";
+
+// Android opens no keyboard for a field that is focused before its dialog is.
+const FOCUSES_LATE = Platform.OS === "android";
+const DIALOG_FOCUS_MS = 250;
 
 interface Props {
   title: string;
@@ -43,12 +49,25 @@ export function TextSheet({
 
   const untouched = text.trim() === initial.trim() || text.trim() === "";
 
+  const field = useRef<TextInput>(null);
+  useEffect(() => {
+    if (!FOCUSES_LATE) return;
+    const timer = setTimeout(() => field.current?.focus(), DIALOG_FOCUS_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  // On iOS, a sheet that closes together with the dialog over it stays on the screen.
+  async function close() {
+    await overlaysSettled();
+    onClose();
+  }
+
   async function save() {
     if (saving || !canSave) return;
     setSaving(true);
     try {
       await onSave(text.trim());
-      onClose();
+      await close();
     } catch (failure) {
       setError(messageOf(failure));
       setSaving(false);
@@ -63,7 +82,7 @@ export function TextSheet({
         action: t("common.discard"),
       }))
     )
-      onClose();
+      await close();
   }
 
   return (
@@ -80,7 +99,8 @@ export function TextSheet({
       }
     >
       <Field
-        autoFocus
+        ref={field}
+        autoFocus={!FOCUSES_LATE}
         label={label}
         value={text}
         onChangeText={setText}

@@ -1,4 +1,5 @@
 import {
+  Platform,
   Text as NativeText,
   type TextProps as NativeProps,
 } from "react-native";
@@ -22,6 +23,7 @@ export type Tone = keyof typeof TONES;
 export const useTone = (tone: Tone) => usePalette()[TONES[tone]];
 
 interface Props extends NativeProps {
+  "aria-live"?: "polite";
   variant?: TypeRole;
   tone?: Tone;
   center?: boolean;
@@ -41,6 +43,11 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={variant === "timer" ? 1.3 : 2}
+      // On a phone, only View understands aria-live.
+      {...(Platform.OS === "android" &&
+        props["aria-live"] === "polite" && {
+          accessibilityLiveRegion: "polite",
+        })}
       {...props}
       style={[
         TYPE_SCALE[variant],
