@@ -1,5 +1,10 @@
 import Lock from "lucide-react-native/icons/lock";
-import { useEffect, useState, type ReactNode } from "react";
+import {
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
 import {
   AppState,
@@ -48,20 +53,45 @@ export function AppLock({ children }: { children: ReactNode }) {
     });
     return () => {
       changes.remove();
-      hideFromAppSwitcher(false).catch(showFailure);
+      // This fails when Android has destroyed the activity, whose flag is then gone too.
+      hideFromAppSwitcher(false).catch(() => {});
     };
   }, [appLock, lock]);
 
   return (
     <>
       <View
+        // Or covering would move the screens to a new native parent, which closes their sheets on Android.
+        collapsable={false}
         aria-hidden={covered}
         style={[styles.app, covered && styles.unseen]}
       >
         {children}
       </View>
+      {appLock && Platform.OS === "ios" && !covered && <SwitcherCover />}
       {covered && <Cover onUnlock={() => lock.unlock().catch(showFailure)} />}
     </>
+  );
+}
+
+function onAppStateChange(listener: () => void) {
+  const changes = AppState.addEventListener("change", listener);
+  return () => changes.remove();
+}
+
+/** The blur that iOS shows in the app switcher lies under open sheets. */
+function SwitcherCover() {
+  const styles = useStyles();
+  const isInactive = useSyncExternalStore(
+    onAppStateChange,
+    () => AppState.currentState === "inactive",
+  );
+  return (
+    isInactive && (
+      <FullWindowOverlay>
+        <View style={styles.cover} />
+      </FullWindowOverlay>
+    )
   );
 }
 
