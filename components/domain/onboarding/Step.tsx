@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
+import { useIsFocused } from "expo-router";
+import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { BackHandler, Platform, View } from "react-native";
 
 import { Dock, Screen } from "@/components/shared";
 import { Button, Icon, Text, type Glyph } from "@/components/ui";
@@ -37,6 +38,16 @@ export function Step({
 }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const canStepBack = useIsFocused() && number > 1;
+  // The steps are one route, so Android's Back would leave the app.
+  useEffect(() => {
+    if (Platform.OS !== "android" || !canStepBack) return;
+    const presses = BackHandler.addEventListener("hardwareBackPress", () => {
+      onBack();
+      return true;
+    });
+    return () => presses.remove();
+  }, [canStepBack, onBack]);
   return (
     <Screen
       title={t("common.appName")}

@@ -1,6 +1,6 @@
 import { BlurView } from "expo-blur";
 import { createContext, use, type RefObject } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { Platform, StyleSheet, View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { COLUMN_WIDTH, space, usePalette, useScheme } from "@/theme";
@@ -10,6 +10,9 @@ export const FrostTarget = createContext<RefObject<View | null> | undefined>(
   undefined,
 );
 
+// Given a target after mounting, the library starts its software blur on Android 11 and older too.
+const BLURS_SLOWLY = Platform.OS === "android" && Platform.Version < 31;
+
 /** Fills its parent with frosted glass over the screen's content. */
 export function Frost() {
   const { frost } = usePalette();
@@ -17,7 +20,7 @@ export function Frost() {
     <View style={styles.glass}>
       <BlurView
         blurTarget={use(FrostTarget)}
-        blurMethod="dimezisBlurViewSdk31Plus"
+        blurMethod={BLURS_SLOWLY ? "none" : "dimezisBlurViewSdk31Plus"}
         intensity={50}
         tint={useScheme()}
         style={StyleSheet.absoluteFill}
