@@ -17,6 +17,13 @@ test("days are named in the interface language", () => {
   expect(formatsFor("ja").day("2020-02-29")).toBe("2020年2月29日(土)");
 });
 
+test("a time in a zone that the system does not know shows in the device's zone", () => {
+  const instant = "2020-02-29T12:00:00Z";
+  expect(english.dateTime(instant, "Europe/Nowhere")).toBe(
+    english.dateTime(instant),
+  );
+});
+
 test("sizes and lengths round without spilling over their unit", () => {
   expect(
     [0, 999_499, 999_500, 48_200_000, 2_640_000_000].map(english.size),

@@ -30,6 +30,19 @@ function localeOf(language: InterfaceLanguage) {
   return baseLanguage(device) === language ? device : language;
 }
 
+/** A restored record may name a zone that is newer than this phone's system. It then shows in the phone's own. */
+function dateFormat(
+  locale: string,
+  shape: Intl.DateTimeFormatOptions,
+  timeZone?: string,
+) {
+  try {
+    return new Intl.DateTimeFormat(locale, { ...shape, timeZone });
+  } catch {
+    return new Intl.DateTimeFormat(locale, shape);
+  }
+}
+
 function createFormats(language: InterfaceLanguage) {
   const t = i18n.getFixedT(language);
   const locale = localeOf(language);
@@ -46,10 +59,7 @@ function createFormats(language: InterfaceLanguage) {
   ) {
     const key = `${shape} ${timeZone}`;
     if (!formatters.has(key))
-      formatters.set(
-        key,
-        new Intl.DateTimeFormat(locale, { ...DATE_SHAPES[shape], timeZone }),
-      );
+      formatters.set(key, dateFormat(locale, DATE_SHAPES[shape], timeZone));
     return formatters.get(key)!.format(new Date(instant));
   }
   const ofDayKey = (shape: keyof typeof DATE_SHAPES, dayKey: string) =>
