@@ -12,7 +12,7 @@ export interface ShareSheet {
   ): Promise<void>;
   /** Copies the file, under its own name, to a folder that the user picks. False when they cancel. */
   saveFile(path: string): Promise<boolean>;
-  /** Reads a zip that the user picks, where it lies. Null when they cancel. */
+  /** Reads a zip that the user picks. Null when they cancel. */
   readPickedZip<Result>(
     read: (file: ByteSource) => Promise<Result>,
   ): Promise<Result | null>;
