@@ -9,19 +9,21 @@ import { i18n } from "@/localization";
 
 import type { Notice, Notifier } from "./types";
 
-const IMPORTANCE = {
-  activity: AndroidImportance.LOW,
-  alerts: AndroidImportance.DEFAULT,
+// The library makes a notice silent unless a sound is named, and a silent one does not tap the wrist.
+const AUDIBLE = { sound: "default" };
+const CHANNELS = {
+  activity: { importance: AndroidImportance.LOW },
+  alerts: { importance: AndroidImportance.DEFAULT, ...AUDIBLE },
 };
 
 /** Makes the channel, or renames it into the present language, and returns what every notification in it shares. */
 export async function inChannel(
-  id: keyof typeof IMPORTANCE,
+  id: keyof typeof CHANNELS,
 ): Promise<NotificationAndroid> {
   await notifee.createChannel({
     id,
     name: i18n.t(`recorder.channel.${id}`),
-    importance: IMPORTANCE[id],
+    ...CHANNELS[id],
   });
   return {
     channelId: id,
@@ -32,6 +34,7 @@ export async function inChannel(
 
 const asNotification = async (notice: Notice) => ({
   ...notice,
+  ios: AUDIBLE,
   android: await inChannel("alerts"),
 });
 

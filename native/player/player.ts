@@ -11,6 +11,7 @@ export const openPlayer: OpenPlayer = (url, { onStatus, onFailure }) =>
     );
     native.shouldCorrectPitch = true;
     let loaded = false;
+    let shouldPlay = false;
 
     const updates = native.addListener("playbackStatusUpdate", (status) => {
       if (status.error) {
@@ -30,20 +31,25 @@ export const openPlayer: OpenPlayer = (url, { onStatus, onFailure }) =>
 
     const player: Player = {
       async play() {
+        shouldPlay = true;
         // The recorder leaves the session set up for capture.
         await setAudioModeAsync({
           playsInSilentMode: true,
           shouldPlayInBackground: true,
           interruptionMode: "doNotMix",
         });
-        native.play();
+        // It may have been paused or released meanwhile.
+        if (shouldPlay) native.play();
       },
-      pause: () => native.pause(),
+      pause() {
+        shouldPlay = false;
+        native.pause();
+      },
       seek: (ms) => native.seekTo(ms / 1000, 0, 0),
       setSpeed: (speed) => native.setPlaybackRate(speed, "high"),
       close() {
         updates.remove();
-        native.pause();
+        player.pause();
         native.remove();
         native.release();
       },

@@ -9,11 +9,12 @@ const OFFLINE_ON_ANDROID = /-local$|-SMT/;
 const NOVELTY_ON_IOS = /\.speech\.synthesis\.voice\.|\.eloquence\./;
 
 async function voiceFor(lang: string) {
-  const usable = (await Speech.getAvailableVoicesAsync()).filter(
-    ({ identifier }) =>
-      Platform.OS === "android"
-        ? OFFLINE_ON_ANDROID.test(identifier)
-        : !NOVELTY_ON_IOS.test(identifier),
+  // On Android this rejects once an activity has been destroyed, which shuts the engine down until the next launch.
+  const voices = await Speech.getAvailableVoicesAsync().catch(() => []);
+  const usable = voices.filter(({ identifier }) =>
+    Platform.OS === "android"
+      ? OFFLINE_ON_ANDROID.test(identifier)
+      : !NOVELTY_ON_IOS.test(identifier),
   );
   const enhanced = usable.filter(
     ({ quality }) => quality === Speech.VoiceQuality.Enhanced,
