@@ -2,9 +2,12 @@
 import { cleanUp } from "@/test-utils/test-diary/test-diary";
 import { testModels } from "@/test-utils/test-models/test-models";
 
-void testModels(
-  "whisper-small",
-  "whisper-base",
-  "minilm",
-  "smollm2-writer",
-).finally(cleanUp);
+async function getTestModels() {
+  await testModels("whisper-small", "whisper-base", "minilm", "smollm2-writer");
+  for (const name of ["voices", "photo"] as const)
+    await testModels(name).catch(({ message }: Error) =>
+      console.error(`${message} Its tests will be skipped.`),
+    );
+}
+
+void getTestModels().finally(cleanUp);

@@ -43,8 +43,7 @@ const CACHE =
   process.env.VOICE_DIARY_TEST_CACHE ??
   path.join(os.homedir(), ".cache", "voice-diary-tests");
 
-/** Installs a model in the cache, through the app's own download, and returns its folder there. */
-async function cached({ id, shared }: TestModel) {
+function placeOf({ id, shared }: TestModel) {
   const model = TEST_CATALOGUE.find((entry) => entry.id === id)!;
   const sharedPath = shared && sharedFile(`models/files/${shared}`);
   // Named by content, so that checkouts which prepare a model differently can share the cache.
@@ -55,6 +54,21 @@ async function cached({ id, shared }: TestModel) {
     CACHE,
     sharedPath ? "shared" : `${id}-${content.slice(0, 12)}`,
   );
+  return { model, sharedPath, models };
+}
+
+/** False where the file host refused a model and no measuring file takes its place. Its tests are then skipped. */
+export function hasTestModel(name: TestModelName) {
+  const { model, sharedPath, models } = placeOf(TEST_MODELS[name]);
+  return (
+    Boolean(sharedPath) ||
+    fs.existsSync(path.join(models, model.id, RECEIPT_FILE))
+  );
+}
+
+/** Installs a model in the cache, through the app's own download, and returns its folder there. */
+async function cached(wanted: TestModel) {
+  const { model, sharedPath, models } = placeOf(wanted);
   fs.mkdirSync(models, { recursive: true });
 
   const unlock = await lock(models, {
@@ -75,7 +89,7 @@ async function cached({ id, shared }: TestModel) {
     const installed = await diary.models.installed(model.job);
     if (installed) return path.join(models, installed.id);
     const [failed] = (await diary.models.status()).models;
-    throw new Error(`Could not get ${id}: ${failed?.errorText}`);
+    throw new Error(`Could not get ${model.id}: ${failed?.errorText}`);
   } finally {
     await unlock();
   }
