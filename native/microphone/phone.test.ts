@@ -55,16 +55,19 @@ it("on Android, zeros are a call only while the system says that it is silencing
   expect(studio.stopRecording).not.toHaveBeenCalled();
 });
 
-it("on Android, samples posted just after the stop are kept, and none after that", async () => {
-  const { microphone, studio, events, open, deliver } = onPhone("android");
-  await open();
-  studio.stopRecording.mockImplementation(
-    async () => void setTimeout(() => deliver(5)),
-  );
-  await microphone.close();
-  deliver(6);
-  expect(events).toEqual([[5]]);
-});
+it.each(["android", "ios"])(
+  "on %s, samples that arrive just after the stop are kept, and none after that",
+  async (OS) => {
+    const { microphone, studio, events, open, deliver } = onPhone(OS);
+    await open();
+    studio.stopRecording.mockImplementation(
+      async () => void setTimeout(() => deliver(5)),
+    );
+    await microphone.close();
+    deliver(6);
+    expect(events).toEqual([[5]]);
+  },
+);
 
 it("on iOS, a call is resumed without giving up the session, and a refusal is reported", async () => {
   const { microphone, studio, state, events, open, interrupt } = onPhone("ios");

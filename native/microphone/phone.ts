@@ -27,7 +27,7 @@ interface Studio {
 
 const studio: Studio = AudioStudioModule;
 const isAndroid = Platform.OS === "android";
-// Android posts its last samples just after it answers the stop.
+// The last samples follow the answer to a stop: Android posts them later, and on iOS an answer overtakes waiting events.
 const LAST_SAMPLES_WAIT_MS = 50;
 
 const CONFIG: RecordingConfig = {
@@ -123,8 +123,7 @@ export function createPhoneMicrophone(): Microphone {
     async close() {
       try {
         await studio.stopRecording();
-        if (isAndroid)
-          await new Promise((done) => setTimeout(done, LAST_SAMPLES_WAIT_MS));
+        await new Promise((done) => setTimeout(done, LAST_SAMPLES_WAIT_MS));
       } finally {
         unsubscribe();
       }
