@@ -20,6 +20,20 @@ function connectionFailed(): never {
   });
 }
 
+/** expo/fetch never settles a read whose connection broke before it began, nor on Android an aborted `text`. */
+function untilClosed<Result>(
+  { abort: { signal } }: Exchange,
+  reading: Promise<Result>,
+) {
+  return new Promise<Result>((resolve, reject) => {
+    if (signal.aborted) reject();
+    signal.addEventListener("abort", reject);
+    reading
+      .then(resolve, reject)
+      .finally(() => signal.removeEventListener("abort", reject));
+  }).catch(connectionFailed);
+}
+
 /** `send` must be a fetch that streams its replies and can leave redirects alone. */
 export function httpOverFetch(
   send: (url: string, init: RequestInit) => Promise<Response>,
@@ -51,17 +65,20 @@ export function httpOverFetch(
       });
       return { status: exchange.response.status, headers };
     },
-    text: async (id) => answered(id).response.text().catch(connectionFailed),
+    async text(id) {
+      const exchange = answered(id);
+      return untilClosed(exchange, exchange.response.text());
+    },
     async saveMore(id, path) {
       const exchange = answered(id);
-      exchange.reader ??= exchange.response.body?.getReader();
+      const reader = (exchange.reader ??= exchange.response.body?.getReader());
+      if (!reader) return 0;
       const until = performance.now() + BATCH_MS;
       const parts: Uint8Array[] = [];
       let length = 0;
       try {
         while (!length || (length < BATCH_BYTES && performance.now() < until)) {
-          const part = (await exchange.reader?.read().catch(connectionFailed))
-            ?.value;
+          const { value: part } = await untilClosed(exchange, reader.read());
           if (!part) break;
           parts.push(part);
           length += part.length;
