@@ -1,4 +1,8 @@
-import { initLlama, type LlamaContext } from "llama.rn";
+import {
+  initLlama,
+  type JinjaFormattedChatResult,
+  type LlamaContext,
+} from "llama.rn";
 import { Platform } from "react-native";
 
 import { phonePath } from "../files/phone";
@@ -6,9 +10,13 @@ import { phonePath } from "../files/phone";
 import { SAMPLING, type LanguageModel } from "./types";
 
 const ALL_LAYERS = 99;
+// For the start token, and for finishing a character: llama.rn spins forever when the context ends inside one.
+const SPARE_TOKENS = 8;
 
 export function createPhoneLanguageModel(): LanguageModel {
   let context: LlamaContext | null = null;
+  let mostTokens = 0;
+  let isStopped = false;
 
   async function release() {
     await context?.release();
@@ -20,6 +28,7 @@ export function createPhoneLanguageModel(): LanguageModel {
     hasGpu: async () => Platform.OS === "ios",
     async load({ path, contextTokens, threads, gpu }) {
       await release();
+      mostTokens = contextTokens - SPARE_TOKENS;
       context = await initLlama({
         model: phonePath(path),
         n_ctx: contextTokens,
@@ -32,19 +41,32 @@ export function createPhoneLanguageModel(): LanguageModel {
       });
     },
     async complete({ system, user, grammar, maxTokens, temperature }, onText) {
+      isStopped = false;
+      const chat: JinjaFormattedChatResult = await context!.getFormattedChat(
+        [
+          ...(system ? [{ role: "system", content: system }] : []),
+          { role: "user", content: user },
+        ],
+        null,
+        { enable_thinking: false },
+      );
+      const room =
+        mostTokens - (await context!.tokenize(chat.prompt)).tokens.length;
+      // llama.rn throws on a prompt that does not fit, and forgets a stop that came before it began.
+      if (room < 1 || isStopped)
+        return { text: "", cutOff: true, promptTokens: 0, replyTokens: 0 };
       const reply = await context!.completion(
         {
-          messages: [
-            ...(system ? [{ role: "system", content: system }] : []),
-            { role: "user", content: user },
-          ],
-          enable_thinking: false,
+          prompt: chat.prompt,
+          stop: chat.additional_stops ?? [],
           grammar,
-          n_predict: maxTokens,
+          n_predict: Math.min(maxTokens, room),
           temperature,
           seed: SAMPLING.seed,
           top_k: SAMPLING.topK,
           top_p: SAMPLING.topP,
+          // On by default here, and off on a computer.
+          min_p: 0,
           penalty_repeat: SAMPLING.repeatPenalty,
         },
         onText && (({ token }) => onText(token)),
@@ -56,7 +78,10 @@ export function createPhoneLanguageModel(): LanguageModel {
         replyTokens: reply.tokens_predicted,
       };
     },
-    stop: async () => context?.stopCompletion(),
+    async stop() {
+      isStopped = true;
+      await context?.stopCompletion();
+    },
     release,
   };
 }
