@@ -248,8 +248,13 @@ test.each(["ios", "android"])(
       [autolinking, "react-native-config", "--json", "--platform", platform],
       { cwd: ROOT },
     );
-    expect(Object.keys(JSON.parse(linked).dependencies)).toEqual(
+    const names = Object.keys(JSON.parse(linked).dependencies);
+    expect(names).toEqual(
       expect.arrayContaining(["llama.rn", "@siteed/sherpa-onnx.rn"]),
+    );
+    // Its Android module is an unfinished template that does not compile.
+    expect(names.includes("react-native-watch-connectivity")).toBe(
+      platform === "ios",
     );
   },
 );
