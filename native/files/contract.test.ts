@@ -131,6 +131,7 @@ function createPhoneFiles(folders) {
     DiaryFiles: {
       prepareFolders: () => folders,
       touch: (file) => fs.appendFileSync(inItsFolder(file), ""),
+      flush: async (file) => fs.accessSync(file),
       rename: (from, to) => fs.renameSync(from, inItsFolder(to)),
       sha256: async (file) =>
         createHash("sha256").update(fs.readFileSync(file)).digest("hex"),

@@ -32,6 +32,11 @@ export function createNodeFiles(folders: NodeFolders): Files {
     return at(relative);
   };
 
+  async function flush(file: string) {
+    const handle = await fs.open(at(file));
+    await handle.sync().finally(() => handle.close());
+  }
+
   return {
     size: async (file) =>
       (await unlessMissing(fs.stat(at(file))))?.size ?? null,
@@ -67,7 +72,11 @@ export function createNodeFiles(folders: NodeFolders): Files {
     },
     write: async (file, bytes) => fs.writeFile(await writable(file), bytes),
     append: async (file, bytes) => fs.appendFile(await writable(file), bytes),
-    move: async (from, to) => fs.rename(at(from), await writable(to)),
+    flush,
+    async move(from, to) {
+      await flush(from);
+      await fs.rename(at(from), await writable(to));
+    },
     remove: async (file) => fs.rm(at(file), { recursive: true, force: true }),
     async sha256(file) {
       const hash = createHash("sha256");

@@ -42,6 +42,8 @@ const writer = (mode: FileMode) => async (path: string, bytes: Uint8Array) => {
   withHandle(path, mode, (handle) => handle.writeBytes(bytes));
 };
 
+const flush = async (path: string) => DiaryFiles.flush(phonePath(path));
+
 export function createPhoneFiles(): Files {
   preparedFolders();
   return {
@@ -69,7 +71,11 @@ export function createPhoneFiles(): Files {
       }),
     write: writer(FileMode.Truncate),
     append: writer(FileMode.Append),
-    move: async (from, to) => DiaryFiles.rename(phonePath(from), phonePath(to)),
+    flush,
+    async move(from, to) {
+      await flush(from);
+      DiaryFiles.rename(phonePath(from), phonePath(to));
+    },
     async remove(path) {
       const { exists, isDirectory } = Paths.info(phoneUri(path));
       if (exists)

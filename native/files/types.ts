@@ -13,7 +13,9 @@ export interface Files {
   read(path: string, offset?: number, length?: number): Promise<Uint8Array>;
   write(path: string, bytes: Uint8Array): Promise<void>;
   append(path: string, bytes: Uint8Array): Promise<void>;
-  /** Replaces a file that is already at `to`. */
+  /** Resolves when the file is on the disk itself, where a power cut cannot take it. */
+  flush(path: string): Promise<void>;
+  /** Flushes the file first, and replaces one that is already at `to`. */
   move(from: string, to: string): Promise<void>;
   /** Removes a file or a whole folder, if it is there. */
   remove(path: string): Promise<void>;

@@ -37,6 +37,26 @@ async function setUp(device) {
 const lavfi = (source) => ["-f", "lavfi", "-i", source];
 
 describe("chunks", () => {
+  it("outlive a power cut during the join, which takes what was not flushed", async () => {
+    let [flushedBytes, removals] = [0, 0];
+    const { audio, id, at } = await setUp(({ files }) => ({
+      files: {
+        ...files,
+        flush: async (file) => void (flushedBytes = await files.size(file)),
+        remove: (file) =>
+          ++removals === 9
+            ? Promise.reject(new Error("Power cut"))
+            : files.remove(file),
+      },
+    }));
+    const samples = speechLike(135);
+    await audio.append(id, samples);
+    await expect(audio.seal(id)).rejects.toThrow("Power cut");
+    fs.truncateSync(at(joinedFile(id)), flushedBytes);
+    await audio.seal(id);
+    expect(same(await audio.read(id, 0, 1e7), samples)).toBe(true);
+  });
+
   it("roll over at exactly ten seconds, and any range reads back before, during and after the join", async () => {
     const { audio, id, at } = await setUp();
     const samples = speechLike(135);

@@ -107,6 +107,7 @@ export function createRawAudio(files: Files) {
       if (!from) await files.write(file, wavHeader(sampleCount));
       await files.append(file, bytes);
       release(bytes);
+      await files.flush(file);
       if ((await joinedBytes(recordId)) !== to)
         throw new Error(i18n.t("recorder.audio.notSaved"));
 
