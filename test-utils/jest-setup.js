@@ -10,6 +10,7 @@ const nodeRequire = process
   .createRequire(__filename);
 for (const name of [
   "../node_modules/eld/src/entries/static.extrasmall.js",
+  "client-zip",
   ...["en-US", "es-ES", "fr-FR", "de-DE", "pt-PT", "it-IT"].map(
     (tag) => `n2words/${tag}`,
   ),

@@ -81,7 +81,7 @@ export function createNodeFiles(folders: NodeFolders): Files {
     async sha256(file) {
       const hash = createHash("sha256");
       await pipeline(
-        createReadStream(at(file), { highWaterMark: 1 << 20 }),
+        createReadStream(at(file), { highWaterMark: 1 << 18 }),
         hash,
       );
       return hash.digest("hex");

@@ -3,7 +3,8 @@ import { format } from "date-fns/format";
 
 import { i18n } from "@/localization";
 import type { DiaryRecord } from "@/models";
-import { DATABASE_FILE } from "@/native";
+import { DATABASE_FILE, type Files } from "@/native";
+import { breathe } from "@/utils";
 
 import type { RecordAudio } from "../audio";
 import {
@@ -30,7 +31,7 @@ import {
 import { DIARY_PARTS, PEOPLE, RECORD_PARTS } from "./parts";
 import { readParts, toJson } from "./rows";
 import { requireSpace } from "./space";
-import { startZip } from "./zip";
+import { writeZip, type NewZipEntry } from "./zip";
 
 export type ExportDeps = Core & { notes: Notes; audio: RecordAudio };
 
@@ -43,6 +44,14 @@ export interface ByteSink {
 const TEXT_FILE = `${EXPORT_FOLDER}/text`;
 // The same text is written as JSON and as Markdown.
 const TEXT_GROWTH = 2;
+const PIECE_BYTES = 2 ** 19;
+
+async function* piecesOf(files: Files, path: string, bytes: number) {
+  for (let offset = 0; offset < bytes; offset += PIECE_BYTES) {
+    await breathe();
+    yield files.read(path, offset, PIECE_BYTES);
+  }
+}
 
 /** "2027-01-06/0930 Budget talk 3f2a9c1e": it sorts by time, and is a legal name on every system. */
 function folderOf(
@@ -87,86 +96,77 @@ export async function exportDiary(
     records: [],
     files: {},
   };
-  let written = 0;
-  const zip = startZip(async (bytes) => {
-    await sink.write(bytes);
-    written += bytes.length;
-    // Text and audio each take part of the time, and either can be nearly all of a diary.
-    onProgress?.(
-      (Math.min(1, written / (fileBytes + 1)) +
-        manifest.records.length / (listed.length + 1)) /
-        2,
-    );
-  });
-
-  async function addFile(
-    name: string,
-    path: string,
-    bytes: number,
-    madeAt: Date,
-  ) {
-    manifest.files[name] = { bytes, sha256: await files.sha256(path) };
-    await zip.add(
-      name,
-      {
-        size: bytes,
-        read: (offset, length) => files.read(path, offset, length),
-      },
-      madeAt,
-    );
-  }
+  const counts = { records: listed.length, segments: 0, people: 0, bytes: 0 };
 
   // Text goes through a file because only files are hashed natively.
-  async function addText(name: string, text: string, madeAt: Date) {
-    const bytes = new TextEncoder().encode(text);
-    await files.write(TEXT_FILE, bytes);
-    await addFile(name, TEXT_FILE, bytes.length, madeAt);
+  async function textEntry(name: string, text: string, lastModified: Date) {
+    const input = new TextEncoder().encode(text);
+    await files.write(TEXT_FILE, input);
+    const sha256 = await files
+      .sha256(TEXT_FILE)
+      .finally(() => files.remove(TEXT_FILE));
+    manifest.files[name] = { bytes: input.length, sha256 };
+    return { name, input, lastModified };
   }
 
-  const counts = { records: listed.length, segments: 0, people: 0 };
-  const folders = new Set<string>();
-  try {
-    for (const record of listed) {
-      const [folder, madeAt] = [
-        folderOf(record, folders),
-        new Date(record.createdAt),
+  async function* recordEntries(record: DiaryRecord, folder: string) {
+    await breathe();
+    const madeAt = new Date(record.createdAt);
+    const rows = await readParts(database, RECORD_PARTS, [record.id]);
+    const jobs = (await deps.queue.jobsOf(record.id)).map(({ kind }) => kind);
+    yield textEntry(
+      `${folder}/${RECORD_FILE}`,
+      toJson({ record, ...rows, jobs }),
+      madeAt,
+    );
+    yield textEntry(
+      `${folder}/${TRANSCRIPT_FILE}`,
+      recordAsMarkdown(await readContents(deps, record)),
+      madeAt,
+    );
+    for (const { path, bytes } of await filesUnder(
+      files,
+      recordFolder(record.id),
+    )) {
+      const [name, stored] = [
+        `${folder}/${FILES_FOLDER}/${path}`,
+        `${recordFolder(record.id)}/${path}`,
       ];
-      const rows = await readParts(database, RECORD_PARTS, [record.id]);
-      const jobs = (await deps.queue.jobsOf(record.id)).map(({ kind }) => kind);
-      await addText(
-        `${folder}/${RECORD_FILE}`,
-        toJson({ record, ...rows, jobs }),
-        madeAt,
-      );
-      await addText(
-        `${folder}/${TRANSCRIPT_FILE}`,
-        recordAsMarkdown(await readContents(deps, record)),
-        madeAt,
-      );
-      for (const { path, bytes } of await filesUnder(
-        files,
-        recordFolder(record.id),
-      ))
-        await addFile(
-          `${folder}/${FILES_FOLDER}/${path}`,
-          `${recordFolder(record.id)}/${path}`,
-          bytes,
-          madeAt,
-        );
-      manifest.records.push({ id: record.id, folder });
-      counts.segments += rows.segments.length;
+      manifest.files[name] = { bytes, sha256: await files.sha256(stored) };
+      yield {
+        name,
+        input: piecesOf(files, stored, bytes),
+        lastModified: madeAt,
+      };
     }
+    manifest.records.push({ id: record.id, folder });
+    counts.segments += rows.segments.length;
+  }
+
+  async function* entries(): AsyncGenerator<NewZipEntry> {
+    const folders = new Set<string>();
+    for (const record of listed)
+      yield* recordEntries(record, folderOf(record, folders));
     const rows = await readParts(database, [PEOPLE, ...DIARY_PARTS]);
+    counts.people = rows.people.length;
     const { uiLang, nativeLang, spokenLangs } = settings.get();
-    await addText(
+    yield textEntry(
       DIARY_FILE,
       toJson({ languages: { uiLang, nativeLang, spokenLangs }, ...rows }),
       now,
     );
-    await addText(MANIFEST_FILE, toJson(manifest), now);
-    await zip.finish();
-    return { ...counts, people: rows.people.length, bytes: written };
-  } finally {
-    await files.remove(TEXT_FILE);
+    yield textEntry(MANIFEST_FILE, toJson(manifest), now);
   }
+
+  await writeZip(entries(), async (bytes) => {
+    await sink.write(bytes);
+    counts.bytes += bytes.length;
+    // Text and audio each take part of the time, and either can be nearly all of a diary.
+    onProgress?.(
+      (Math.min(1, counts.bytes / (fileBytes + 1)) +
+        manifest.records.length / (listed.length + 1)) /
+        2,
+    );
+  });
+  return counts;
 }

@@ -5,6 +5,8 @@ import { breathe } from "@/utils";
 
 export type { ByteSource };
 
+const ENTRIES_A_BREATH = 200;
+
 type WriteBytes = (bytes: Uint8Array) => Promise<unknown>;
 
 export interface ZipEntry {
@@ -36,14 +38,23 @@ const streamTo = (write: WriteBytes) =>
     write: async (bytes) => void (await write(bytes)),
   });
 
-/** Entries are stored as they are: audio, which is nearly all of a diary, does not shrink. */
-export function startZip(write: WriteBytes) {
-  const writer = new (zipLibrary().ZipWriter)(streamTo(write), { level: 0 });
-  return {
-    add: (name: string, source: ByteSource, lastModDate: Date) =>
-      writer.add(name, readerOf(source), { lastModDate }),
-    finish: () => writer.close(),
-  };
+export interface NewZipEntry {
+  name: string;
+  input: Uint8Array | AsyncIterable<Uint8Array>;
+  lastModified: Date;
+}
+
+/**
+ * Entries are stored as they are: audio, which is nearly all of a diary, does not shrink.
+ * zip.js is not the writer, because it keeps 13 KB in memory for each entry.
+ */
+export async function writeZip(
+  entries: AsyncIterable<NewZipEntry>,
+  write: WriteBytes,
+) {
+  const { makeZip } = require("client-zip") as typeof import("client-zip");
+  const reader = makeZip(entries).getReader();
+  for (let part; !(part = await reader.read()).done;) await write(part.value);
 }
 
 /** The files of a zip, one at a time. Names are not checked here. */
@@ -53,7 +64,9 @@ export async function* zipEntries(
   const reader = new (zipLibrary().ZipReader)(readerOf(source), {
     filenameValidation: "tolerant",
   });
+  let count = 0;
   for await (const entry of reader.getEntriesGenerator()) {
+    if (++count % ENTRIES_A_BREATH === 0) await breathe();
     if (entry.directory) continue;
     // A Mac that unpacks and packs the folder again spells accents differently.
     yield {
