@@ -1,9 +1,11 @@
-import type * as Sherpa from "sherpa-onnx-node";
-
 import { SAMPLE_RATE } from "@/constants";
 import type { InstalledModel } from "@/models";
 
 import { nodePath, type NodeFolders } from "../files/node";
+import {
+  startModelThread,
+  type ModelThread,
+} from "../model-thread/model-thread";
 
 import {
   QWEN_LIMITS,
@@ -12,11 +14,9 @@ import {
   type SpeechEngine,
 } from "./types";
 
-export const loadSherpa = () => require("sherpa-onnx-node") as typeof Sherpa;
-
 export function createNodeSpeechEngine(folders: NodeFolders): SpeechEngine {
   let loaded: {
-    recognizer: Sherpa.OfflineRecognizer;
+    thread: ModelThread;
     model: InstalledModel;
     threads: number;
   } | null = null;
@@ -39,25 +39,30 @@ export function createNodeSpeechEngine(folders: NodeFolders): SpeechEngine {
     return { modelConfig: { ...family, tokens, numThreads } };
   }
 
+  async function release() {
+    const thread = loaded?.thread;
+    loaded = null;
+    await thread?.close();
+  }
+
   return {
     async load(model, threads) {
-      loaded = null;
-      const recognizer = await loadSherpa().OfflineRecognizer.createAsync(
+      await release();
+      loaded = { thread: startModelThread(), model, threads };
+      await loaded.thread.call(
+        "loadRecognizer",
         configOf(model, threads, UNPROMPTED),
       );
-      loaded = { recognizer, model, threads };
     },
     async recognize(samples, prompting) {
       if (!loaded) throw new Error("No speech model is loaded");
-      const { recognizer, model, threads } = loaded;
-      if (model.family === "whisper")
-        recognizer.setConfig(configOf(model, threads, prompting));
-      const stream = recognizer.createStream();
-      stream.acceptWaveform({ samples, sampleRate: SAMPLE_RATE });
-      const { text, lang } = await recognizer.decodeAsync(stream);
-      return { text, lang };
+      const { thread, model, threads } = loaded;
+      return thread.call(
+        "recognize",
+        { samples, sampleRate: SAMPLE_RATE },
+        model.family === "whisper" ? configOf(model, threads, prompting) : null,
+      );
     },
-    // The binding frees a recognizer when it is collected.
-    release: async () => void (loaded = null),
+    release,
   };
 }

@@ -5,10 +5,11 @@ declare module "sherpa-onnx-node" {
   }
 
   export class OfflineRecognizer {
-    static createAsync(config: object): Promise<OfflineRecognizer>;
+    constructor(config: object);
     setConfig(config: object): void;
     createStream(): Stream;
-    decodeAsync(stream: Stream): Promise<{ text: string; lang: string }>;
+    decode(stream: Stream): void;
+    getResult(stream: Stream): { text: string; lang: string };
   }
 
   export class SpeakerEmbeddingExtractor {

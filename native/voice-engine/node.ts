@@ -1,10 +1,12 @@
 import type * as Onnx from "onnxruntime-node";
-import type { SpeakerEmbeddingExtractor } from "sherpa-onnx-node";
 
 import { SAMPLE_RATE } from "@/constants";
 
 import { nodePath, type NodeFolders } from "../files/node";
-import { loadSherpa } from "../speech-engine/node";
+import {
+  startModelThread,
+  type ModelThread,
+} from "../model-thread/model-thread";
 
 import { sileroDetector, type SileroInputs } from "./silero";
 import type { VoiceEngine } from "./types";
@@ -31,22 +33,28 @@ async function openSession(file: string) {
 }
 
 export function createNodeVoiceEngine(folders: NodeFolders): VoiceEngine {
-  let embedder: SpeakerEmbeddingExtractor | null = null;
+  let thread: ModelThread | null = null;
+
+  async function releaseEmbedder() {
+    const last = thread;
+    thread = null;
+    await last?.close();
+  }
 
   return {
     ...sileroDetector((path) => openSession(nodePath(folders, path))),
     async loadEmbedder(path, numThreads) {
-      embedder = new (loadSherpa().SpeakerEmbeddingExtractor)({
+      await releaseEmbedder();
+      thread = startModelThread();
+      await thread.call("loadEmbedder", {
         model: nodePath(folders, path),
         numThreads,
       });
     },
     async embed(samples) {
-      if (!embedder) throw new Error("No voice model is loaded");
-      const stream = embedder.createStream();
-      stream.acceptWaveform({ samples, sampleRate: SAMPLE_RATE });
-      return embedder.compute(stream, false);
+      if (!thread) throw new Error("No voice model is loaded");
+      return thread.call("embed", { samples, sampleRate: SAMPLE_RATE });
     },
-    releaseEmbedder: async () => void (embedder = null),
+    releaseEmbedder,
   };
 }
