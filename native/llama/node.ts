@@ -11,7 +11,10 @@ async function openLlama() {
     return this.estimateModelResourceRequirements(options);
   };
   insights.estimateContextResourceRequirementsV2 = async function (options) {
-    return this.estimateContextResourceRequirements(options);
+    return this.estimateContextResourceRequirements({
+      ...options,
+      flashAttention: options.flashAttention === true,
+    });
   };
   return getLlama({
     build: "never",

@@ -12,7 +12,7 @@ let recognizer;
 /** @type {SpeakerEmbeddingExtractor} */
 let embedder;
 
-/** @type {import("./model-thread").Calls} */
+/** @type {import("./node").Calls} */
 const calls = {
   loadRecognizer: (config) => void (recognizer = new OfflineRecognizer(config)),
   recognize(audio, config) {

@@ -2,10 +2,7 @@ import { SAMPLE_RATE } from "@/constants";
 import type { InstalledModel } from "@/models";
 
 import { nodePath, type NodeFolders } from "../files/node";
-import {
-  startModelThread,
-  type ModelThread,
-} from "../model-thread/model-thread";
+import { startModelThread, type ModelThread } from "../model-thread/node";
 
 import {
   QWEN_LIMITS,

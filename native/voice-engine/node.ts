@@ -3,10 +3,7 @@ import type * as Onnx from "onnxruntime-node";
 import { SAMPLE_RATE } from "@/constants";
 
 import { nodePath, type NodeFolders } from "../files/node";
-import {
-  startModelThread,
-  type ModelThread,
-} from "../model-thread/model-thread";
+import { startModelThread, type ModelThread } from "../model-thread/node";
 
 import { sileroDetector, type SileroInputs } from "./silero";
 import type { VoiceEngine } from "./types";
