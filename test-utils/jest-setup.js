@@ -9,7 +9,8 @@ const nodeRequire = process
   .getBuiltinModule("module")
   .createRequire(__filename);
 for (const name of [
-  "../node_modules/eld/src/entries/static.extrasmall.js",
+  "../node_modules/eld/src/languageDetector.js",
+  "../node_modules/eld/src/ngrams/extrasmall.js",
   "client-zip",
   ...["en-US", "es-ES", "fr-FR", "de-DE", "pt-PT", "it-IT"].map(
     (tag) => `n2words/${tag}`,

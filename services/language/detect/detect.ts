@@ -3,6 +3,8 @@ import type { eld } from "eld";
 import { INTERFACE_LANGUAGE_CODES, UNKNOWN_LANGUAGE } from "@/constants";
 import { baseLanguage } from "@/utils";
 
+import { unpackedNgrams } from "./ngram-table";
+
 /** A few words fit many languages. The app's own are likelier than their rarer neighbours by this much score. */
 const FAMILIAR_BONUS = 0.04;
 const FAMILIAR = new Set(INTERFACE_LANGUAGE_CODES.map(baseLanguage));
@@ -31,13 +33,14 @@ const REPLIES = Object.entries({
 
 let detector: typeof eld | undefined;
 
-// The package exports no entry for `require`, and its table is too big to load at launch.
-const loadDetector = () =>
-  (detector ??= (
-    require("@/node_modules/eld/src/entries/static.extrasmall.js") as {
-      eld: typeof eld;
-    }
-  ).eld);
+function loadDetector(): typeof eld {
+  // By path, because every entry that the package exports loads its own table.
+  const { instance, loadData } =
+    require("@/node_modules/eld/src/languageDetector.js").createEld();
+  const { buckets, ...about } = require("./ngrams.json");
+  loadData({ ...about, ngrams: unpackedNgrams(buckets) });
+  return instance;
+}
 
 const count = (text: string, pattern: RegExp) =>
   text.match(pattern)?.length ?? 0;
@@ -59,7 +62,7 @@ export function languageScores(text: string): Record<string, number> {
   const reply =
     otherWords <= 4 && REPLIES.find(({ pattern }) => pattern.test(words));
   if (reply) return reply.lang === UNKNOWN_LANGUAGE ? {} : { [reply.lang]: 1 };
-  return loadDetector().detect(words).getScores();
+  return (detector ??= loadDetector()).detect(words).getScores();
 }
 
 /** The language of a text, as ISO 639-1 or "und". `among` narrows it. */

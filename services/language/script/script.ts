@@ -2,20 +2,20 @@ import type * as OpenCC from "opencc-js";
 
 import { baseLanguage } from "@/utils";
 
+import { traditionalConverter } from "./traditional";
+
 /** The tables are large, so each is read when first needed. */
-function lazily(load: () => typeof OpenCC, options: OpenCC.ConverterOptions) {
-  let convert: ((text: string) => string) | undefined;
-  return (text: string) => (convert ??= load().Converter(options))(text);
+function lazily(make: () => OpenCC.ConverterFunction) {
+  let convert: OpenCC.ConverterFunction | undefined;
+  return (text: string) => (convert ??= make())(text);
 }
 
-const simplifying = () => require("opencc-js/t2cn");
+const simplifying = (from: string) =>
+  lazily(() => require("opencc-js/t2cn").Converter({ from, to: "cn" }));
 
-export const toSimplified = lazily(simplifying, { from: "tw", to: "cn" });
-const withoutTraditional = lazily(simplifying, { from: "t", to: "cn" });
-const toTraditional = lazily(() => require("opencc-js/cn2t"), {
-  from: "cn",
-  to: "tw",
-});
+export const toSimplified = simplifying("tw");
+const withoutTraditional = simplifying("t");
+const toTraditional = lazily(traditionalConverter);
 
 /** Chinese in the reader's script, which is Simplified for those who read neither; any other language unchanged. */
 export function inReadersScript(
