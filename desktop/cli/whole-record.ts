@@ -26,6 +26,7 @@ export async function reportJobs(
 ) {
   const record = await diary.records.require(id);
   if (record.status === "failed") return fail(`${name}: ${record.errorText}`);
+  if (record.errorText) warn(`${name}: ${record.errorText}`);
   for (const { kind, state, waitingFor, errorText } of await diary.queue.jobsOf(
     id,
   )) {

@@ -34,6 +34,7 @@ export interface DiaryRecord {
   /** Set by "Transcribe again as…". */
   forcedLang: string | null;
   status: RecordStatus;
+  /** Why it failed or, once it is ready, what could not be read. */
   errorText: string | null;
   placeLabel: string | null;
   lat: number | null;

@@ -26,6 +26,7 @@ const text = fc.oneof(
 const records = fc.array(
   fc.record({
     title: fc.option(text, { nil: undefined }),
+    errorText: fc.option(text),
     createdAt: fc
       .date({
         min: new Date("1990-01-01"),

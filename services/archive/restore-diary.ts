@@ -91,7 +91,7 @@ async function stageRecord(
       recordsTable.insert({
         ...record,
         status,
-        errorText: null,
+        errorText: status === "ready" ? record.errorText : null,
         deleted: true,
       }),
       ...RECORD_PARTS.flatMap(({ key, table }) =>

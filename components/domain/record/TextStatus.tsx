@@ -81,7 +81,8 @@ export function TextStatus({
     jobs.find(({ kind }) => kind === "read") ??
     jobs.find(({ kind }) => kind === "transcribe");
   const state = textStateOf(record, job, segments.length > 0);
-  if (!state) return null;
+  if (!state)
+    return record.errorText ? <Notice text={record.errorText} /> : null;
   if (state === "failed")
     return <FailureNotice recordId={record.id} text={record.errorText} />;
   const text = t(`record.state.${state}`);

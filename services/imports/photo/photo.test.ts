@@ -118,6 +118,22 @@ withModel("a scanned PDF gives its text, or a clear error", async () => {
 });
 
 withModel(
+  "a partly readable PDF names the pages that gave no text",
+  async () => {
+    const [typed, blot] = [latinAt(72, 700, "Typed"), await scanOf(" . ")];
+    const record = await importFile(
+      diary,
+      "a.pdf",
+      pdf([typed, blot, typed, "", blot, blot, blot]),
+    );
+    expect(record).toMatchObject({
+      status: "ready",
+      errorText: "Pages on which no text could be read: 2, 5–7",
+    });
+  },
+);
+
+withModel(
   "a photo and a scan wait for the photo model, and go on when it is there",
   async () => {
     const before = await openTestDiary();

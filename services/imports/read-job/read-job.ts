@@ -1,3 +1,4 @@
+import { i18n } from "@/localization";
 import type { DiaryRecord, RecordType } from "@/models";
 
 import type { RecordAudio } from "../../audio";
@@ -20,6 +21,7 @@ export interface ReadCursor {
   keepsTime: boolean;
   nextPart: number;
   tally: Tally;
+  unreadPages?: number[];
 }
 
 export const firstCursor = (keepsTime: boolean): ReadCursor => ({
@@ -37,6 +39,14 @@ const MEDIA_TYPES: RecordType[] = [
   "import_video",
   "watch_voice",
 ];
+
+/** "2, 5–7" */
+const asRanges = (pages: number[]) =>
+  pages
+    .map((page, at) => `${page - 1 === pages[at - 1] ? "–" : ", "}${page}`)
+    .join("")
+    .slice(2)
+    .replace(/(–\d+)+/g, "$1");
 
 export function createReadStep(deps: ReadDeps): JobStep<ReadCursor> {
   const { audio, files, lifecycle } = deps;
@@ -90,13 +100,15 @@ export function createReadStep(deps: ReadDeps): JobStep<ReadCursor> {
     }
     const { source } = open;
     const began = performance.now();
-    let { nextPart } = cursor;
+    let { nextPart, unreadPages = [] } = cursor;
     let [lines, needsModel]: [Line[], boolean] = [[], false];
     while (nextPart < source.partCount) {
       const part = await source.part(nextPart);
       needsModel = !part;
       if (!part) break;
       lines = lines.concat(part);
+      if (source.isUnread?.(nextPart))
+        unreadPages = [...unreadPages, nextPart + 1];
       nextPart++;
       if (lines.length >= LINES_IN_PART || performance.now() - began > STEP_MS)
         break;
@@ -118,7 +130,7 @@ export function createReadStep(deps: ReadDeps): JobStep<ReadCursor> {
     if (nextPart < source.partCount) {
       const rest = {
         writes,
-        cursor: { ...cursor, nextPart, tally },
+        cursor: { ...cursor, nextPart, tally, unreadPages },
         progress: nextPart / source.partCount,
       };
       return needsModel
@@ -126,6 +138,12 @@ export function createReadStep(deps: ReadDeps): JobStep<ReadCursor> {
         : { state: "more", ...rest };
     }
     if (!tally.lines) throw new UnreadableFile(source.whenEmpty ?? "noText");
+    if (unreadPages.length) {
+      const errorText = i18n.t("imports.unreadPages", {
+        pages: asRanges(unreadPages),
+      });
+      writes.push(recordsTable.update(record.id, { errorText }));
+    }
     return { state: "done", writes };
   }
 

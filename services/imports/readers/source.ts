@@ -33,6 +33,8 @@ export interface Source extends Facts {
   part(index: number): Promise<Line[] | null>;
   /** The cause to give when no part has text. */
   whenEmpty?: UnreadableFile["reason"];
+  /** Whether a part that has been read shows something, but gave no text. */
+  isUnread?(index: number): boolean;
   close?(): Promise<void>;
 }
 

@@ -76,11 +76,13 @@ export async function openPdf(
     pdf.numPages > 2 &&
     lengthOf(await textOfPage(await pdf.getPage(3))) > MOST_STAMP_CHARACTERS;
 
+  const unread = new Set<number>();
   const source: Source = {
     type: "document",
     madeAt: await parsing(() => madeAt(pdf)),
     partCount: pdf.numPages,
     close,
+    isUnread: (index) => unread.has(index),
     async part(index) {
       const number = index + 1;
       const { paragraphs, scans } = await parsing(() => readPage(pdf, number));
@@ -99,6 +101,9 @@ export async function openPdf(
       const { lines, add } = collectLines();
       for (const text of [...seen, ...own])
         add(text, { anchor: { kind: "page", number } });
+      const isBlank = paragraphs && !scans.length;
+      if (!lines.length && !isBlank && !(await isCover(number)))
+        unread.add(index);
       return lines;
     },
   };
