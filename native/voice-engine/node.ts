@@ -13,6 +13,8 @@ async function openSession(file: string) {
     require("onnxruntime-node") as typeof Onnx;
   const session = await InferenceSession.create(file, {
     intraOpNumThreads: 1,
+    // Node would optimize on the JavaScript thread, and this small model gains little from it.
+    graphOptimizationLevel: "disabled",
     logSeverityLevel: 3,
   });
   return {
