@@ -1,4 +1,4 @@
-import { QueryClient } from "@tanstack/react-query";
+import { QueryClient, type QueryFilters } from "@tanstack/react-query";
 import { create } from "zustand";
 
 import type { Settings } from "@/models";
@@ -52,10 +52,13 @@ async function refreshScreens() {
     const isStale = (topic: Followed) =>
       topics.has(topic) ||
       (topics.has("records") && topic.startsWith("record"));
-    await diaryQueries.invalidateQueries({
+    const stale: QueryFilters = {
       predicate: ({ meta }) =>
         (meta?.follows as Followed[] | undefined)?.some(isStale) ?? false,
-    });
+    };
+    // Invalidating alone would join a first load, which may have read before the change.
+    await diaryQueries.cancelQueries(stale);
+    await diaryQueries.invalidateQueries(stale);
     await new Promise((resolve) => setTimeout(resolve, REFRESH_GAP_MS));
   }
   refreshing = false;
