@@ -168,6 +168,39 @@ test("acceptance check 12: without the model a record waits, also over a reload,
   await page.getByText(line.text).last().waitFor();
 }, 600_000);
 
+test("a killed recording that is opened before its recovery ends shows its audio and its state", async () => {
+  let slowDisk;
+  const app = await openApp({
+    device: ({ database }) => ({
+      database: {
+        ...database,
+        async query(sql, params) {
+          if (sql.includes("audioPath IS NULL")) await slowDisk?.promise;
+          return database.query(sql, params);
+        },
+      },
+    }),
+  });
+  const { page } = app;
+  await button(page, "Record").click();
+  await recorded(page, 2);
+  page.on("dialog", (dialog) => dialog.accept());
+  slowDisk = Promise.withResolvers();
+  await page.goto("/");
+
+  await button(page, /Voice note/).click();
+  await page.waitForURL(/\/record/);
+  slowDisk.resolve();
+  expect(page.url()).toMatch(/\/record\/./);
+  await page
+    .getByText("Transcription starts after the model downloads")
+    .filter({ visible: true })
+    .waitFor();
+  await button(page, "Play").click();
+  await button(page, "Pause").waitFor();
+  expect(app.errors).toEqual([]);
+});
+
 test("a denied microphone is explained, and leaves no record", async () => {
   const app = await openApp({ microphone: "denied" });
   await button(app.page, "Record").click();

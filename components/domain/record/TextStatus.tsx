@@ -17,6 +17,7 @@ import {
 import { useAction, useDiary, useFormat } from "@/hooks";
 import type { Job } from "@/models";
 import { textStateOf, timeLeftMs, type RecordView } from "@/services/timeline";
+import { useRecorder } from "@/stores/recorder/recorder";
 import { space } from "@/theme";
 
 import { NeedsDownload } from "../models/NeedsDownload";
@@ -77,6 +78,7 @@ export function TextStatus({
   view: RecordView;
 }) {
   const { t } = useTranslation();
+  const isLive = useRecorder(({ recordId }) => recordId === record.id);
   const job =
     jobs.find(({ kind }) => kind === "read") ??
     jobs.find(({ kind }) => kind === "transcribe");
@@ -90,11 +92,13 @@ export function TextStatus({
     case "recording":
       return (
         <Notice tone="accent" icon={Mic} text={text}>
-          <Button
-            small
-            label={t("record.openRecorder")}
-            onPress={() => router.push("/recorder")}
-          />
+          {isLive && (
+            <Button
+              small
+              label={t("record.openRecorder")}
+              onPress={() => router.push("/recorder")}
+            />
+          )}
         </Notice>
       );
     case "needsSpeechModel":
