@@ -9,16 +9,24 @@ import { diaryQueries, launchDiary } from "./diary";
 
 jest.mock("@/native/open-device", () => ({ openDevice: jest.fn() }));
 
-test("a screen shows a change that came while it was first loading", async () => {
+let diary;
+beforeAll(async () => {
   openDevice.mockResolvedValue(
     createNodeDevice({ home: temporaryFolder(), models: temporaryFolder() }),
   );
-  const diary = await launchDiary();
+  diary = await launchDiary();
+});
+afterEach(() => diaryQueries.clear());
+afterAll(() => diary.close());
+
+/** A screen whose name changes after its next load has read it. */
+function overtakenScreen(initialData) {
   let name = "Before";
   let loads = 0;
   const screen = new QueryObserver(diaryQueries, {
     queryKey: ["name"],
     meta: { follows: ["people"] },
+    initialData,
     async queryFn() {
       const read = name;
       if (!loads++) {
@@ -32,11 +40,20 @@ test("a screen shows a change that came while it was first loading", async () =>
       return read;
     },
   });
-  const leave = screen.subscribe(() => {});
+  return { screen, leave: screen.subscribe(() => {}) };
+}
+
+test("a screen shows a change that came while it was first loading", async () => {
+  const { screen, leave } = overtakenScreen();
   await until(() => screen.getCurrentResult().isSuccess);
   const { data } = screen.getCurrentResult();
   leave();
-  diaryQueries.clear();
-  await diary.close();
+  expect(data).toBe("After");
+});
+
+test("a screen that waits for a reload gets a change that came during it", async () => {
+  const { screen, leave } = overtakenScreen("Before");
+  const { data } = await screen.refetch();
+  leave();
   expect(data).toBe("After");
 });

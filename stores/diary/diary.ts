@@ -57,7 +57,8 @@ async function refreshScreens() {
         (meta?.follows as Followed[] | undefined)?.some(isStale) ?? false,
     };
     // Invalidating alone would join a first load, which may have read before the change.
-    await diaryQueries.cancelQueries(stale);
+    // Silent and in one tick, so that whoever awaits a cancelled load gets its replacement.
+    void diaryQueries.cancelQueries(stale, { silent: true });
     await diaryQueries.invalidateQueries(stale);
     await new Promise((resolve) => setTimeout(resolve, REFRESH_GAP_MS));
   }
