@@ -9,5 +9,9 @@ export const useRecorder = create<
   RecorderState & { sheet: RecorderSheetName | null }
 >(() => ({ ...IDLE, sheet: null }));
 
+/** A record's status cannot tell: a killed one also says "recording", until it is recovered. */
+export const useIsLive = (id: string) =>
+  useRecorder(({ recordId }) => recordId === id);
+
 export const showRecorderSheet = (sheet: RecorderSheetName | null) =>
   useRecorder.setState({ sheet });

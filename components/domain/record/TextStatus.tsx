@@ -17,7 +17,7 @@ import {
 import { useAction, useDiary, useFormat } from "@/hooks";
 import type { Job } from "@/models";
 import { textStateOf, timeLeftMs, type RecordView } from "@/services/timeline";
-import { useRecorder } from "@/stores/recorder/recorder";
+import { useIsLive } from "@/stores/recorder/recorder";
 import { space } from "@/theme";
 
 import { NeedsDownload } from "../models/NeedsDownload";
@@ -78,7 +78,7 @@ export function TextStatus({
   view: RecordView;
 }) {
   const { t } = useTranslation();
-  const isLive = useRecorder(({ recordId }) => recordId === record.id);
+  const isLive = useIsLive(record.id);
   const job =
     jobs.find(({ kind }) => kind === "read") ??
     jobs.find(({ kind }) => kind === "transcribe");

@@ -7,7 +7,7 @@ import { Hairline, Icon, ProgressBar, Text } from "@/components/ui";
 import { useFormat } from "@/hooks";
 import { useDeleteRecord } from "@/hooks/use-delete-record/useDeleteRecord";
 import { textStateOf, type TimelineEntry } from "@/services/timeline";
-import { useRecorder } from "@/stores/recorder/recorder";
+import { useIsLive } from "@/stores/recorder/recorder";
 import { corner, space, themedStyles } from "@/theme";
 import { formatDuration } from "@/utils";
 
@@ -30,8 +30,7 @@ export function EntryRow({ entry, first, last }: Props) {
     entry.jobKind && { kind: entry.jobKind, waitingFor: entry.waitingFor },
     entry.firstWords !== null,
   );
-  // A killed recording's row also says "recording", until it is recovered.
-  const isLive = useRecorder(({ recordId }) => recordId === entry.id);
+  const isLive = useIsLive(entry.id);
   const stateText =
     state === "failed"
       ? (entry.errorText ?? t("common.failed"))
