@@ -7,12 +7,12 @@ const LAYERS = [
   ["bench", "e2e", "test-utils"],
   ["desktop"],
   ["app"],
-  ["components"],
-  ["hooks"],
-  ["stores"],
-  ["services"],
-  ["native"],
-  ["models", "theme", "localization", "constants", "utils"],
+  ["src/components"],
+  ["src/hooks"],
+  ["src/stores"],
+  ["src/services"],
+  ["src/native"],
+  ["src/models", "src/theme", "src/localization", "src/constants", "src/utils"],
 ];
 
 const TESTS = ["**/*.test.{ts,tsx}", "**/*.e2e.ts"];
@@ -21,7 +21,7 @@ const ON_PHONE = LAYERS.slice(2)
   .map((folder) => `${folder}/**/*.{ts,tsx}`);
 const OFF_PHONE = [
   ...TESTS,
-  "native/**/{node,node-*,browser,browser-*}.ts",
+  "src/native/**/{node,node-*,browser,browser-*}.ts",
   "**/*.web.{ts,tsx}",
 ];
 
@@ -135,7 +135,7 @@ module.exports = defineConfig([
   },
   {
     files: [...ON_PHONE, "desktop/**/*.ts"],
-    ignores: [...TESTS, "native/{http,bridge}/**"],
+    ignores: [...TESTS, "src/native/{http,bridge}/**"],
     rules: { "no-restricted-globals": ["error", ...NETWORK_GLOBALS] },
   },
   {
@@ -153,7 +153,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["native/http/**"],
+    files: ["src/native/http/**"],
     ignores: OFF_PHONE,
     rules: {
       "no-restricted-globals": ["error", ...HERMES_GLOBALS],
@@ -161,7 +161,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["services/**/*.ts"],
+    files: ["src/services/**/*.ts"],
     ignores: TESTS,
     rules: banImports(NODE_IMPORTS, DEVICE_IMPORTS),
   },

@@ -2,7 +2,7 @@ module.exports = {
   testEnvironment: "node",
   testMatch: ["**/*.test.ts", "**/*.e2e.ts"],
   modulePathIgnorePatterns: ["<rootDir>/(dist|.cache|ios|android)/"],
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  moduleNameMapper: { "^@/(.*)$": ["<rootDir>/src/$1", "<rootDir>/$1"] },
   transform: {
     "\\.tsx?$": [
       "@swc/jest",

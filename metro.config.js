@@ -16,7 +16,7 @@ config.resolver.blockList = [
   ownFile(
     String.raw`(\.cache|\.git|dist|desktop|e2e|bench|scripts|test-utils)[\\/]`,
   ),
-  ownFile(String.raw`native[\\/](.*[\\/])?node(-[\w-]+)?\.ts$`),
+  ownFile(String.raw`src[\\/]native[\\/](.*[\\/])?node(-[\w-]+)?\.ts$`),
   ownFile(String.raw`(?!node_modules).*\.test\.tsx?$`),
 ];
 

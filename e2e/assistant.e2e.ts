@@ -1,4 +1,4 @@
-import { storeRecord } from "@/test-utils/test-diary/test-diary";
+import { storeRecord } from "@/test-utils/test-diary";
 import { testModels } from "@/test-utils/test-models/test-models";
 import {
   joinClips,
@@ -31,7 +31,7 @@ async function seed(diary) {
     { title: "Sunday lunch" },
   );
   await giveAudio(diary, stored.record.id, 15);
-  await diary.meaning.ofSegments(stored.segments);
+  await diary.embeddings.ofSegments(stored.segments);
   return stored;
 }
 

@@ -2,10 +2,7 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import path from "node:path";
 
-import {
-  storeRecord,
-  temporaryFolder,
-} from "@/test-utils/test-diary/test-diary";
+import { storeRecord, temporaryFolder } from "@/test-utils/test-diary";
 
 import { openApp } from "./harness";
 import { launchChromium } from "./harness/chromium";

@@ -3,8 +3,8 @@ import {
   reroutedTo,
   startLocalServer,
   stopLocalServers,
-} from "@/test-utils/local-server/local-server";
-import { storeRecord } from "@/test-utils/test-diary/test-diary";
+} from "@/test-utils/local-server";
+import { storeRecord } from "@/test-utils/test-diary";
 
 import { openApp } from "./harness";
 import { visit } from "./sample-diary/layout-faults";

@@ -1,4 +1,4 @@
-import { storeRecord } from "@/test-utils/test-diary/test-diary";
+import { storeRecord } from "@/test-utils/test-diary";
 import { testModels } from "@/test-utils/test-models/test-models";
 import {
   joinClips,

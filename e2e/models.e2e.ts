@@ -4,9 +4,9 @@ import {
   startLocalServer,
   stopLocalServers,
   type Reply,
-} from "@/test-utils/local-server/local-server";
+} from "@/test-utils/local-server";
 import { testModels } from "@/test-utils/test-models/test-models";
-import { until } from "@/test-utils/until/until";
+import { until } from "@/test-utils/until";
 
 import { openApp } from "./harness";
 

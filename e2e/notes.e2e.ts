@@ -1,5 +1,5 @@
 import { DAY, storeDay } from "@/test-utils/everyday/day";
-import { storeRecord } from "@/test-utils/test-diary/test-diary";
+import { storeRecord } from "@/test-utils/test-diary";
 
 import { openApp } from "./harness";
 

@@ -1,6 +1,6 @@
 import fs from "node:fs";
 
-import { storeRecord } from "@/test-utils/test-diary/test-diary";
+import { storeRecord } from "@/test-utils/test-diary";
 
 import { openApp } from "./harness";
 

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 
-import { storeRecord } from "@/test-utils/test-diary/test-diary";
+import { storeRecord } from "@/test-utils/test-diary";
 
 import { openApp } from "./harness";
 import { visit } from "./sample-diary/layout-faults";

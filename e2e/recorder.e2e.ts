@@ -1,8 +1,8 @@
 import fs from "node:fs";
 import path from "node:path";
 
-import { RECEIPT_FILE } from "@/services/model-library/shelf/shelf";
-import { tone } from "@/test-utils/scripted-microphone/scripted-microphone";
+import { RECEIPT_FILE } from "@/services/ai/models/installed";
+import { tone } from "@/test-utils/scripted-microphone";
 import { testModels } from "@/test-utils/test-models/test-models";
 import {
   joinClips,

@@ -1,4 +1,4 @@
-import { storeRecord } from "@/test-utils/test-diary/test-diary";
+import { storeRecord } from "@/test-utils/test-diary";
 
 import { openApp } from "./harness";
 import { layoutFaults } from "./sample-diary/layout-faults";

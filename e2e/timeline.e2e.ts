@@ -1,8 +1,8 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 
-import { speakersTable } from "@/services/store";
-import { storeRecord } from "@/test-utils/test-diary/test-diary";
+import { speakersTable } from "@/services/database";
+import { storeRecord } from "@/test-utils/test-diary";
 
 import { openApp } from "./harness";
 import { giveAudio } from "./sample-diary/sample-diary";

@@ -9,7 +9,7 @@ import { AndroidConfig } from "expo/config-plugins";
 import { expo } from "@/app.json";
 import { INTERFACE_LANGUAGE_CODES } from "@/constants";
 import { SHIPPED_PACKAGES } from "@/scripts/shipped-packages";
-import { temporaryFolder } from "@/test-utils/test-diary/test-diary";
+import { temporaryFolder } from "@/test-utils/test-diary";
 
 const ROOT = path.join(__dirname, "..");
 const ANDROID = "android/app/src/main";
@@ -23,7 +23,7 @@ beforeAll(async () => {
     "app.json",
     "package.json",
     "assets/images",
-    "localization",
+    "src/localization",
     "modules",
     "plugins",
     "targets",

@@ -18,7 +18,7 @@ const PACKAGE = "app.voicediary.companions";
 /** Each language with its texts for native code, under keys such as "launch.record". */
 function nativeTexts(groups) {
   return fs
-    .globSync("localization/*/watch.json", { cwd: ROOT })
+    .globSync("src/localization/*/watch.json", { cwd: ROOT })
     .sort()
     .map((file) => {
       const all = require(path.join(ROOT, file));
@@ -40,7 +40,7 @@ const watchPermissionTexts = ({ locales }) =>
       NSMicrophoneUsageDescription: require(path.join(ROOT, file)).ios
         .NSMicrophoneUsageDescription,
       NSHealthUpdateUsageDescription: require(
-        path.join(ROOT, "localization", language, "watch.json"),
+        path.join(ROOT, "src/localization", language, "watch.json"),
       ).workout.body,
     }),
   ]);

@@ -10,12 +10,12 @@ const NEEDED = [
   "node_modules/@siteed/sherpa-onnx.rn/",
   "node_modules/@siteed/audio-studio/",
   "node_modules/llama.rn/",
-  "native/photo-engine/phone.ts",
+  "src/native/photo-engine/phone.ts",
   "node_modules/expo-sqlite/",
-  "native/open-device.ts",
+  "src/native/open-device.ts",
 ];
 const BARRED = [
-  /^(desktop|e2e|bench|scripts|test-utils|native\/bridge)\//,
+  /^(desktop|e2e|bench|scripts|test-utils|src\/native\/bridge)\//,
   /^(?!node_modules).*(\.(test|web)\.tsx?|\/(node|browser)(-[\w-]+)?\.ts)$/,
   /^node_modules\/(sherpa-onnx-node|node-llama-cpp|onnxruntime-node|sharp|fast-check)\//,
 ];

@@ -5,13 +5,10 @@ import path from "node:path";
 import { zipSync } from "fflate";
 
 import { version } from "@/package.json";
-import { filesUnder } from "@/services/archive/folder-files";
-import {
-  diaryContents,
-  exportedBytes,
-} from "@/test-utils/diary-contents/diary-contents";
-import { createScriptedMicrophone } from "@/test-utils/scripted-microphone/scripted-microphone";
-import { cleanUp, openTestDiary } from "@/test-utils/test-diary/test-diary";
+import { filesUnder } from "@/services/backup/folder-files";
+import { diaryContents, exportedBytes } from "@/test-utils/diary-contents";
+import { createScriptedMicrophone } from "@/test-utils/scripted-microphone";
+import { cleanUp, openTestDiary } from "@/test-utils/test-diary";
 import { testModels } from "@/test-utils/test-models/test-models";
 import {
   joinClips,

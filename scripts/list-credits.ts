@@ -10,6 +10,6 @@ const byLicence: Record<string, string[]> = {};
 for (const name of SHIPPED_PACKAGES)
   (byLicence[manifestOf(`node_modules/${name}`).license] ??= []).push(name);
 writeFileSync(
-  "constants/credits/libraries.json",
+  "src/constants/credits/libraries.json",
   `${JSON.stringify(byLicence, null, 2)}\n`,
 );

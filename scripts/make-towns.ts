@@ -21,6 +21,6 @@ const joined = Object.entries(bands).map(([band, towns]) => [
   towns.join(";"),
 ]);
 writeFileSync(
-  "services/places/towns/towns.json",
+  "src/services/recording/places/towns/towns.json",
   `${JSON.stringify(Object.fromEntries(joined), null, 2)}\n`,
 );

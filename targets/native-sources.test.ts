@@ -59,7 +59,7 @@ test("the watch, the widgets and the shortcuts use exactly the texts that exist 
 
 test("the Siri intent and the Android shortcut leave the note that the app looks for", () => {
   const [, note] = /REQUEST = "(\w+)"/.exec(
-    read("native/record-request/record-request.ts"),
+    read("src/native/record-request/record-request.ts"),
   );
   expect(read("targets/widget/_shared/RecordIntent.swift")).toContain(
     `"${note}"`,

@@ -4,7 +4,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { setTimeout as delay } from "node:timers/promises";
 
-import { temporaryFolder } from "@/test-utils/test-diary/test-diary";
+import { temporaryFolder } from "@/test-utils/test-diary";
 import { testModels } from "@/test-utils/test-models/test-models";
 import {
   joinClips,

@@ -7,7 +7,7 @@ import { WebSocket } from "ws";
 
 import { connectBridge } from "@/native/bridge/browser";
 import { createNodeDevice } from "@/native/node-device";
-import { temporaryFolder } from "@/test-utils/test-diary/test-diary";
+import { temporaryFolder } from "@/test-utils/test-diary";
 
 import { builtPages, startServer } from "./server";
 

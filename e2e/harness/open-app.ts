@@ -8,10 +8,7 @@ import type { Settings } from "@/models";
 import type { Device } from "@/native";
 import { createNodeDevice } from "@/native/node-device";
 import type { Diary } from "@/services";
-import {
-  openTestDiary,
-  temporaryFolder,
-} from "@/test-utils/test-diary/test-diary";
+import { openTestDiary, temporaryFolder } from "@/test-utils/test-diary";
 
 import { launchChromium } from "./chromium";
 import { devPages } from "./dev-pages";

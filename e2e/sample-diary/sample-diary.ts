@@ -3,11 +3,11 @@ import sharp from "sharp";
 import { SAMPLE_RATE } from "@/constants";
 import type { NoteKind, Segment } from "@/models";
 import type { Diary } from "@/services";
-import { queueJobs, recordFolder } from "@/services/core";
-import { notesTable } from "@/services/notes/tables/tables";
-import { gapsTable, markersTable, speakersTable } from "@/services/store";
-import { wordsTable } from "@/services/words/table/table";
-import { storeRecord } from "@/test-utils/test-diary/test-diary";
+import { queueJobs, recordFolder } from "@/services/pipeline";
+import { notesTable } from "@/services/summaries/notes/tables";
+import { gapsTable, markersTable, speakersTable } from "@/services/database";
+import { wordsTable } from "@/services/extras/words/table";
+import { storeRecord } from "@/test-utils/test-diary";
 
 /** Gives a record a hum that swells like speech. Nothing is queued, so the file stays as it is. */
 export async function giveAudio(

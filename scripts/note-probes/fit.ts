@@ -2,7 +2,7 @@
 import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
-import { cleanUp, openTestDiary } from "@/test-utils/test-diary/test-diary";
+import { cleanUp, openTestDiary } from "@/test-utils/test-diary";
 import { testModels } from "@/test-utils/test-models/test-models";
 import { dot } from "@/utils";
 
@@ -41,8 +41,8 @@ function fit(vectors: Float32Array[], truths: boolean[]): number[] {
 
 async function main() {
   const examples = readExamples();
-  const { meaning } = await openTestDiary(await testModels("minilm"));
-  const vectors = (await meaning.embed(examples.map(({ text }) => text)))!;
+  const { embeddings } = await openTestDiary(await testModels("minilm"));
+  const vectors = (await embeddings.embed(examples.map(({ text }) => text)))!;
   const probes = ["todo", "decision", "chatter", "work"].map((label) => {
     const takesPart = (_: unknown, at: number) =>
       label !== "work" || examples[at].labels.length > 1;
@@ -52,7 +52,7 @@ async function main() {
     return [label, fit(vectors.filter(takesPart), truths)];
   });
   writeFileSync(
-    "services/notes/probes/weights.json",
+    "src/services/summaries/notes/probes/weights.json",
     JSON.stringify(Object.fromEntries(probes)),
   );
   await cleanUp();

@@ -6,7 +6,7 @@ const { stampOf } = require("./stamp");
 
 const WEB_BUILD = path.join(ROOT, "dist/web");
 const SOURCES = [
-  "{app,assets,components,constants,hooks,localization,models,modules,native,public,services,stores,theme,utils}/**/*.*",
+  "{app,assets,modules,public,src}/**/*.*",
   "{app.*,*.config.js,index.*,package.json}",
 ];
 

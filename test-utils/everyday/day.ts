@@ -1,6 +1,6 @@
 import type { Diary } from "@/services";
 
-import { takeNotes } from "../meetings/meetings";
+import { takeNotes } from "../meetings";
 
 export const DAY = "2024-03-05";
 

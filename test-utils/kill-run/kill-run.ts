@@ -8,11 +8,11 @@ import { buildSync } from "esbuild";
 import fc from "fast-check";
 
 import { SAMPLE_RATE } from "@/constants";
-import { joinedFile } from "@/services/audio";
+import { joinedFile } from "@/services/recording/audio";
 import { bytesOf, samplesToMs } from "@/utils";
 
-import { numbered } from "../scripted-microphone/scripted-microphone";
-import { temporaryFolder } from "../test-diary/test-diary";
+import { numbered } from "../scripted-microphone";
+import { temporaryFolder } from "../test-diary";
 
 import { openRecorder } from "./open-recorder";
 import type { Plan } from "./victim";

@@ -5,11 +5,11 @@ import { createNodeDatabase } from "@/native/database/node";
 import { createNodeFiles } from "@/native/files/node";
 import { createNodeNotifier } from "@/native/notifier/node";
 import { createNodeSystem } from "@/native/system/node";
-import { createRecordAudio } from "@/services/audio";
-import { openCore } from "@/services/core";
-import { createRecorder } from "@/services/recorder";
+import { createRecordAudio } from "@/services/recording/audio";
+import { openCore } from "@/services/pipeline";
+import { createRecorder } from "@/services/recording/recorder";
 
-import { createScriptedMicrophone } from "../scripted-microphone/scripted-microphone";
+import { createScriptedMicrophone } from "../scripted-microphone";
 
 /** The diary's recording half alone, which opens quickly enough to be killed a thousand times. */
 export async function openRecorder(

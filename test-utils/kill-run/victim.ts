@@ -4,7 +4,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { SAMPLE_RATE } from "@/constants";
 import type { Device } from "@/native";
 
-import { numbered } from "../scripted-microphone/scripted-microphone";
+import { numbered } from "../scripted-microphone";
 
 import { openRecorder } from "./open-recorder";
 

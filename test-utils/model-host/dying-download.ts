@@ -1,6 +1,6 @@
 import { createNodeDevice } from "@/native/node-device";
-import { openCore } from "@/services/core";
-import { createModelLibrary } from "@/services/model-library";
+import { openCore } from "@/services/pipeline";
+import { createModelLibrary } from "@/services/ai/models";
 import { createNetwork } from "@/services/network";
 
 import { MADE_UP_CATALOGUE } from "./model-host";

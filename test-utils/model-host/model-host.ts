@@ -3,9 +3,9 @@ import { createHash } from "node:crypto";
 import {
   hosted,
   type CatalogueModel,
-} from "@/services/model-library/catalogue/catalogue-model";
+} from "@/services/ai/models/catalogue/catalogue-model";
 
-import { startLocalServer, type Reply } from "../local-server/local-server";
+import { startLocalServer, type Reply } from "../local-server";
 
 const sha256 = (content: Uint8Array) =>
   createHash("sha256").update(content).digest("hex");

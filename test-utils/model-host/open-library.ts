@@ -1,8 +1,8 @@
 import type { Connection, Device } from "@/native";
 import type { NodeFolders } from "@/native/files/node";
 
-import { reroutedTo } from "../local-server/local-server";
-import { openTestDiary } from "../test-diary/test-diary";
+import { reroutedTo } from "../local-server";
+import { openTestDiary } from "../test-diary";
 
 import { MADE_UP_CATALOGUE, startModelHost } from "./model-host";
 

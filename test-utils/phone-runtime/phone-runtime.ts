@@ -5,7 +5,7 @@ import vm from "node:vm";
 
 import { build, type Plugin } from "esbuild";
 
-import { temporaryFolder } from "../test-diary/test-diary";
+import { temporaryFolder } from "../test-diary";
 
 const PACKAGES = path.join(__dirname, "../../node_modules");
 

@@ -3,7 +3,7 @@ import {
   tokenTypes,
   type AddedTokens,
   type TransformerConfig,
-} from "@/services/model-library/gguf/gguf";
+} from "@/services/ai/models/gguf/gguf";
 import {
   f32,
   flag,
@@ -11,15 +11,15 @@ import {
   text,
   textList,
   u32,
-} from "@/services/model-library/gguf/gguf-values";
+} from "@/services/ai/models/gguf/gguf-values";
 import {
   readJson,
   type Preparation,
-} from "@/services/model-library/preparation/preparation";
+} from "@/services/ai/models/preparation/preparation";
 import {
   openTensors,
   type Tensor,
-} from "@/services/model-library/preparation/safetensors";
+} from "@/services/ai/models/preparation/safetensors";
 
 interface Config extends TransformerConfig {
   num_key_value_heads: number;

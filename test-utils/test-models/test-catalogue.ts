@@ -1,12 +1,12 @@
 import {
   CATALOGUE,
   WHISPER_SMALL_MODEL,
-} from "@/services/model-library/catalogue/catalogue";
+} from "@/services/ai/models/catalogue/catalogue";
 import {
   hosted,
   pins,
   type CatalogueModel,
-} from "@/services/model-library/catalogue/catalogue-model";
+} from "@/services/ai/models/catalogue/catalogue-model";
 
 import { prepareLlama } from "./llama-layout";
 

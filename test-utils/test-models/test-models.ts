@@ -7,15 +7,12 @@ import { lock } from "proper-lockfile";
 
 import type { ModelJob } from "@/models";
 import { createNodeFiles } from "@/native/files/node";
-import { loadedFiles } from "@/services/model-library/catalogue/catalogue-model";
-import {
-  RECEIPT_FILE,
-  type Receipt,
-} from "@/services/model-library/shelf/shelf";
+import { loadedFiles } from "@/services/ai/models/catalogue/catalogue-model";
+import { RECEIPT_FILE, type Receipt } from "@/services/ai/models/installed";
 
 import { serveFile } from "../model-host/model-host";
-import { sharedFile } from "../shared-data/shared-data";
-import { openTestDiary, temporaryFolder } from "../test-diary/test-diary";
+import { sharedFile } from "../shared-data";
+import { openTestDiary, temporaryFolder } from "../test-diary";
 
 import { TEST_CATALOGUE } from "./test-catalogue";
 

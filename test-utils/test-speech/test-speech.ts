@@ -5,14 +5,14 @@ import path from "node:path";
 import { SAMPLE_RATE } from "@/constants";
 import type { DiaryRecord, Segment } from "@/models";
 import type { Diary } from "@/services";
-import { joinSamples } from "@/services/speech/signal/signal";
-import { recordsTable } from "@/services/store";
+import { joinSamples } from "@/services/ai/speech/signal";
+import { recordsTable } from "@/services/database";
 import { asInt16, bytesOf, msToSamples, samplesToMs } from "@/utils";
-import { concatBytes } from "@/utils/concat-bytes/concat-bytes";
-import { wavHeader } from "@/utils/wav/wav";
+import { concatBytes } from "@/utils/concat-bytes";
+import { wavHeader } from "@/utils/wav";
 
-import { sharedFile } from "../shared-data/shared-data";
-import { temporaryFolder } from "../test-diary/test-diary";
+import { sharedFile } from "../shared-data";
+import { temporaryFolder } from "../test-diary";
 
 export interface Clip {
   name: string;

@@ -1,4 +1,4 @@
-import { toSimplified } from "@/services/language";
+import { toSimplified } from "@/services/text";
 
 const SCORED_BY_CHARACTER = ["zh", "ja", "ko"];
 

@@ -7,8 +7,8 @@ import type { InterfaceLanguage } from "@/constants";
 import { JOB_KINDS, type JobKind } from "@/models";
 import { nodePath } from "@/native/files/node";
 import type { Diary } from "@/services";
-import { SCRATCH_FOLDER } from "@/services/core";
-import { recordsTable } from "@/services/store";
+import { SCRATCH_FOLDER } from "@/services/pipeline";
+import { recordsTable } from "@/services/database";
 import { messageOf } from "@/utils";
 
 import { computerFolders } from "../../home/folders";

@@ -1,3 +1,0 @@
-export * from "./audio/audio";
-export * from "./languages/languages";
-export * from "./memory/memory";

@@ -1,2 +1,0 @@
-export * from "./assistant";
-export { chatQuotesTable, chatTurnsTable, quotesOf } from "./history/history";

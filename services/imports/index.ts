@@ -1,3 +1,0 @@
-export * from "./imports";
-export * from "./photo/photo-ai";
-export type { Arrival } from "./arrivals/arrivals";

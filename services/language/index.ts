@@ -1,3 +1,0 @@
-export * from "./detect/detect";
-export * from "./script/script";
-export * from "./sentences/sentences";

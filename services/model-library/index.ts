@@ -1,2 +1,0 @@
-export * from "./model-library";
-export * from "./status/status";

@@ -1,3 +1,0 @@
-export * from "./notes-ai";
-export * from "./notes";
-export * from "./tables/tables";

@@ -1,2 +1,0 @@
-export * from "./recorder";
-export { IDLE, type RecorderState } from "./states/states";

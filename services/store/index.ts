@@ -1,3 +1,0 @@
-export * from "./migrations/migrations";
-export * from "./table/table";
-export * from "./tables/tables";

@@ -1,3 +1,0 @@
-export * from "./translation-ai";
-export * from "./translation";
-export * from "./lines/lines";

@@ -1,2 +1,0 @@
-export * from "./table/table";
-export * from "./word-book";

@@ -1,0 +1,89 @@
+import { router } from "expo-router";
+import File from "lucide-react-native/icons/file";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { useTranslation } from "react-i18next";
+
+import { RECORD_ICONS } from "@/components/shared";
+import { Row, Spinner } from "@/components/ui";
+import { useDiaryQuery, useFormat } from "@/hooks";
+import type { Diary } from "@/services";
+import type { Arrival } from "@/services/imports";
+import { textStateOf } from "@/services/library/timeline";
+
+async function load({ records, queue }: Diary, id: string) {
+  const [record, jobs] = await Promise.all([records.get(id), queue.jobsOf(id)]);
+  const job = jobs.find(({ kind }) => kind === "read" || kind === "transcribe");
+  return record && { record, job };
+}
+
+/** What became of one picked or shared item. */
+export function ArrivalRow({ arrival }: { arrival: Arrival }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { recordId = "", isRepeat, errorText } = arrival;
+  const { data } = useDiaryQuery(
+    ["arrival", recordId],
+    [`record:${recordId}`],
+    (diary) => load(diary, recordId),
+    {
+      enabled: !!recordId,
+    },
+  );
+  const name = arrival.name ?? t("imports.textLabel");
+
+  if (errorText)
+    return (
+      <Row
+        icon={TriangleAlert}
+        tone="danger"
+        title={name}
+        subtitle={errorText}
+      />
+    );
+  if (data === null)
+    return <Row icon={File} title={name} subtitle={t("diary.noSuchRecord")} />;
+  if (!data)
+    return (
+      <Row
+        icon={File}
+        title={name}
+        subtitle={t("imports.copying")}
+        mark={<Spinner />}
+      />
+    );
+
+  const { record, job } = data;
+  const title = record.titleIsDefault ? name : record.title;
+  const open = () => router.push(`/record/${record.id}`);
+  const state = textStateOf(record, job, true);
+  if (state === "failed")
+    return (
+      <Row
+        icon={TriangleAlert}
+        tone="danger"
+        title={title}
+        subtitle={record.errorText ?? t("common.failed")}
+        onPress={open}
+      />
+    );
+
+  // An import is filed under the day it was made, which the user would otherwise have to guess.
+  const status = state
+    ? t(`record.state.${state}`)
+    : t(isRepeat ? "imports.repeat" : "imports.ready");
+  return (
+    <Row
+      icon={RECORD_ICONS[record.type]}
+      title={title}
+      subtitle={[
+        state && isRepeat && t("imports.repeat"),
+        status,
+        format.day(record.dayKey),
+      ]
+        .filter(Boolean)
+        .join(" · ")}
+      mark={job?.state === "pending" ? <Spinner /> : undefined}
+      onPress={open}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { Card, Text } from "@/components/ui";
+import { useModelLibrary } from "@/hooks/useModelLibrary";
+import type { ModelFamily, ModelJob } from "@/models";
+
+import { DownloadControls } from "./DownloadControls";
+
+interface Props {
+  job: ModelJob;
+  family?: ModelFamily;
+  /** What cannot be done without it. */
+  reason: string;
+}
+
+/** Offers the download of a missing model, and shows nothing once one is there. */
+export function NeedsDownload({ job, family, reason }: Props) {
+  const { data } = useModelLibrary();
+  const options = data?.models.filter(
+    (model) =>
+      model.job === job && (!family || model.family === family) && model.fits,
+  );
+  if (!options || options.some(({ state }) => state === "ready")) return null;
+  const model =
+    options.find(({ state }) => state === "downloading") ??
+    options.find(
+      ({ stage, replacedBy }) => stage !== "absent" && !replacedBy,
+    ) ??
+    options.find(({ replacedBy }) => !replacedBy) ??
+    options.at(-1);
+  return (
+    <Card>
+      <Text variant="detail">{reason}</Text>
+      {model && <DownloadControls model={model} />}
+    </Card>
+  );
+}

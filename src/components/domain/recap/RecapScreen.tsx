@@ -1,0 +1,128 @@
+import { useLocalSearchParams } from "expo-router";
+import CalendarX from "lucide-react-native/icons/calendar-x";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import Sparkles from "lucide-react-native/icons/sparkles";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { EmptyState, Loaded, Screen } from "@/components/shared";
+import { Button, IconButton, Notice, Text } from "@/components/ui";
+import { useAction, useDiary, useDiaryQuery, useFormat } from "@/hooks";
+import { RECAP_SECTIONS } from "@/models";
+import { isDayKey } from "@/services/summaries/recap";
+import { space } from "@/theme";
+
+import { BodyCard } from "../health/BodyCard";
+import { WeatherCard } from "../online/WeatherCard";
+
+import { RecapCard } from "./RecapCard";
+
+export function RecapScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const diary = useDiary();
+  const { day } = useLocalSearchParams<{ day: string }>();
+  const [generate, generating] = useAction(() => diary.recaps.generate(day));
+  const query = useDiaryQuery(
+    ["recap", day],
+    ["recap", "record", "people", "words", "settings"],
+    async ({ recaps, records }) => ({
+      recap: await recaps.get(day),
+      records: await records.ofDay(day),
+    }),
+  );
+  const canRegenerate = query.data?.recap && !query.data.recap.outOfDate;
+
+  return (
+    <Screen
+      title={t("recap.title")}
+      actions={
+        canRegenerate && (
+          <IconButton
+            icon={RefreshCw}
+            size={20}
+            label={t("notes.regenerate")}
+            disabled={generating}
+            onPress={generate}
+          />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {({ recap, records }) => {
+          if (!records.length)
+            return (
+              <EmptyState
+                icon={CalendarX}
+                title={t("recap.noRecords")}
+                body={isDayKey(day) ? format.day(day) : undefined}
+              />
+            );
+          if (!recap)
+            return (
+              <EmptyState
+                icon={Sparkles}
+                title={format.day(day)}
+                body={t("recap.invitation")}
+              >
+                <Button
+                  label={t("recap.generate")}
+                  busy={generating}
+                  onPress={generate}
+                />
+              </EmptyState>
+            );
+          const sections = RECAP_SECTIONS.filter(
+            (name) => recap.sectionsJson[name],
+          );
+          return (
+            <>
+              <View style={styles.heading}>
+                <Text role="heading" variant="heading">
+                  {format.day(day)}
+                </Text>
+                <Text variant="detail" tone="soft">
+                  {t("recap.covers", {
+                    covered: recap.coveredRecords,
+                    count: recap.totalRecords,
+                  })}
+                </Text>
+              </View>
+              {recap.outOfDate && (
+                <Notice tone="caution" text={t("recap.outOfDate")}>
+                  <Button
+                    small
+                    label={t("notes.regenerate")}
+                    busy={generating}
+                    onPress={generate}
+                  />
+                </Notice>
+              )}
+              {!sections.length && (
+                <Notice
+                  text={t(
+                    recap.coveredRecords ? "recap.nothing" : "recap.unfinished",
+                  )}
+                />
+              )}
+              {sections.map((name) => (
+                <RecapCard
+                  key={name}
+                  section={name}
+                  lines={recap.sectionsJson[name]!}
+                  records={records}
+                />
+              ))}
+              <BodyCard figures={recap.healthJson} />
+              <WeatherCard weather={recap.weatherJson} />
+            </>
+          );
+        }}
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: space.xs, paddingHorizontal: space.xs },
+});

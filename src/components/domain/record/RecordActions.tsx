@@ -1,0 +1,145 @@
+import AudioLines from "lucide-react-native/icons/audio-lines";
+import Captions from "lucide-react-native/icons/captions";
+import FileText from "lucide-react-native/icons/file-text";
+import Hash from "lucide-react-native/icons/hash";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Pencil from "lucide-react-native/icons/pencil";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import Share from "lucide-react-native/icons/share";
+import Trash from "lucide-react-native/icons/trash";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { goBack } from "@/components/shared";
+import { Menu, OptionSheet, TextSheet, type Glyph } from "@/components/ui";
+import { useAction, useDiary } from "@/hooks";
+import { useDeleteRecord } from "@/hooks/useDeleteRecord";
+import { useSpeechLanguages } from "@/hooks/useSpeechLanguages";
+import type { DiaryRecord } from "@/models";
+import { shareRecord, type ShareFormat } from "@/services/library/sharing";
+import type { RecordView } from "@/services/library/timeline";
+
+import { RenameSheet } from "./RecordHeading";
+
+const DETECT = "detect";
+
+export function RecordActions({
+  view,
+  beforeDelete,
+}: {
+  view: RecordView;
+  beforeDelete: () => unknown;
+}) {
+  const { t } = useTranslation();
+  const diary = useDiary();
+  const { record } = view;
+  const [hasText, hasAudio] = [
+    view.segments.length > 0,
+    record.audioPath !== null,
+  ];
+  const [sheet, setSheet] = useState<"rename" | "place" | "again" | null>(null);
+  const close = () => setSheet(null);
+  const [share] = useAction((format: ShareFormat) =>
+    shareRecord(diary, record.id, format),
+  );
+  const remove = useDeleteRecord(async () => {
+    await beforeDelete();
+    goBack();
+  });
+  const [transcribeAgain] = useAction((lang: string) =>
+    diary.transcripts.again(record.id, lang === DETECT ? null : lang),
+  );
+  const shareItem = (format: ShareFormat, icon: Glyph) => ({
+    label: t(`record.share.${format}`),
+    icon,
+    onPress: () => share(format),
+  });
+
+  return (
+    <>
+      {(hasText || hasAudio) && (
+        <Menu
+          icon={Share}
+          label={t("common.share")}
+          items={[
+            hasText && shareItem("text", FileText),
+            hasText && shareItem("markdown", Hash),
+            hasText && hasAudio && shareItem("subtitles", Captions),
+            hasAudio && shareItem("audio", AudioLines),
+          ]}
+        />
+      )}
+      <Menu
+        items={[
+          {
+            label: t("common.rename"),
+            icon: Pencil,
+            onPress: () => setSheet("rename"),
+          },
+          {
+            label: t("record.setPlace"),
+            icon: MapPin,
+            onPress: () => setSheet("place"),
+          },
+          hasAudio && {
+            label: t("record.again.title"),
+            icon: RefreshCw,
+            onPress: () => setSheet("again"),
+          },
+          {
+            label: t("common.delete"),
+            icon: Trash,
+            tone: "danger",
+            onPress: () => remove(record),
+          },
+        ]}
+      />
+      {sheet === "rename" && <RenameSheet record={record} onClose={close} />}
+      {sheet === "place" && (
+        <TextSheet
+          allowEmpty
+          title={t("record.setPlace")}
+          label={t("record.place")}
+          initial={record.placeLabel ?? ""}
+          onSave={(label) =>
+            label
+              ? diary.places.rename(record.id, label)
+              : diary.records.update(record.id, { placeLabel: null })
+          }
+          onClose={close}
+        />
+      )}
+      {sheet === "again" && (
+        <LanguageChoice
+          record={record}
+          onChoose={transcribeAgain}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}
+
+function LanguageChoice({
+  record,
+  ...sheet
+}: {
+  record: DiaryRecord;
+  onChoose: (lang: string) => unknown;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation();
+  const options = [
+    { value: DETECT, label: t("record.again.detect") },
+    ...useSpeechLanguages(),
+  ];
+  return (
+    <OptionSheet
+      {...sheet}
+      title={t("record.again.title")}
+      note={t("record.again.note")}
+      options={options}
+      value={record.forcedLang ?? DETECT}
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import HardDrive from "lucide-react-native/icons/hard-drive";
+import MicOff from "lucide-react-native/icons/mic-off";
+import Users from "lucide-react-native/icons/users";
+import { useTranslation } from "react-i18next";
+import { Linking, Platform } from "react-native";
+
+import { Button, createNewestHook, ExplainerSheet } from "@/components/ui";
+import { useAction, useDiary } from "@/hooks";
+import { useRecordAction } from "@/hooks/useRecordAction";
+import { showRecorderSheet, useRecorder } from "@/stores/recorder";
+
+const close = () => showRecorderSheet(null);
+
+function ConsentSheet() {
+  const { t } = useTranslation();
+  const { device, recorder, settings } = useDiary();
+  const record = useRecordAction();
+  const [accept] = useAction(async () => {
+    await settings.update({ consentNoticeSeen: true });
+    close();
+    await record();
+    // Asked once, and only now, so that the question holds up no recording.
+    if (recorder.state().recordId) await device.notifier.requestPermission();
+  });
+  return (
+    <ExplainerSheet
+      icon={Users}
+      title={t("recorder.consent.title")}
+      body={t("recorder.consent.body")}
+      onClose={close}
+    >
+      <Button label={t("recorder.consent.accept")} onPress={accept} />
+      <Button label={t("common.notNow")} kind="plain" onPress={close} />
+    </ExplainerSheet>
+  );
+}
+
+function DeniedSheet() {
+  const { t } = useTranslation();
+  const hasSettings = Platform.OS !== "web";
+  const [openSettings] = useAction(() => {
+    close();
+    return Linking.openSettings();
+  });
+  return (
+    <ExplainerSheet
+      icon={MicOff}
+      title={t("recorder.denied.title")}
+      body={t(`recorder.denied.${hasSettings ? "body" : "inBrowser"}`)}
+      onClose={close}
+    >
+      {hasSettings && (
+        <Button label={t("common.openSettings")} onPress={openSettings} />
+      )}
+      <Button label={t("common.close")} kind="plain" onPress={close} />
+    </ExplainerSheet>
+  );
+}
+
+function FullSheet() {
+  const { t } = useTranslation();
+  return (
+    <ExplainerSheet
+      icon={HardDrive}
+      title={t("recorder.full.title")}
+      body={t("recorder.full.body")}
+      onClose={close}
+    >
+      <Button label={t("common.close")} onPress={close} />
+    </ExplainerSheet>
+  );
+}
+
+const SHEETS = {
+  consent: <ConsentSheet />,
+  denied: <DeniedSheet />,
+  full: <FullSheet />,
+};
+
+const useIsNewest = createNewestHook();
+
+export function RecorderSheets() {
+  const sheet = useRecorder((state) => state.sheet);
+  return useIsNewest() && sheet && SHEETS[sheet];
+}

@@ -1,0 +1,152 @@
+import { keepPreviousData } from "@tanstack/react-query";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Mic from "lucide-react-native/icons/mic";
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { EmptyState, ListScreen, Loaded, Screen } from "@/components/shared";
+import { Button, Notice } from "@/components/ui";
+import { useDiaryQuery, useFormat } from "@/hooks";
+import { useRecordAction } from "@/hooks/useRecordAction";
+import type { TimelineEntry } from "@/services/library/timeline";
+import { space } from "@/theme";
+
+import { ExportReminder } from "../archive/ExportReminder";
+import { RecordDock } from "../recorder/RecordDock";
+
+import { DayHeader } from "./DayHeader";
+import { DayPicker } from "./DayPicker";
+import { EntryRow } from "./EntryRow";
+import { Shortcuts, TimelineActions } from "./Shortcuts";
+
+const PAGE = 40;
+
+type Item =
+  { dayKey: string } | { entry: TimelineEntry; first: boolean; last: boolean };
+
+const underDays = (entries: TimelineEntry[]) =>
+  entries.flatMap((entry, index): Item[] => {
+    const first = entries[index - 1]?.dayKey !== entry.dayKey;
+    const item = {
+      entry,
+      first,
+      last: entries[index + 1]?.dayKey !== entry.dayKey,
+    };
+    return first ? [{ dayKey: entry.dayKey }, item] : [item];
+  });
+
+const keyOf = (item: Item) => ("entry" in item ? item.entry.id : item.dayKey);
+const typeOf = (item: Item) => ("entry" in item ? "entry" : "day");
+const renderItem = ({ item }: { item: Item }) =>
+  "entry" in item ? <EntryRow {...item} /> : <DayHeader {...item} />;
+
+export function TimelineScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const record = useRecordAction();
+  const [{ count, upToDay }, setRange] = useState({
+    count: PAGE,
+    upToDay: null as string | null,
+  });
+  const [pickingDay, setPickingDay] = useState(false);
+  const query = useDiaryQuery(
+    ["timeline", count, upToDay],
+    ["record"],
+    (diary) => diary.timeline.entries(count, upToDay),
+    {
+      placeholderData: keepPreviousData,
+    },
+  );
+  const items = useMemo(
+    () => underDays(query.data?.entries ?? []),
+    [query.data],
+  );
+  const showFrom = (day: string | null) =>
+    setRange({ count: PAGE, upToDay: day });
+
+  const bar = {
+    back: false as const,
+    title: t("common.appName"),
+    actions: <TimelineActions onPickDay={() => setPickingDay(true)} />,
+  };
+  const isNewDiary =
+    query.data?.entries.length === 0 && !upToDay && !query.isPlaceholderData;
+
+  return (
+    <>
+      {isNewDiary ? (
+        <Screen {...bar} dock={<RecordDock />}>
+          <Shortcuts />
+          <EmptyState
+            icon={Mic}
+            title={t("timeline.empty")}
+            body={t("timeline.emptyHint")}
+          >
+            <Button icon={Mic} label={t("timeline.start")} onPress={record} />
+          </EmptyState>
+        </Screen>
+      ) : (
+        <ListScreen
+          {...bar}
+          key={upToDay}
+          dock={<RecordDock />}
+          data={query.error ? [] : items}
+          keyExtractor={keyOf}
+          getItemType={typeOf}
+          renderItem={renderItem}
+          onEndReachedThreshold={2}
+          onEndReached={() => {
+            if (query.data?.hasMore && !query.isPlaceholderData)
+              setRange({ count: count * 2, upToDay });
+          }}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              <Shortcuts />
+              <ExportReminder />
+              {upToDay && (
+                <Notice
+                  icon={CalendarDays}
+                  text={t("timeline.jump.showing", {
+                    day: format.fullDay(upToDay),
+                  })}
+                >
+                  <Button
+                    small
+                    kind="secondary"
+                    label={t("timeline.jump.latest")}
+                    onPress={() => showFrom(null)}
+                  />
+                </Notice>
+              )}
+            </View>
+          }
+          ListEmptyComponent={
+            <View style={styles.empty}>
+              <Loaded query={query}>
+                {() => (
+                  <EmptyState
+                    icon={CalendarDays}
+                    title={t("timeline.jump.none")}
+                  />
+                )}
+              </Loaded>
+            </View>
+          }
+        />
+      )}
+      {pickingDay && (
+        <DayPicker
+          day={upToDay}
+          onChoose={showFrom}
+          onClose={() => setPickingDay(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.lg },
+  empty: { paddingTop: space.xl },
+});

@@ -1,0 +1,154 @@
+import { StyleSheet, View } from "react-native";
+
+import { corner, space, TOUCH_TARGET, usePalette } from "@/theme";
+
+import { Icon, type Glyph } from "./Icon";
+import { Spinner } from "./Progress";
+import { Tappable, type TappableProps } from "./Tappable";
+import { Text, type Tone } from "./Text";
+
+const KINDS = {
+  primary: { fill: "accent", tone: "onAccent" },
+  secondary: { fill: "accentWash", tone: "accent" },
+  plain: { fill: null, tone: "accent" },
+  danger: { fill: null, tone: "danger" },
+} as const;
+
+interface ButtonProps extends Omit<TappableProps, "children" | "onPress"> {
+  label: string;
+  onPress: () => unknown;
+  kind?: keyof typeof KINDS;
+  icon?: Glyph;
+  /** As wide as its label. */
+  small?: boolean;
+  busy?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  kind = "primary",
+  icon,
+  small,
+  busy,
+  disabled,
+  style,
+  ...props
+}: ButtonProps) {
+  const palette = usePalette();
+  const { fill, tone } = KINDS[kind];
+  return (
+    <Tappable
+      {...props}
+      onPress={() => onPress()}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      style={[small ? styles.smallTarget : styles.largeTarget, style]}
+    >
+      <View
+        style={[
+          styles.face,
+          small ? styles.small : styles.large,
+          fill && { backgroundColor: palette[fill] },
+        ]}
+      >
+        {busy ? (
+          <Spinner size={18} tone={tone} decorative />
+        ) : (
+          icon && <Icon glyph={icon} size={small ? 16 : 20} tone={tone} />
+        )}
+        <Text
+          variant={small ? "action" : "strong"}
+          tone={tone}
+          center
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </View>
+    </Tappable>
+  );
+}
+
+interface IconButtonProps extends Omit<TappableProps, "children" | "onPress"> {
+  icon: Glyph;
+  /** Read by screen readers. */
+  label: string;
+  onPress: () => unknown;
+  tone?: Tone;
+  size?: number;
+  /** On a blue disc, as a screen's main action. */
+  solid?: boolean;
+  filled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  tone,
+  size,
+  solid,
+  filled,
+  style,
+  ...props
+}: IconButtonProps) {
+  const { accent } = usePalette();
+  return (
+    <Tappable
+      round={!solid}
+      aria-label={label}
+      {...props}
+      onPress={() => onPress()}
+      style={[
+        styles.disc,
+        solid && { backgroundColor: accent, overflow: "hidden" },
+        style,
+      ]}
+    >
+      <Icon
+        glyph={icon}
+        size={size}
+        tone={solid ? "onAccent" : tone}
+        filled={filled}
+      />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  largeTarget: { borderRadius: corner.card, overflow: "hidden" },
+  smallTarget: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    maxWidth: "100%",
+    justifyContent: "center",
+  },
+  face: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: corner.card,
+  },
+  large: {
+    flexGrow: 1,
+    minHeight: 56,
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  small: {
+    minHeight: 34,
+    gap: 6,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
+  label: { flexShrink: 1 },
+  disc: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: corner.round,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

@@ -1,0 +1,3 @@
+export * from "./audio";
+export * from "./languages";
+export * from "./memory";

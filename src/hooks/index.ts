@@ -1,0 +1,3 @@
+export * from "./useAction";
+export * from "./useDiary";
+export * from "./useFormat";

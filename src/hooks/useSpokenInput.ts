@@ -1,0 +1,69 @@
+import { useEffect, useRef, useState } from "react";
+
+import { i18n } from "@/localization";
+import { MicrophoneDeniedError } from "@/services/recording/recorder";
+import { createUtteranceCutter, type Utterance } from "@/services/ai/speech";
+import { showFailure } from "@/stores";
+import { showRecorderSheet } from "@/stores/recorder";
+import { msToSamples } from "@/utils";
+
+import { useDiary } from "./useDiary";
+
+const PAUSE_MS = 1200;
+const MOST_SAMPLES = msToSamples(30_000);
+
+export const showMicrophoneFailure = (error: unknown) =>
+  error instanceof MicrophoneDeniedError
+    ? showRecorderSheet("denied")
+    : showFailure(error);
+
+/** Listens for one utterance, until a pause or `finish`, and hands it to `onHeard`. Leaving the screen drops it. */
+export function useSpokenInput(
+  onHeard: (samples: Int16Array) => Promise<void>,
+) {
+  const diary = useDiary();
+  const [phase, setPhase] = useState<"idle" | "listening" | "working">("idle");
+  const end = useRef<(how: "finished" | "dropped") => void>(null);
+  useEffect(() => () => end.current?.("dropped"), []);
+
+  async function listen() {
+    const cutter = createUtteranceCutter(diary, { pauseMs: PAUSE_MS });
+    const ended = new Promise<"finished" | "dropped">(
+      (resolve) => (end.current = resolve),
+    );
+    const heard: Utterance[] = [];
+    let count = 0;
+    const stop = await diary.recorder.listen(
+      (samples) =>
+        void cutter.push(samples).then(
+          (utterances) => {
+            heard.push(...utterances);
+            count += samples.length;
+            if (heard.length || count > MOST_SAMPLES) end.current?.("finished");
+          },
+          () => end.current?.("finished"),
+        ),
+      () => end.current?.("dropped"),
+    );
+    setPhase("listening");
+    const how = await ended;
+    setPhase("working");
+    await stop();
+    if (how === "dropped") return;
+    const rest = await cutter.flush();
+    const [first] = [...heard, ...rest];
+    if (!first) throw new Error(i18n.t("assistant.heardNothing"));
+    await onHeard(first.samples);
+  }
+
+  return {
+    phase,
+    async start() {
+      setPhase("working");
+      await diary.device.speechOutput.stop();
+      await listen().catch(showMicrophoneFailure);
+      setPhase("idle");
+    },
+    finish: () => end.current?.("finished"),
+  };
+}

@@ -1,0 +1,213 @@
+import { Mutex } from "async-mutex";
+
+import { i18n } from "@/localization";
+import type { ModelJob } from "@/models";
+import { messageOf } from "@/utils";
+import type { Core } from "@/services/pipeline";
+import { NetworkError, type Network } from "@/services/network";
+
+import { loadedFiles, type CatalogueModel } from "../catalogue/catalogue-model";
+import type { OfferedFiles } from "../own-files/offered-files";
+import type { Shelf } from "../installed";
+import { install, type InstallStage } from "../transfer/install";
+import { DownloadError } from "../transfer/problems";
+
+const WIFI_CHECK_MS = 2000;
+const REPORT_GAP_MS = 200;
+/** These go ahead of the rest, the last one first. Recordings wait for speech, and get speakers only if voices is there by then. */
+const FIRST_JOBS: (ModelJob | undefined)[] = ["speech", "voices"];
+
+export interface Activity {
+  stage: InstallStage | "waitingForWifi";
+  fraction: number;
+}
+
+export interface Failure {
+  text: string;
+  /** The model that was taken instead. */
+  replacedBy?: string;
+}
+
+interface Deps extends Core {
+  network: Network;
+  shelf: Shelf;
+  modelOf(id: string): CatalogueModel | undefined;
+  onProgress(): void;
+}
+
+function pause(ms: number, signal: AbortSignal) {
+  return new Promise<void>((resolve) => {
+    const end = () => {
+      clearTimeout(timer);
+      signal.removeEventListener("abort", end);
+      resolve();
+    };
+    const timer = setTimeout(end, ms);
+    signal.addEventListener("abort", end);
+  });
+}
+
+/** Works off `settings.wantedModels`, one model at a time. That list outlives a kill, and so does the download. */
+export function createDownloads({
+  files,
+  settings,
+  system,
+  changes,
+  lifecycle,
+  network,
+  shelf,
+  modelOf,
+  onProgress,
+}: Deps) {
+  const [working, editing] = [new Mutex(), new Mutex()];
+  const failures = new Map<string, Failure>();
+  let current: {
+    id: string;
+    activity: Activity;
+    abort: AbortController;
+    ended: Promise<unknown>;
+  } | null = null;
+  let leftForeground = false;
+  let closed = false;
+  let reportedAt = 0;
+
+  const wanted = () => settings.get().wantedModels;
+  const editWanted = (edit: (ids: string[]) => string[]) =>
+    editing.runExclusive(async () => {
+      await settings.update({ wantedModels: [...new Set(edit(wanted()))] });
+      onProgress();
+    });
+
+  function report(
+    stage: Activity["stage"],
+    fraction = current!.activity.fraction,
+  ) {
+    const isNews = stage !== current!.activity.stage;
+    current!.activity = { stage, fraction };
+    if (!isNews && performance.now() - reportedAt < REPORT_GAP_MS) return;
+    reportedAt = performance.now();
+    onProgress();
+  }
+
+  async function installPatiently(
+    model: CatalogueModel,
+    signal: AbortSignal,
+    offered?: OfferedFiles,
+  ) {
+    for (;;) {
+      leftForeground = false;
+      try {
+        return await install(
+          { files, network, offered, signal, report },
+          model,
+        );
+      } catch (error) {
+        if (signal.aborted || !(error instanceof NetworkError)) throw error;
+        const lostWifi =
+          error.problem === "needsWifi" ||
+          (await network.connection()) !== "wifi";
+        // The system cuts the connections of an app that it suspends, which is no fault to show.
+        if (!lostWifi && !leftForeground) throw error;
+        while (
+          !signal.aborted &&
+          ((await network.connection()) !== "wifi" || !system.inForeground())
+        ) {
+          report("waitingForWifi");
+          await pause(WIFI_CHECK_MS, signal);
+        }
+      }
+    }
+  }
+
+  /** Returns the id of a model to get instead, if there is one. */
+  async function obtain(
+    model: CatalogueModel,
+    signal: AbortSignal,
+    offered?: OfferedFiles,
+  ) {
+    try {
+      if (await shelf.has(model.id)) return;
+      await installPatiently(model, signal, offered);
+      await shelf.add(model, loadedFiles(model));
+      changes.emit("models");
+    } catch (error) {
+      if (signal.aborted) return;
+      const isKnown =
+        error instanceof DownloadError || error instanceof NetworkError;
+      const diskIsFull =
+        !isKnown && /ENOSPC|no space|enough space/i.test(messageOf(error));
+      const replacedBy =
+        error instanceof DownloadError && error.problem === "refused"
+          ? model.nextInLine
+          : undefined;
+      const text = diskIsFull
+        ? i18n.t("models.problem.storage")
+        : messageOf(error);
+      failures.set(model.id, { text, replacedBy });
+      return replacedBy;
+    }
+  }
+
+  const work = (offered?: OfferedFiles) =>
+    working.runExclusive(async () => {
+      while (!closed && wanted().length) {
+        const [id] = wanted();
+        const [model, abort] = [modelOf(id), new AbortController()];
+        const ended = Promise.resolve().then(
+          () => model && obtain(model, abort.signal, offered),
+        );
+        current = {
+          id,
+          abort,
+          ended,
+          activity: { stage: "checking", fraction: 0 },
+        };
+        const next = await ended;
+        current = null;
+        if (abort.signal.aborted) continue;
+        if (next) failures.delete(next);
+        await editWanted((ids) =>
+          ids.flatMap((other) => (other === id ? (next ?? []) : other)),
+        );
+      }
+    });
+
+  lifecycle.onStart(() => void work().catch(() => {}));
+  lifecycle.onClose(
+    system.listen((event) => {
+      if (event === "background") leftForeground = true;
+    }),
+  );
+  lifecycle.onClose(async () => {
+    closed = true;
+    current?.abort.abort();
+    await working.waitForUnlock();
+  });
+
+  return {
+    activityOf: (id: string) => (current?.id === id ? current.activity : null),
+    failureOf: (id: string) => failures.get(id) ?? null,
+    /** Resolves when nothing is left to download. Failures are kept for `failureOf`. */
+    async get(ids: string[], offered?: OfferedFiles) {
+      for (const id of ids) failures.delete(id);
+      const rank = (id: string) =>
+        id === current?.id
+          ? FIRST_JOBS.length
+          : FIRST_JOBS.indexOf(modelOf(id)?.job);
+      await editWanted((queued) =>
+        [...queued, ...ids].sort((a, b) => rank(b) - rank(a)),
+      );
+      await work(offered);
+    },
+    /** Keeps the partial files. */
+    async stop(ids: string[]) {
+      if (ids.some((id) => wanted().includes(id)))
+        await editWanted((queued) => queued.filter((id) => !ids.includes(id)));
+      const stopping = current && ids.includes(current.id) ? current : null;
+      stopping?.abort.abort();
+      await stopping?.ended;
+      for (const id of ids) failures.delete(id);
+      onProgress();
+    },
+  };
+}

@@ -1,0 +1,2 @@
+export * from "./model-library";
+export * from "./status";

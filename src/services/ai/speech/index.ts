@@ -1,0 +1,10 @@
+export type { SpeechDeps } from "./detector";
+export * from "./lines/lines";
+export * from "./listener";
+export { isStockPhrase } from "./recognizer/guards";
+export { joinTexts } from "./recognizer/recognizer";
+export * from "./recognizer/spoken-language";
+export * from "./speech-ai";
+export * from "./turns/voice";
+export * from "./utterances/utterances";
+export { joinSamples } from "./signal";

@@ -1,0 +1,51 @@
+import { msToSamples, poolVectors } from "@/utils";
+
+import { createDetector, type SpeechDeps } from "./detector";
+import { embedVoice, VOICE_SAMPLES } from "./embedder";
+import { recognize, type RecognizerOptions } from "./recognizer/recognizer";
+import { findRuns } from "./runs";
+import { joinSamples } from "./signal";
+
+export interface SpeechAI {
+  /** Recognizes one stretch of speech. Sound that holds no words gives an empty text. Throws without a speech model. */
+  transcribe(
+    samples: Int16Array,
+    options?: RecognizerOptions,
+  ): Promise<{ text: string; lang: string }>;
+  /** One unit vector for the voice in `samples`, pooled over 2 s windows of its speech. Null without the model, or without speech. */
+  embed(
+    samples: Int16Array,
+  ): Promise<{ embedding: Float32Array; voiceModel: string } | null>;
+}
+
+const POOLING_HOP = msToSamples(1000);
+
+export function createSpeechAI(deps: SpeechDeps): SpeechAI {
+  const detector = createDetector(deps);
+  return {
+    transcribe: (samples, options) => recognize(deps, samples, options),
+    async embed(samples) {
+      const model = await deps.models.installed("voices");
+      if (!model) return null;
+      const runs = findRuns(await detector.chancesOf(samples));
+      if (!runs.length) return null;
+      const speech = joinSamples(
+        runs.map(({ start, end }) => samples.subarray(start, end)),
+      );
+      const embeddings: Float32Array[] = [];
+      for (
+        let at = 0;
+        !at || at + VOICE_SAMPLES <= speech.length;
+        at += POOLING_HOP
+      )
+        embeddings.push(
+          await embedVoice(
+            deps,
+            model,
+            speech.subarray(at, at + VOICE_SAMPLES),
+          ),
+        );
+      return { embedding: poolVectors(embeddings), voiceModel: model.id };
+    },
+  };
+}

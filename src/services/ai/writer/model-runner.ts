@@ -1,0 +1,75 @@
+import type { InstalledModel } from "@/models";
+import type { Completion, Prompt } from "@/native";
+import type { Core } from "@/services/pipeline";
+
+import { withoutControlTokens } from "./prompt-text";
+
+const CONTEXT_TOKENS = 4096;
+
+export interface WriteRequest extends Omit<Prompt, "temperature"> {
+  /** 0 unless given. */
+  temperature?: number;
+  /** Gets each new piece of the reply. */
+  onText?: (text: string) => void;
+  signal?: AbortSignal;
+}
+
+const NO_REPLY = { text: "", cutOff: true, promptTokens: 0, replyTokens: 0 };
+
+/** Runs one prompt on the writer or the translator, which share one engine. */
+export async function runModel(
+  core: Core,
+  model: InstalledModel,
+  request: WriteRequest,
+): Promise<Completion> {
+  const { device, system, memory } = core;
+  const { onText, signal, temperature = 0, user, ...prompt } = request;
+  const engine = device.languageModel;
+  // iOS kills an app that uses the GPU in the background.
+  const gpu = system.inForeground() && (await engine.hasGpu());
+  const loadable = {
+    engine: "languageModel",
+    key: `${model.id} ${gpu ? "gpu" : "cpu"}`,
+    size: "large" as const,
+    load: () =>
+      engine.load({
+        path: model.files.model,
+        contextTokens: CONTEXT_TOKENS,
+        threads: system.engineThreads,
+        gpu,
+      }),
+    release: () => engine.release(),
+  };
+
+  let [lostGpu, streamed] = [false, false];
+  const reply = await memory.use(loadable, async () => {
+    lostGpu = gpu && !system.inForeground();
+    if (lostGpu || signal?.aborted) return NO_REPLY;
+    const stop = () => void engine.stop();
+    const stopListening = system.listen((event) => {
+      if (!gpu || event !== "background") return;
+      lostGpu = true;
+      stop();
+    });
+    signal?.addEventListener("abort", stop);
+    try {
+      return await engine.complete(
+        { ...prompt, temperature, user: withoutControlTokens(user) },
+        onText &&
+          ((text) => {
+            streamed = true;
+            onText(text);
+          }),
+      );
+    } catch (error) {
+      if (lostGpu) return NO_REPLY;
+      throw error;
+    } finally {
+      stopListening();
+      signal?.removeEventListener("abort", stop);
+    }
+  });
+  return lostGpu && reply.cutOff && !streamed
+    ? runModel(core, model, request)
+    : reply;
+}

@@ -1,0 +1,79 @@
+import { dayKeyOf } from "@/utils";
+import { EXPORT_FOLDER } from "@/services/pipeline";
+import type { Deletion } from "@/services/library/deletion";
+
+import type { ByteSink, ExportDeps } from "./export-diary";
+import type { OnProgress } from "./format";
+import type { RestoreDeps } from "./restore-diary";
+import type { ByteSource } from "./zip";
+
+const OVERDUE_MS = 30 * 24 * 3_600_000;
+
+/** The user's own backup: one zip that holds the whole diary. */
+export function createArchive(
+  deps: ExportDeps & Omit<RestoreDeps, "purge"> & { deletion: Deletion },
+) {
+  const { database, device, files, queue, settings, system, deletion } = deps;
+
+  // No job, and no delete, may change a record while it is being copied.
+  const undisturbed: Deletion["holdBack"] = (work) =>
+    deletion.holdBack((purge) => queue.whileStill(() => work(purge)));
+
+  const write = (sink: ByteSink, onProgress?: OnProgress) =>
+    (require("./export-diary") as typeof import("./export-diary")).exportDiary(
+      deps,
+      sink,
+      onProgress,
+    );
+
+  const noteExport = (began: Date) =>
+    settings.update({ lastExportAt: began.toISOString() });
+
+  return {
+    exportTo: (sink: ByteSink) =>
+      undisturbed(async () => {
+        const began = system.now();
+        const counts = await write(sink);
+        await noteExport(began);
+        return counts;
+      }),
+
+    /** Exports to a folder that the user picks. Null when they cancel, which does not count as an export. */
+    save: (onProgress: OnProgress) =>
+      undisturbed(async () => {
+        const began = system.now();
+        const path = `${EXPORT_FOLDER}/Voice Diary ${dayKeyOf(began, system.timeZone())} ${began.getTime().toString(36)}.zip`;
+        try {
+          const counts = await write(
+            {
+              freeBytes: await files.freeBytes(),
+              write: (bytes) => files.append(path, bytes),
+            },
+            onProgress,
+          );
+          if (!(await device.shareSheet.saveFile(path))) return null;
+          await noteExport(began);
+          return counts;
+        } finally {
+          await files.remove(EXPORT_FOLDER);
+        }
+      }),
+
+    restoreFrom: (source: ByteSource, onProgress?: OnProgress) =>
+      undisturbed((purge) =>
+        (
+          require("./restore-diary") as typeof import("./restore-diary")
+        ).restoreDiary({ ...deps, purge }, source, onProgress),
+      ),
+
+    /** Whether a record that no export holds was added over a month ago. */
+    async isOverdue(): Promise<boolean> {
+      const due = new Date(system.now().getTime() - OVERDUE_MS).toISOString();
+      const waiting = await database.query(
+        "SELECT 1 FROM records WHERE addedAt > ? AND addedAt < ? LIMIT 1",
+        [settings.get().lastExportAt ?? "", due],
+      );
+      return waiting.length > 0;
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export * from "./migrations/migrations";
+export * from "./table";
+export * from "./tables";

@@ -1,0 +1,95 @@
+import type { Device } from "@/native";
+
+import { createArchive } from "./backup";
+import { createAssistant } from "./recall/assistant";
+import { createRecordAudio } from "./recording/audio";
+import { openCore } from "./pipeline";
+import { createDeletion } from "./library/deletion";
+import { createHealthHelper } from "./extras/health";
+import { createImports, createPhotoAI } from "./imports";
+import { createInterpreter } from "./extras/interpreter";
+import type { LocalAI } from "./ai/local-ai";
+import { createEmbeddings } from "./ai/embeddings";
+import { createModelLibrary, type ModelOptions } from "./ai/models";
+import { createNetwork, type NetworkOptions } from "./network";
+import { createNotes, createNotesAI } from "./summaries/notes";
+import { createOnline, type OnlineOptions } from "./extras/online";
+import { createPlaces } from "./recording/places";
+import { createRecaps } from "./summaries/recap";
+import { createRecorder } from "./recording/recorder";
+import { createSearch } from "./recall/search";
+import { createPeople, createSpeakers } from "./transcripts/speakers";
+import { createSpeechAI } from "./ai/speech";
+import { createTimeline } from "./library/timeline";
+import { createTranscripts } from "./transcripts";
+import { createTranslation, createTranslationAI } from "./translation";
+import { createWatch } from "./extras/watch";
+import { createWordBook } from "./extras/words";
+import { createWriter } from "./ai/writer";
+
+export type DiaryOptions = ModelOptions &
+  NetworkOptions &
+  OnlineOptions & { ai?: Partial<LocalAI> };
+
+export type Diary = Awaited<ReturnType<typeof openDiary>>;
+
+/** Adds services one at a time. Each may use those before it, and names the ones that it needs in its parameter's type. */
+function assemble<Parts extends object>(parts: Parts) {
+  return {
+    parts,
+    with: <Name extends string, Part>(
+      name: Name,
+      create: (parts: Parts) => Part,
+    ) =>
+      assemble({ ...parts, [name]: create(parts) } as Parts &
+        Record<Name, Part>),
+  };
+}
+
+export async function openDiary(device: Device, options: DiaryOptions = {}) {
+  const { parts } = assemble({ ...(await openCore(device)), options })
+    .with("network", createNetwork)
+    .with("models", createModelLibrary)
+    .with("audio", createRecordAudio)
+    .with("embeddings", createEmbeddings)
+    .with("writer", createWriter)
+    .with("ai", (deps): LocalAI => ({
+      ...createSpeechAI(deps),
+      ...createTranslationAI(deps),
+      ...createNotesAI(deps),
+      ...createPhotoAI(deps),
+      ...options.ai,
+    }))
+    .with("online", createOnline)
+    .with("deletion", createDeletion)
+    .with("speakers", createSpeakers)
+    .with("people", createPeople)
+    .with("transcripts", createTranscripts)
+    .with("translation", createTranslation)
+    .with("notes", createNotes)
+    .with("recorder", createRecorder)
+    .with("imports", createImports)
+    .with("search", createSearch)
+    .with("assistant", createAssistant)
+    .with("words", createWordBook)
+    .with("health", createHealthHelper)
+    .with("places", createPlaces)
+    .with("recaps", createRecaps)
+    .with("interpreter", createInterpreter)
+    .with("timeline", createTimeline)
+    .with("archive", createArchive)
+    .with("watch", createWatch);
+
+  return {
+    ...parts,
+    /** Recovers from a kill and starts the queue. Returns the errors of the parts that could not start. */
+    start(): Promise<unknown[]> {
+      parts.lifecycle.onStart(parts.queue.run);
+      return parts.lifecycle.start();
+    },
+    async close() {
+      await parts.queue.stop();
+      await parts.lifecycle.close();
+    },
+  };
+}

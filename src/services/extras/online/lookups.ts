@@ -1,0 +1,31 @@
+import { i18n } from "@/localization";
+import type { Core } from "@/services/pipeline";
+
+export interface LookupResult {
+  title: string;
+  text: string;
+  url: string;
+}
+
+export interface LookupProvider {
+  lookUp(query: string): Promise<LookupResult[]>;
+}
+
+/** The only provider in this release. It asks nobody. */
+const LOCAL_LOOKUPS: LookupProvider = { lookUp: async () => [] };
+
+export function createLookups({ settings }: Core, provider = LOCAL_LOOKUPS) {
+  /** Finds nothing while the switch is off. A failure gives a note for the user, and never rejects. */
+  return async function lookUp(
+    query: string,
+  ): Promise<{ results: LookupResult[]; note: string | null }> {
+    try {
+      return {
+        results: settings.get().webLookups ? await provider.lookUp(query) : [],
+        note: null,
+      };
+    } catch {
+      return { results: [], note: i18n.t("online.lookups.skipped") };
+    }
+  };
+}

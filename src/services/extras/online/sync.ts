@@ -1,0 +1,123 @@
+import { Mutex } from "async-mutex";
+
+import { i18n } from "@/localization";
+import type { DiaryRecord } from "@/models";
+import type { Core } from "@/services/pipeline";
+import { defineTable, recordsTable } from "@/services/database";
+
+const RECORDS_PER_STEP = 200;
+
+interface SyncState {
+  recordId: string;
+  uploadedAt: string | null;
+  etag: string | null;
+}
+
+export interface SyncProvider {
+  put(record: DiaryRecord): Promise<Omit<SyncState, "recordId">>;
+  remove(recordId: string): Promise<void>;
+}
+
+const syncStatesTable = defineTable<SyncState>("syncStates", {
+  recordId: "plain",
+  uploadedAt: "plain",
+  etag: "plain",
+});
+
+/** The only provider in this release. It uploads nothing, and so gives no time of upload. */
+const LOCAL_SYNC: SyncProvider = {
+  put: async ({ id }) => ({ etag: `local-${id}`, uploadedAt: null }),
+  remove: async () => {},
+};
+
+export function createSync(
+  { database, settings, changes, lifecycle }: Core,
+  provider = LOCAL_SYNC,
+) {
+  const turn = new Mutex();
+  let note: string | null = null;
+  let waiting: Promise<void> | null = null;
+  const isOn = () => settings.get().cloudSync;
+
+  async function removeCopy(recordId: string) {
+    await provider.remove(recordId);
+    await database.write([
+      { sql: "DELETE FROM syncStates WHERE recordId = ?", params: [recordId] },
+    ]);
+  }
+
+  async function putNewRecords() {
+    while (isOn()) {
+      const records = await recordsTable.select(
+        database,
+        `WHERE status = 'ready' AND NOT deleted AND id NOT IN (SELECT recordId FROM syncStates) LIMIT ${RECORDS_PER_STEP}`,
+      );
+      if (!records.length) return;
+      const states: SyncState[] = [];
+      try {
+        for (const record of records)
+          if (isOn())
+            states.push({
+              ...(await provider.put(record)),
+              recordId: record.id,
+            });
+      } finally {
+        await database.write(
+          states.map((state) => syncStatesTable.insert(state)),
+        );
+      }
+    }
+  }
+
+  /** Runs only while the switch is on. A failure becomes the note, and the work is tried again at the next change. */
+  async function attempt(work: () => Promise<void>) {
+    if (!isOn()) return;
+    const before = note;
+    note = await work().then(
+      () => null,
+      () => i18n.t("online.sync.skipped"),
+    );
+    if (note !== before) changes.emit("settings");
+  }
+
+  /** Calls that come while one waits for its turn share it. */
+  const catchUp = () =>
+    (waiting ??= turn.runExclusive(() => {
+      waiting = null;
+      return attempt(async () => {
+        const left = await syncStatesTable.select(
+          database,
+          "WHERE recordId NOT IN (SELECT id FROM records WHERE NOT deleted)",
+        );
+        for (const { recordId } of left) await removeCopy(recordId);
+        await putNewRecords();
+      });
+    }));
+
+  lifecycle.onStart(() => {
+    const follow = () => void (isOn() && catchUp());
+    changes.on("record", follow);
+    changes.on("records", follow);
+    settings.follow("cloudSync", follow);
+    follow();
+  });
+  lifecycle.onClose(() => turn.waitForUnlock());
+
+  return {
+    catchUp,
+    /** Why the last sync was skipped, if it was. */
+    note: () => (isOn() ? note : null),
+    /** Asks to remove a record's remote copy, if it has one. Never rejects. */
+    removeRemoteCopy: (recordId: string) =>
+      turn.runExclusive(() =>
+        attempt(async () => {
+          const [state] = await syncStatesTable.select(
+            database,
+            "WHERE recordId = ?",
+            [recordId],
+          );
+          if (state) await removeCopy(recordId);
+        }),
+      ),
+  };
+}

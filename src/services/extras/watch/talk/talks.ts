@@ -1,0 +1,106 @@
+import { SAMPLE_RATE } from "@/constants";
+import { i18n } from "@/localization";
+import type { Segment } from "@/models";
+import type { Assistant } from "@/services/recall/assistant";
+import type { Core } from "@/services/pipeline";
+import { joinSamples } from "@/services/ai/speech";
+
+import type { Interpreter } from "../../interpreter";
+import type { WordBook } from "../../words";
+import type { Fields, Line, Purpose } from "../messages/messages";
+
+export type TalkDeps = Core & {
+  assistant: Assistant;
+  interpreter: Interpreter;
+  words: WordBook;
+};
+type Lines = Fields<typeof Line>[];
+
+/** What the phone does with one stream of the watch's microphone. Each call gives the lines that are new. */
+export interface Talk {
+  feed(samples: Int16Array): Promise<Lines>;
+  end(): Promise<Lines>;
+  /** The watch is gone, and nobody waits for an answer. */
+  abandon(): Promise<unknown>;
+}
+
+const MOST_SAMPLES = 60 * SAMPLE_RATE;
+const MOST_QUOTES = 2;
+
+function answerAtEnd(
+  answer: (samples: Int16Array) => Promise<Lines[number]>,
+): Talk {
+  const pieces: Int16Array[] = [];
+  let length = 0;
+  return {
+    async feed(samples) {
+      if ((length += samples.length) > MOST_SAMPLES)
+        throw new Error(i18n.t("watch.tooLong"));
+      pieces.push(samples);
+      return [];
+    },
+    end: async () => [await answer(joinSamples(pieces))],
+    abandon: async () => {},
+  };
+}
+
+const ask = ({ assistant, settings }: TalkDeps) =>
+  answerAtEnd(async (samples) => {
+    const heard = await assistant.hear(samples);
+    if (!heard) throw new Error(i18n.t("watch.nothingHeard"));
+    const { text, basis } = await assistant.ask(heard);
+    const short =
+      basis === "quotes"
+        ? text.split("\n").slice(0, MOST_QUOTES).join("\n")
+        : text;
+    return { heard, text: short, lang: settings.get().nativeLang, speak: true };
+  });
+
+const drill = ({ words, settings }: TalkDeps, wordId: string) =>
+  answerAtEnd(async (samples) => {
+    const { heard, isRight } = await words.checkRepeat(wordId, samples);
+    const text = i18n.t(isRight ? "watch.right" : "watch.wrong");
+    return { heard, text, lang: settings.get().uiLang, speak: true };
+  });
+
+async function interpret(
+  { interpreter, settings }: TalkDeps,
+  isCall: boolean,
+): Promise<Talk> {
+  const {
+    interpreterLang: otherLang,
+    interpreterSpeaks,
+    uiLang,
+  } = settings.get();
+  if (!otherLang) throw new Error(i18n.t("watch.noLanguage"));
+  const lines: Lines = [];
+  const onTurn = ({ text: heard, translatedText, translatedLang }: Segment) =>
+    void lines.push({
+      heard,
+      text: translatedText ?? i18n.t("watch.untranslated"),
+      lang: translatedLang ?? uiLang,
+      speak: interpreterSpeaks && translatedText !== null,
+    });
+  const session = await interpreter.start({
+    otherLang,
+    external: true,
+    oneWay: isCall,
+    onTurn,
+  });
+  return {
+    feed: async (samples) => (await session.feed(samples), lines.splice(0)),
+    end: async () => (await session.stop(), lines.splice(0)),
+    abandon: () => session.stop(),
+  };
+}
+
+export async function beginTalk(
+  deps: TalkDeps,
+  purpose: (typeof Purpose.options)[number],
+  wordId?: string,
+) {
+  if (purpose === "ask") return ask(deps);
+  if (purpose !== "drill") return interpret(deps, purpose === "call");
+  if (!wordId) throw new Error(i18n.t("watch.mismatch"));
+  return drill(deps, wordId);
+}

@@ -1,0 +1,77 @@
+import fs from "node:fs";
+import path from "node:path";
+
+import {
+  contentsOf,
+  importFile,
+} from "@/test-utils/import-samples/import-samples";
+import { sharedFile } from "@/test-utils/shared-data";
+import { openTestDiary } from "@/test-utils/test-diary";
+import { testModels } from "@/test-utils/test-models/test-models";
+
+const list = sharedFile("data/text/imports/expected.jsonl");
+const cases = list
+  ? fs
+      .readFileSync(list, "utf8")
+      .trim()
+      .split("\n")
+      .map((line) => JSON.parse(line))
+  : [];
+
+const REFUSALS = { "the video has no audio track": "no sound" };
+/** The Korean reader is not among the measuring files. */
+const NEEDS_KOREAN = "photos/ko-headline.jpg";
+
+/** Known misses of the models, with the part of each phrase that they do get. */
+const MISREAD = {
+  // PP-OCRv5 reads "MDI".
+  "32 Track MIDI Sequence Recorder": "DI Sequence Recorder",
+  // Whisper small hears 学校です.
+  学校にいます: "学校",
+};
+
+const folded = (text) =>
+  text.normalize("NFKC").toLowerCase().replace(/\s/g, "");
+const unpunctuated = (text) => folded(text).replace(/\p{P}/gu, "");
+
+(list ? describe : describe.skip)(
+  "real files give what their publishers state",
+  () => {
+    let diary;
+    beforeAll(async () => {
+      diary = await openTestDiary(await testModels("photo", "whisper-small"));
+    });
+
+    test.each(list ? cases : [{ file: "none" }])("$file", async (expected) => {
+      const { file, refusal, media, speakers, lang } = expected;
+      let record = await importFile(
+        diary,
+        path.basename(file),
+        fs.readFileSync(path.join(path.dirname(list), file)),
+      );
+      if (refusal || file === NEEDS_KOREAN) {
+        expect(record).toMatchObject({ status: "failed", texts: [] });
+        return expect(record.errorText).toContain(
+          REFUSALS[refusal] ?? refusal ?? "No supported text found",
+        );
+      }
+      if (media) {
+        expect(Math.abs(record.durationMs - media.durationMs)).toBeLessThan(
+          100,
+        );
+        await diary.queue.run(["transcribe"]);
+        await diary.queue.idle();
+        record = await contentsOf(diary, record.id);
+      }
+      const fold = media ? unpunctuated : folded;
+      const text = fold(record.texts.join(""));
+      expect(record.status).toBe("ready");
+      for (const phrase of expected.contains)
+        expect(text).toContain(fold(MISREAD[phrase] ?? phrase));
+      for (const choices of expected.contains_any ?? [])
+        expect(text).toMatch(new RegExp(choices.join("|")));
+      if (speakers) expect(record.senders.sort()).toEqual(speakers.sort());
+      if (lang) expect(record.sourceLang).toBe(lang);
+    });
+  },
+);

@@ -1,0 +1,160 @@
+import { i18n } from "@/localization";
+import type { DiaryRecord, RecordType } from "@/models";
+import type { RecordAudio } from "@/services/recording/audio";
+import type { Core, JobStep, StepOutcome } from "@/services/pipeline";
+import { recordsTable } from "@/services/database";
+
+import {
+  MOST_BYTES,
+  MOST_LINES,
+  requireBytesWithin,
+  UnreadableFile,
+} from "../limits";
+import { openSource, type ReaderDeps } from "../readers/open-source";
+import { LINES_IN_PART, type Line, type Source } from "../readers/source";
+
+import { refile } from "./refile";
+import { mainLanguage, NO_LINES, storeLines, type Tally } from "./store-lines";
+
+export interface ReadCursor {
+  /** The caller gave the record's time, so the file's own is not used. */
+  keepsTime: boolean;
+  nextPart: number;
+  tally: Tally;
+  unreadPages?: number[];
+}
+
+export const firstCursor = (keepsTime: boolean): ReadCursor => ({
+  keepsTime,
+  nextPart: 0,
+  tally: NO_LINES,
+});
+
+export type ReadDeps = Core & ReaderDeps & { audio: RecordAudio };
+type Outcome = StepOutcome<ReadCursor>;
+
+const STEP_MS = 1000;
+const MEDIA_TYPES: RecordType[] = [
+  "import_audio",
+  "import_video",
+  "watch_voice",
+];
+
+/** "2, 5–7" */
+const asRanges = (pages: number[]) =>
+  pages
+    .map((page, at) => `${page - 1 === pages[at - 1] ? "–" : ", "}${page}`)
+    .join("")
+    .slice(2)
+    .replace(/(–\d+)+/g, "$1");
+
+export function createReadStep(deps: ReadDeps): JobStep<ReadCursor> {
+  const { audio, files, lifecycle } = deps;
+  // One file stays open between its steps. After a kill it is opened again at the cursor.
+  let open: { recordId: string; source: Source } | null = null;
+
+  async function close() {
+    const source = open?.source;
+    open = null;
+    await source?.close?.();
+  }
+  lifecycle.onClose(close);
+
+  /** The record's audio replaces the file, which for a video is many times larger. */
+  async function readMedia(
+    record: DiaryRecord,
+    { keepsTime }: ReadCursor,
+  ): Promise<Outcome> {
+    const path = record.sourcePath!;
+    const bytes = await files.size(path);
+    if (bytes !== null || !record.audioPath) {
+      if (!bytes) throw new UnreadableFile("empty");
+      requireBytesWithin(bytes, MOST_BYTES.media);
+      const { hasVideo, createdAt } = await audio.probe(path);
+      const type = hasVideo ? "import_video" : "import_audio";
+      const madeAt = createdAt ? new Date(createdAt) : undefined;
+      if (record.type !== "watch_voice")
+        await deps.database.write([
+          await refile(deps, record.id, { type, madeAt }, keepsTime),
+        ]);
+      if (!record.audioPath) await audio.decodeInto(record.id, path);
+      await files.remove(path);
+    }
+    return {
+      state: "done",
+      then: ["transcribe"],
+      writes: [recordsTable.update(record.id, { sourcePath: null })],
+    };
+  }
+
+  async function readParts(
+    record: DiaryRecord,
+    cursor: ReadCursor,
+  ): Promise<Outcome> {
+    if (open?.recordId !== record.id) {
+      await close();
+      open = {
+        recordId: record.id,
+        source: await openSource(deps, record, cursor.keepsTime),
+      };
+    }
+    const { source } = open;
+    const began = performance.now();
+    let { nextPart, unreadPages = [] } = cursor;
+    let [lines, needsModel]: [Line[], boolean] = [[], false];
+    while (nextPart < source.partCount) {
+      const part = await source.part(nextPart);
+      needsModel = !part;
+      if (!part) break;
+      lines = lines.concat(part);
+      if (source.isUnread?.(nextPart))
+        unreadPages = [...unreadPages, nextPart + 1];
+      nextPart++;
+      if (lines.length >= LINES_IN_PART || performance.now() - began > STEP_MS)
+        break;
+    }
+
+    const { writes, tally } = await storeLines(
+      deps,
+      record.id,
+      lines,
+      cursor.tally,
+    );
+    if (tally.lines > 2 * MOST_LINES)
+      throw new UnreadableFile("tooMuchText", MOST_LINES);
+    if (cursor.nextPart === 0)
+      writes.push(await refile(deps, record.id, source, cursor.keepsTime));
+    writes.push(
+      recordsTable.update(record.id, { sourceLang: mainLanguage(tally) }),
+    );
+    if (nextPart < source.partCount) {
+      const rest = {
+        writes,
+        cursor: { ...cursor, nextPart, tally, unreadPages },
+        progress: nextPart / source.partCount,
+      };
+      return needsModel
+        ? { state: "waiting", waitingFor: "model", ...rest }
+        : { state: "more", ...rest };
+    }
+    if (!tally.lines) throw new UnreadableFile(source.whenEmpty ?? "noText");
+    if (unreadPages.length) {
+      const errorText = i18n.t("imports.unreadPages", {
+        pages: asRanges(unreadPages),
+      });
+      writes.push(recordsTable.update(record.id, { errorText }));
+    }
+    return { state: "done", writes };
+  }
+
+  return async ({ record, cursor }) => {
+    const from = cursor ?? firstCursor(true);
+    if (MEDIA_TYPES.includes(record.type)) return readMedia(record, from);
+    let outcome: Outcome | undefined;
+    try {
+      return (outcome = await readParts(record, from));
+    } finally {
+      if (outcome?.state !== "more") await close();
+    }
+  };
+}

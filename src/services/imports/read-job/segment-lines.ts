@@ -1,0 +1,41 @@
+import { splitSentences } from "@/services/text";
+
+import { eachPaced } from "../pace";
+import type { Line } from "../readers/source";
+
+/** About what a long turn of speech holds, which is what translation and search are made for. */
+const LONGEST_PARAGRAPH = 500;
+const LONGEST_MESSAGE = 4000;
+
+const UNPRINTABLE =
+  /[\0-\x08\x0b-\x1f\x7f\u00ad\u200b\ufeff\ue000-\uf8ff]|[\udb80-\udbff][\udc00-\udfff]/g;
+
+function* pieces(text: string, most: number): Generator<string> {
+  for (let start = 0; start < text.length;) {
+    let piece = text.slice(start, start + most);
+    if (start + most < text.length) {
+      const sentences = splitSentences(piece);
+      const end =
+        sentences.length > 1
+          ? piece.length - sentences.at(-1)!.length
+          : piece.search(/[\s，、][^\s，、]*$/) + 1;
+      piece = end ? piece.slice(0, end) : piece.replace(/[\ud800-\udbff]$/, "");
+    }
+    yield piece;
+    start += piece.length;
+  }
+}
+
+/** The lines as segments hold them: printable, and with long paragraphs cut between sentences. */
+export async function segmentLines(lines: Line[]): Promise<Line[]> {
+  const cut: Line[] = [];
+  await eachPaced(lines, (line) => {
+    const text = line.text.replace(UNPRINTABLE, "").normalize("NFC");
+    for (const piece of pieces(
+      text,
+      line.sender ? LONGEST_MESSAGE : LONGEST_PARAGRAPH,
+    ))
+      if (piece.trim()) cut.push({ ...line, text: piece.trim() });
+  });
+  return cut;
+}

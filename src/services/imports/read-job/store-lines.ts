@@ -1,0 +1,78 @@
+import { UNKNOWN_LANGUAGE } from "@/constants";
+import type { Statement } from "@/native";
+import { baseLanguage } from "@/utils";
+import type { Core } from "@/services/pipeline";
+import { inReadersScript } from "@/services/text";
+import { segmentsTable, speakersTable } from "@/services/database";
+
+import { eachPaced } from "../pace";
+import type { Line } from "../readers/source";
+
+import { languagesOfLines, type Surroundings } from "./line-languages";
+import { segmentLines } from "./segment-lines";
+
+/** What the lines stored so far add up to. */
+export interface Tally {
+  lines: number;
+  charactersByLang: Record<string, number>;
+  around: Surroundings | null;
+}
+
+export const NO_LINES: Tally = { lines: 0, charactersByLang: {}, around: null };
+
+export const mainLanguage = ({ charactersByLang }: Tally) =>
+  Object.entries(charactersByLang).sort((a, b) => b[1] - a[1])[0]?.[0] ?? null;
+
+/** The statements that add lines to a record, with a speaker for each new sender. */
+export async function storeLines(
+  { records, settings }: Core,
+  recordId: string,
+  read: Line[],
+  before: Tally,
+): Promise<{ writes: Statement[]; tally: Tally }> {
+  const { nativeLang } = settings.get();
+  // Someone who reads neither Chinese script has no use for a converted document.
+  const readsChinese = baseLanguage(nativeLang) === "zh";
+  const lines = await segmentLines(read);
+  const { langs, around } = await languagesOfLines(
+    lines,
+    before.around,
+    nativeLang,
+  );
+  const charactersByLang = { ...before.charactersByLang };
+  const speakerIds = new Map(
+    (await records.speakers(recordId)).map(({ label, id }) => [label, id]),
+  );
+  const writes: Statement[] = [];
+
+  function speakerIdOf(label: string) {
+    if (!speakerIds.has(label)) {
+      const speaker = records.draftSpeaker({ recordId, label });
+      writes.push(speakersTable.insert(speaker));
+      speakerIds.set(label, speaker.id);
+    }
+    return speakerIds.get(label)!;
+  }
+
+  await eachPaced(
+    lines,
+    ({ text, sender, sentAt = null, anchor = null }, index) => {
+      const lang = langs[index];
+      if (lang !== UNKNOWN_LANGUAGE)
+        charactersByLang[lang] = (charactersByLang[lang] ?? 0) + text.length;
+      const segment = records.draftSegment({
+        recordId,
+        text: readsChinese ? inReadersScript(text, lang, nativeLang) : text,
+        lang,
+        speakerId: sender ? speakerIdOf(sender) : null,
+        sentAt,
+        anchor,
+      });
+      writes.push(segmentsTable.insert(segment));
+    },
+  );
+  return {
+    writes,
+    tally: { lines: before.lines + lines.length, charactersByLang, around },
+  };
+}

@@ -1,0 +1,67 @@
+import type { DiaryRecord } from "@/models";
+import type { Core } from "@/services/pipeline";
+
+import { extensionOf, HEAD_BYTES, kindOfFile } from "../file-kind";
+import {
+  MOST_BYTES,
+  parsing,
+  requireBytesWithin,
+  UnreadableFile,
+} from "../limits";
+import type { PhotoDeps } from "../photo/photo-source";
+import { openPhoto } from "../photo/photo-source";
+import { provideWebGlobals } from "../web-globals";
+
+import { readZipFile } from "./archive/zip-file";
+import { openPdf } from "./pdf/pdf";
+import { sourceOf, type ImportedFile, type Source } from "./source";
+import { readRtf } from "./text/rtf";
+import { readTextFile } from "./text/text-file";
+
+export type ReaderDeps = Core & PhotoDeps;
+
+const COMPOUND_HEAD_BYTES = 65_536;
+
+/** A locked DOCX, XLSX or PPTX is wrapped in the container of the older formats, which names its contents in UTF-16. */
+async function refusalOfCompoundFile({ files, path, extension }: ImportedFile) {
+  const head = new TextDecoder()
+    .decode(await files.read(path, 0, COMPOUND_HEAD_BYTES))
+    .replaceAll("\0", "");
+  if (head.includes("EncryptedPackage")) return "locked";
+  if (
+    /WordDocument|Workbook|PowerPoint Document/.test(head) ||
+    /^(doc|xls|ppt)$/.test(extension)
+  )
+    return "oldOffice";
+  return /^(doc|xls|ppt)[xm]$/.test(extension) ? "locked" : "unsupported";
+}
+
+/** Opens any file but audio and video with the reader that its content calls for. */
+export async function openSource(
+  deps: ReaderDeps,
+  record: DiaryRecord,
+  keepsTime: boolean,
+): Promise<Source> {
+  const { files, system } = deps;
+  const path = record.sourcePath!;
+  const bytes = await files.size(path);
+  if (!bytes) throw new UnreadableFile("empty");
+  const file = { files, system, path, bytes, extension: extensionOf(path) };
+  const kind = kindOfFile(await files.read(path, 0, HEAD_BYTES), path);
+  if (kind === "compound")
+    throw new UnreadableFile(await refusalOfCompoundFile(file));
+  if (kind === "audio" || kind === "video")
+    throw new UnreadableFile("unsupported");
+  requireBytesWithin(bytes, MOST_BYTES[kind]);
+  await provideWebGlobals();
+
+  if (kind === "picture") return openPhoto(deps, record, file, keepsTime);
+  if (kind === "pdf") return openPdf(deps, file);
+  return parsing(async () => {
+    if (kind === "zip") return readZipFile(file);
+    const content = await files.read(path);
+    return kind === "rtf"
+      ? sourceOf(await readRtf(content), { type: "document" })
+      : readTextFile(content, file.extension, system);
+  });
+}

@@ -1,0 +1,63 @@
+import { UnreadableFile } from "../../limits";
+import { pace } from "../../pace";
+
+/** The encodings that people save text in: the detector's name for each, and the decoder's. */
+const ENCODINGS: Record<string, string> = {
+  ascii: "utf-8",
+  "utf-8": "utf-8",
+  "utf-8-sig": "utf-8",
+  // Only with a byte order mark: one stray zero can make a short text look like UTF-16.
+  "utf-16": "utf-16",
+  cp932: "shift_jis",
+  euc_jis_2004: "euc-jp",
+  iso2022_jp_2: "iso-2022-jp",
+  gb18030: "gb18030",
+  big5hkscs: "big5",
+  cp949: "euc-kr",
+  cp874: "windows-874",
+  cp1250: "windows-1250",
+  cp1251: "windows-1251",
+  cp1252: "windows-1252",
+  cp1253: "windows-1253",
+  cp1254: "windows-1254",
+  cp1255: "windows-1255",
+  cp1256: "windows-1256",
+  "koi8-r": "koi8-r",
+  "mac-roman": "macintosh",
+};
+
+const NOT_TEXT = /[\0-\x08\x0e-\x19\ufffd]/g;
+const SAMPLE_LENGTH = 20_000;
+
+export async function decodeText(bytes: Uint8Array): Promise<string> {
+  const { chardet } = await import("jschardet");
+  const { legacyHookDecode } = await import("@exodus/bytes/encoding.js");
+  await pace();
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: Object.keys(ENCODINGS),
+    compatNames: false,
+  });
+  await pace();
+  const text = legacyHookDecode(bytes, ENCODINGS[encoding ?? "utf-8"]);
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  if ((sample.match(NOT_TEXT)?.length ?? 0) > 3 + sample.length / 50)
+    throw new UnreadableFile("unsupported");
+  return text;
+}
+
+const SLICE_LENGTH = 200_000;
+
+export async function splitLines(text: string): Promise<string[]> {
+  const lines: string[] = [];
+  const lineEnd = /\r\n?|\n/g;
+  for (let start = 0; start <= text.length;) {
+    lineEnd.lastIndex = start + SLICE_LENGTH;
+    if (text[lineEnd.lastIndex - 1] === "\r") lineEnd.lastIndex--;
+    const end = lineEnd.exec(text);
+    const slice = text.slice(start, end?.index);
+    for (const line of slice.split(/\r\n?|\n/)) lines.push(line);
+    start = end ? end.index + end[0].length : Infinity;
+    await pace();
+  }
+  return lines;
+}

@@ -1,0 +1,107 @@
+import { UNKNOWN_LANGUAGE } from "@/constants";
+import type { DiaryRecord, JobKind, Segment, WaitReason } from "@/models";
+import { baseLanguage } from "@/utils";
+import type { Core } from "@/services/pipeline";
+import { segmentsTable } from "@/services/database";
+
+export interface TimelineEntry extends Pick<
+  DiaryRecord,
+  | "id"
+  | "type"
+  | "title"
+  | "createdAt"
+  | "dayKey"
+  | "timeZone"
+  | "durationMs"
+  | "status"
+  | "errorText"
+  | "placeLabel"
+> {
+  firstWords: string | null;
+  /** Of the job that is making its text, if there is one. */
+  jobKind: JobKind | null;
+  waitingFor: WaitReason | null;
+  progress: number | null;
+}
+
+const PREVIEW_LENGTH = 120;
+const LAST_DAY = "9999-12-31";
+const EVERY_ROW = -1;
+
+const ENTRIES = `
+  SELECT records.id, type, title, createdAt, dayKey, timeZone, durationMs, status, records.errorText, placeLabel,
+    jobs.kind AS jobKind, jobs.waitingFor, jobs.progress,
+    (SELECT substr(group_concat(text, ' '), 1, ${PREVIEW_LENGTH}) FROM (
+      SELECT text FROM segments WHERE recordId = records.id ORDER BY startMs, seq LIMIT 4)) AS firstWords
+  FROM records LEFT JOIN jobs ON jobs.id = (
+    SELECT id FROM jobs WHERE recordId = records.id AND kind IN ('read', 'transcribe') ORDER BY kind LIMIT 1)
+  WHERE dayKey <= ? AND NOT deleted
+  ORDER BY dayKey DESC, createdAt DESC, records.id DESC LIMIT ?`;
+
+export type Timeline = ReturnType<typeof createTimeline>;
+export type RecordView = NonNullable<Awaited<ReturnType<Timeline["view"]>>>;
+
+/** What the Timeline and Record Detail read. Each read is bounded, so a big diary opens as fast as a small one. */
+export function createTimeline({ database, records, queue, settings }: Core) {
+  return {
+    /** The newest `count` records, or those up to the end of a day. */
+    async entries(count: number, upToDay: string | null = null) {
+      const entries = await database.query<TimelineEntry>(ENTRIES, [
+        upToDay ?? LAST_DAY,
+        count + 1,
+      ]);
+      return {
+        entries: entries.slice(0, count),
+        hasMore: entries.length > count,
+      };
+    },
+
+    /** The days of a month, given as YYYY-MM, that have records. */
+    async daysOf(month: string): Promise<string[]> {
+      const days = await database.query<{ dayKey: string }>(
+        "SELECT DISTINCT dayKey FROM records WHERE dayKey BETWEEN ? AND ? AND NOT deleted ORDER BY dayKey",
+        [`${month}-01`, `${month}-31`],
+      );
+      return days.map(({ dayKey }) => dayKey);
+    },
+
+    /** A record with its first `lineCount` lines, or with all of them. Null once it is deleted. */
+    async view(recordId: string, lineCount: number | null = null) {
+      const [record, lines, speakers, markers, gaps, jobs, translatable] =
+        await Promise.all([
+          records.get(recordId),
+          segmentsTable.select(
+            database,
+            "WHERE recordId = ? ORDER BY startMs, seq LIMIT ?",
+            [recordId, lineCount === null ? EVERY_ROW : lineCount + 1],
+          ),
+          records.speakers(recordId),
+          records.markers(recordId),
+          records.gaps(recordId),
+          queue.jobsOf(recordId),
+          database.query<{ state: string | null }>(
+            "SELECT DISTINCT translationState AS state FROM segments WHERE recordId = ? AND lang NOT IN (?, ?)",
+            [
+              recordId,
+              UNKNOWN_LANGUAGE,
+              baseLanguage(settings.get().nativeLang),
+            ],
+          ),
+        ]);
+      if (!record) return null;
+      return {
+        record,
+        speakers,
+        markers,
+        gaps,
+        jobs,
+        segments: lines.slice(0, lineCount ?? undefined),
+        isWhole: lineCount === null || lines.length <= lineCount,
+        /** One for each state that its foreign lines are in. Null is "not translated yet". */
+        translationStates: translatable.map(
+          ({ state }) => state as Segment["translationState"],
+        ),
+      };
+    },
+  };
+}

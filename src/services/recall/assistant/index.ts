@@ -1,0 +1,2 @@
+export * from "./assistant";
+export { chatQuotesTable, chatTurnsTable, quotesOf } from "./history";

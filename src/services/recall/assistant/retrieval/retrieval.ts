@@ -1,0 +1,105 @@
+import { yieldThread } from "@/utils";
+import type { Core } from "@/services/pipeline";
+import type { Embeddings } from "@/services/ai/embeddings";
+
+import { quoted, type Search } from "../../search";
+import type { Question } from "../question/question";
+
+import { findCandidates, WIDE_NET, type Line } from "./candidates";
+import {
+  nearnessInTime,
+  scoreOf,
+  signsOf,
+  type MeasuredLine,
+  type RankedLine,
+} from "./ranking";
+import { weighKeywords } from "./word-evidence";
+
+const BEST_OF_A_LIST = 20;
+const MOST_EMBEDDED_LATE = 24;
+
+export type RetrievalDeps = Core & { embeddings: Embeddings; search: Search };
+
+/** The lines that may answer a question, best first, each with its signs. */
+export async function rankLines(
+  deps: RetrievalDeps,
+  question: Question,
+): Promise<RankedLine[]> {
+  const { database, embeddings, search } = deps;
+  const { speakers, days } = question;
+  const find = findCandidates(database);
+  await search.index.catchUp();
+  const words = await weighKeywords(deps, question);
+  const target = question.keywords.length
+    ? (await embeddings.embed([question.subject]))?.[0]
+    : undefined;
+
+  /** The first lines of a list, and the first of those by the right speaker or from the right days. */
+  async function shortlist(seqs: number[]) {
+    const fitting = (
+      await find.facts(speakers.length || days ? seqs : [])
+    ).filter(
+      (line) =>
+        speakers.includes(line.speaker!) ||
+        nearnessInTime(line.dayKey, days) > 0.3,
+    );
+    await yieldThread();
+    return [seqs, fitting.map(({ seq }) => seq)].flatMap((list) =>
+      list.slice(0, BEST_OF_A_LIST),
+    );
+  }
+
+  async function nearestTo(vector: Float32Array) {
+    const cosines = await embeddings.closeness(
+      vector,
+      await embeddings.nearest(vector, WIDE_NET),
+    );
+    return [...cosines].sort((a, b) => b[1] - a[1]).map(([seq]) => seq);
+  }
+
+  const match = words.match || question.names.map(quoted).join(" OR ");
+  const seeds = [
+    ...(match ? await shortlist(await find.withWords(match)) : []),
+    ...(target ? await shortlist(await nearestTo(target)) : []),
+    ...(match && days ? await find.withWordsOn(match, days) : []),
+    ...(days ? await find.on(days, speakers) : []),
+    ...(speakers.length && !words.match ? await find.by(speakers) : []),
+  ];
+
+  const lines = new Map<number, MeasuredLine>();
+  async function measure(seqs: (number | null)[]) {
+    const missing = [...new Set(seqs)].filter(
+      (seq): seq is number => seq !== null && !lines.has(seq),
+    );
+    const found = await find.lines(missing);
+    let cosines = target && (await embeddings.closeness(target, missing));
+    // The queue may not have come to the best lines yet.
+    const late = found
+      .slice(0, lines.size ? 0 : MOST_EMBEDDED_LATE)
+      .filter(({ seq }) => cosines?.has(seq) === false);
+    if (late.length && (await embeddings.ofSegments(late)))
+      cosines = await embeddings.closeness(target!, missing);
+    for (const line of found)
+      lines.set(line.seq, {
+        ...line,
+        shares: words.sharesIn(line.terms),
+        titleShares: words.sharesIn(line.titleTerms),
+        cosine: cosines?.get(line.seq) ?? 0,
+      });
+    await yieldThread();
+    return found;
+  }
+  const neighboursOf = (found: Line[]) =>
+    found.flatMap(({ before, after }) => [before, after]);
+
+  // An answer often stands beside the line that names its subject, and is judged by its own neighbours.
+  const neighbours = await measure(neighboursOf(await measure(seeds)));
+  const judged = [...lines.values()];
+  await measure(neighboursOf(neighbours));
+  return judged
+    .map((line) => {
+      const signs = signsOf(line, lines, question);
+      return { line, signs, score: scoreOf(signs) };
+    })
+    .sort((a, b) => b.score - a.score);
+}

@@ -1,0 +1,150 @@
+import { LARGE_PHONE_BYTES } from "@/constants";
+import { i18n } from "@/localization";
+import type { RecordType } from "@/models";
+import type { SqlValue } from "@/native";
+import type { Core } from "@/services/pipeline";
+import type { Embeddings } from "@/services/ai/embeddings";
+import { placeOfTime } from "@/services/database/migrations/001/search";
+
+import { matchForAll } from "./matching";
+import { phrasesOf } from "./terms";
+import { createTextIndex } from "./text-index";
+import { handleIndexJob } from "./vector-job";
+
+export const LONGEST_SEARCH = 500;
+const HITS_A_PAGE = 20;
+
+export interface SearchFilters {
+  /** Lines that this Person spoke, notes on those lines, and titles of records that they are in. */
+  personId?: string;
+  types?: RecordType[];
+  /** Day keys, both included. */
+  fromDay?: string;
+  toDay?: string;
+}
+
+interface SearchRequest extends SearchFilters {
+  words: string;
+  limit?: number;
+  /** The `next` of the page before. */
+  after?: string | null;
+}
+
+export interface SearchHit {
+  /** Unique, and in the order of the hits. */
+  place: string;
+  kind: "title" | "note" | "line";
+  recordId: string;
+  /** Null for a title, and for a note that the user added. */
+  segmentId: string | null;
+  /** The whole line; for a hit without one, the title or the note. */
+  text: string;
+  translatedText: string | null;
+  noteText: string | null;
+  speaker: string | null;
+  startMs: number | null;
+  title: string;
+  type: RecordType;
+  dayKey: string;
+}
+
+const HITS = `
+  SELECT CAST(search_text.rowid AS TEXT) AS place,
+    iif(entry.lineSeq IS NOT NULL, 'line', iif(entry.noteId IS NOT NULL, 'note', 'title')) AS kind,
+    records.id AS recordId, line.id AS segmentId, coalesce(line.text, note.text, title) AS text,
+    line.translatedText, note.text AS noteText, nullif(speakers.label, '') AS speaker,
+    iif(line.endMs > 0, line.startMs, NULL) AS startMs, title, type, dayKey
+  FROM search_text
+  CROSS JOIN search_entries entry ON entry.place = search_text.rowid
+  LEFT JOIN notes note ON note.id = entry.noteId
+  LEFT JOIN segments line ON line.seq = ifnull(entry.lineSeq, (SELECT seq FROM segments WHERE id = note.segmentId))
+  CROSS JOIN records ON records.id = coalesce(line.recordId, note.recordId, entry.titleOf)
+  LEFT JOIN speakers ON speakers.id = line.speakerId
+  WHERE search_text MATCH ? AND NOT records.deleted`;
+
+// A note that only repeats its line would be the same hit twice.
+const NOT_A_REPEAT =
+  "(note.id IS NULL OR line.id IS NULL OR NOT instr(line.text, note.text))";
+
+const NO_KEY_POINTS = "note.kind IS NOT 'key_point'";
+
+/** Each condition with its one value. A record's day is within a day of its time, which narrows the index first. */
+function conditionsOf({
+  after,
+  personId,
+  types,
+  fromDay,
+  toDay,
+}: SearchRequest) {
+  const conditions: [string, SqlValue | undefined][] = [
+    ["search_text.rowid > CAST(? AS INTEGER)", after],
+    [
+      `search_text.rowid >= ${placeOfTime("date(?, '+2 days')")}`,
+      after ? null : toDay,
+    ],
+    [`search_text.rowid <= ${placeOfTime("date(?, '-1 day')")}`, fromDay],
+    ["dayKey >= ?", fromDay],
+    ["dayKey <= ?", toDay],
+    [
+      "type IN (SELECT value FROM json_each(?))",
+      types?.length ? JSON.stringify(types) : null,
+    ],
+    [
+      `EXISTS (SELECT 1 FROM speakers voice WHERE voice.recordId = records.id AND +voice.personId = ?
+         AND (line.id IS NULL OR voice.id = line.speakerId))`,
+      personId,
+    ],
+  ];
+  return conditions.filter(([, value]) => value) as [string, SqlValue][];
+}
+
+export type Search = ReturnType<typeof createSearch>;
+
+export function createSearch(deps: Core & { embeddings: Embeddings }) {
+  const { database, system, changes, lifecycle } = deps;
+  const shownHits = [
+    HITS,
+    NOT_A_REPEAT,
+    ...(system.memoryBytes < LARGE_PHONE_BYTES ? [NO_KEY_POINTS] : []),
+  ];
+  const index = createTextIndex(database);
+  const queueMissingVectors = handleIndexJob(deps, index);
+
+  // What fails here, as on a full disk, is tried again by the next search or start.
+  const fillIn = () =>
+    void Promise.allSettled([index.catchUp(), queueMissingVectors()]);
+  changes.on("models", () => void queueMissingVectors().catch(() => {}));
+  changes.on("records", () => lifecycle.hasStarted() && fillIn());
+  lifecycle.onStart(async () => {
+    void index.catchUp().catch(() => {});
+    await queueMissingVectors();
+  });
+  lifecycle.onClose(index.close);
+
+  return {
+    index,
+    /** A page of the titles, notes and lines that hold all the words: newest record first, each in its own order. */
+    async find(
+      request: SearchRequest,
+    ): Promise<{ hits: SearchHit[]; next: string | null }> {
+      const { words, limit = HITS_A_PAGE } = request;
+      if (words.length > LONGEST_SEARCH)
+        throw new Error(i18n.t("search.tooLong", { most: LONGEST_SEARCH }));
+      const phrases = phrasesOf(words);
+      if (!phrases.length) return { hits: [], next: null };
+      await index.catchUp();
+      const conditions = conditionsOf(request);
+      const rows = await database.query<SearchHit>(
+        `${[...shownHits, ...conditions.map(([sql]) => sql)].join(" AND ")}
+         ORDER BY search_text.rowid LIMIT ?`,
+        [
+          await matchForAll(index, phrases),
+          ...conditions.map(([, value]) => value),
+          limit + 1,
+        ],
+      );
+      const hits = rows.slice(0, limit);
+      return { hits, next: rows.length > limit ? hits[limit - 1].place : null };
+    },
+  };
+}

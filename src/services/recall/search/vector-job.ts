@@ -1,0 +1,50 @@
+import type { Segment } from "@/models";
+import { queueJobs, type Core } from "@/services/pipeline";
+import type { Embeddings } from "@/services/ai/embeddings";
+
+import type { TextIndex } from "./text-index";
+
+const LINES_A_STEP = 48;
+const HAS_NO_VECTOR =
+  "NOT EXISTS (SELECT 1 FROM line_vectors INDEXED BY line_sketches WHERE seq = segments.seq)";
+
+/** The `index` job gives each line a vector. Returns a function that queues it for every record that lacks some. */
+export function handleIndexJob(
+  { database, queue, embeddings }: Core & { embeddings: Embeddings },
+  index: TextIndex,
+) {
+  queue.handle<{ after: number; total: number }>(
+    "index",
+    async ({ record, cursor }) => {
+      await index.catchUp();
+      const lines = await database.query<
+        Pick<Segment, "id" | "text"> & { seq: number; lacking: number }
+      >(
+        `SELECT seq, id, text, count(*) OVER () AS lacking FROM segments
+       WHERE recordId = ? AND +seq > ? AND ${HAS_NO_VECTOR} ORDER BY +seq LIMIT ${LINES_A_STEP}`,
+        [record.id, cursor?.after ?? 0],
+      );
+      const vectors = await embeddings.ofSegments(lines);
+      if (!vectors || lines.length < LINES_A_STEP) return { state: "done" };
+      const { seq: after, lacking } = lines[lines.length - 1];
+      const total = cursor?.total ?? lacking;
+      return {
+        state: "more",
+        cursor: { after, total },
+        progress: 1 - (lacking - lines.length) / total,
+      };
+    },
+  );
+
+  return async function queueMissing() {
+    if (!(await embeddings.available())) return;
+    const lacking = await database.query<{ id: string }>(
+      `SELECT id FROM records WHERE status = 'ready' AND NOT deleted
+       AND NOT EXISTS (SELECT 1 FROM jobs WHERE recordId = records.id AND kind = 'index')
+       AND EXISTS (SELECT 1 FROM segments WHERE recordId = records.id AND ${HAS_NO_VECTOR})`,
+    );
+    if (!lacking.length) return;
+    await database.write(lacking.flatMap(({ id }) => queueJobs(id, ["index"])));
+    queue.poke();
+  };
+}

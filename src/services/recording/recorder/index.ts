@@ -1,0 +1,2 @@
+export * from "./recorder";
+export { IDLE, type RecorderState } from "./states";

@@ -1,0 +1,124 @@
+import { CHUNK_SAMPLES, SAMPLE_RATE } from "@/constants";
+import type { Gap, Marker } from "@/models";
+import { samplesToMs } from "@/utils";
+import type { Core } from "@/services/pipeline";
+import { joinSamples } from "@/services/ai/speech/signal";
+import { gapsTable, markersTable } from "@/services/database";
+
+import {
+  STOP_BELOW_FREE_BYTES,
+  WARN_BELOW_FREE_BYTES,
+  type RecordAudio,
+} from "../audio";
+
+const WAKE_EVERY_SAMPLES = SAMPLE_RATE;
+// A hiccup shorter than this, as when earphones change, is not worth a line in the transcript.
+const SHORTEST_STALL_MS = 1000;
+
+export type StorageLevel = "enough" | "low" | "full";
+
+export const storageLevel = (freeBytes: number): StorageLevel =>
+  freeBytes <= STOP_BELOW_FREE_BYTES
+    ? "full"
+    : freeBytes <= WARN_BELOW_FREE_BYTES
+      ? "low"
+      : "enough";
+
+export type Take = ReturnType<typeof createTake>;
+
+/** One recording on its way to the disk: its samples, markers and gaps. */
+export function createTake(
+  {
+    audio,
+    changes,
+    database,
+    files,
+    queue,
+    system,
+  }: Core & { audio: RecordAudio },
+  recordId: string,
+  onStorage: (level: StorageLevel) => void,
+) {
+  const waiting: Int16Array[] = [];
+  let writing: Promise<void> | null = null;
+  let [heard, written] = [0, 0];
+  let writeFailed = false;
+  let lastHeardAt = system.now().getTime();
+  let gapReason: Gap["reason"] | null = null;
+
+  async function writeWaiting() {
+    try {
+      while (waiting.length) {
+        const [samples, before] = [joinSamples(waiting.splice(0)), written];
+        await audio.append(recordId, samples);
+        written += samples.length;
+        const passed = (every: number) =>
+          Math.floor(written / every) > Math.floor(before / every);
+        if (passed(WAKE_EVERY_SAMPLES)) void queue.wake("audio");
+        if (passed(CHUNK_SAMPLES))
+          files.freeBytes().then(
+            (bytes) => onStorage(storageLevel(bytes)),
+            () => {},
+          );
+      }
+    } catch {
+      // Later samples are not written either: they would close up a hole that nothing marks.
+      writeFailed = true;
+      onStorage("full");
+    }
+    writing = null;
+  }
+
+  function closeGap(reason: Gap["reason"], lengthMs: number) {
+    gapReason = null;
+    if (!heard || (reason === "stall" && lengthMs < SHORTEST_STALL_MS)) return;
+    const gap: Gap = {
+      id: system.newId(),
+      recordId,
+      atMs: samplesToMs(heard),
+      lengthMs: Math.max(0, lengthMs),
+      reason,
+    };
+    // The audio matters more than the note of a gap in it.
+    database.write([gapsTable.insert(gap)]).then(
+      () => changes.emit("record", recordId),
+      () => {},
+    );
+  }
+
+  return {
+    recordId,
+    elapsedMs: () => samplesToMs(heard),
+    /** Resolves when the samples are written. */
+    add(samples: Int16Array) {
+      if (writeFailed) return;
+      const now = system.now().getTime();
+      if (gapReason)
+        closeGap(gapReason, now - lastHeardAt - samplesToMs(samples.length));
+      lastHeardAt = now;
+      heard += samples.length;
+      waiting.push(samples);
+      return (writing ??= writeWaiting());
+    },
+    /** The gap lasts until the next samples. A stall that turns out to have a reason takes that one. */
+    openGap(reason: Gap["reason"]) {
+      if (!gapReason || gapReason === "stall") gapReason = reason;
+    },
+    async mark(): Promise<Marker> {
+      const marker = {
+        id: system.newId(),
+        recordId,
+        atMs: samplesToMs(heard),
+        createdAt: system.now().toISOString(),
+      };
+      await database.write([markersTable.insert(marker)]);
+      changes.emit("record", recordId);
+      return marker;
+    },
+    /** Resolves, when nothing is being written, to whether every sample was. */
+    async flush() {
+      await writing;
+      return !writeFailed;
+    },
+  };
+}

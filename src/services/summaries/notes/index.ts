@@ -1,0 +1,3 @@
+export * from "./notes-ai";
+export * from "./notes";
+export * from "./tables";

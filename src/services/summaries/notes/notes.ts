@@ -1,0 +1,109 @@
+import { LARGE_PHONE_BYTES } from "@/constants";
+import { i18n } from "@/localization";
+import {
+  NOTE_KINDS,
+  type NoteItem,
+  type NoteKind,
+  type StoredNote,
+} from "@/models";
+
+import { notesStep, type NotesDeps } from "./notes-job";
+import { notesTable } from "./tables";
+
+const LONGEST_NOTE = 1000;
+/** Lines that the user adds come after all others. */
+const ADDED_RANK = 1e6;
+
+/** A note with where it came from. */
+export interface SourcedNote extends NoteItem {
+  speaker: string | null;
+  /** Null where there is no audio to play. */
+  startMs: number | null;
+  recordTitle: string;
+  dayKey: string;
+}
+
+export type Notes = ReturnType<typeof createNotes>;
+
+export function createNotes(deps: NotesDeps) {
+  const { database, system, queue, changes, records } = deps;
+  const showsKeyPoints = () => system.memoryBytes >= LARGE_PHONE_BYTES;
+  queue.handle("notes", notesStep(deps));
+
+  async function list(
+    where: string,
+    params: (string | number)[],
+  ): Promise<SourcedNote[]> {
+    const rows = await database.query<SourcedNote>(
+      `SELECT notes.id, notes.recordId, kind, notes.text, segmentId, done, origin, speakers.label AS speaker,
+         iif(audioPath IS NULL, NULL, startMs) AS startMs, title AS recordTitle, dayKey
+       FROM notes JOIN records ON records.id = notes.recordId
+         LEFT JOIN segments ON segments.id = segmentId LEFT JOIN speakers ON speakers.id = speakerId
+       WHERE notes.text != '' AND NOT deleted AND ${where}
+       ORDER BY dayKey DESC, createdAt DESC, records.id, rank, notes.rowid`,
+      params,
+    );
+    return rows.map((row) => ({ ...row, done: Boolean(row.done) }));
+  }
+
+  function typed(text: string): string {
+    if (!text.trim()) throw new Error(i18n.t("notes.emptyLine"));
+    if (text.length > LONGEST_NOTE)
+      throw new Error(i18n.t("notes.longLine", { limit: LONGEST_NOTE }));
+    return text.trim();
+  }
+
+  async function touch(id: string, patch: Partial<StoredNote>) {
+    const note = await notesTable.get(database, id);
+    if (!note?.text) throw new Error(i18n.t("notes.noSuchLine"));
+    const isOwnRemoved = note.origin === "added" && patch.text === "";
+    await database.write([
+      isOwnRemoved
+        ? notesTable.remove(id)
+        : notesTable.update(id, { ...patch, touched: true }),
+    ]);
+    changes.emit("record", note.recordId);
+  }
+
+  return {
+    showsKeyPoints,
+    /** What this phone shows, by kind, best first. */
+    async ofRecord(recordId: string): Promise<SourcedNote[]> {
+      const notes = await list("notes.recordId = ?", [recordId]);
+      return NOTE_KINDS.filter(
+        (kind) => kind !== "key_point" || showsKeyPoints(),
+      ).flatMap((kind) => notes.filter((note) => note.kind === kind));
+    },
+    /** The open or the ticked to-dos of all records, the newest record first. */
+    todos: (done = false) => list("kind = 'todo' AND done = ?", [Number(done)]),
+    setDone: (id: string, done: boolean) => touch(id, { done }),
+    edit: async (id: string, text: string) => touch(id, { text: typed(text) }),
+    /** The row stays, without its text, so that regeneration does not bring the line back. */
+    remove: (id: string) => touch(id, { text: "" }),
+    async add(
+      recordId: string,
+      kind: NoteKind,
+      text: string,
+    ): Promise<NoteItem> {
+      await records.require(recordId);
+      const note: StoredNote = {
+        id: system.newId(),
+        recordId,
+        kind,
+        text: typed(text),
+        segmentId: null,
+        done: false,
+        origin: "added",
+        touched: true,
+        rank: ADDED_RANK,
+        atMs: null,
+        sourceWords: "",
+        sphere: null,
+      };
+      await database.write([notesTable.insert(note)]);
+      changes.emit("record", recordId);
+      return note;
+    },
+    regenerate: (recordId: string) => queue.add(recordId, ["notes"]),
+  };
+}

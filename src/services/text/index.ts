@@ -1,0 +1,3 @@
+export * from "./detect/detect";
+export * from "./script/script";
+export * from "./sentences";

@@ -1,0 +1,142 @@
+import { UNKNOWN_LANGUAGE } from "@/constants";
+import type { DiaryRecord } from "@/models";
+import type { Statement } from "@/native";
+import { msToSamples, samplesToMs } from "@/utils";
+import type { RecordAudio } from "@/services/recording/audio";
+import type { JobStep, StepOutcome } from "@/services/pipeline";
+import type { LocalAI } from "@/services/ai/local-ai";
+import {
+  BLOCK_SAMPLES,
+  createListener,
+  LEAD_IN_SAMPLES,
+  type SpeechDeps,
+} from "@/services/ai/speech";
+
+import type { Speakers } from "../speakers";
+import { forgetVoices } from "../diarization/heard-voices";
+
+import { lineWrites } from "./line-writes";
+import { recognizeTurns } from "./spoken-turns";
+
+export type TranscriptionDeps = SpeechDeps & {
+  audio: RecordAudio;
+  ai: LocalAI;
+  speakers: Speakers;
+  options: { ai?: Partial<LocalAI> };
+};
+
+interface Cursor {
+  /** Everything before this sample is transcribed. */
+  at: number;
+  /** How far the last step listened, which may be into a sentence that had not ended. */
+  heardTo: number;
+  /** Lines or voices changed since the speakers were last identified. */
+  unidentified: boolean;
+  ended: boolean;
+  lastLang: string | null;
+  voiceModel: string | null;
+}
+
+const START: Cursor = {
+  at: 0,
+  heardTo: 0,
+  unidentified: false,
+  ended: false,
+  lastLang: null,
+  voiceModel: null,
+};
+
+/** While recording, less new audio than this is not worth another listen. */
+const LEAST_NEW_SAMPLES = msToSamples(2000);
+
+export const setSourceLang = (recordId: string): Statement => ({
+  sql: `UPDATE records SET sourceLang = (
+          SELECT lang FROM segments WHERE recordId = ?1 AND lang != ?2
+          GROUP BY lang ORDER BY sum(endMs - startMs) DESC, sum(length(text)) DESC LIMIT 1) WHERE id = ?1`,
+  params: [recordId, UNKNOWN_LANGUAGE],
+});
+
+export const canTranscribe = async ({ options, models }: TranscriptionDeps) =>
+  Boolean(options.ai?.transcribe ?? (await models.installed("speech")));
+
+/** The `transcribe` job. Each step takes up to 30 s of audio, as far as its last pause. */
+export function transcriptionStep(deps: TranscriptionDeps): JobStep<Cursor> {
+  const { audio, speakers } = deps;
+  const listen = createListener(deps);
+
+  async function transcribeBlock(
+    record: DiaryRecord,
+    cursor: Cursor,
+    length: number,
+  ): Promise<StepOutcome<Cursor>> {
+    const { at } = cursor;
+    const leadIn = Math.min(at, LEAD_IN_SAMPLES);
+    const read = await audio.read(
+      record.id,
+      at - leadIn,
+      leadIn + BLOCK_SAMPLES,
+    );
+    const samples = read.subarray(leadIn);
+    const ended =
+      record.status !== "recording" &&
+      (samples.length < BLOCK_SAMPLES || at + samples.length >= length);
+    const heard = await listen(read, leadIn, ended);
+    const { voiceModel } = heard;
+    // A voices model came or changed meanwhile. Voices from two models cannot be compared, so start again.
+    if (at > 0 && voiceModel && voiceModel !== cursor.voiceModel)
+      return {
+        state: "more",
+        cursor: START,
+        progress: 0,
+        writes: [forgetVoices(record.id)],
+      };
+
+    const turns = await recognizeTurns(deps, record, heard, {
+      samples,
+      offset: at,
+      lastLang: cursor.lastLang,
+    });
+    const writes = await lineWrites(deps, record.id, {
+      turns,
+      voiceModel,
+      startMs: samplesToMs(at),
+      endMs: ended ? Number.MAX_SAFE_INTEGER : samplesToMs(at + heard.end),
+    });
+    return {
+      state: "more",
+      writes,
+      progress: Math.min(1, (at + heard.end) / Math.max(1, length)),
+      cursor: {
+        at: at + heard.end,
+        heardTo: at + samples.length,
+        unidentified: writes.length > 0,
+        ended,
+        lastLang: turns.findLast(({ lang }) => lang)?.lang ?? cursor.lastLang,
+        voiceModel: voiceModel ?? cursor.voiceModel,
+      },
+    };
+  }
+
+  return async ({ record, cursor: saved }) => {
+    if (!saved) await deps.database.write([forgetVoices(record.id)]);
+    if (saved?.unidentified) await speakers.identify(record.id);
+    const cursor = { ...(saved ?? START), unidentified: false };
+    if (cursor.ended)
+      return {
+        state: "done",
+        writes: [forgetVoices(record.id), setSourceLang(record.id)],
+      };
+    if (!(await canTranscribe(deps)))
+      return { state: "waiting", waitingFor: "model", cursor };
+
+    const length = await audio.length(record.id);
+    // Each listen goes over the unfinished sentence again, so a long one is checked less often.
+    const wanted = Math.max(
+      LEAST_NEW_SAMPLES,
+      (cursor.heardTo - cursor.at) / 4,
+    );
+    if (record.status === "recording" && length < cursor.heardTo + wanted)
+      return { state: "waiting", waitingFor: "audio", cursor };
+    return transcribeBlock(record, cursor, length);
+  };
+}

@@ -1,0 +1,3 @@
+export * from "./translation-ai";
+export * from "./translation";
+export * from "./lines";

@@ -1,0 +1,2 @@
+export * from "./diary/diary";
+export * from "./messages";

@@ -1,0 +1,4 @@
+export * from "./metrics";
+export * from "./palette/palette";
+export * from "./scheme";
+export * from "./type";

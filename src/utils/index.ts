@@ -1,0 +1,6 @@
+export * from "./yield-thread";
+export * from "./bytes";
+export * from "./errors";
+export * from "./language";
+export * from "./time";
+export * from "./vector";

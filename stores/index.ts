@@ -1,2 +1,0 @@
-export * from "./diary/diary";
-export * from "./messages/messages";
