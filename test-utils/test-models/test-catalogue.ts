@@ -1,14 +1,12 @@
-import {
-  CATALOGUE,
-  WHISPER_SMALL_MODEL,
-} from "@/services/ai/models/catalogue/catalogue";
+import { CATALOGUE } from "@/services/ai/models/catalogue/catalogue";
 import {
   hosted,
   pins,
   type CatalogueModel,
 } from "@/services/ai/models/catalogue/catalogue-model";
-
-import { prepareLlama } from "./llama-layout";
+import { WHISPER_SMALL_MODEL } from "@/services/ai/models/catalogue/speech-models";
+import { Q8_0 } from "@/services/ai/models/gguf/encodings";
+import { llamaPreparation } from "@/services/ai/models/gguf/llama";
 
 /** The users' models, and two that are quick to run but too weak to offer. */
 export const TEST_CATALOGUE: CatalogueModel[] = [
@@ -98,7 +96,12 @@ export const TEST_CATALOGUE: CatalogueModel[] = [
       ],
     ),
     prepared: {
-      load: () => prepareLlama,
+      load: () =>
+        llamaPreparation({
+          weightFiles: ["model.safetensors"],
+          preTokenizer: "smollm",
+          matrices: Q8_0,
+        }),
       outputs: pins([
         "model.gguf",
         144_810_528,

@@ -22,6 +22,7 @@ const TEST_MODELS = {
   minilm: { id: "minilm-source" },
   voices: { id: "campplus", shared: "voices.onnx" },
   photo: { id: "ppocr", shared: "photo-reader.onnx" },
+  granite: { id: "granite" },
   "smollm2-writer": { id: "smollm2" },
   "smollm2-translator": { id: "smollm2", job: "translator" },
 } satisfies Record<string, TestModel>;

@@ -22,26 +22,29 @@ function standIn() {
     },
     llamaTokenize: async (_, text) => ({ tokens: text.split(" ") }),
     // It says the words of a grammar that allows only those, and otherwise never ends.
-    async llamaCompletion(_, { prompt, grammar, n_predict }, onToken) {
+    async llamaCompletion(_, { prompt, grammar, n_predict, stop }, onToken) {
       isInterrupted = false;
       const prompt_n = prompt.split(" ").length;
       if (prompt_n >= contextTokens) throw new Error("Context is full");
       const words = grammar?.match(/"(.*)"/)[1].split(/(?= )/);
       const said = [];
+      let stopped_word = false;
       while (
         said.length < Math.min(n_predict, words?.length ?? Infinity) &&
         !isInterrupted
       ) {
         if (prompt_n + said.length >= contextTokens)
           throw new Error("Inside a character, this would never return");
-        said.push(words?.[said.length] ?? " more");
+        const word = words?.[said.length] ?? " more";
+        if ((stopped_word = stop.includes(word))) break;
+        said.push(word);
         onToken?.({ token: said.at(-1) });
         await nextTurn();
       }
       return {
         text: said.join(""),
         stopped_eos: said.length === words?.length,
-        stopped_word: false,
+        stopped_word,
         tokens_predicted: said.length,
         timings: { prompt_n },
       };
@@ -109,6 +112,20 @@ describe.each([
       "Buy some milk",
       false,
     ]);
+  });
+
+  it("ends a whole reply before a stop string", async () => {
+    expect(
+      await complete({ grammar: 'root ::= "Buy some milk"', stop: [" milk"] }),
+    ).toMatchObject({ text: "Buy some", cutOff: false });
+  });
+
+  it("counts earlier exchanges as part of the prompt", async () => {
+    const history = [{ user: "Go on.", assistant: "word ".repeat(300) }];
+    expect(await complete({ history })).toMatchObject({
+      text: "",
+      cutOff: true,
+    });
   });
 
   it("cuts a reply off at its limit", async () => {

@@ -14,8 +14,11 @@ const tokensOf = (chat: LlamaChat, chatHistory: ChatHistoryItem[]) =>
 async function keepInstructions(chat: LlamaChat, system: ChatHistoryItem[]) {
   const { sequence } = chat;
   const tokens = tokensOf(chat, system);
+  if (
+    sequence.compareContextTokens(tokens).firstDifferentIndex >= tokens.length
+  )
+    return;
   await sequence.adaptStateToTokens(tokens, false);
-  if (sequence.nextTokenIndex === tokens.length) return;
   await sequence.evaluateWithoutGeneratingNewTokens(
     tokens.slice(sequence.nextTokenIndex),
   );
@@ -53,18 +56,31 @@ export function createNodeLanguageModel(folders: NodeFolders): LanguageModel {
           : "auto",
       });
     },
-    async complete({ system, user, grammar, maxTokens, temperature }, onText) {
+    async complete(prompt, onText) {
+      const {
+        system,
+        history = [],
+        user,
+        grammar,
+        stop,
+        maxTokens,
+        temperature,
+      } = prompt;
       const chat = loaded!;
       const { signal } = (running = new AbortController());
       const instructions: ChatHistoryItem[] = system
         ? [{ type: "system", text: system }]
         : [];
-      const history: ChatHistoryItem[] = [
+      const messages: ChatHistoryItem[] = [
         ...instructions,
+        ...history.flatMap((exchange): ChatHistoryItem[] => [
+          { type: "user", text: exchange.user },
+          { type: "model", response: [exchange.assistant] },
+        ]),
         { type: "user", text: user },
         { type: "model", response: [] },
       ];
-      const room = chat.sequence.contextSize - tokensOf(chat, history).length;
+      const room = chat.sequence.contextSize - tokensOf(chat, messages).length;
       if (room < 2)
         return { text: "", cutOff: true, promptTokens: 0, replyTokens: 0 };
 
@@ -72,7 +88,8 @@ export function createNodeLanguageModel(folders: NodeFolders): LanguageModel {
       if (system && chat.sequence.needsCheckpoints)
         await keepInstructions(chat, instructions);
       const reply = await chat
-        .generateResponse(history, {
+        .generateResponse(messages, {
+          customStopTriggers: stop,
           grammar: grammar
             ? await chat.model.llama.createGrammar({ grammar })
             : undefined,

@@ -38,13 +38,28 @@ export function createPhoneLanguageModel(): LanguageModel {
         no_gpu_devices: !gpu,
         // Shifting would silently drop the middle of a long prompt.
         ctx_shift: false,
+        // Repacked weights are a second copy that the system cannot page out: 1.2 GB with Qwen3.5.
+        no_extra_bufts: true,
       });
     },
-    async complete({ system, user, grammar, maxTokens, temperature }, onText) {
+    async complete(prompt, onText) {
+      const {
+        system,
+        history = [],
+        user,
+        grammar,
+        stop = [],
+        maxTokens,
+        temperature,
+      } = prompt;
       isStopped = false;
       const chat: JinjaFormattedChatResult = await context!.getFormattedChat(
         [
           ...(system ? [{ role: "system", content: system }] : []),
+          ...history.flatMap((exchange) => [
+            { role: "user", content: exchange.user },
+            { role: "assistant", content: exchange.assistant },
+          ]),
           { role: "user", content: user },
         ],
         null,
@@ -58,7 +73,7 @@ export function createPhoneLanguageModel(): LanguageModel {
       const reply = await context!.completion(
         {
           prompt: chat.prompt,
-          stop: chat.additional_stops ?? [],
+          stop: [...stop, ...(chat.additional_stops ?? [])],
           grammar,
           n_predict: Math.min(maxTokens, room),
           temperature,

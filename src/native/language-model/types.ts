@@ -6,12 +6,23 @@ export interface LanguageModelSetup {
   gpu: boolean;
 }
 
+/** A message to the model, and its reply. */
+export interface Exchange {
+  user: string;
+  assistant: string;
+}
+
+/** The engine evaluates only what follows the start that a prompt shares with the last prompt and its reply. */
 export interface Prompt {
-  /** Its evaluation is kept from one call to the next. Empty for a model that takes no system prompt. */
+  /** Empty for a model that takes no system prompt. */
   system: string;
+  /** The chat so far, oldest first. */
+  history?: Exchange[];
   user: string;
   /** GBNF. */
   grammar?: string;
+  /** The reply ends before the first of these, and then counts as whole. */
+  stop?: string[];
   maxTokens: number;
   temperature: number;
 }

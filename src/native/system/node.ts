@@ -4,6 +4,7 @@ import os from "node:os";
 import type { System } from "./types";
 
 export const createNodeSystem = (): System => ({
+  isComputer: true,
   memoryBytes: os.totalmem(),
   engineThreads:
     Number(process.env.VOICE_DIARY_THREADS) ||

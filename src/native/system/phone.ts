@@ -6,6 +6,7 @@ import { AppState, Platform } from "react-native";
 import type { System } from "./types";
 
 export const createPhoneSystem = (): System => ({
+  isComputer: Platform.OS === "web",
   memoryBytes: totalMemory ?? 0,
   // iPhones have two fast cores, and most Android phones four.
   engineThreads: Platform.OS === "ios" ? 2 : 4,

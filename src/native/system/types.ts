@@ -2,6 +2,8 @@ export type SystemEvent = "foreground" | "background" | "memory-warning";
 
 /** Facts about the device. Unlike the other abilities, it answers at once. */
 export interface System {
+  /** False on a phone. */
+  readonly isComputer: boolean;
   readonly memoryBytes: number;
   /** How many threads one engine may use. */
   readonly engineThreads: number;

@@ -3,7 +3,8 @@ import { msToSamples } from "@/utils";
 import type { RecordAudio } from "@/services/recording/audio";
 import type { Embeddings } from "@/services/ai/embeddings";
 import type { SpeechAI } from "@/services/ai/speech";
-import { checkTranslation } from "@/services/ai/writer";
+
+import { checkTranslation } from "./checks/translation-check";
 
 /** Whisper often gets right, with a little more sound around it, what it got wrong before. */
 const MARGINS_MS = [0, 250];

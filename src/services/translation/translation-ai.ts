@@ -4,13 +4,13 @@ import { inReadersScript } from "@/services/text";
 import type { Embeddings } from "@/services/ai/embeddings";
 import type { ModelLibrary } from "@/services/ai/models";
 import {
-  checkTranslation,
   passagesOf,
   runModel,
   weightOf,
   type Passage,
 } from "@/services/ai/writer";
 
+import { checkTranslation } from "./checks/translation-check";
 import { translationPrompt } from "./prompts";
 
 export interface TranslationAI {

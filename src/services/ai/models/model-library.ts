@@ -9,6 +9,7 @@ import type { Network } from "@/services/network";
 
 import { CATALOGUE, SPEECH_DETECTOR } from "./catalogue/catalogue";
 import {
+  forPhones,
   loadedFiles,
   totalBytes,
   type CatalogueModel,
@@ -38,7 +39,8 @@ export function createModelLibrary(
   deps: Core & { network: Network; options: ModelOptions },
 ) {
   const { device, files, system, settings, changes, memory } = deps;
-  const catalogue = deps.options.catalogue ?? CATALOGUE;
+  const everyModel = deps.options.catalogue ?? CATALOGUE;
+  const catalogue = system.isComputer ? everyModel : forPhones(everyModel);
   const events = mitt<{ progress: undefined }>();
   const modelOf = (id?: string) => catalogue.find((model) => model.id === id);
   const fits = (id: string) =>

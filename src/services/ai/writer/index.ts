@@ -1,4 +1,5 @@
 export * from "./checks/checks";
+export * from "./checks/claim-check";
 export * from "@/services/text/content-words";
 export * from "./model-runner";
 export * from "@/services/text/names";

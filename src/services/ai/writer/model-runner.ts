@@ -23,7 +23,16 @@ export async function runModel(
   request: WriteRequest,
 ): Promise<Completion> {
   const { device, system, memory } = core;
-  const { onText, signal, temperature = 0, user, ...prompt } = request;
+  const { onText, signal, temperature = 0, user, history, ...rest } = request;
+  const prompt: Prompt = {
+    ...rest,
+    temperature,
+    user: withoutControlTokens(user),
+    history: history?.map((exchange) => ({
+      user: withoutControlTokens(exchange.user),
+      assistant: withoutControlTokens(exchange.assistant),
+    })),
+  };
   const engine = device.languageModel;
   // iOS kills an app that uses the GPU in the background.
   const gpu = system.inForeground() && (await engine.hasGpu());
@@ -54,7 +63,7 @@ export async function runModel(
     signal?.addEventListener("abort", stop);
     try {
       return await engine.complete(
-        { ...prompt, temperature, user: withoutControlTokens(user) },
+        prompt,
         onText &&
           ((text) => {
             streamed = true;

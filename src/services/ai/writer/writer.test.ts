@@ -31,6 +31,15 @@ describe("the real engine", () => {
     expect(second.promptTokens).toBeLessThan(first.promptTokens / 4);
   });
 
+  test("reads an earlier exchange only once", async () => {
+    const user = "Is Paris, which lies on the Seine, in France? ".repeat(8);
+    const grammar = 'root ::= "Yes"';
+    await writer.write({ ...request, user, grammar });
+    const history = [{ user, assistant: "Yes" }];
+    const next = await writer.write({ ...request, history, grammar });
+    expect(next.promptTokens).toBeLessThan(25);
+  });
+
   test("says when it was stopped, ran out of tokens, or got too long a prompt", async () => {
     const endless = { ...request, grammar: 'root ::= "la " root' };
     const stop = new AbortController();

@@ -26,6 +26,8 @@ export interface ModelDescription {
 export interface CatalogueModel extends ModelDescription {
   licence: string;
   needsLargePhone?: boolean;
+  /** Its source weights are more than a phone should download and prepare. */
+  needsComputer?: boolean;
   /** The model to get instead, where this one is refused or too large. */
   nextInLine?: string;
   downloads: HostedFile[];
@@ -57,3 +59,14 @@ export const loadedFiles = (model: CatalogueModel): Pin[] =>
 
 export const totalBytes = (files: { bytes: number }[]) =>
   files.reduce((sum, { bytes }) => sum + bytes, 0);
+
+/** The catalogue as a phone sees it, with each line closed up around the models that it leaves out. */
+export function forPhones(catalogue: CatalogueModel[]): CatalogueModel[] {
+  function nextFrom(id?: string): string | undefined {
+    const model = catalogue.find((other) => other.id === id);
+    return model?.needsComputer ? nextFrom(model.nextInLine) : id;
+  }
+  return catalogue
+    .filter(({ needsComputer }) => !needsComputer)
+    .map((model) => ({ ...model, nextInLine: nextFrom(model.nextInLine) }));
+}

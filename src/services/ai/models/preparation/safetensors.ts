@@ -60,15 +60,13 @@ export const encodedPieces = (
   tensor: Tensor,
   bytesPerWeight: number,
   encode: (weights: Float32Array) => Uint8Array,
+  weightsPerStep = WEIGHTS_PER_STEP,
 ): Piece[] =>
-  Array.from(
-    { length: Math.ceil(tensor.size / WEIGHTS_PER_STEP) },
-    (_, step) => {
-      const first = step * WEIGHTS_PER_STEP;
-      const count = Math.min(WEIGHTS_PER_STEP, tensor.size - first);
-      return {
-        bytes: count * bytesPerWeight,
-        make: async () => encode(await tensor.read(first, count)),
-      };
-    },
-  );
+  Array.from({ length: Math.ceil(tensor.size / weightsPerStep) }, (_, step) => {
+    const first = step * weightsPerStep;
+    const count = Math.min(weightsPerStep, tensor.size - first);
+    return {
+      bytes: count * bytesPerWeight,
+      make: async () => encode(await tensor.read(first, count)),
+    };
+  });

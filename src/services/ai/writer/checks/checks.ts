@@ -1,15 +1,6 @@
-import { baseLanguage, dot, isForeign } from "@/utils";
+import { baseLanguage } from "@/utils";
 import { languageScores } from "@/services/text";
-import {
-  contentWords,
-  fold,
-  shareAmong,
-  weightOf,
-} from "@/services/text/content-words";
-import { hasForeignName } from "@/services/text/names";
-import { hasForeignNumber, type Passage } from "@/services/text/numbers";
-
-import type { Embeddings } from "../../embeddings";
+import { fold, weightOf } from "@/services/text/content-words";
 
 /** Why generated text may not be shown. */
 export type Fault =
@@ -22,12 +13,6 @@ const SCRIPTS = {
   latin: /[A-Za-zÀ-ž]+/g,
   other: /[\u0370-\u1dff]+/g,
 };
-const NEGATION =
-  /\b(?:not|never|no|cannot|without|nunca|sin|pas|jamais|sans|nicht|kein\w*|nie|ohne|nao|sem|non|mai|senza)\b(?!,)|n['’]t\b|[不没沒别別]|ない|ません|なし|않|안 |없|못 |말[고자]/;
-
-const TRANSLATION_COSINE = 0.45;
-const CLAIM_COSINE = 0.4;
-const CLAIM_SHARED_WORDS = 0.5;
 
 /** Whether the text is written in `lang`, apart from names and a borrowed word or two. */
 export function isInLanguage(text: string, lang: string): boolean {
@@ -60,59 +45,3 @@ function repeatedShare(text: string): number {
 /** Whether the text loops, unless its source does too, as a real "no, no, no" does. */
 export const loops = (text: string, source = "") =>
   repeatedShare(text) > repeatedShare(source) + 0.3;
-
-export const isNegated = (text: string) => NEGATION.test(fold(text));
-
-export async function checkTranslation(
-  embeddings: Embeddings,
-  translation: Passage,
-  source: Passage,
-): Promise<Fault | null> {
-  const [length, expected] = [translation.text, source.text].map(weightOf);
-  if (!length || length > expected * 2.2 + 20 || length < expected * 0.4 - 6)
-    return "length";
-  const isCopy = expected > 24 && fold(translation.text) === fold(source.text);
-  if (isCopy || !isInLanguage(translation.text, translation.lang))
-    return "script";
-  if (loops(translation.text, source.text)) return "repetition";
-  if (
-    hasForeignNumber(translation, [source]) ||
-    hasForeignNumber(source, [translation])
-  )
-    return "numbers";
-  const vectors = await embeddings.embed([translation.text, source.text]);
-  return vectors && dot(vectors[0], vectors[1]) < TRANSLATION_COSINE
-    ? "meaning"
-    : null;
-}
-
-/**
- * Checks a written sentence against the lines that it cites. Pass their translations as further sources.
- * `speakers` said those lines, and so may be named. `people` are all others who are known by name.
- */
-export async function checkClaim(
-  embeddings: Embeddings,
-  claim: Passage,
-  sources: Passage[],
-  { speakers = [], people }: { speakers?: string[]; people?: string[] } = {},
-): Promise<Fault | null> {
-  const texts = sources.map(({ text }) => text);
-  const whole = [...speakers, ...texts].join("\n");
-  const words = contentWords(claim.text, claim.lang);
-  if (!words.length || weightOf(claim.text) > weightOf(whole) * 1.5 + 60)
-    return "length";
-  if (!isInLanguage(claim.text, claim.lang)) return "script";
-  if (loops(claim.text)) return "repetition";
-  if (hasForeignNumber(claim, sources)) return "numbers";
-  if (hasForeignName(claim, whole, people)) return "names";
-  if (isNegated(claim.text) && !isNegated(whole)) return "meaning";
-
-  const vectors = await embeddings.embed([claim.text, ...texts]);
-  const isClose = vectors
-    ?.slice(1)
-    .some((vector) => dot(vector, vectors[0]) >= CLAIM_COSINE);
-  if (sources.every(({ lang }) => isForeign(lang, claim.lang)))
-    return isClose ? null : "meaning";
-  const shared = shareAmong(words, new Set(contentWords(whole, claim.lang)));
-  return shared >= CLAIM_SHARED_WORDS && isClose !== false ? null : "meaning";
-}
