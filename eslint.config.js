@@ -15,6 +15,30 @@ const LAYERS = [
   ["src/models", "src/theme", "src/localization", "src/constants", "src/utils"],
 ];
 
+// The groups of services, top down in the same way.
+const SERVICE_GROUPS = [
+  ["extras"],
+  ["backup"],
+  ["imports", "library"],
+  ["recall"],
+  ["summaries"],
+  ["translation"],
+  ["transcripts"],
+  ["recording"],
+  ["pipeline"],
+  ["ai"],
+  ["network"],
+  ["database"],
+  ["text"],
+].map((groups) => groups.map((group) => `src/services/${group}`));
+
+const onlyDownward = (layers) =>
+  layers.slice(1).map((layer, above) => ({
+    target: layer,
+    from: layers.slice(0, above + 1).flat(),
+    message: "Imports run only downward: see docs/architecture.md.",
+  }));
+
 const TESTS = ["**/*.test.{ts,tsx}", "**/*.e2e.ts"];
 const ON_PHONE = LAYERS.slice(2)
   .flat()
@@ -51,6 +75,31 @@ const HERMES_PROPERTIES = [
     (property) => ({ object: "Intl", property }),
   ),
 ].map(notInHermes);
+
+const PHONE_SYNTAX = [
+  notInHermes({ selector: "Literal[regex.flags=/v/]" }),
+  {
+    selector:
+      "VariableDeclarator[id.type='ArrayPattern'][init.type='ArrayExpression']:not(:has(SpreadElement))",
+    message: "Declare each value by itself.",
+  },
+  {
+    selector:
+      "CallExpression[callee.property.name='catch'] > ArrowFunctionExpression[body.body.length=0]",
+    message: "No failure is swallowed: use logged().",
+  },
+];
+const OWNED = "(records|segments|speakers)";
+const OWNED_SQL = `/(UPDATE|INTO|DELETE FROM) ${OWNED}\\b/`;
+const OWNED_WRITES = [
+  `Literal[value=${OWNED_SQL}]`,
+  `TemplateElement[value.raw=${OWNED_SQL}]`,
+  `MemberExpression[object.name=/^${OWNED}Table$/][property.name=/^(insert|update|remove)$/]`,
+  "MemberExpression[property.name='write']:matches([object.name='database'], [object.property.name='database'])",
+].map((selector) => ({
+  selector,
+  message: "Commit the writes that services/database offers.",
+}));
 
 const NODE_IMPORTS = { regex: "^node:", message: "A phone has no Node." };
 const FETCH_IMPORTS = { regex: "^expo/fetch$", message: ONE_WAY_OUT };
@@ -124,11 +173,15 @@ module.exports = defineConfig([
       "import/no-restricted-paths": [
         "error",
         {
-          zones: LAYERS.slice(1).map((layer, above) => ({
-            target: layer,
-            from: LAYERS.slice(0, above + 1).flat(),
-            message: "Imports run only downward: see docs/architecture.md.",
-          })),
+          zones: [
+            ...onlyDownward(LAYERS),
+            ...onlyDownward(SERVICE_GROUPS),
+            {
+              target: "src/services/!(database)/**",
+              from: "src/services/database/migrations",
+              message: "A migration is frozen, so nothing may build on it.",
+            },
+          ],
         },
       ],
     },
@@ -145,11 +198,15 @@ module.exports = defineConfig([
       "no-console": "error",
       "no-restricted-globals": ["error", ...NETWORK_GLOBALS, ...HERMES_GLOBALS],
       "no-restricted-properties": ["error", ...HERMES_PROPERTIES],
-      "no-restricted-syntax": [
-        "error",
-        notInHermes({ selector: "Literal[regex.flags=/v/]" }),
-      ],
+      "no-restricted-syntax": ["error", ...PHONE_SYNTAX],
       ...banImports(NODE_IMPORTS, FETCH_IMPORTS),
+    },
+  },
+  {
+    files: ON_PHONE,
+    ignores: [...OFF_PHONE, "src/services/database/**"],
+    rules: {
+      "no-restricted-syntax": ["error", ...PHONE_SYNTAX, ...OWNED_WRITES],
     },
   },
   {

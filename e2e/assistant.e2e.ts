@@ -31,7 +31,7 @@ async function seed(diary) {
     { title: "Sunday lunch" },
   );
   await giveAudio(diary, stored.record.id, 15);
-  await diary.embeddings.ofSegments(stored.segments);
+  await diary.ai.embeddings.ofSegments(stored.segments);
   return stored;
 }
 

@@ -14,7 +14,7 @@ async function storeTalk(diary, title = "Garden talk") {
     ],
     { title },
   );
-  await diary.database.write([
+  await diary.commit([
     {
       sql: "UPDATE speakers SET labelIsDefault = 1 WHERE recordId = ?",
       params: [talk.record.id],
@@ -87,7 +87,7 @@ test("the reminder leads to an export, which another diary restores; a cut copy 
   const source = await openApp({
     async seed(diary) {
       await storeTalk(diary);
-      await diary.database.write([
+      await diary.commit([
         { sql: "UPDATE records SET addedAt = '2020-01-01T00:00:00.000Z'" },
       ]);
     },

@@ -18,7 +18,7 @@ test("acceptance check 9: default titles and “Me” follow the interface langu
       const { speakers } = await storeRecord(diary, [
         { speaker: "?", text: "Mine." },
       ]);
-      await diary.database.write([
+      await diary.commit([
         speakersTable.update(speakers[0].id, { labelIsDefault: true }),
       ]);
       await diary.speakers.thisIsMe(speakers[0].id);

@@ -15,7 +15,7 @@ import {
   synthesizedClip,
 } from "@/test-utils/test-speech/test-speech";
 
-const FOLDER = `services/store/released/${version}`;
+const FOLDER = `src/services/database/released/${version}`;
 const CHAT = `25/03/2024, 09:15 - Ana: We need a bigger room for the workshop in April, because thirty people have signed up.
 25/03/2024, 09:16 - Ben: We decided to hold the workshop at the library.
 25/03/2024, 09:17 - Ana: I will book the room and send the invitations by Friday.
@@ -29,7 +29,7 @@ async function keepRelease() {
     ...(await testModels("whisper-small", "voices", "minilm")),
     device: () => ({ microphone }),
   });
-  const { files, queue, recorder, records } = diary;
+  const { files, queue, recorder } = diary;
   const say = (...names: string[]) =>
     microphone.speak(joinClips(names.map(synthesizedClip)).samples);
 
@@ -48,7 +48,7 @@ async function keepRelease() {
   await queue.run();
   await queue.idle();
   await queue.stop();
-  const [me, other] = await records.speakers(talk);
+  const [me, other] = await diary.speakers.of(talk);
   await diary.speakers.thisIsMe(me.id);
   await diary.speakers.name(other.id, "Ana");
   await diary.transcripts.rememberCorrection({ heard: "Anna", meant: "Ana" });

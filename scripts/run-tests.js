@@ -26,12 +26,13 @@ function runJest(args, workers) {
       env: { VOICE_DIARY_THREADS: workers > 1 ? "1" : "2", ...process.env },
     },
   );
-  if (!fs.existsSync(RESULTS)) return { passed: 0, failed: 1 };
+  if (!fs.existsSync(RESULTS)) return { passed: 0, failed: 1, skipped: 0 };
   const results = JSON.parse(fs.readFileSync(RESULTS, "utf8"));
   const failed = results.numFailedTests + results.numRuntimeErrorTestSuites;
   return {
     passed: results.numPassedTests,
     failed: failed || Number(status !== 0),
+    skipped: results.numPendingTests + results.numTodoTests,
   };
 }
 
@@ -50,7 +51,9 @@ function runTests(args) {
         runJest([String.raw`\.e2e\.ts$`], Math.ceil(workers / 2)),
       ];
   const total = (key) => runs.reduce((sum, run) => sum + run[key], 0);
-  console.log(`${total("passed")} passed, ${total("failed")} failed`);
+  console.log(
+    `${total("passed")} passed, ${total("failed")} failed, ${total("skipped")} skipped`,
+  );
   if (total("failed") || !total("passed")) process.exitCode = 1;
 }
 

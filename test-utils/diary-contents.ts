@@ -2,15 +2,16 @@ import type { Diary } from "@/services";
 import { filesUnder } from "@/services/backup/folder-files";
 import { DIARY_PARTS, PEOPLE, RECORD_PARTS } from "@/services/backup/parts";
 import { readParts, toJson } from "@/services/backup/rows";
-import { RECORDS_FOLDER } from "@/services/pipeline";
-import { recordsTable } from "@/services/database";
+import { RECORDS_FOLDER, recordsTable } from "@/services/database";
+import { withErrorText } from "@/localization";
 
 /** All that the user has stored, as plain JSON: rows, and each file's hash. */
 export async function diaryContents({ database, files }: Diary) {
   const records = [];
   for (const record of await recordsTable.select(database, "ORDER BY id"))
     records.push({
-      record,
+      record: withErrorText(record),
+
       ...(await readParts(database, RECORD_PARTS, [record.id])),
     });
   const hashes: Record<string, string> = {};

@@ -37,7 +37,7 @@ export async function storeConversation(
       { type: "chat", createdAt: datetime, durationMs: null },
     );
     segments.forEach(({ id }, at) => turnIds.set(id, turns[at].id));
-    await diary.embeddings.ofSegments(segments);
+    await diary.ai.embeddings.ofSegments(segments);
   }
   return turnIds;
 }

@@ -19,7 +19,8 @@ export function numbered(from: number, count: number): Int16Array {
 /** A microphone that a test speaks into, and on which it makes calls and faults happen. */
 export function createScriptedMicrophone() {
   let listener: MicrophoneListener | null = null;
-  let [flowing, inCall] = [false, false];
+  let flowing = false;
+  let inCall = false;
 
   const microphone = {
     allowed: true,

@@ -36,6 +36,13 @@ export function scriptedModel(script: Script) {
   return Object.assign(model, { prompts });
 }
 
+/** Does what follows a download, for a test that has changed which models are installed. */
+export function announceModels({ changes, queue }: Diary) {
+  changes.emit("models");
+  void queue.wake("model");
+  void queue.queueMissing({ afresh: true });
+}
+
 /** Makes the diary see a writer or a translator as installed, with a scripted model behind it. */
 export function installScriptedModel(
   diary: Diary,
@@ -50,7 +57,7 @@ export function installScriptedModel(
     asked === job ? installed : real(asked, kind);
   const model = scriptedModel(script);
   diary.device.languageModel = model;
-  diary.changes.emit("models");
+  announceModels(diary);
   return model;
 }
 
@@ -60,6 +67,6 @@ export async function openBeside(
   options?: Parameters<typeof openTestDiary>[0],
 ) {
   const diary = await openTestDiary(options);
-  diary.embeddings.embed = (texts) => lender.embeddings.embed(texts);
+  diary.ai.embeddings.embed = (texts) => lender.ai.embeddings.embed(texts);
   return diary;
 }

@@ -84,7 +84,8 @@ export function createScriptedWatch() {
     readReceipts: () => receipts.splice(0).forEach((id) => takes.delete(id)),
     /** Streams the samples half a second at a time, each piece `times` times, and returns the lines and errors. */
     async talk(begin: object, samples: Int16Array, times = 1) {
-      const [sessionId, step] = [randomUUID(), SAMPLE_RATE / 2];
+      const sessionId = randomUUID();
+      const step = SAMPLE_RATE / 2;
       const replies = [await send({ kind: "begin", sessionId, ...begin })];
       const isOn = () => !replies.at(-1)!.error;
       for (let piece = 0; piece * step < samples.length && isOn(); piece++) {

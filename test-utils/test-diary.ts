@@ -2,15 +2,17 @@ import { mkdtempSync, rmSync } from "node:fs";
 import os from "node:os";
 import path from "node:path";
 
-import type { DiaryRecord, Segment } from "@/models";
 import type { Device } from "@/native";
 import type { NodeFolders } from "@/native/files/node";
 import { createNodeDevice } from "@/native/node-device";
 import { openDiary, type Diary, type DiaryOptions } from "@/services";
 import {
+  draftSpeaker,
   recordsTable,
   segmentsTable,
   speakersTable,
+  type DiaryRecord,
+  type Segment,
 } from "@/services/database";
 
 const folders: string[] = [];
@@ -40,7 +42,14 @@ export async function openTestDiary({
     locales: () => ["en-US"],
     memoryBytes: 8 * 2 ** 30,
   };
-  const diary = await openDiary({ ...real, ...device?.(real) }, options);
+  // A scripted recognizer can do all that Whisper can.
+  const ai = options?.ai?.transcribe
+    ? { can: async () => true, ...options.ai }
+    : options?.ai;
+  const diary = await openDiary(
+    { ...real, ...device?.(real) },
+    { ...options, ai },
+  );
   openDiaries.add(diary);
   return Object.assign(diary, { folders: { home, models } });
 }
@@ -72,10 +81,10 @@ export async function storeRecord(
   );
   const labels = new Set(parts.flatMap(({ speaker }) => speaker ?? []));
   const speakers = [...labels].map((label) =>
-    diary.records.draftSpeaker({ recordId: record.id, label }),
+    draftSpeaker(diary.system, { recordId: record.id, label }),
   );
   const segments = parts.map(({ speaker, ...part }, index) =>
-    diary.records.draftSegment({
+    diary.segments.draft({
       recordId: record.id,
       startMs: index * 5000,
       endMs: index * 5000 + 4500,
@@ -84,7 +93,7 @@ export async function storeRecord(
       ...part,
     }),
   );
-  await diary.database.write([
+  await diary.commit([
     recordsTable.insert(record),
     ...speakers.map((speaker) => speakersTable.insert(speaker)),
     ...segments.map((segment) => segmentsTable.insert(segment)),

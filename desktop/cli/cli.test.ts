@@ -17,7 +17,8 @@ const SCRIPT = path.join(__dirname, "../../scripts/run.js");
 const SECOND = Buffer.alloc(32_000, 1);
 
 function commandLine({ models = temporaryFolder() } = {}) {
-  const [home, cwd] = [temporaryFolder(), temporaryFolder()];
+  const home = temporaryFolder();
+  const cwd = temporaryFolder();
   const env = {
     ...process.env,
     npm_package_json: undefined,

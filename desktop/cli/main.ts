@@ -2,6 +2,7 @@ import { Command, CommanderError, Option } from "commander";
 
 import { INTERFACE_LANGUAGE_CODES } from "@/constants";
 import { version } from "@/package.json";
+import { withErrorText } from "@/localization";
 
 import { computerFolders } from "../home/folders";
 
@@ -97,7 +98,9 @@ function describeProgram(buildApp: () => string) {
     );
 
   command("list", "print every record, newest first").action(() =>
-    reading(async ({ records }) => (await records.list()).forEach(print)),
+    reading(async ({ records }) =>
+      (await records.list()).map(withErrorText).forEach(print),
+    ),
   );
 
   command("show <id>", "print a record with its lines and notes").action(

@@ -1,14 +1,18 @@
 import type { JobKind } from "@/models";
 import type { Diary } from "@/services";
+import { errorTextOf, withErrorText } from "@/localization";
 
 import { fail, warn } from "./output";
 
 /** A record with its lines, speakers, markers and notes. */
-export async function wholeRecord({ records, notes }: Diary, id: string) {
+export async function wholeRecord(
+  { records, segments, speakers, notes }: Diary,
+  id: string,
+) {
   return {
-    ...(await records.require(id)),
-    segments: await records.segments(id),
-    speakers: (await records.speakers(id)).map(
+    ...withErrorText(await records.require(id)),
+    segments: await segments.of(id),
+    speakers: (await speakers.of(id)).map(
       ({ voiceEmbedding, voiceModel, ...speaker }) => speaker,
     ),
     markers: await records.markers(id),
@@ -24,15 +28,15 @@ export async function reportJobs(
   name: string,
   kinds: readonly JobKind[],
 ) {
-  const record = await diary.records.require(id);
+  const record = withErrorText(await diary.records.require(id));
   if (record.status === "failed") return fail(`${name}: ${record.errorText}`);
   if (record.errorText) warn(`${name}: ${record.errorText}`);
-  for (const { kind, state, waitingFor, errorText } of await diary.queue.jobsOf(
+  for (const { kind, state, waitingFor, problem } of await diary.queue.jobsOf(
     id,
   )) {
     if (!kinds.includes(kind)) continue;
     if (state === "failed")
-      fail(`${name}: the ${kind} step failed: ${errorText}`);
+      fail(`${name}: the ${kind} step failed: ${errorTextOf({ problem })}`);
     else if (waitingFor === "model")
       warn(
         `${name}: the ${kind} step waits for a model. Run download, then work.`,

@@ -1,12 +1,18 @@
 import sharp from "sharp";
 
 import { SAMPLE_RATE } from "@/constants";
-import type { NoteKind, Segment } from "@/models";
+import type { NoteKind } from "@/models";
 import type { Diary } from "@/services";
-import { queueJobs, recordFolder } from "@/services/pipeline";
-import { notesTable } from "@/services/summaries/notes/tables";
-import { gapsTable, markersTable, speakersTable } from "@/services/database";
-import { wordsTable } from "@/services/extras/words/table";
+import { queueJobs } from "@/services/pipeline";
+import {
+  gapsTable,
+  markersTable,
+  notesTable,
+  recordFolder,
+  speakersTable,
+  wordsTable,
+  type Segment,
+} from "@/services/database";
 import { storeRecord } from "@/test-utils/test-diary";
 
 /** Gives a record a hum that swells like speech. Nothing is queued, so the file stays as it is. */
@@ -23,7 +29,7 @@ export async function giveAudio(
   );
   await diary.audio.append(recordId, samples);
   await diary.audio.seal(recordId);
-  await diary.database.write([
+  await diary.commit([
     { sql: "DELETE FROM jobs WHERE recordId = ?", params: [recordId] },
   ]);
 }
@@ -84,7 +90,7 @@ async function storeMeeting(diary: Diary) {
   });
   const { id: recordId, createdAt } = meeting.record;
   await giveAudio(diary, recordId, 42);
-  await diary.database.write([
+  await diary.commit([
     speakersTable.update(meeting.speakers[0].id, { labelIsDefault: true }),
     markersTable.insert({ id: "marker", recordId, atMs: 20_000, createdAt }),
     gapsTable.insert({
@@ -216,16 +222,16 @@ export async function storeSampleDiary(diary: Diary) {
     createdAt: at(4, 18, 0),
   });
   await giveAudio(diary, waiting.record.id, 8);
-  await diary.database.write(queueJobs(waiting.record.id, ["transcribe"]));
+  await diary.commit(queueJobs(waiting.record.id, ["transcribe"]));
   const failed = await storeRecord(diary, [], {
     type: "import_video",
     status: "failed",
-    errorText: "This video has no sound.",
+    problem: { text: "This video has no sound." },
     durationMs: null,
     createdAt: at(4, 10, 0),
   });
   const { id: sourceSegmentId, recordId } = meeting.segments[2];
-  await diary.database.write([
+  await diary.commit([
     wordsTable.insert({
       id: "word",
       term: "granja",

@@ -41,8 +41,10 @@ function fit(vectors: Float32Array[], truths: boolean[]): number[] {
 
 async function main() {
   const examples = readExamples();
-  const { embeddings } = await openTestDiary(await testModels("minilm"));
-  const vectors = (await embeddings.embed(examples.map(({ text }) => text)))!;
+  const { ai } = await openTestDiary(await testModels("minilm"));
+  const vectors = (await ai.embeddings.embed(
+    examples.map(({ text }) => text),
+  ))!;
   const probes = ["todo", "decision", "chatter", "work"].map((label) => {
     const takesPart = (_: unknown, at: number) =>
       label !== "work" || examples[at].labels.length > 1;

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import type { DiaryRecord } from "@/models";
 import { askToConfirm, showMessage } from "@/stores";
+import type { DiaryRecord } from "@/services/database";
 
 import { useAction } from "./useAction";
 import { useDiary } from "./useDiary";

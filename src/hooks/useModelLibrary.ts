@@ -10,7 +10,8 @@ export function useModelLibrary() {
   );
   const { refetch } = query;
   useEffect(() => {
-    let [loading, stale] = [false, false];
+    let loading = false;
+    let stale = false;
     // One load at a time, and always one more after the last change.
     async function reload() {
       stale = true;

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 
-import { i18n } from "@/localization";
+import { DiaryError } from "@/localization";
 import { MicrophoneDeniedError } from "@/services/recording/recorder";
 import { createUtteranceCutter, type Utterance } from "@/services/ai/speech";
 import { showFailure } from "@/stores";
@@ -52,7 +52,7 @@ export function useSpokenInput(
     if (how === "dropped") return;
     const rest = await cutter.flush();
     const [first] = [...heard, ...rest];
-    if (!first) throw new Error(i18n.t("assistant.heardNothing"));
+    if (!first) throw new DiaryError("assistant.heardNothing");
     await onHeard(first.samples);
   }
 

@@ -7,6 +7,6 @@ export * from "./recap";
 export * from "./record";
 export * from "./segment";
 export * from "./settings";
-export * from "./speaker";
+
 export * from "./weather";
 export * from "./word";

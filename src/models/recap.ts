@@ -1,5 +1,5 @@
 import type { HealthFigures } from "./health-figures";
-import type { NoteKind, Sphere } from "./note";
+import type { NoteKind } from "./note";
 import type { DayWeather } from "./weather";
 
 /** In the order in which they are shown. */
@@ -24,15 +24,6 @@ export interface RecapLine {
   kind?: NoteKind | null;
   /** What a new word means. */
   meaning?: string;
-}
-
-/** A sentence of a recap, as it is stored. Names, places and words are read from their own rows. */
-export interface RecapSentence {
-  dayKey: string;
-  section: "said" | Sphere;
-  segmentId: string;
-  kind: NoteKind | null;
-  text: string;
 }
 
 export interface DayRecap {

@@ -1,16 +1,21 @@
 import type { Device } from "@/native";
+import { logged } from "@/utils";
 
 import { createArchive } from "./backup";
 import { createAssistant } from "./recall/assistant";
 import { createRecordAudio } from "./recording/audio";
-import { openCore } from "./pipeline";
+import { openCore, type Core } from "./pipeline";
 import { createDeletion } from "./library/deletion";
 import { createHealthHelper } from "./extras/health";
-import { createImports, createPhotoAI } from "./imports";
+import { createImports } from "./imports";
 import { createInterpreter } from "./extras/interpreter";
 import type { LocalAI } from "./ai/local-ai";
 import { createEmbeddings } from "./ai/embeddings";
-import { createModelLibrary, type ModelOptions } from "./ai/models";
+import {
+  createModelLibrary,
+  type ModelLibrary,
+  type ModelOptions,
+} from "./ai/models";
 import { createNetwork, type NetworkOptions } from "./network";
 import { createNotes, createNotesAI } from "./summaries/notes";
 import { createOnline, type OnlineOptions } from "./extras/online";
@@ -26,6 +31,8 @@ import { createTranslation, createTranslationAI } from "./translation";
 import { createWatch } from "./extras/watch";
 import { createWordBook } from "./extras/words";
 import { createWriter } from "./ai/writer";
+import { hasAbility } from "./ai/abilities";
+import { createPhotoAI } from "./ai/photo/photo-ai";
 
 export type DiaryOptions = ModelOptions &
   NetworkOptions &
@@ -46,20 +53,30 @@ function assemble<Parts extends object>(parts: Parts) {
   };
 }
 
+function createLocalAI(
+  deps: Core & { models: ModelLibrary; options: DiaryOptions },
+): LocalAI {
+  const embeddings = createEmbeddings(deps);
+  const writer = createWriter(deps);
+  return {
+    embeddings,
+    writer,
+    can: (ability) => hasAbility(deps.models, ability),
+    ...createSpeechAI(deps),
+    ...createTranslationAI({ ...deps, embeddings }),
+    ...createNotesAI({ ...deps, embeddings, writer }),
+    ...createPhotoAI(deps),
+    ...deps.options.ai,
+  };
+}
+
 export async function openDiary(device: Device, options: DiaryOptions = {}) {
   const { parts } = assemble({ ...(await openCore(device)), options })
     .with("network", createNetwork)
     .with("models", createModelLibrary)
     .with("audio", createRecordAudio)
-    .with("embeddings", createEmbeddings)
-    .with("writer", createWriter)
-    .with("ai", (deps): LocalAI => ({
-      ...createSpeechAI(deps),
-      ...createTranslationAI(deps),
-      ...createNotesAI(deps),
-      ...createPhotoAI(deps),
-      ...options.ai,
-    }))
+
+    .with("ai", createLocalAI)
     .with("online", createOnline)
     .with("deletion", createDeletion)
     .with("speakers", createSpeakers)
@@ -80,16 +97,24 @@ export async function openDiary(device: Device, options: DiaryOptions = {}) {
     .with("archive", createArchive)
     .with("watch", createWatch);
 
+  const { lifecycle, models, queue } = parts;
+  lifecycle.onStart(queue.queueMissing);
+  models.onChange(() => {
+    void queue.wake("model");
+    // What fails here is caught up with at the next start.
+    queue.queueMissing({ afresh: true }).catch(logged("queue missing work"));
+  });
+
   return {
     ...parts,
     /** Recovers from a kill and starts the queue. Returns the errors of the parts that could not start. */
     start(): Promise<unknown[]> {
-      parts.lifecycle.onStart(parts.queue.run);
-      return parts.lifecycle.start();
+      lifecycle.onStart(queue.run);
+      return lifecycle.start();
     },
     async close() {
-      await parts.queue.stop();
-      await parts.lifecycle.close();
+      await queue.stop();
+      await lifecycle.close();
     },
   };
 }

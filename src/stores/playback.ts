@@ -1,7 +1,7 @@
 import { Mutex } from "async-mutex";
 import { createStore } from "zustand";
 
-import { i18n } from "@/localization";
+import { DiaryError, i18n } from "@/localization";
 import { fileUrl } from "@/native/file-url/file-url";
 import { openPlayer } from "@/native/player/player";
 import type { Player } from "@/native/player/types";
@@ -46,8 +46,8 @@ export function createPlayback(diary: Diary, recordId: string) {
     try {
       const { audioPath } = await diary.records.require(recordId);
       if (!audioPath || !(await diary.files.size(audioPath)))
-        throw new Error(i18n.t("record.noAudio"));
-      const cannotPlay = () => new Error(i18n.t("record.cannotPlay"));
+        throw new DiaryError("record.noAudio");
+      const cannotPlay = () => new DiaryError("record.cannotPlay");
       const player = await openPlayer(fileUrl(audioPath), {
         // A status from before a seek would pull the position back.
         onStatus: (status) => store.setState(commands.isLocked() ? {} : status),

@@ -4,3 +4,5 @@ export * from "./errors";
 export * from "./language";
 export * from "./time";
 export * from "./vector";
+export * from "./log";
+export * from "./pace";

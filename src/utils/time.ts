@@ -8,10 +8,8 @@ export const msToSamples = (ms: number) =>
 /** "0:07", "12:34" or "1:02:03". */
 export function formatDuration(ms: number): string {
   const total = Math.floor(ms / 1000);
-  const [hours, minutes] = [
-    Math.floor(total / 3600),
-    Math.floor(total / 60) % 60,
-  ];
+  const hours = Math.floor(total / 3600);
+  const minutes = Math.floor(total / 60) % 60;
   const pad = (value: number) => String(value).padStart(2, "0");
   return `${hours ? `${hours}:${pad(minutes)}` : minutes}:${pad(total % 60)}`;
 }

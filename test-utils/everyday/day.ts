@@ -78,7 +78,7 @@ Me: sure`),
     [meeting, "Priya"],
     [lunch, "Sam"],
   ] as const) {
-    const speakers = await diary.records.speakers(record.id);
+    const speakers = await diary.speakers.of(record.id);
     await diary.speakers.name(
       speakers.find(({ label }) => label === name)!.id,
       name,

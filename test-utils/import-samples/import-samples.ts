@@ -51,11 +51,9 @@ export async function scanOf(
 
 /** What a record holds now, with each line's sender. */
 export async function contentsOf(diary: Diary, id: string) {
-  const [record, segments, speakers] = [
-    await diary.records.require(id),
-    await diary.records.segments(id),
-    await diary.records.speakers(id),
-  ];
+  const record = await diary.records.require(id);
+  const segments = await diary.segments.of(id);
+  const speakers = await diary.speakers.of(id);
   const labels = new Map(
     speakers.map((speaker) => [speaker.id as string | null, speaker.label]),
   );

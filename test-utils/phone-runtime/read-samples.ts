@@ -2,13 +2,13 @@ import "./globals";
 
 import { fromBase64 } from "@exodus/bytes/base64.js";
 
-import type { DiaryRecord } from "@/models";
 import type { Picture } from "@/native";
 import {
   openSource,
   type ReaderDeps,
 } from "@/services/imports/readers/open-source";
 import { linesOf } from "@/services/imports/readers/source";
+import type { DiaryRecord } from "@/services/database";
 
 /** Files by name, in Base64. */
 declare const SAMPLES: Record<string, string>;

@@ -3,13 +3,17 @@ import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
 import { SAMPLE_RATE } from "@/constants";
-import type { DiaryRecord, Segment } from "@/models";
 import type { Diary } from "@/services";
 import { joinSamples } from "@/services/ai/speech/signal";
-import { recordsTable } from "@/services/database";
+import {
+  recordsTable,
+  type DiaryRecord,
+  type Segment,
+} from "@/services/database";
 import { asInt16, bytesOf, msToSamples, samplesToMs } from "@/utils";
 import { concatBytes } from "@/utils/concat-bytes";
 import { wavHeader } from "@/utils/wav";
+import { describeProblem } from "@/localization";
 
 import { sharedFile } from "../shared-data";
 import { temporaryFolder } from "../test-diary";
@@ -136,7 +140,7 @@ export async function storeRecording(
     status: "queued",
     ...given,
   });
-  await diary.database.write([recordsTable.insert(record)]);
+  await diary.commit([recordsTable.insert(record)]);
   await diary.audio.append(record.id, samples);
   await diary.audio.seal(record.id);
   await diary.queue.add(record.id, ["transcribe"]);
@@ -156,12 +160,12 @@ export async function transcribed(
 export async function transcriptOf(diary: Diary, recordId: string) {
   await diary.queue.idle();
   const record = await diary.records.require(recordId);
-  if (record.errorText) throw new Error(record.errorText);
-  const lines = await diary.records.segments(recordId);
+  if (record.problem) throw new Error(describeProblem(record.problem));
+  const lines = await diary.segments.of(recordId);
   return {
     record,
     lines,
-    speakers: await diary.records.speakers(recordId),
+    speakers: await diary.speakers.of(recordId),
     text: lines.map(({ text }) => text).join(" "),
   };
 }

@@ -16,7 +16,8 @@ export function scoredUnits(text: string, lang: string): string[] {
 
 /** The edit distance between what was said and what was written, and how many units were said. */
 export function wordErrors(said: string, written: string, lang: string) {
-  const [a, b] = [scoredUnits(said, lang), scoredUnits(written, lang)];
+  const a = scoredUnits(said, lang);
+  const b = scoredUnits(written, lang);
   let above = Array.from({ length: b.length + 1 }, (_, index) => index);
   a.forEach((unit, row) => {
     const costs = [row + 1];

@@ -7,9 +7,8 @@ import type { InterfaceLanguage } from "@/constants";
 import { JOB_KINDS, type JobKind } from "@/models";
 import { nodePath } from "@/native/files/node";
 import type { Diary } from "@/services";
-import { SCRATCH_FOLDER } from "@/services/pipeline";
-import { recordsTable } from "@/services/database";
-import { messageOf } from "@/utils";
+import { recordsTable, SCRATCH_FOLDER } from "@/services/database";
+import { problemOf } from "@/localization";
 
 import { computerFolders } from "../../home/folders";
 import { print, warn } from "../output";
@@ -46,9 +45,9 @@ async function take(diary: Diary, file: string, madeAt?: string) {
       status: "failed",
       title: name,
       createdAt: madeAt,
-      errorText: messageOf(error),
+      problem: problemOf(error),
     });
-    await diary.database.write([recordsTable.insert(record)]);
+    await diary.commit([recordsTable.insert(record)]);
     return record;
   }
   const { record, isRepeat } = await diary.imports.addFile({

@@ -1,4 +1,4 @@
-import { i18n } from "@/localization";
+import { i18n, withErrorText } from "@/localization";
 import type { Diary } from "@/services";
 
 import { fail, print } from "../output";
@@ -15,7 +15,7 @@ export async function record({ recorder, records }: Diary) {
   onInterrupt(recorder.stop);
   await recorder.start();
   const { recordId, storageIsFull } = await saved;
-  if (recordId) print(await records.require(recordId));
+  if (recordId) print(withErrorText(await records.require(recordId)));
   if (storageIsFull) fail(i18n.t("recorder.full.refused"));
   else if (!recordId)
     fail("Standard input held no sound, so nothing was recorded.");

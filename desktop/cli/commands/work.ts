@@ -1,5 +1,6 @@
 import { JOB_KINDS } from "@/models";
 import type { Diary } from "@/services";
+import { withErrorText } from "@/localization";
 
 import { print } from "../output";
 import { recover } from "../session";
@@ -28,7 +29,7 @@ export async function work(diary: Diary) {
   await diary.queue.idle();
   for (const { record, standing, hasJobs } of await standings(diary)) {
     const changed = !before.has(standing);
-    if (changed) print(record);
+    if (changed) print(withErrorText(record));
     if (changed || (hasJobs && record.status === "queued"))
       await reportJobs(diary, record.id, record.id, JOB_KINDS);
   }

@@ -18,10 +18,8 @@ interface SheetProps {
 function LanguageSheet(props: SheetProps & { onClose: () => void }) {
   const format = useFormat();
   const options = INTERFACE_LANGUAGE_CODES.map((value) => {
-    const [label, detail] = [
-      INTERFACE_LANGUAGES[value],
-      format.language(value),
-    ];
+    const label = INTERFACE_LANGUAGES[value];
+    const detail = format.language(value);
     return { value, label, detail: detail === label ? undefined : detail };
   });
   return <OptionSheet {...props} options={options} />;

@@ -43,7 +43,8 @@ function Strand({
 }: StrandProps) {
   const palette = usePalette();
   const animatedProps = useAnimatedProps(() => {
-    const [alert, loud] = [alertness.get(), swell.get()];
+    const alert = alertness.get();
+    const loud = swell.get();
     const base = RESTING_SIZE + (SILENT_SIZE - RESTING_SIZE) * alert;
     const middle = height / 2 + strand.lift * (1 - loud);
     const turns = 2 * Math.PI * strand.cycles * (1 + loud / 2);

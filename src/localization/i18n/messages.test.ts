@@ -5,8 +5,7 @@ import { MESSAGES } from "./i18n";
 const PLURAL = /_(zero|one|two|few|many|other)$/;
 // The watch's and the widgets' own texts are checked against their native sources.
 const NATIVE_TEXTS = /^watch\.(wrist|launch)\./;
-const SOURCES =
-  "{app,components,constants,desktop,hooks,localization,native,plugins,services,stores,utils}/**/*.{ts,tsx,js}";
+const SOURCES = "{app,desktop,plugins,src}/**/*.{ts,tsx,js}";
 
 const flatten = (tree, prefix = "") =>
   Object.entries(tree).flatMap(([name, value]) =>

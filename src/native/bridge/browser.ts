@@ -1,4 +1,4 @@
-import { i18n } from "@/localization";
+import { DiaryError } from "@/localization";
 
 import { decodeFrame, encodeFrame } from "./frames";
 import {
@@ -56,12 +56,10 @@ export function connectBridge(
 
   return new Promise((resolve, reject) => {
     socket.onclose = ({ code }) => {
-      closedBy = new Error(
-        i18n.t(
-          code === OPEN_ELSEWHERE
-            ? "watch.computer.otherTab"
-            : "watch.computer.stopped",
-        ),
+      closedBy = new DiaryError(
+        code === OPEN_ELSEWHERE
+          ? "watch.computer.otherTab"
+          : "watch.computer.stopped",
       );
       for (const call of [...calls.values(), { reject }]) call.reject(closedBy);
     };

@@ -23,7 +23,8 @@ type StandIn =
 
 export function encodeFrame(message: unknown): Uint8Array<ArrayBuffer> {
   const arrays: Uint8Array[] = [];
-  let [arrayBytes, standIns] = [0, 0];
+  let arrayBytes = 0;
+  let standIns = 0;
   const standIn = (...parts: StandIn) => (standIns++, { [TAG]: parts });
 
   function plain(value: unknown): unknown {

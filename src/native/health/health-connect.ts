@@ -6,6 +6,8 @@ import {
   SleepStageType,
 } from "react-native-health-connect";
 
+import { logged } from "@/utils";
+
 import type { Health, TimeSpan } from "./types";
 
 const WAKING_STAGES: number[] = [
@@ -29,7 +31,8 @@ async function during({ from, to }: TimeSpan) {
 // The library gives 0 where there is no data.
 export const store: Omit<Health, "checkInBackground"> = {
   async requestAccess() {
-    if (!(await initialize().catch(() => false))) return false;
+    if (!(await initialize().catch(logged("health-connect initialize", false))))
+      return false;
     const granted = await requestPermission([
       { accessType: "read", recordType: "Steps" },
       { accessType: "read", recordType: "HeartRate" },

@@ -24,7 +24,8 @@ export const offerOf = (
   name: name ?? decodeURIComponent(uri.slice(uri.lastIndexOf("/") + 1)),
   async copyTo(path) {
     // Never under the other app's name for it, which could be a path.
-    const [file, target] = [new File(uri), new File(phoneUri(path))];
+    const file = new File(uri);
+    const target = new File(phoneUri(path));
     try {
       target.parentDirectory.create({ intermediates: true, idempotent: true });
       await (isOurCopy ? file.move(target) : file.copy(target));

@@ -8,7 +8,8 @@ import { createNodeLanguageModel } from "./node";
 const nextTurn = () => new Promise(setImmediate);
 
 function standIn() {
-  let [contextTokens, isInterrupted] = [0, false];
+  let contextTokens = 0;
+  let isInterrupted = false;
   return {
     async llamaInitContext(_, { n_ctx }) {
       contextTokens = n_ctx;

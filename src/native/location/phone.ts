@@ -6,6 +6,8 @@ import {
   requestForegroundPermissionsAsync,
 } from "expo-location";
 
+import { logged } from "@/utils";
+
 import { FIX_LIMIT_MS, FIX_MAX_AGE_MS, type Location } from "./types";
 
 async function locate() {
@@ -24,7 +26,7 @@ export const createPhoneLocation = (): Location => ({
     (await requestForegroundPermissionsAsync()).granted,
   current: () =>
     Promise.race([
-      locate().catch(() => null),
+      locate().catch(logged("location locate", null)),
       new Promise<null>((resolve) => setTimeout(resolve, FIX_LIMIT_MS, null)),
     ]),
 });

@@ -8,7 +8,7 @@ import { Platform } from "react-native";
 
 import { SAMPLE_RATE } from "@/constants";
 import { DiaryAudio } from "@/modules/diary-audio";
-import { asInt16 } from "@/utils";
+import { asInt16, logged } from "@/utils";
 
 import type { Microphone, MicrophoneListener } from "./types";
 
@@ -111,7 +111,7 @@ export function createPhoneMicrophone(): Microphone {
         // A silenced stream is alive, and its sound returns by itself.
         if (Date.now() - silencedAt < 1000) return;
         // After a refused start there is nothing to stop.
-        await studio.stopRecording().catch(() => {});
+        await studio.stopRecording().catch(logged("microphone stopRecording"));
         await studio.startRecording(CONFIG);
       } else {
         // A stop would give up the session, and with it the right to run in the background.

@@ -1,6 +1,8 @@
 import * as Speech from "expo-speech";
 import { Platform } from "react-native";
 
+import { logged } from "@/utils";
+
 import { chooseVoice } from "./choose-voice";
 import type { SpeechOutput } from "./types";
 
@@ -10,7 +12,9 @@ const NOVELTY_ON_IOS = /\.speech\.synthesis\.voice\.|\.eloquence\./;
 
 async function voiceFor(lang: string) {
   // On Android this rejects once an activity has been destroyed, which shuts the engine down until the next launch.
-  const voices = await Speech.getAvailableVoicesAsync().catch(() => []);
+  const voices = await Speech.getAvailableVoicesAsync().catch(
+    logged("speech-output getAvailableVoicesAsync", []),
+  );
   const usable = voices.filter(({ identifier }) =>
     Platform.OS === "android"
       ? OFFLINE_ON_ANDROID.test(identifier)

@@ -1,8 +1,18 @@
-import type { PhotoAI } from "@/services/imports";
+// eslint-disable-next-line import/no-restricted-paths
 import type { NotesAI } from "@/services/summaries/notes";
+// eslint-disable-next-line import/no-restricted-paths
 import type { TranslationAI } from "@/services/translation";
 
 import type { SpeechAI } from "./speech";
+import type { PhotoAI } from "./photo/photo-ai";
+import type { Ability } from "./abilities";
+import type { Embeddings } from "./embeddings";
+import type { Writer } from "./writer";
 
-/** Everything that a model does for the diary: `transcribe`, `embed`, `translate`, `summarize` and `ocr`. */
-export type LocalAI = SpeechAI & TranslationAI & NotesAI & PhotoAI;
+/** The one door to the models. Besides the spec's `transcribe`, `embed`, `translate`, `summarize` and `ocr`, it says what it can do now. */
+export interface LocalAI extends SpeechAI, TranslationAI, NotesAI, PhotoAI {
+  can(ability: Ability): Promise<boolean>;
+  /** Vectors for the meaning of a text. */
+  embeddings: Embeddings;
+  writer: Writer;
+}

@@ -9,10 +9,14 @@ import {
   restoreBytes,
 } from "@/test-utils/diary-contents";
 import { openTestDiary, storeRecord } from "@/test-utils/test-diary";
-import { recordFolder } from "@/services/pipeline";
-import { notesTable } from "@/services/summaries/notes";
-import { markersTable, speakersTable } from "@/services/database";
+import {
+  markersTable,
+  notesTable,
+  recordFolder,
+  speakersTable,
+} from "@/services/database";
 
+import { FORMAT_VERSION } from "./format";
 import { DIARY_PARTS, PEOPLE, RECORD_PARTS } from "./parts";
 
 const open = (given = {}) =>
@@ -25,7 +29,7 @@ const text = fc.oneof(
 const records = fc.array(
   fc.record({
     title: fc.option(text, { nil: undefined }),
-    errorText: fc.option(text),
+    problem: fc.option(fc.record({ text })),
     createdAt: fc
       .date({
         min: new Date("1990-01-01"),
@@ -64,7 +68,7 @@ async function fill(diary, given) {
     );
     await diary.audio.append(record.id, audio);
     await diary.audio.seal(record.id);
-    await diary.database.write([
+    await diary.commit([
       markersTable.insert({
         id: `m${record.id}`,
         recordId: record.id,
@@ -118,7 +122,8 @@ const sample = async () =>
 test("export then restore gives the same diary, and restoring again changes nothing", () =>
   fc.assert(
     fc.asyncProperty(records, async (given) => {
-      const [source, target] = [await fill(await open(), given), await open()];
+      const source = await fill(await open(), given);
+      const target = await open();
       const zip = await exportedBytes(source);
       expect(await restoreBytes(target, zip)).toMatchObject({
         records: given.length,
@@ -212,9 +217,10 @@ test("restore merges: local edits stay, a deleted record returns searchable, and
 test("a fresh diary takes the export's languages; one in use keeps its own and translates again", async () => {
   const source = await sample();
   await source.settings.update({ nativeLang: "ja", weather: true });
-  await source.database.write([{ sql: "DELETE FROM jobs" }]);
+  await source.commit([{ sql: "DELETE FROM jobs" }]);
   const zip = await exportedBytes(source);
-  const [fresh, inUse] = [await open(), await open()];
+  const fresh = await open();
+  const inUse = await open();
   await inUse.settings.update({ onboarded: true });
   for (const diary of [fresh, inUse]) await restoreBytes(diary, zip);
   const jobsOf = async (diary) =>
@@ -232,7 +238,8 @@ test("a fresh diary takes the export's languages; one in use keeps its own and t
 });
 
 test("an export that a Mac unpacked and packed again restores like the original", async () => {
-  const [source, target] = [await sample(), await open()];
+  const source = await sample();
+  const target = await open();
   const entries = Object.entries(
     unzipSync(await exportedBytes(source)),
   ).flatMap(([name, bytes]) => [
@@ -299,7 +306,10 @@ describe("a bad archive is refused with the cause, and the diary is untouched", 
     ],
     [
       "newer",
-      edited("manifest.json", (manifest) => (manifest.version = 2)),
+      edited(
+        "manifest.json",
+        (manifest) => (manifest.version = FORMAT_VERSION + 1),
+      ),
       "newer version",
     ],
     [
@@ -329,7 +339,8 @@ describe("a bad archive is refused with the cause, and the diary is untouched", 
       /record\.json.*altered/,
     ],
   ])("%s", async (_name, spoil, cause) => {
-    const [zip, diary] = [await exportedBytes(await sample()), await open()];
+    const zip = await exportedBytes(await sample());
+    const diary = await open();
     await storeRecord(diary, ["Mine"]);
     const before = await diaryContents(diary);
     await expect(restoreBytes(diary, spoil(zip))).rejects.toThrow(cause);
@@ -377,7 +388,8 @@ test("a record deleted during an export does not spoil it", async () => {
 });
 
 test("an export is overdue a month after a record that none holds was added, and a cancelled one does not count", async () => {
-  let [daysLater, saves] = [0, false];
+  let daysLater = 0;
+  let saves = false;
   const diary = await open({
     device: ({ system, shareSheet }) => ({
       system: {

@@ -1,11 +1,11 @@
 import { dayKeyOf } from "@/utils";
-import { EXPORT_FOLDER } from "@/services/pipeline";
 import type { Deletion } from "@/services/library/deletion";
+import { EXPORT_FOLDER } from "@/services/database";
+import type { ByteSource } from "@/services/imports/zip";
 
 import type { ByteSink, ExportDeps } from "./export-diary";
 import type { OnProgress } from "./format";
 import type { RestoreDeps } from "./restore-diary";
-import type { ByteSource } from "./zip";
 
 const OVERDUE_MS = 30 * 24 * 3_600_000;
 
@@ -17,7 +17,7 @@ export function createArchive(
 
   // No job, and no delete, may change a record while it is being copied.
   const undisturbed: Deletion["holdBack"] = (work) =>
-    deletion.holdBack((purge) => queue.whileStill(() => work(purge)));
+    deletion.holdBack((purge) => queue.whileHeld(() => work(purge)));
 
   const write = (sink: ByteSink, onProgress?: OnProgress) =>
     (require("./export-diary") as typeof import("./export-diary")).exportDiary(

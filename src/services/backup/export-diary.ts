@@ -1,23 +1,24 @@
 import { TZDate } from "@date-fns/tz";
 import { format } from "date-fns/format";
 
-import { i18n } from "@/localization";
-import type { DiaryRecord } from "@/models";
+import { DiaryError } from "@/localization";
 import { DATABASE_FILE, type Files } from "@/native";
 import { yieldThread } from "@/utils";
 import type { RecordAudio } from "@/services/recording/audio";
-import {
-  EXPORT_FOLDER,
-  RECORDS_FOLDER,
-  recordFolder,
-  type Core,
-} from "@/services/pipeline";
+import type { Core } from "@/services/pipeline";
 import type { Notes } from "@/services/summaries/notes";
 import {
   readContents,
   recordAsMarkdown,
   titleForFile,
 } from "@/services/library/sharing";
+import {
+  EXPORT_FOLDER,
+  recordFolder,
+  RECORDS_FOLDER,
+  type DiaryRecord,
+} from "@/services/database";
+import { writeZip, type NewZipEntry } from "@/services/imports/zip";
 
 import { filesUnder } from "./folder-files";
 import {
@@ -34,7 +35,6 @@ import {
 import { DIARY_PARTS, PEOPLE, RECORD_PARTS } from "./parts";
 import { readParts, toJson } from "./rows";
 import { requireSpace } from "./space";
-import { writeZip, type NewZipEntry } from "./zip";
 
 export type ExportDeps = Core & { notes: Notes; audio: RecordAudio };
 
@@ -80,7 +80,7 @@ export async function exportDiary(
       ({ id, status }) => status === "recording" && audio.isGrowing(id),
     )
   )
-    throw new Error(i18n.t("diary.stillRecording"));
+    throw new DiaryError("diary.stillRecording");
 
   const fileBytes = (await filesUnder(files, RECORDS_FOLDER)).reduce(
     (sum, { bytes }) => sum + bytes,
@@ -131,10 +131,8 @@ export async function exportDiary(
       files,
       recordFolder(record.id),
     )) {
-      const [name, stored] = [
-        `${folder}/${FILES_FOLDER}/${path}`,
-        `${recordFolder(record.id)}/${path}`,
-      ];
+      const name = `${folder}/${FILES_FOLDER}/${path}`;
+      const stored = `${recordFolder(record.id)}/${path}`;
       manifest.files[name] = { bytes, sha256: await files.sha256(stored) };
       yield {
         name,

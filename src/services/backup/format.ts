@@ -3,7 +3,7 @@ import { z } from "zod";
 import { INTERFACE_LANGUAGE_CODES } from "@/constants";
 
 export const FORMAT_NAME = "voice-diary";
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export const MANIFEST_FILE = "manifest.json";
 export const DIARY_FILE = "diary.json";

@@ -1,21 +1,21 @@
-import type { Database } from "@/native";
-import { chatQuotesTable, chatTurnsTable } from "@/services/recall/assistant";
-import { highlightsTable, notesTable } from "@/services/summaries/notes";
 import {
+  chatQuotesTable,
+  chatTurnsTable,
+  correctionsTable,
+  gapsTable,
+  highlightsTable,
+  markersTable,
+  notesTable,
+  peopleTable,
   recapLinesTable,
   recapRecordsTable,
   recapsTable,
-} from "@/services/summaries/recap";
-import {
-  gapsTable,
-  markersTable,
-  peopleTable,
   segmentsTable,
   speakersTable,
   voiceprintsTable,
+  wordsTable,
+  type Reader,
 } from "@/services/database";
-import { correctionsTable } from "@/services/transcripts";
-import { wordsTable } from "@/services/extras/words";
 
 import { part, type Row, type Rows } from "./rows";
 
@@ -55,10 +55,7 @@ export const DIARY_PARTS = [
  * Leaves out of diary.json's rows the recaps of days that have their own, and links to lines that are gone:
  * a record that was already here may have been transcribed again since the export.
  */
-export async function fittingRows(
-  database: Database,
-  rows: Rows,
-): Promise<Rows> {
+export async function fittingRows(database: Reader, rows: Rows): Promise<Rows> {
   const valuesOf = async (sql: string, params: string[] = []) =>
     new Set(
       (await database.query<{ value: unknown }>(sql, params)).map(

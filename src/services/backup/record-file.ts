@@ -1,29 +1,31 @@
 import { z } from "zod";
 
+import { JOB_KINDS, type JobKind } from "@/models";
 import {
-  JOB_KINDS,
-  RECORD_TYPES,
+  recordFolder,
+  recordsTable,
   type DiaryRecord,
-  type JobKind,
-} from "@/models";
-import { recordFolder } from "@/services/pipeline";
-import { recordsTable } from "@/services/database";
+} from "@/services/database";
 
 import { leavesFolder } from "./format";
 import { RECORD_PARTS } from "./parts";
-import { partsSchema, rowSchema, type Rows } from "./rows";
+import { partsSchema, rowSchema, type Row, type Rows } from "./rows";
 
-const path = z.string().nullable();
+const problemSchema = z.union([
+  z.object({ text: z.string() }),
+  z.object({
+    code: z.string(),
+    params: z.record(z.string(), z.json()).optional(),
+  }),
+]);
 
 const headSchema = z.object({
   record: rowSchema(recordsTable).extend({
-    type: z.enum(RECORD_TYPES),
-    status: z.enum(["recording", "queued", "transcribing", "ready", "failed"]),
-    title: z.string(),
     createdAt: z.iso.datetime(),
     dayKey: z.iso.date(),
-    audioPath: path,
-    sourcePath: path,
+    problem: problemSchema.nullable().default(null),
+    /** Version 1 stored the translated words. */
+    errorText: z.string().nullish(),
   }),
   jobs: z.array(z.enum(JOB_KINDS)),
 });
@@ -35,12 +37,14 @@ export function parseRecordFile(
   json: unknown,
   id: string,
 ): { record: DiaryRecord; jobs: JobKind[]; rows: Rows } | null {
-  const [{ data: head }, { data: rows }] = [
-    headSchema.safeParse(json),
-    bodySchema.safeParse(json),
-  ];
+  const { data: head } = headSchema.safeParse(json);
+  const { data: rows } = bodySchema.safeParse(json);
   if (!head || !rows) return null;
-  const record = head.record as unknown as DiaryRecord;
+  const { errorText, ...fields } = head.record as Row;
+  const record = {
+    ...fields,
+    ...(errorText ? { problem: { text: errorText } } : {}),
+  } as DiaryRecord;
   const isOwnFile = (file: string | null) =>
     file === null ||
     (file.startsWith(`${recordFolder(id)}/`) && !leavesFolder(file));

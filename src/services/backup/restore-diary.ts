@@ -1,8 +1,14 @@
-import type { JobKind, Person } from "@/models";
+import type { JobKind } from "@/models";
 import { yieldThread, messageOf } from "@/utils";
-import { queueJobs, recordFolder, type Core } from "@/services/pipeline";
-import { personNamed, type Speakers } from "@/services/transcripts/speakers";
-import { peopleTable, recordsTable } from "@/services/database";
+import { queueJobs, type Core } from "@/services/pipeline";
+import { personNamed } from "@/services/transcripts/speakers";
+import {
+  peopleTable,
+  recordFolder,
+  recordWrites,
+  type Person,
+} from "@/services/database";
+import type { ByteSource } from "@/services/imports/zip";
 
 import { filesUnder } from "./folder-files";
 import {
@@ -25,9 +31,8 @@ import {
   unpack,
   UNPACK_FOLDER,
 } from "./unpack";
-import type { ByteSource } from "./zip";
 
-export type RestoreDeps = Core & { speakers: Speakers; purge(): Promise<void> };
+export type RestoreDeps = Core & { purge(): Promise<void> };
 
 type Listed = Manifest["records"][number];
 
@@ -43,7 +48,8 @@ function placesFor(wanted: Listed[]) {
   return (name: string) => {
     if (name === DIARY_FILE) return unpacked(name);
     const [day, title, ...rest] = name.split("/");
-    const [id, inner] = [ids.get(`${day}/${title}`), rest.join("/")];
+    const id = ids.get(`${day}/${title}`);
+    const inner = rest.join("/");
     return id && inner !== TRANSCRIPT_FILE ? unpacked(`${id}/${inner}`) : null;
   };
 }
@@ -64,7 +70,7 @@ async function mergePeople({ database }: Core, people: Person[]) {
 
 /** Stores a record marked as deleted, so that it shows nowhere and a kill leaves nothing behind. */
 async function stageRecord(
-  { database, files }: Core,
+  { commit, files }: Core,
   { id, folder }: Listed,
   people: Map<unknown, Person>,
   newJobs: JobKind[],
@@ -85,24 +91,22 @@ async function stageRecord(
     record.status === "ready" || record.status === "recording"
       ? record.status
       : "queued";
-  await database
-    .write([
-      recordsTable.insert({
-        ...record,
-        status,
-        errorText: status === "ready" ? record.errorText : null,
-        deleted: true,
-      }),
-      ...RECORD_PARTS.flatMap(({ key, table }) =>
-        rows[key].map((row) => table.insert(row)),
-      ),
-      ...queueJobs(id, [...jobs, ...newJobs]),
-    ])
-    .catch((error: unknown) =>
-      Promise.reject(
-        /constraint/i.test(messageOf(error)) ? altered(name) : error,
-      ),
-    );
+  await commit([
+    recordWrites.add({
+      ...record,
+      status,
+      problem: status === "ready" ? record.problem : null,
+      deleted: true,
+    }),
+    ...RECORD_PARTS.flatMap(({ key, table }) =>
+      rows[key].map((row) => table.insert(row)),
+    ),
+    ...queueJobs(id, [...jobs, ...newJobs]),
+  ]).catch((error: unknown) =>
+    Promise.reject(
+      /constraint/i.test(messageOf(error)) ? altered(name) : error,
+    ),
+  );
   const from = unpacked(`${id}/${FILES_FOLDER}`);
   for (const { path } of await filesUnder(files, from))
     await files.move(`${from}/${path}`, `${recordFolder(id)}/${path}`);
@@ -114,7 +118,7 @@ async function storeUnpacked(
   wanted: Listed[],
   onProgress?: OnProgress,
 ) {
-  const { database, files, settings, purge } = deps;
+  const { commit, database, files, settings, purge } = deps;
   const json = await readJson(files, unpacked(DIARY_FILE), DIARY_FILE);
   const { data: rows } = partsSchema([PEOPLE, ...DIARY_PARTS]).safeParse(json);
   const languages = languagesSchema.safeParse(json).data?.languages;
@@ -134,7 +138,7 @@ async function storeUnpacked(
     deps,
     rows.people as unknown as Person[],
   );
-  await database.write(added.map((person) => peopleTable.insert(person)));
+  await commit(added.map((person) => peopleTable.insert(person)));
   let segments = 0;
   try {
     for (const [index, listed] of wanted.entries()) {
@@ -145,15 +149,15 @@ async function storeUnpacked(
       await yieldThread();
     }
     const fitting = await fittingRows(database, rows);
-    await database.write([
-      ...wanted.map(({ id }) => recordsTable.update(id, { deleted: false })),
+    await commit([
+      ...wanted.map(({ id }) => recordWrites.hide(id, false)),
       ...DIARY_PARTS.flatMap(({ key, table }) =>
         fitting[key].map((row) => table.insert(row, "ON CONFLICT DO NOTHING")),
       ),
     ]);
   } catch (error) {
     await purge();
-    await database.write(added.map(({ id }) => peopleTable.remove(id)));
+    await commit(added.map(({ id }) => peopleTable.remove(id)));
     throw error;
   }
   return { segments, people: added.length };
@@ -165,7 +169,7 @@ export async function restoreDiary(
   source: ByteSource,
   onProgress?: OnProgress,
 ) {
-  const { files, records, changes, speakers, purge } = deps;
+  const { files, records, purge } = deps;
   try {
     const archive = await readManifest(files, source);
     const { manifest } = archive;
@@ -174,7 +178,8 @@ export async function restoreDiary(
     const wanted = manifest.records.filter(({ id }) => !present.has(id));
     const placeOf = placesFor(wanted);
 
-    let [kept, largestChecked] = [0, 0];
+    let kept = 0;
+    let largestChecked = 0;
     for (const [name, { bytes }] of Object.entries(manifest.files)) {
       if (placeOf(name))
         kept += name.endsWith(RECORD_FILE) ? bytes * TEXT_GROWTH : bytes;
@@ -186,10 +191,7 @@ export async function restoreDiary(
       onProgress?.(fraction * UNPACKING_SHARE),
     );
     const counts = await storeUnpacked(deps, wanted, onProgress);
-    await records.retitleAll();
-    await speakers.relabelAll();
-    for (const topic of ["people", "recap", "chat", "words"] as const)
-      changes.emit(topic);
+    await deps.renameDefaults();
     return {
       records: wanted.length,
       alreadyHere: manifest.records.length - wanted.length,

@@ -1,7 +1,8 @@
+import type { Column } from "drizzle-orm";
 import { z } from "zod";
 
-import type { Database, SqlValue } from "@/native";
-import type { Table } from "@/services/database";
+import type { SqlValue } from "@/native";
+import type { Reader, Table } from "@/services/database";
 
 export type Row = Record<string, unknown>;
 
@@ -26,7 +27,7 @@ export const part = <Stored>(
 export type Rows = Record<string, Row[]>;
 
 export async function readParts(
-  database: Database,
+  database: Reader,
   parts: Part[],
   params: SqlValue[] = [],
 ): Promise<Rows> {
@@ -44,22 +45,24 @@ export const toJson = (value: unknown) =>
     1,
   );
 
-const COLUMN_SCHEMAS = {
-  plain: z.union([z.string(), z.number(), z.null()]),
-  flag: z.boolean(),
-  json: z.unknown(),
-  vector: z
-    .array(z.number())
-    .transform((values) => Float32Array.from(values))
-    .nullable(),
-};
+function valueSchema({ dataType, enumValues }: Column): z.ZodType {
+  if (enumValues) return z.enum(enumValues);
+  if (dataType === "string") return z.string();
+  if (dataType === "number") return z.number();
+  if (dataType === "boolean") return z.boolean();
+  if (dataType === "json") return z.unknown();
+  return z.array(z.number()).transform((values) => Float32Array.from(values));
+}
 
+/** A column that may be empty may also be missing, as it is in an export of an earlier version. */
 export const rowSchema = ({ columns }: Pick<Table<Row>, "columns">) =>
   z.object(
     Object.fromEntries(
-      Object.entries(columns).map(([name, kind]) => [
+      Object.entries(columns).map(([name, column]) => [
         name,
-        COLUMN_SCHEMAS[kind],
+        column.notNull
+          ? valueSchema(column)
+          : valueSchema(column).nullable().default(null),
       ]),
     ),
   );

@@ -1,4 +1,5 @@
-import { RECORDS_FOLDER, type Core } from "@/services/pipeline";
+import type { Core } from "@/services/pipeline";
+import { RECORDS_FOLDER } from "@/services/database";
 
 import { filesUnder } from "./folder-files";
 

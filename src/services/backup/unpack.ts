@@ -1,6 +1,11 @@
-import { i18n } from "@/localization";
+import { DiaryError } from "@/localization";
 import type { Files } from "@/native";
-import { SCRATCH_FOLDER } from "@/services/pipeline";
+import { SCRATCH_FOLDER } from "@/services/database";
+import {
+  zipEntries,
+  type ByteSource,
+  type ZipEntry,
+} from "@/services/imports/zip";
 
 import {
   FORMAT_VERSION,
@@ -11,7 +16,6 @@ import {
   type Manifest,
   type OnProgress,
 } from "./format";
-import { zipEntries, type ByteSource, type ZipEntry } from "./zip";
 
 export const UNPACK_FOLDER = `${SCRATCH_FOLDER}/restore`;
 
@@ -19,10 +23,10 @@ export const UNPACK_FOLDER = `${SCRATCH_FOLDER}/restore`;
 const MOST_JSON_BYTES = 128_000_000;
 
 /** An archive that cannot be restored. Its message names the cause. */
-export class RefusedArchive extends Error {}
+export class RefusedArchive extends DiaryError {}
 
 export const altered = (name: string) =>
-  new RefusedArchive(i18n.t("archive.altered", { name }));
+  new RefusedArchive("archive.altered", { name });
 
 export async function readJson(
   files: Files,
@@ -46,7 +50,7 @@ async function* entriesOf(source: ByteSource) {
     const beginsAsZip =
       String.fromCharCode(...(await source.read(0, 2))) === "PK";
     throw new RefusedArchive(
-      i18n.t(beginsAsZip ? "archive.cut" : "archive.notAnExport"),
+      beginsAsZip ? "archive.cut" : "archive.notAnExport",
     );
   }
 }
@@ -80,9 +84,7 @@ export async function readManifest(
   let found: ZipEntry | undefined;
   for await (const entry of entriesOf(source)) {
     if (leavesFolder(entry.name))
-      throw new RefusedArchive(
-        i18n.t("archive.unsafePath", { name: entry.name }),
-      );
+      throw new RefusedArchive("archive.unsafePath", { name: entry.name });
     if (
       `/${entry.name}`.endsWith(`/${MANIFEST_FILE}`) &&
       entry.name.length < (found?.name.length ?? Infinity)
@@ -90,15 +92,15 @@ export async function readManifest(
       found = entry;
   }
   if (!found || found.bytes > MOST_JSON_BYTES)
-    throw new RefusedArchive(i18n.t("archive.notAnExport"));
+    throw new RefusedArchive("archive.notAnExport");
 
   const path = `${UNPACK_FOLDER}/${MANIFEST_FILE}`;
   await extract(files, found, path);
   const json = await readJson(files, path, MANIFEST_FILE);
   const head = manifestHeadSchema.safeParse(json);
-  if (!head.success) throw new RefusedArchive(i18n.t("archive.notAnExport"));
+  if (!head.success) throw new RefusedArchive("archive.notAnExport");
   if (head.data.version > FORMAT_VERSION)
-    throw new RefusedArchive(i18n.t("archive.newer"));
+    throw new RefusedArchive("archive.newer");
   const { data: manifest } = manifestSchema.safeParse(json);
   if (!manifest) throw altered(MANIFEST_FILE);
   return { manifest, root: found.name.slice(0, -MANIFEST_FILE.length) };

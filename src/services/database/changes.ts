@@ -1,10 +1,10 @@
 import mitt from "mitt";
 
-/** What services announce after a write, so that screens and other services can follow. */
+/** What the screens are told, so that they load again. Services do not listen here. */
 export type Change = {
   /** Anything about one record, by its id: its row, lines, speakers, markers, notes or jobs. */
   record: string;
-  /** Many records at once, as after a restore or a change of language. */
+  /** The same about any number of records. */
   records: undefined;
   settings: undefined;
   /** A model became usable, was switched or was deleted. */

@@ -1,3 +1,10 @@
-export * from "./migrations/migrations";
-export * from "./table";
+export type { Change } from "./changes";
+export * from "./paths";
+export { recordWrites } from "./records";
+export type * from "./schema";
+export * from "./search-order";
+export { segmentWrites, UNTRANSLATED, type LineTranslation } from "./segments";
+export * from "./speakers";
+export * from "./store";
+export type { Reader, Table } from "./table";
 export * from "./tables";

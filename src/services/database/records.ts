@@ -1,99 +1,95 @@
 import { UNKNOWN_LANGUAGE } from "@/constants";
-import { i18n } from "@/localization";
-import {
-  RECORD_TYPES,
-  type DiaryRecord,
-  type RecordType,
-  type Segment,
-  type Speaker,
-} from "@/models";
-import type { Device } from "@/native";
+import { DiaryError, i18n, type Problem } from "@/localization";
+import { RECORD_TYPES, type RecordStatus, type RecordType } from "@/models";
+import type { Statement, System } from "@/native";
 import { dayKeyOf } from "@/utils";
 
-import type { Changes } from "./changes";
-import type { DiarySettings } from "./settings";
-
-import {
-  gapsTable,
-  markersTable,
-  recordsTable,
-  segmentsTable,
-  speakersTable,
-} from ".";
-
-type Given<Row, Needed extends keyof Row> = Pick<Row, Needed> & Partial<Row>;
+import type { Commit } from "./commit";
+import type { DiaryRecord } from "./schema";
+import type { Given, Reader } from "./table";
+import { gapsTable, markersTable, recordsTable } from "./tables";
 
 const defaultTitle = (type: RecordType) => i18n.t(`diary.defaultTitle.${type}`);
 
+const setter =
+  <Field extends keyof DiaryRecord>() =>
+  (id: string, values: Partial<Pick<DiaryRecord, Field>>) =>
+    recordsTable.update(id, values);
+
+/** Every way in which a record's row is written. */
+export const recordWrites = {
+  add: (record: DiaryRecord) => recordsTable.insert(record),
+  /** All rows that belong to it go by cascade. */
+  remove: recordsTable.remove,
+  /** A hidden record shows nowhere, and the next start removes it. */
+  hide: (id: string, deleted = true) => recordsTable.update(id, { deleted }),
+  endRecording: setter<"status" | "durationMs">(),
+  setFiles: setter<"audioPath" | "durationMs" | "sourcePath">(),
+  setPlace: setter<"lat" | "lon" | "placeLabel">(),
+  setLanguage: setter<"sourceLang" | "forcedLang">(),
+  refile: setter<
+    "type" | "title" | "titleIsDefault" | "createdAt" | "dayKey"
+  >(),
+  setProblem: (id: string, problem: Problem | null) =>
+    recordsTable.update(id, { problem }),
+  /** Only `endRecording` takes a record out of "recording". */
+  setStatus: (
+    id: string,
+    status: Exclude<RecordStatus, "recording">,
+  ): Statement => ({
+    sql: "UPDATE records SET status = ? WHERE id = ? AND status NOT IN ('recording', ?)",
+    params: [status, id, status],
+  }),
+  /** Gives the record the language that most of its lines have. */
+  takeLanguageOfLines: (id: string): Statement => ({
+    sql: `UPDATE records SET sourceLang = (
+            SELECT lang FROM segments WHERE recordId = ?1 AND lang != ?2
+            GROUP BY lang ORDER BY sum(endMs - startMs) DESC, sum(length(text)) DESC LIMIT 1) WHERE id = ?1`,
+    params: [id, UNKNOWN_LANGUAGE],
+  }),
+  /** Writes every default title in the interface language. */
+  defaultTitles: (): Statement[] =>
+    RECORD_TYPES.map((type) => ({
+      sql: "UPDATE records SET title = ? WHERE titleIsDefault AND type = ?",
+      params: [defaultTitle(type), type],
+    })),
+};
+
 export function createRecords(
-  { database, system }: Device,
-  changes: Changes,
-  settings: DiarySettings,
+  database: Reader,
+  commit: Commit,
+  system: System,
 ) {
-  async function retitleAll() {
-    await database.write(
-      RECORD_TYPES.map((type) => ({
-        sql: "UPDATE records SET title = ? WHERE titleIsDefault AND type = ?",
-        params: [defaultTitle(type), type],
-      })),
-    );
-    changes.emit("records");
-  }
-  settings.follow("uiLang", retitleAll);
-
-  const get = async (id: string): Promise<DiaryRecord | null> =>
-    (
-      await recordsTable.select(database, "WHERE id = ? AND NOT deleted", [id])
-    )[0] ?? null;
-
-  async function update(id: string, patch: Partial<DiaryRecord>) {
-    await database.write([recordsTable.update(id, patch)]);
-    changes.emit("record", id);
-  }
+  const get = (id: string) => recordsTable.get(database, id);
+  const inTimeOrder = "WHERE recordId = ? ORDER BY atMs";
 
   return {
     get,
-    update,
-    retitleAll,
     async require(id: string): Promise<DiaryRecord> {
       const record = await get(id);
-      if (!record) throw new Error(i18n.t("diary.noSuchRecord"));
+      if (!record) throw new DiaryError("diary.noSuchRecord");
       return record;
     },
     /** Newest first. */
     list: () =>
       recordsTable.select(
         database,
-        "WHERE NOT deleted ORDER BY dayKey DESC, createdAt DESC, id DESC",
+        "ORDER BY dayKey DESC, createdAt DESC, id DESC",
       ),
     /** Oldest first. */
     ofDay: (dayKey: string) =>
-      recordsTable.select(
-        database,
-        "WHERE dayKey = ? AND NOT deleted ORDER BY createdAt",
-        [dayKey],
-      ),
-    segments: (recordId: string) =>
-      segmentsTable.select(
-        database,
-        "WHERE recordId = ? ORDER BY startMs, seq",
-        [recordId],
-      ),
-    speakers: (recordId: string) =>
-      speakersTable.select(database, "WHERE recordId = ? ORDER BY rowid", [
-        recordId,
+      recordsTable.select(database, "WHERE dayKey = ? ORDER BY createdAt", [
+        dayKey,
       ]),
-    markers: (recordId: string) =>
-      markersTable.select(database, "WHERE recordId = ? ORDER BY atMs", [
-        recordId,
-      ]),
-    gaps: (recordId: string) =>
-      gapsTable.select(database, "WHERE recordId = ? ORDER BY atMs", [
-        recordId,
-      ]),
-    async rename(id: string, title: string) {
-      if (!title.trim()) throw new Error(i18n.t("diary.emptyTitle"));
-      await update(id, { title: title.trim(), titleIsDefault: false });
+    markers: (id: string) => markersTable.select(database, inTimeOrder, [id]),
+    gaps: (id: string) => gapsTable.select(database, inTimeOrder, [id]),
+    async rename(id: string, typed: string) {
+      const title = typed.trim();
+      if (!title) throw new DiaryError("diary.emptyTitle");
+      await commit(
+        [recordWrites.refile(id, { title, titleIsDefault: false })],
+        id,
+      );
     },
 
     /** A record that is not stored yet, filed under its local day. */
@@ -108,7 +104,7 @@ export function createRecords(
         sourceHash: null,
         sourceLang: null,
         forcedLang: null,
-        errorText: null,
+        problem: null,
         placeLabel: null,
         lat: null,
         lon: null,
@@ -121,31 +117,5 @@ export function createRecords(
         timeZone,
       };
     },
-    draftSegment: (given: Given<Segment, "recordId" | "text">): Segment => ({
-      id: system.newId(),
-      startMs: 0,
-      endMs: 0,
-      speakerId: null,
-      lang: UNKNOWN_LANGUAGE,
-      translatedText: null,
-      translatedLang: null,
-      translationState: null,
-      edited: false,
-      sentAt: null,
-      anchor: null,
-      ...given,
-    }),
-    /** With no label, it gets a default one when the record's speakers are identified. */
-    draftSpeaker: (given: Given<Speaker, "recordId">): Speaker => ({
-      id: system.newId(),
-      label: "",
-      labelIsDefault: !given.label,
-      isMe: false,
-      confirmed: false,
-      personId: null,
-      voiceEmbedding: null,
-      voiceModel: null,
-      ...given,
-    }),
   };
 }

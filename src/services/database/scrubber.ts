@@ -1,23 +1,30 @@
 import { Mutex } from "async-mutex";
 
-import { DATABASE_FILE, type Device, type Statement } from "@/native";
+import { DATABASE_FILE, type Device } from "@/native";
+import { logFailure } from "@/utils";
 
-import { MERGE_SEARCH_INDEX } from "./migrations/001/search";
+import type { Commit } from "./commit";
 import type { Lifecycle } from "./lifecycle";
 import type { DiarySettings } from "./settings";
 
 /** Up to this size, rewriting the database is over before anyone misses it. */
 const QUICK_BYTES = 20_000_000;
 
+/** A deleted word stays in the search index's pages until they are merged. */
+const MERGE_SEARCH_INDEX =
+  "INSERT INTO search_text (search_text) VALUES ('optimize')";
+
 /**
+ * Gives a `commit` for writes that remove words, which also takes them out of the files' bytes.
  * `secure_delete` zeroes a deleted row, but not the copies that SQLite left behind when it moved the row
  * between pages. Only rewriting the file removes those.
  */
 export function createScrubber(
   { database, files, system }: Device,
+  commit: Commit,
   settings: DiarySettings,
   lifecycle: Lifecycle,
-) {
+): Commit {
   const turn = new Mutex();
   const emptyLog = () => database.script("PRAGMA wal_checkpoint(TRUNCATE)");
 
@@ -27,7 +34,8 @@ export function createScrubber(
       await database.script(`${MERGE_SEARCH_INDEX}; VACUUM`);
       await emptyLog();
       await settings.update({ scrubDue: false });
-    } catch {
+    } catch (error) {
+      logFailure("scrub", error);
       // No room for the copy. It stays due, and the delete has worked all the same.
     }
   }
@@ -40,18 +48,16 @@ export function createScrubber(
     ),
   );
 
-  return {
-    /** Runs a delete, and removes what it deleted from the files' bytes. A large diary is rewritten when the app is next left. */
-    erase: (statements: Statement[]) =>
-      turn.runExclusive(async () => {
-        await settings.update({ scrubDue: true });
-        await database.write(statements);
-        await emptyLog();
-        if (
-          !lifecycle.hasStarted() ||
-          ((await files.size(DATABASE_FILE)) ?? 0) < QUICK_BYTES
-        )
-          await scrub();
-      }),
-  };
+  // A large diary is rewritten when the app is next left.
+  return (writes, recordId) =>
+    turn.runExclusive(async () => {
+      await settings.update({ scrubDue: true });
+      await commit(writes, recordId);
+      await emptyLog();
+      if (
+        !lifecycle.hasStarted() ||
+        ((await files.size(DATABASE_FILE)) ?? 0) < QUICK_BYTES
+      )
+        await scrub();
+    });
 }

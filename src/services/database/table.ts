@@ -1,81 +1,88 @@
+import { getTableColumns, getTableName, type Column } from "drizzle-orm";
+import type { SQLiteTable } from "drizzle-orm/sqlite-core";
+
 import type { Database, SqlValue, Statement } from "@/native";
-import { asFloat32, bytesOf } from "@/utils";
 
-type ColumnKind = "plain" | "flag" | "json" | "vector";
+/** All that a feature may do with the connection. Its writes go through `commit`. */
+export type Reader = Pick<Database, "query">;
 
-const CODECS: Record<
-  Exclude<ColumnKind, "plain">,
-  { store(value: never): SqlValue; load(value: never): unknown }
-> = {
-  flag: { store: Number, load: Boolean },
-  json: { store: JSON.stringify, load: JSON.parse },
-  vector: { store: bytesOf, load: asFloat32 },
-};
+export interface Table<Row> {
+  name: string;
+  columns: Record<keyof Row, Column>;
+  /** `rest` is the SQL after the table's name: joins, WHERE and ORDER BY. */
+  select(database: Reader, rest?: string, params?: SqlValue[]): Promise<Row[]>;
+  get(database: Reader, id: string): Promise<Row | null>;
+  /** `onConflict` is an upsert clause, such as "ON CONFLICT DO NOTHING". */
+  insert(row: Row, onConflict?: string): Statement;
+  /** `condition` guards against a change made since the row was read. */
+  update(id: string, patch: Partial<Row>, condition?: string): Statement;
+  remove(id: string): Statement;
+}
 
-export type Table<Row> = ReturnType<typeof defineTable<Row>>;
+const isCoded = ({ dataType }: Column) =>
+  dataType !== "string" && dataType !== "number";
 
-/** Maps a table to its type. Writes are returned as statements, so that several share one transaction. */
-export function defineTable<Row>(
-  name: string,
-  columns: Record<keyof Row & string, ColumnKind>,
-) {
-  type Column = keyof Row & string;
-  const names = Object.keys(columns) as Column[];
-  const coded = names.flatMap((column) => {
-    const kind: ColumnKind = columns[column];
-    return kind === "plain" ? [] : [{ column, codec: CODECS[kind] }];
-  });
-  const selectAll = `SELECT ${names.map((column) => `${name}.${column}`)} FROM ${name}`;
-  const insertAll = `INSERT INTO ${name} (${names}) VALUES (${names.map(() => "?")})`;
+/**
+ * Reads and writes a table of the schema. Drizzle describes the columns, but its query builder is too slow without a JIT
+ * (docs/benchmarks.md). Writes are returned as statements, so that several share one transaction.
+ */
+export function tableOf<
+  Source extends SQLiteTable,
+  Hidden extends keyof Source["$inferSelect"] = never,
+>(
+  source: Source,
+  { setBySqlite, view }: { setBySqlite?: Hidden; view?: string } = {},
+): Table<Omit<Source["$inferSelect"], Hidden>> {
+  type Row = Omit<Source["$inferSelect"], Hidden>;
+  const name = getTableName(source);
+  const entries = Object.entries<Column>(getTableColumns(source)).filter(
+    ([key]) => key !== setBySqlite,
+  );
+  const columns = Object.fromEntries(entries);
+  const keys = Object.keys(columns);
+  const coded = entries.filter(([, column]) => isCoded(column));
+  const selectAll = `SELECT ${keys.map((key) => `${name}.${key}`)} FROM ${view ?? name} ${name}`;
+  const insertAll = `INSERT INTO ${name} (${keys}) VALUES (${keys.map(() => "?")})`;
 
-  function stored(row: Partial<Row>, column: Column): SqlValue {
-    const [kind, value]: [ColumnKind, unknown] = [
-      columns[column],
-      row[column] ?? null,
-    ];
-    return value === null || kind === "plain"
-      ? (value as SqlValue)
-      : CODECS[kind].store(value as never);
+  function stored(row: Record<string, unknown>, key: string) {
+    const value = row[key] ?? null;
+    return (
+      value === null ? null : columns[key].mapToDriverValue(value)
+    ) as SqlValue;
   }
 
-  /** `rest` is the SQL after the table's name: joins, WHERE and ORDER BY. */
-  async function select(
-    database: Database,
-    rest = "",
-    params: SqlValue[] = [],
-  ): Promise<Row[]> {
+  async function select(database: Reader, rest = "", params: SqlValue[] = []) {
     const rows = await database.query<Record<string, unknown>>(
       `${selectAll} ${rest}`,
       params,
     );
     for (const row of rows)
-      for (const { column, codec } of coded)
-        if (row[column] !== null)
-          row[column] = codec.load(row[column] as never);
+      for (const [key, column] of coded)
+        if (row[key] !== null) row[key] = column.mapFromDriverValue(row[key]);
     return rows as Row[];
   }
 
   return {
     name,
-    columns,
+    columns: columns as Table<Row>["columns"],
     select,
-    get: async (database: Database, id: string): Promise<Row | null> =>
+    get: async (database, id) =>
       (await select(database, "WHERE id = ?", [id]))[0] ?? null,
-    /** `onConflict` is an upsert clause, such as "ON CONFLICT DO NOTHING". */
-    insert: (row: Row, onConflict = ""): Statement => ({
+    insert: (row, onConflict = "") => ({
       sql: `${insertAll} ${onConflict}`,
-      params: names.map((column) => stored(row, column)),
+      params: keys.map((key) => stored(row, key)),
     }),
-    update(id: string, patch: Partial<Row>): Statement {
-      const changed = names.filter((column) => patch[column] !== undefined);
+    update(id, patch: Record<string, unknown>, condition) {
+      const changed = keys.filter((key) => patch[key] !== undefined);
       return {
-        sql: `UPDATE ${name} SET ${changed.map((column) => `${column} = ?`)} WHERE id = ?`,
-        params: [...changed.map((column) => stored(patch, column)), id],
+        sql: `UPDATE ${name} SET ${changed.map((key) => `${key} = ?`)} WHERE id = ?${condition ? ` AND ${condition}` : ""}`,
+        params: [...changed.map((key) => stored(patch, key)), id],
       };
     },
-    remove: (id: string): Statement => ({
-      sql: `DELETE FROM ${name} WHERE id = ?`,
-      params: [id],
-    }),
+    remove: (id) => ({ sql: `DELETE FROM ${name} WHERE id = ?`, params: [id] }),
   };
 }
+
+/** A row's needed values, and any of the others. */
+export type Given<Row, Needed extends keyof Row> = Pick<Row, Needed> &
+  Partial<Row>;

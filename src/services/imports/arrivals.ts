@@ -3,8 +3,9 @@ import { createStore } from "zustand/vanilla";
 
 import { i18n } from "@/localization";
 import type { Offer } from "@/native";
-import { messageOf } from "@/utils";
-import { SCRATCH_FOLDER, type Core } from "@/services/pipeline";
+import { logged, messageOf } from "@/utils";
+import type { Core } from "@/services/pipeline";
+import { SCRATCH_FOLDER } from "@/services/database";
 
 import type { Added, IncomingFile } from "./imports";
 
@@ -84,7 +85,8 @@ export function createArrivals(
   lifecycle.onStart(async () => {
     await device.inbox.tidy();
     // A large share must not hold up the start. What cannot be drained now stays for the next time.
-    const look = () => void receiveShared().catch(() => {});
+    const look = () =>
+      void receiveShared().catch(logged("arrivals receiveShared"));
     look();
     lifecycle.onClose(() => sharing.waitForUnlock());
     lifecycle.onClose(

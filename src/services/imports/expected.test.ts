@@ -8,6 +8,7 @@ import {
 import { sharedFile } from "@/test-utils/shared-data";
 import { openTestDiary } from "@/test-utils/test-diary";
 import { testModels } from "@/test-utils/test-models/test-models";
+import { errorTextOf } from "@/localization";
 
 const list = sharedFile("data/text/imports/expected.jsonl");
 const cases = list
@@ -51,7 +52,7 @@ const unpunctuated = (text) => folded(text).replace(/\p{P}/gu, "");
       );
       if (refusal || file === NEEDS_KOREAN) {
         expect(record).toMatchObject({ status: "failed", texts: [] });
-        return expect(record.errorText).toContain(
+        return expect(errorTextOf(record)).toContain(
           REFUSALS[refusal] ?? refusal ?? "No supported text found",
         );
       }

@@ -253,7 +253,7 @@ test.each([
     });
     await diary.queue.run(["read"]);
     await diary.queue.idle();
-    expect(await diary.records.segments(record.id)).toMatchObject([
+    expect(await diary.segments.of(record.id)).toMatchObject([
       { text: chinese },
       { text: japanese },
     ]);

@@ -1,9 +1,14 @@
 import { Mutex } from "async-mutex";
 
-import { i18n } from "@/localization";
-import type { DiaryRecord, RecordType } from "@/models";
-import { queueJobs, recordFolder } from "@/services/pipeline";
-import { recordsTable } from "@/services/database";
+import { DiaryError } from "@/localization";
+import type { RecordType } from "@/models";
+import { queueJobs } from "@/services/pipeline";
+import {
+  recordFolder,
+  recordsTable,
+  recordWrites,
+  type DiaryRecord,
+} from "@/services/database";
 
 import { createArrivals } from "./arrivals";
 import {
@@ -43,7 +48,7 @@ const FIRST_TYPES: Partial<Record<FileKind, RecordType>> = {
 };
 
 export function createImports(deps: ReadDeps) {
-  const { database, files, records, queue, changes, system } = deps;
+  const { database, commit, files, records, queue, system } = deps;
   // Two copies that arrive together must not both pass as new.
   const turn = new Mutex();
   queue.handle("read", createReadStep(deps));
@@ -51,7 +56,7 @@ export function createImports(deps: ReadDeps) {
   function timeOf({ name, madeAt }: IncomingFile, type: RecordType) {
     if (madeAt !== undefined) {
       if (Number.isNaN(Date.parse(madeAt)))
-        throw new Error(i18n.t("imports.badTime", { time: madeAt }));
+        throw new DiaryError("imports.badTime", { time: madeAt });
       return madeAt;
     }
     // A chat's or a document's name tells when it was exported, not when it was written.
@@ -74,24 +79,19 @@ export function createImports(deps: ReadDeps) {
     });
     const folder = recordFolder(record.id);
     record.sourcePath = `${folder}/source.${mediaExtension(head) ?? (extensionOf(file.name) || "bin")}`;
-    const cursor = JSON.stringify(firstCursor(file.madeAt !== undefined));
+    const cursor = firstCursor(file.madeAt !== undefined);
     await files.move(file.path, record.sourcePath);
     try {
-      await database.write([
-        recordsTable.insert(record),
-        ...queueJobs(record.id, ["read"]),
-        {
-          sql: "UPDATE jobs SET cursor = ? WHERE recordId = ?",
-          params: [cursor, record.id],
-        },
-      ]);
+      await commit(
+        [recordWrites.add(record), ...queueJobs(record.id, ["read"], cursor)],
+        record.id,
+      );
     } catch (error) {
       await files.move(record.sourcePath, file.path);
       await files.remove(folder);
       throw error;
     }
-    changes.emit("record", record.id);
-    queue.poke();
+
     return record;
   }
 
@@ -101,7 +101,7 @@ export function createImports(deps: ReadDeps) {
     return turn.runExclusive(async () => {
       const [known] = await recordsTable.select(
         database,
-        "WHERE sourceHash = ? AND NOT deleted",
+        "WHERE sourceHash = ?",
         [sourceHash],
       );
       if (!known)

@@ -1,3 +1,3 @@
 export * from "./imports";
-export * from "./photo/photo-ai";
+
 export type { Arrival } from "./arrivals";

@@ -1,4 +1,4 @@
-import { i18n, type MESSAGES } from "@/localization";
+import { DiaryError, i18n, type MESSAGES } from "@/localization";
 
 const MB = 1_000_000;
 
@@ -22,16 +22,14 @@ export const MOST_PIXELS = 260_000_000;
 type Cause = keyof (typeof MESSAGES)["en"]["imports"]["error"];
 
 /** A fault of the file, in words for the user. */
-export class UnreadableFile extends Error {
+export class UnreadableFile extends DiaryError {
   constructor(
     readonly reason: Cause,
     most?: number,
   ) {
-    super(
-      i18n.t(`imports.error.${reason}`, {
-        most: most?.toLocaleString(i18n.language),
-      }),
-    );
+    super(`imports.error.${reason}`, {
+      most: most?.toLocaleString(i18n.language),
+    });
   }
 }
 

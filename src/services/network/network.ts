@@ -1,6 +1,7 @@
-import { i18n } from "@/localization";
+import { DiaryError } from "@/localization";
 import { CONNECTION_FAILED, type HttpHead, type HttpRequest } from "@/native";
-import type { Core } from "@/services/pipeline";
+import type { Store } from "@/services/database";
+import { logged } from "@/utils";
 
 import { HOSTS, mayRedirect, type RemoteService } from "./hosts";
 
@@ -15,9 +16,9 @@ export interface NetworkOptions {
 export type NetworkProblem =
   "switchedOff" | "offline" | "needsWifi" | "timeout" | "broken" | "redirected";
 
-export class NetworkError extends Error {
+export class NetworkError extends DiaryError {
   constructor(readonly problem: NetworkProblem) {
-    super(i18n.t(`online.network.${problem}`));
+    super(`online.network.${problem}`);
   }
 }
 
@@ -46,7 +47,7 @@ export function createNetwork({
   settings,
   system,
   options,
-}: Core & { options: NetworkOptions }) {
+}: Store & { options: NetworkOptions }) {
   async function checkAllowed(service: RemoteService) {
     const connection = await http.connection();
     if (!HOSTS[service].isSwitchedOn(settings.get()))
@@ -154,7 +155,7 @@ export function createNetwork({
         );
       } finally {
         // No write may land after the caller has moved on.
-        await saving?.catch(() => {});
+        await saving?.catch(logged("network"));
       }
     },
   };

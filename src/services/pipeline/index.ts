@@ -1,6 +1,4 @@
-export * from "@/services/database/changes";
 export * from "./core";
-export * from "@/services/ai/memory/model-memory";
-export * from "@/services/database/paths";
-export * from "./queue/job-kinds";
-export { queueJobs } from "./queue/job-statements";
+export * from "./jobs";
+export { queueAfterText, queueJobs } from "./queue/job-writes";
+export type * from "./extras";

@@ -45,7 +45,8 @@ const spellings = new Map<string, Record<"sure" | "loose", typeof LOOSE>>();
 
 function spellingsOf(lang: string) {
   if (!spellings.has(lang)) {
-    const [sure, loose] = [new Map<string, number>(), new Map(LOOSE)];
+    const sure = new Map<string, number>();
+    const loose = new Map(LOOSE);
     const speller = SPELLERS[lang]?.();
     const key = (words: string) => fold(words).replace(/[^a-zß]/g, "");
     for (let value = 0; speller && value < 1000; value++) {
@@ -88,7 +89,8 @@ function runsOf({ text, lang }: Passage): Numeral[][] {
   const runs: Numeral[][] = [[]];
   for (let at = 0; at < tokens.length; at++) {
     const numeral: Numeral = { readings: [], isScale: false, sure: true };
-    let [word, last] = ["", at];
+    let word = "";
+    let last = at;
     for (let end = at; end < at + LONGEST_SPELLING && tokens[end]; end++) {
       word += tokens[end];
       if (sure.has(word)) [numeral.readings, last] = [[sure.get(word)!], end];

@@ -1,2 +1,1 @@
-export { correctionsTable } from "./corrections/corrections";
 export * from "./transcripts";

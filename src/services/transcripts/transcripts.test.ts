@@ -117,7 +117,7 @@ describe("transcribing again", () => {
     const { diary, recognizer } = await open();
     const { record, lines } = await transcribed(diary, sentences(8).samples);
     await diary.transcripts.editLine(lines[1].id, "My own words.");
-    await diary.database.write([
+    await diary.commit([
       segmentsTable.update(lines[0].id, {
         translatedText: "Old",
         translatedLang: "de",
@@ -151,7 +151,7 @@ describe("transcribing again", () => {
     await expect(transcriptOf(diary, record.id)).rejects.toThrow(
       "Out of memory",
     );
-    expect(await diary.records.segments(record.id)).toEqual(lines);
+    expect(await diary.segments.of(record.id)).toEqual(lines);
 
     recognizer.say = () => "";
     await diary.queue.retry(record.id);
@@ -197,7 +197,7 @@ describe("editing a line", () => {
       segments[0].id,
       " We know what they want from us. ",
     );
-    expect(await diary.records.segments(record.id)).toMatchObject([
+    expect(await diary.segments.of(record.id)).toMatchObject([
       {
         text: "We know what they want from us.",
         lang: "en",
@@ -240,7 +240,7 @@ withVoices("speakers", () => {
     const { diary, speak } = await open(await testModels("voices"));
     const id = await diary.recorder.start();
     for (const voice of [0, 1]) await speak(turn(voice, 0));
-    const other = (await diary.records.speakers(id)).find(({ isMe }) => !isMe);
+    const other = (await diary.speakers.of(id)).find(({ isMe }) => !isMe);
     await diary.speakers.name(other.id, "Ann");
     for (const voice of [0, 1]) await speak(turn(voice, 1));
     await diary.recorder.stop();
@@ -265,7 +265,7 @@ withVoices("speakers", () => {
     const { diary, speak } = await open(await testModels("voices"));
     const id = await diary.recorder.start();
     for (const voice of [0, 1]) await speak(turn(voice, 0));
-    const [first, second] = await diary.records.speakers(id);
+    const [first, second] = await diary.speakers.of(id);
     await diary.speakers.merge(second.id, first.id);
     await speak(turn(1, 1));
     await diary.recorder.stop();

@@ -1,59 +1,48 @@
 import { SPEECH_LANGUAGES } from "@/constants/speech-languages";
-import { i18n } from "@/localization";
+import { DiaryError } from "@/localization";
 import { baseLanguage } from "@/utils";
-import { DERIVED_JOBS } from "@/services/pipeline";
+import { queueAfterText } from "@/services/pipeline";
 import { spokenLanguage } from "@/services/ai/speech";
-import { recordsTable, segmentsTable } from "@/services/database";
-
 import {
-  correctedName,
   correctionsTable,
+  recordWrites,
+  segmentWrites,
   type Correction,
-} from "./corrections/corrections";
+} from "@/services/database";
+
+import { correctedName } from "./corrections/corrections";
 import {
-  canTranscribe,
-  setSourceLang,
   transcriptionStep,
   type TranscriptionDeps,
 } from "./transcription/transcription";
 
 /** Turns a record's audio into lines, and keeps the user's corrections to them. */
 export function createTranscripts(deps: TranscriptionDeps) {
-  const { database, records, queue, models, options, changes } = deps;
+  const { ai, commit, database, erase, records, segments, queue } = deps;
   queue.handle("transcribe", transcriptionStep(deps));
 
-  /** Whether the recognizer can be told a language. Only Whisper can. */
-  const canChooseLanguage = async () =>
-    Boolean(
-      options.ai?.transcribe ?? (await models.installed("speech", "whisper")),
-    );
-
   return {
-    canChooseLanguage,
-
     /** "Transcribe again as…". Null detects the language again. Edited lines and named speakers stay. */
     async again(recordId: string, lang: string | null): Promise<void> {
       const record = await records.require(recordId);
       const forcedLang = lang && baseLanguage(lang);
       if (record.status === "recording")
-        throw new Error(i18n.t("speech.stillRecording"));
+        throw new DiaryError("speech.stillRecording");
       if (!(await deps.audio.length(recordId)))
-        throw new Error(i18n.t("speech.noAudio"));
+        throw new DiaryError("speech.noAudio");
       if (forcedLang && !SPEECH_LANGUAGES.includes(forcedLang))
-        throw new Error(i18n.t("speech.unknownLanguage"));
-      if (forcedLang && !(await canChooseLanguage()))
-        throw new Error(i18n.t("speech.needsWhisper"));
-      if (!(await canTranscribe(deps)))
-        throw new Error(i18n.t("speech.needsModel"));
+        throw new DiaryError("speech.unknownLanguage");
+      if (forcedLang && !(await ai.can("chooseLanguage")))
+        throw new DiaryError("speech.needsWhisper");
+      if (!(await ai.can("transcribe")))
+        throw new DiaryError("speech.needsModel");
       await queue.add(
         recordId,
         ["transcribe"],
         [
-          recordsTable.update(recordId, {
-            forcedLang,
-            status: "queued",
-            errorText: null,
-          }),
+          recordWrites.setLanguage(recordId, { forcedLang }),
+          recordWrites.setStatus(recordId, "queued"),
+          recordWrites.setProblem(recordId, null),
         ],
       );
     },
@@ -64,20 +53,19 @@ export function createTranscripts(deps: TranscriptionDeps) {
       typed: string,
     ): Promise<Correction | null> {
       const text = typed.trim();
-      if (!text) throw new Error(i18n.t("speech.emptyLine"));
-      const line = await segmentsTable.get(database, segmentId);
-      if (!line) throw new Error(i18n.t("diary.noSuchRecord"));
+      if (!text) throw new DiaryError("speech.emptyLine");
+      const line = await segments.get(segmentId);
+      if (!line) throw new DiaryError("diary.noSuchRecord");
       if (text === line.text) return null;
-      await queue.add(line.recordId, DERIVED_JOBS, [
-        segmentsTable.update(line.id, {
-          text,
-          lang: spokenLanguage(text, line.lang),
-          edited: true,
-        }),
-        setSourceLang(line.recordId),
-      ]);
       // The replaced words may be what the user wanted gone.
-      await deps.scrubber.erase([]);
+      await erase(
+        [
+          segmentWrites.edit(line.id, text, spokenLanguage(text, line.lang)),
+          recordWrites.takeLanguageOfLines(line.recordId),
+          ...queueAfterText(line.recordId),
+        ],
+        line.recordId,
+      );
       const wasSpoken = line.endMs > line.startMs;
       return wasSpoken ? correctedName(line.text, text) : null;
     },
@@ -85,8 +73,8 @@ export function createTranscripts(deps: TranscriptionDeps) {
     /** From now on, new transcripts say `meant` wherever the recognizer writes `heard`. */
     async rememberCorrection({ heard, meant }: Correction): Promise<void> {
       if (!heard.trim() || !meant.trim())
-        throw new Error(i18n.t("speech.emptyLine"));
-      await database.write([
+        throw new DiaryError("speech.emptyLine");
+      await commit([
         // Changing a name back undoes the earlier correction.
         {
           sql: "DELETE FROM corrections WHERE heard IN (?, ?)",
@@ -98,15 +86,13 @@ export function createTranscripts(deps: TranscriptionDeps) {
         },
         correctionsTable.insert({ heard, meant }),
       ]);
-      changes.emit("settings");
     },
     corrections: () =>
       correctionsTable.select(database, "ORDER BY meant, heard"),
     async forgetCorrection(heard: string): Promise<void> {
-      await deps.scrubber.erase([
+      await erase([
         { sql: "DELETE FROM corrections WHERE heard = ?", params: [heard] },
       ]);
-      changes.emit("settings");
     },
   };
 }

@@ -1,3 +1,2 @@
 export * from "./translation-ai";
 export * from "./translation";
-export * from "./lines";

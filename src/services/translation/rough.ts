@@ -1,8 +1,7 @@
-import type { Segment } from "@/models";
 import { msToSamples } from "@/utils";
 import type { RecordAudio } from "@/services/recording/audio";
-import type { Embeddings } from "@/services/ai/embeddings";
-import type { SpeechAI } from "@/services/ai/speech";
+import type { LocalAI } from "@/services/ai/local-ai";
+import type { Segment } from "@/services/database";
 
 import { checkTranslation } from "./checks/translation-check";
 
@@ -11,13 +10,13 @@ const MARGINS_MS = [0, 250];
 
 export interface RoughDeps {
   audio: RecordAudio;
-  embeddings: Embeddings;
-  ai: SpeechAI;
+
+  ai: LocalAI;
 }
 
 /** Whisper's translation of a line's audio into English, or null when it fails the checks twice. */
 export async function translateAudio(
-  { audio, embeddings, ai }: RoughDeps,
+  { audio, ai }: RoughDeps,
   line: Segment,
 ): Promise<string | null> {
   for (const margin of MARGINS_MS) {
@@ -29,7 +28,7 @@ export async function translateAudio(
       toEnglish: true,
     });
     const text = heard.text.trim();
-    if (!(await checkTranslation(embeddings, { text, lang: "en" }, line)))
+    if (!(await checkTranslation(ai.embeddings, { text, lang: "en" }, line)))
       return text;
   }
   return null;

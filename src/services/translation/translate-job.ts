@@ -1,27 +1,28 @@
-import type { DiaryRecord, Segment, TranslationState } from "@/models";
+import type { TranslationState } from "@/models";
 import type { Statement } from "@/native";
 import { isForeign } from "@/utils";
 import type { Core, JobStep } from "@/services/pipeline";
-import type { ModelLibrary } from "@/services/ai/models";
+import {
+  segmentWrites,
+  type DiaryRecord,
+  type Segment,
+} from "@/services/database";
 
-import { countLines, readLines } from "./lines";
 import { translateAudio, type RoughDeps } from "./rough";
-import { CONTEXT_LINES, type TranslationAI } from "./translation-ai";
+import { CONTEXT_LINES } from "./translation-ai";
 
 const LINES_A_STEP = 200;
 const STEP_MS = 2000;
 
-export type TranslateDeps = Core &
-  RoughDeps & { models: ModelLibrary; ai: TranslationAI };
+export type TranslateDeps = Core & RoughDeps;
 
 /** The best that the installed models can do: translate text, or only speech into English. */
 type Reach = "text" | "audio" | "none";
 
-export async function reachOf({ ai, models, settings }: TranslateDeps) {
+export async function reachOf({ ai, settings }: TranslateDeps) {
   if (await ai.canTranslate()) return "text";
   const hearsEnglish =
-    settings.get().nativeLang === "en" &&
-    (await models.installed("speech", "whisper"));
+    settings.get().nativeLang === "en" && (await ai.can("chooseLanguage"));
   return hearsEnglish ? "audio" : "none";
 }
 
@@ -46,22 +47,24 @@ const save = (
   text: string | null,
   to: string | null,
   state: TranslationState | null,
-): Statement => ({
-  sql: "UPDATE segments SET translatedText = ?, translatedLang = ?, translationState = ? WHERE id = ? AND text = ?",
-  params: [text, to, state, line.id, line.text],
-});
+) =>
+  segmentWrites.setTranslation(line, {
+    translatedText: text,
+    translatedLang: to,
+    translationState: state,
+  });
 
 /** Its cursor counts the lines that are done. Lines that no model can translate are marked, and never waited for. */
 export const translateStep =
   (deps: TranslateDeps): JobStep<{ done: number; total: number }> =>
   async ({ record, cursor }) => {
-    const { database, settings, ai } = deps;
+    const { segments, settings, ai } = deps;
     const to = settings.get().nativeLang;
     const reach = await reachOf(deps);
     const began = performance.now();
     const done = cursor?.done ?? 0;
     const first = Math.max(0, done - CONTEXT_LINES);
-    const lines = await readLines(database, record.id, first, LINES_A_STEP);
+    const lines = await segments.of(record.id, first, LINES_A_STEP);
 
     async function translate(line: Segment, before: Segment[]) {
       // An interpreter session keeps what was shown and spoken, both ways.
@@ -88,7 +91,7 @@ export const translateStep =
     }
     if (at === lines.length && lines.length < LINES_A_STEP)
       return { state: "done", writes, then: ["notes", "index", "words"] };
-    const total = cursor?.total ?? (await countLines(database, record.id));
+    const total = cursor?.total ?? (await segments.count(record.id));
     return {
       state: "more",
       writes,

@@ -72,7 +72,8 @@ export function createTranslationAI(
     async translate(text, from, to, context = []) {
       const model = await bestModel();
       if (!model || !text.trim()) return null;
-      const [earlier, translated] = [[...context], [] as string[]];
+      const earlier = [...context];
+      const translated = [] as string[];
       for (const passage of passagesOf(text, PASSAGE_WEIGHT)) {
         const source = { text: passage.trim(), lang: from };
         const result = await translatePassage(model, source, to, earlier);

@@ -2,7 +2,7 @@ import { installScriptedModel, openBeside } from "@/test-utils/scripted-model";
 import { openTestDiary, storeRecord } from "@/test-utils/test-diary";
 import { testModels } from "@/test-utils/test-models/test-models";
 import { silence, storeRecording } from "@/test-utils/test-speech/test-speech";
-import { segmentsTable } from "@/services/database";
+import { recordsTable, segmentsTable } from "@/services/database";
 
 const TRAIN = "El tren a Madrid sale a las 9 de la mañana.";
 const TRAIN_EN = "The train to Madrid leaves at 9 in the morning.";
@@ -13,7 +13,7 @@ const faithful = ({ user }) => (user.endsWith(TRAIN) ? TRAIN_EN : TICKETS_EN);
 
 async function settled(diary, recordId) {
   await diary.queue.idle();
-  const lines = await diary.records.segments(recordId);
+  const lines = await diary.segments.of(recordId);
   return lines.map((line) => [line.translationState, line.translatedText]);
 }
 
@@ -115,10 +115,8 @@ test("with no model the job ends and notes are made, and a download translates t
 
 test("a change of native language or of a line translates again, and the notes follow", async () => {
   const diary = await openBeside(lender);
-  const [task, taskEs] = [
-    "I need to call the dentist tomorrow.",
-    "Tengo que llamar al dentista mañana.",
-  ];
+  const task = "I need to call the dentist tomorrow.";
+  const taskEs = "Tengo que llamar al dentista mañana.";
   installScriptedModel(
     diary,
     (prompt) => (prompt.user.endsWith(task) ? taskEs : faithful(prompt)),
@@ -180,7 +178,7 @@ test("without a text model, English readers get Whisper's translation, labelled 
     options: { ai: { transcribe } },
   });
   const { id } = await storeRecording(diary, silence(4000));
-  const line = diary.records.draftSegment({
+  const line = diary.segments.draft({
     recordId: id,
     ...spanish(TRAIN),
     startMs: 500,
@@ -191,7 +189,7 @@ test("without a text model, English readers get Whisper's translation, labelled 
     ["translate"],
     [{ sql: "DELETE FROM jobs" }, segmentsTable.insert(line)],
   );
-  await diary.records.update(id, { status: "ready" });
+  await diary.commit([recordsTable.update(id, { status: "ready" })]);
   await diary.queue.run(["translate"]);
   expect(await settled(diary, id)).toEqual([["rough", TRAIN_EN]]);
   expect(transcribe).toHaveBeenCalledWith(silence(3000), {

@@ -1,4 +1,5 @@
 import { queueJobs } from "@/services/pipeline";
+import { segmentWrites } from "@/services/database";
 
 import { reachOf, translateStep, type TranslateDeps } from "./translate-job";
 
@@ -15,57 +16,36 @@ const IMPROVABLE = {
 };
 
 export function createTranslation(deps: TranslateDeps): Translation {
-  const { database, queue, settings, changes, lifecycle } = deps;
-  queue.handle("translate", translateStep(deps));
+  const { commit, database, queue, settings } = deps;
 
-  async function queueRecords(sql: string) {
-    const rows = await database.query<{ recordId: string }>(sql);
-    if (!rows.length) return;
-    await database.write(
-      rows.flatMap(({ recordId }) => queueJobs(recordId, ["translate"])),
-    );
-    changes.emit("records");
-    queue.poke();
-  }
-
-  async function catchUp() {
+  async function findMissing() {
     const reach = await reachOf(deps);
-    if (reach === "none") return;
+    if (reach === "none") return [];
     // The first term lets SQLite use the index of unfinished lines.
-    await queueRecords(
+    return database.query<{ recordId: string }>(
       `SELECT DISTINCT recordId FROM segments
        WHERE translationState IN ('needs_model', 'rough', 'failed') AND ${IMPROVABLE[reach]}`,
     );
   }
+  queue.handle("translate", translateStep(deps), findMissing);
 
   // The notes follow, so records that hold nothing foreign are queued too.
   settings.follow("nativeLang", async () => {
-    await database.write([
-      {
-        sql: `UPDATE segments SET translatedText = NULL, translatedLang = NULL, translationState = NULL
-              WHERE translatedLang != ? AND recordId NOT IN (SELECT id FROM records WHERE type = 'interpreter')`,
-        params: [settings.get().nativeLang],
-      },
-    ]);
-    await queueRecords(
-      "SELECT id AS recordId FROM records WHERE status = 'ready' AND NOT deleted",
+    const ready = await database.query<{ id: string }>(
+      "SELECT id FROM live_records WHERE status = 'ready'",
     );
+    await commit([
+      segmentWrites.keepTranslationsInto(settings.get().nativeLang),
+      ...ready.flatMap(({ id }) => queueJobs(id, ["translate"])),
+    ]);
   });
-  lifecycle.onStart(catchUp);
-  // What fails here is caught up with at the next start.
-  changes.on("models", () => void catchUp().catch(() => {}));
 
   return {
     retry: (recordId) =>
       queue.add(
         recordId,
         ["translate"],
-        [
-          {
-            sql: "UPDATE segments SET translationState = NULL WHERE recordId = ? AND translationState = 'failed'",
-            params: [recordId],
-          },
-        ],
+        [segmentWrites.forgetFailedTranslations(recordId)],
       ),
   };
 }

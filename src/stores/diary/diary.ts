@@ -4,8 +4,8 @@ import { create } from "zustand";
 import type { Settings } from "@/models";
 import { openDevice } from "@/native/open-device";
 import { openDiary, type Diary } from "@/services";
-import type { Change } from "@/services/pipeline";
 import { messageOf } from "@/utils";
+import type { Change } from "@/services/database";
 
 interface DiaryState {
   diary: Diary | null;

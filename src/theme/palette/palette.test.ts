@@ -4,7 +4,8 @@ const channels = (hex) =>
   [...hex.matchAll(/\w\w/g)].map(([pair]) => parseInt(pair, 16) / 255);
 
 function over(color, ground) {
-  const [top, under] = [channels(color), channels(ground)];
+  const top = channels(color);
+  const under = channels(ground);
   const alpha = top[3] ?? 1;
   return under.map((value, index) => top[index] * alpha + value * (1 - alpha));
 }

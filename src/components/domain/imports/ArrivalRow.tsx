@@ -9,6 +9,7 @@ import { useDiaryQuery, useFormat } from "@/hooks";
 import type { Diary } from "@/services";
 import type { Arrival } from "@/services/imports";
 import { textStateOf } from "@/services/library/timeline";
+import { errorTextOf } from "@/localization";
 
 async function load({ records, queue }: Diary, id: string) {
   const [record, jobs] = await Promise.all([records.get(id), queue.jobsOf(id)]);
@@ -62,7 +63,7 @@ export function ArrivalRow({ arrival }: { arrival: Arrival }) {
         icon={TriangleAlert}
         tone="danger"
         title={title}
-        subtitle={record.errorText ?? t("common.failed")}
+        subtitle={errorTextOf(record) ?? t("common.failed")}
         onPress={open}
       />
     );

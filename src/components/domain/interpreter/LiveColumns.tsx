@@ -5,10 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { Card, Text } from "@/components/ui";
 import { INTERFACE_LANGUAGES } from "@/constants";
 import { useDiaryQuery, useSettings } from "@/hooks";
-import type { Segment } from "@/models";
 import type { InterpreterSession } from "@/services/extras/interpreter";
 import { space } from "@/theme";
 import { isForeign } from "@/utils";
+import type { Segment } from "@/services/database";
 
 const MOST_TURNS_SHOWN = 50;
 
@@ -48,7 +48,7 @@ export function LiveColumns({
   const { data: turns = [] } = useDiaryQuery(
     ["turns", recordId],
     [`record:${recordId}`],
-    ({ records }) => records.segments(recordId),
+    ({ segments }) => segments.of(recordId),
   );
   return (
     <View style={styles.turns}>

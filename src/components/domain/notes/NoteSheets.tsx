@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { Button, Chip, TextSheet, Wrap } from "@/components/ui";
 import { useAction, useDiary } from "@/hooks";
-import type { NoteItem, NoteKind } from "@/models";
+import type { NoteKind } from "@/models";
+import type { NoteItem } from "@/services/summaries/notes/notes";
 
 export function EditNoteSheet({
   note,

@@ -10,6 +10,7 @@ import { useAction, useDiary, useDiaryQuery } from "@/hooks";
 import { NOTE_KINDS, type NoteKind } from "@/models";
 import type { SourcedNote } from "@/services/summaries/notes";
 import { space } from "@/theme";
+import { errorTextOf } from "@/localization";
 
 import { FailureNotice, JobProgress } from "../record/TextStatus";
 
@@ -75,7 +76,7 @@ export function NotesPanel({ recordId, onPlay }: Props) {
       {job?.state === "failed" ? (
         <FailureNotice
           recordId={recordId}
-          text={`${t("notes.failed")} ${job.errorText ?? ""}`}
+          text={`${t("notes.failed")} ${errorTextOf(job) ?? ""}`}
         />
       ) : (
         job && <JobProgress label={t("notes.working")} job={job} />

@@ -15,8 +15,9 @@ import {
   Wrap,
 } from "@/components/ui";
 import { useDiary, useFormat } from "@/hooks";
-import type { DiaryRecord, RecapLine, RecapSection } from "@/models";
+import type { RecapLine, RecapSection } from "@/models";
 import { space } from "@/theme";
+import type { DiaryRecord } from "@/services/database";
 
 import { openSource } from "../notes/open-source";
 import { SourcedLine } from "../notes/SourcedLine";

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { Group, Row, TextSheet } from "@/components/ui";
 import { useDiary } from "@/hooks";
-import type { Segment } from "@/models";
 import { askToConfirm } from "@/stores";
+import type { Segment } from "@/services/database";
 
 interface Props {
   line: Segment;

@@ -4,7 +4,6 @@ import { View } from "react-native";
 
 import { Chip, IconButton, Tappable, Text } from "@/components/ui";
 import { useFormat } from "@/hooks";
-import type { DiaryRecord, Segment } from "@/models";
 import { anchorLabel, type TranscriptRow } from "@/services/library/timeline";
 import {
   corner,
@@ -15,6 +14,7 @@ import {
   voiceColors,
 } from "@/theme";
 import { formatDuration } from "@/utils";
+import type { DiaryRecord, Segment } from "@/services/database";
 
 interface Props {
   row: Extract<TranscriptRow, { kind: "line" }>;

@@ -15,9 +15,9 @@ import { Menu, OptionSheet, TextSheet, type Glyph } from "@/components/ui";
 import { useAction, useDiary } from "@/hooks";
 import { useDeleteRecord } from "@/hooks/useDeleteRecord";
 import { useSpeechLanguages } from "@/hooks/useSpeechLanguages";
-import type { DiaryRecord } from "@/models";
 import { shareRecord, type ShareFormat } from "@/services/library/sharing";
 import type { RecordView } from "@/services/library/timeline";
+import type { DiaryRecord } from "@/services/database";
 
 import { RenameSheet } from "./RecordHeading";
 
@@ -33,10 +33,8 @@ export function RecordActions({
   const { t } = useTranslation();
   const diary = useDiary();
   const { record } = view;
-  const [hasText, hasAudio] = [
-    view.segments.length > 0,
-    record.audioPath !== null,
-  ];
+  const hasText = view.segments.length > 0;
+  const hasAudio = record.audioPath !== null;
   const [sheet, setSheet] = useState<"rename" | "place" | "again" | null>(null);
   const close = () => setSheet(null);
   const [share] = useAction((format: ShareFormat) =>
@@ -104,7 +102,7 @@ export function RecordActions({
           onSave={(label) =>
             label
               ? diary.places.rename(record.id, label)
-              : diary.records.update(record.id, { placeLabel: null })
+              : diary.places.unname(record.id)
           }
           onClose={close}
         />

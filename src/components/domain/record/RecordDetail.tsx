@@ -3,13 +3,13 @@ import { useCallback, useMemo, useState } from "react";
 
 import { ListScreen } from "@/components/shared";
 import { useDiary } from "@/hooks";
-import type { Segment } from "@/models";
 import {
   transcriptRows,
   type RecordView,
   type TranscriptRow,
 } from "@/services/library/timeline";
 import { createPlayback } from "@/stores/playback";
+import type { Segment } from "@/services/database";
 
 import { SpeakerSheet } from "../speakers/SpeakerSheet";
 

@@ -5,9 +5,9 @@ import { Image, View } from "react-native";
 import { RECORD_ICONS } from "@/components/shared";
 import { Icon, Tappable, Text, TextSheet } from "@/components/ui";
 import { useDiary, useFormat } from "@/hooks";
-import type { DiaryRecord } from "@/models";
 import { fileUrl } from "@/native/file-url/file-url";
 import { corner, space, themedStyles, TOUCH_TARGET } from "@/theme";
+import type { DiaryRecord } from "@/services/database";
 
 export function RenameSheet({
   record,

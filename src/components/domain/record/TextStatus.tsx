@@ -15,7 +15,6 @@ import {
   Wrap,
 } from "@/components/ui";
 import { useAction, useDiary, useFormat } from "@/hooks";
-import type { Job } from "@/models";
 import {
   textStateOf,
   timeLeftMs,
@@ -23,6 +22,8 @@ import {
 } from "@/services/library/timeline";
 import { useIsLive } from "@/stores/recorder";
 import { space } from "@/theme";
+import type { Job } from "@/services/database";
+import { describeProblem, errorTextOf } from "@/localization";
 
 import { NeedsDownload } from "../models/NeedsDownload";
 
@@ -88,9 +89,11 @@ export function TextStatus({
     jobs.find(({ kind }) => kind === "transcribe");
   const state = textStateOf(record, job, segments.length > 0);
   if (!state)
-    return record.errorText ? <Notice text={record.errorText} /> : null;
+    return record.problem ? (
+      <Notice text={describeProblem(record.problem)} />
+    ) : null;
   if (state === "failed")
-    return <FailureNotice recordId={record.id} text={record.errorText} />;
+    return <FailureNotice recordId={record.id} text={errorTextOf(record)} />;
   const text = t(`record.state.${state}`);
   switch (state) {
     case "recording":

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button, Notice } from "@/components/ui";
 import { useAction, useDiary } from "@/hooks";
 import type { RecordView } from "@/services/library/timeline";
+import { errorTextOf } from "@/localization";
 
 import { NeedsDownload } from "../models/NeedsDownload";
 
@@ -19,7 +20,7 @@ export function TranslationStatus({
   const job = jobs.find(({ kind }) => kind === "translate");
 
   if (job?.state === "failed")
-    return <FailureNotice recordId={record.id} text={job.errorText} />;
+    return <FailureNotice recordId={record.id} text={errorTextOf(job)} />;
   if (job?.state === "pending" && record.status === "ready")
     return <JobProgress label={t("record.state.translating")} job={job} />;
   if (job?.waitingFor === "model" || translationStates.includes("needs_model"))

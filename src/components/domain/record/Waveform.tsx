@@ -6,9 +6,9 @@ import Svg, { Circle, Line, Path } from "react-native-svg";
 
 import { Text } from "@/components/ui";
 import { useDiaryQuery } from "@/hooks";
-import type { Marker } from "@/models";
 import { space, themedStyles, TOUCH_TARGET, usePalette } from "@/theme";
 import { formatDuration } from "@/utils";
+import type { Marker } from "@/services/database";
 
 export const SKIP_MS = 10_000;
 const BARS = 56;

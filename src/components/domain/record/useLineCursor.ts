@@ -73,7 +73,8 @@ export function useLineCursor({
     if (scroll) scrollTo(target?.id);
   });
   const isReady = isWhole && isLaidOut;
-  const [openedId, openedToPlay] = [opening?.segmentId, opening?.play ?? false];
+  const openedId = opening?.segmentId;
+  const openedToPlay = opening?.play ?? false;
   useEffect(() => {
     if (isReady && openedId)
       serve({ segmentId: openedId, play: openedToPlay }, true);
@@ -85,7 +86,8 @@ export function useLineCursor({
   // The list follows playback only while the reader has left the spoken line in view.
   const lastSpokenId = useRef(spokenId);
   const follow = useEffectEvent(() => {
-    const [before, now] = [indexOf(lastSpokenId.current), indexOf(spokenId)];
+    const before = indexOf(lastSpokenId.current);
+    const now = indexOf(spokenId);
     lastSpokenId.current = spokenId;
     if (
       !list.current ||

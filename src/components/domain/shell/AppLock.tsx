@@ -30,6 +30,7 @@ import { showFailure } from "@/stores";
 import { createAppLock } from "@/stores/app-lock/app-lock";
 import { useRecorder } from "@/stores/recorder";
 import { themedStyles } from "@/theme";
+import { logged } from "@/utils";
 
 const guard = {
   canLock,
@@ -54,7 +55,7 @@ export function AppLock({ children }: { children: ReactNode }) {
     return () => {
       changes.remove();
       // This fails when Android has destroyed the activity, whose flag is then gone too.
-      hideFromAppSwitcher(false).catch(() => {});
+      hideFromAppSwitcher(false).catch(logged("AppLock hideFromAppSwitcher"));
     };
   }, [appLock, lock]);
 

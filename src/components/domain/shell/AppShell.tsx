@@ -13,11 +13,12 @@ import { i18n } from "@/localization";
 import { diaryQueries, launchDiary, useOpenDiary } from "@/stores";
 import { showFailure } from "@/stores/messages";
 import { FONT_FILES, PALETTES, SchemeContext } from "@/theme";
+import { logged } from "@/utils";
 
 void SplashScreen.preventAutoHideAsync();
 
 // A failure is kept in the store, and shown from there.
-const launch = () => launchDiary().catch(() => {});
+const launch = () => launchDiary().catch(logged("AppShell launchDiary"));
 
 /** The theme, the language and the gestures, which the error screens need too. */
 export function Surroundings({ children }: { children: ReactNode }) {

@@ -16,9 +16,9 @@ import {
   TextSheet,
 } from "@/components/ui";
 import { useAction, useDiary, useDiaryQuery, useFormat } from "@/hooks";
-import type { Person } from "@/models";
 import type { PersonSummary } from "@/services/transcripts/speakers";
 import { askToConfirm } from "@/stores";
+import type { Person } from "@/services/database";
 
 import { confirmMerge } from "./confirm-merge";
 

@@ -38,10 +38,10 @@ export function SpeakerSheet({ speakerId, segmentId, onClose }: Props) {
   const { data } = useDiaryQuery(
     ["speaker", speakerId],
     ["record", "people"],
-    async ({ records, people }) => {
+    async ({ people }) => {
       const speaker = await speakers.get(speakerId);
       if (!speaker) return null;
-      const others = (await records.speakers(speaker.recordId)).filter(
+      const others = (await speakers.of(speaker.recordId)).filter(
         ({ id }) => id !== speakerId,
       );
       const known = (await people.list())

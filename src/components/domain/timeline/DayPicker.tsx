@@ -60,10 +60,8 @@ export function DayPicker({ day, onChoose, onClose }: Props) {
   function cell(dayKey: string) {
     if (!dayKey.startsWith(month))
       return <View key={dayKey} style={styles.cell} />;
-    const [hasRecords, name] = [
-      filled?.includes(dayKey),
-      format.fullDay(dayKey),
-    ];
+    const hasRecords = filled?.includes(dayKey);
+    const name = format.fullDay(dayKey);
     const choose = () => {
       onClose();
       onChoose(dayKey);

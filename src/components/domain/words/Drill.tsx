@@ -7,7 +7,7 @@ import { StyleSheet } from "react-native";
 import { Button, Notice, Wrap } from "@/components/ui";
 import { useAction, useDiary, useDiaryQuery } from "@/hooks";
 import { useSpokenInput } from "@/hooks/useSpokenInput";
-import type { Word } from "@/models";
+import type { Word } from "@/services/database";
 
 /** Repeat after me: says the word where the device has a voice, and shows what it heard back. */
 export function Drill({ word }: { word: Word }) {

@@ -23,7 +23,7 @@ export function SceneSheet({ onClose }: { onClose: () => void }) {
   const { data: hasMeaning } = useDiaryQuery(
     ["has meaning"],
     ["models"],
-    ({ embeddings }) => embeddings.available(),
+    ({ ai }) => ai.embeddings.available(),
   );
 
   return (

@@ -5,8 +5,9 @@ import { StyleSheet, View } from "react-native";
 import { Loaded } from "@/components/shared";
 import { Button, Sheet, Text } from "@/components/ui";
 import { useAction, useDiary, useDiaryQuery } from "@/hooks";
-import { REVIEW_GRADES, type ReviewGrade, type Word } from "@/models";
+import { REVIEW_GRADES, type ReviewGrade } from "@/models";
 import { space } from "@/theme";
+import type { Word } from "@/services/database";
 
 import { QuoteCard } from "../assistant/QuoteCard";
 

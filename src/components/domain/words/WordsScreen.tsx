@@ -6,8 +6,8 @@ import { StyleSheet, View } from "react-native";
 import { Dock, EmptyState, ListScreen, Loaded } from "@/components/shared";
 import { Button, Group, Row } from "@/components/ui";
 import { useDiaryQuery, useFormat } from "@/hooks";
-import type { Word } from "@/models";
 import { space } from "@/theme";
+import type { Word } from "@/services/database";
 
 import { NeedsDownload } from "../models/NeedsDownload";
 
@@ -23,7 +23,8 @@ export function WordsScreen() {
     ["words"],
     ["words", "models"],
     async ({ words, ai, system }) => {
-      const [all, now] = [await words.list(), system.now().toISOString()];
+      const all = await words.list();
+      const now = system.now().toISOString();
       return {
         all,
         dueCount: all.filter(({ dueAt }) => dueAt <= now).length,

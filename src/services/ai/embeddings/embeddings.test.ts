@@ -15,29 +15,33 @@ test("a line's vector is worked out once, crosses languages and follows an edit"
     "",
     "1.".repeat(300),
   ]);
-  const [question] = await diary.embeddings.embed(["The budget was approved."]);
-  const vectors = await diary.embeddings.ofSegments(segments);
+  const [question] = await diary.ai.embeddings.embed([
+    "The budget was approved.",
+  ]);
+  const vectors = await diary.ai.embeddings.ofSegments(segments);
   expect(vectors.map((vector) => dot(vector, question) > 0.9)).toEqual([
     false,
     true,
     false,
     false,
   ]);
-  expect((await diary.embeddings.nearest(question, 2))[0]).toBe(2);
+  expect((await diary.ai.embeddings.nearest(question, 2))[0]).toBe(2);
 
   const embed = jest.spyOn(diary.device.embedder, "embed");
-  expect(await diary.embeddings.ofSegments(segments)).toEqual(vectors);
+  expect(await diary.ai.embeddings.ofSegments(segments)).toEqual(vectors);
   expect(embed).not.toHaveBeenCalled();
 
-  await diary.database.write([
+  await diary.commit([
     segmentsTable.update(segments[1].id, { text: "It is raining." }),
   ]);
-  await diary.embeddings.ofSegments(segments);
-  expect(await diary.embeddings.nearest(question, 9)).not.toContain(2);
+  await diary.ai.embeddings.ofSegments(segments);
+  expect(await diary.ai.embeddings.nearest(question, 9)).not.toContain(2);
 });
 
 test("without the model there are no vectors", async () => {
-  expect(await (await openTestDiary()).embeddings.embed(["Hello"])).toBeNull();
+  expect(
+    await (await openTestDiary()).ai.embeddings.embed(["Hello"]),
+  ).toBeNull();
 });
 
 test("a long text is cut into short passages, with nothing lost", () => {

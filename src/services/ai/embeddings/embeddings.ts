@@ -1,9 +1,10 @@
-import type { InstalledModel, Segment } from "@/models";
+import type { InstalledModel } from "@/models";
 import type { Statement } from "@/native";
 import { yieldThread, poolVectors, toUnitLength } from "@/utils";
-import type { Core } from "@/services/pipeline";
+import type { Segment } from "@/services/database";
 
 import type { ModelLibrary } from "../models";
+import type { ModelDeps } from "../memory/model-memory";
 
 import { nearestLines } from "./nearest/nearest";
 import { cosineOfPacked, packVector, sketchOf, unpackVector } from "./packing";
@@ -41,10 +42,11 @@ const keepVector = (
 export function createEmbeddings({
   device: { embedder },
   database,
+  commit,
   system,
   memory,
   models,
-}: Core & { models: ModelLibrary }): Embeddings {
+}: ModelDeps & { models: ModelLibrary }): Embeddings {
   async function embedWith({ id, files }: InstalledModel, texts: string[]) {
     const loadable = {
       engine: "embedder",
@@ -91,7 +93,7 @@ export function createEmbeddings({
       if (row) writes.push(keepVector(row.seq, row.text, vector, packed));
       return unpackVector(packed);
     });
-    if (writes.length) await database.write(writes);
+    await commit(writes);
     return vectors;
   }
 

@@ -17,7 +17,8 @@ export const unpackVector = ({ buffer, byteOffset, length }: Uint8Array) =>
 /** The cosine of a packed vector and a unit vector, without unpacking. */
 export function cosineOfPacked(packed: Uint8Array, target: Float32Array) {
   const values = new Int8Array(packed.buffer, packed.byteOffset, packed.length);
-  let [along, squares] = [0, 0];
+  let along = 0;
+  let squares = 0;
   for (let i = 0; i < values.length; i++) {
     const value = values[i];
     along += value * target[i];

@@ -7,7 +7,9 @@ export function passagesOf(given: string): string[] {
   // The tokenizer expands ligatures, so they are counted expanded.
   const text = given.normalize("NFKC").trim();
   const passages: string[] = [];
-  let [start, space, weight] = [0, 0, 0];
+  let start = 0;
+  let space = 0;
+  let weight = 0;
   for (let at = 0; at < text.length; at++) {
     const code = text.charCodeAt(at);
     if (code <= 0x20) space = at;

@@ -2,6 +2,7 @@ import { Mutex } from "async-mutex";
 
 import { LARGE_PHONE_BYTES } from "@/constants";
 import type { System } from "@/native";
+import type { Store } from "@/services/database";
 
 export interface LoadableModel {
   /** The engine, which holds one model at a time. */
@@ -13,6 +14,11 @@ export interface LoadableModel {
   load(): Promise<unknown>;
   release(): Promise<unknown>;
 }
+
+/** What the code around a model works with. */
+export type ModelDeps = Store & {
+  memory: ReturnType<typeof createModelMemory>;
+};
 
 /** Thrown instead of loading a large model while that could get a recording killed. */
 export class ModelsPausedError extends Error {}

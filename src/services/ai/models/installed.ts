@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 
 import type { Files } from "@/native";
+import { logged } from "@/utils";
 
 import type { ModelDescription, Pin } from "./catalogue/catalogue-model";
 import { readJson } from "./preparation/preparation";
@@ -78,14 +79,17 @@ export function createShelf(
       hashedAgain = true;
     }
     // On a full disk the model is still good, and is only hashed again next time.
-    if (hashedAgain) await writeReceipt(receipt, pins).catch(() => {});
+    if (hashedAgain)
+      await writeReceipt(receipt, pins).catch(logged("installed writeReceipt"));
     return { ...receipt, id };
   }
 
   async function scan() {
     const found = new Map<string, Receipt>();
     for (const { name, isFolder } of await files.list(MODELS_FOLDER)) {
-      const receipt = isFolder && (await inspect(name).catch(() => null));
+      const receipt =
+        isFolder &&
+        (await inspect(name).catch(logged("installed inspect", null)));
       if (receipt) found.set(name, receipt);
     }
     return found;

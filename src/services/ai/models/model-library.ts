@@ -1,11 +1,12 @@
 import mitt from "mitt";
 
 import { LARGE_PHONE_BYTES } from "@/constants";
-import { i18n } from "@/localization";
+import { DiaryError } from "@/localization";
 import type { InstalledModel, ModelFamily, ModelJob } from "@/models";
 import type { Files } from "@/native";
-import type { Core } from "@/services/pipeline";
 import type { Network } from "@/services/network";
+
+import type { ModelDeps } from "../memory/model-memory";
 
 import { CATALOGUE, SPEECH_DETECTOR } from "./catalogue/catalogue";
 import {
@@ -36,12 +37,12 @@ export interface ModelOptions {
 export type ModelLibrary = ReturnType<typeof createModelLibrary>;
 
 export function createModelLibrary(
-  deps: Core & { network: Network; options: ModelOptions },
+  deps: ModelDeps & { network: Network; options: ModelOptions },
 ) {
   const { device, files, system, settings, changes, memory } = deps;
   const everyModel = deps.options.catalogue ?? CATALOGUE;
   const catalogue = system.isComputer ? everyModel : forPhones(everyModel);
-  const events = mitt<{ progress: undefined }>();
+  const events = mitt<{ progress: undefined; change: undefined }>();
   const modelOf = (id?: string) => catalogue.find((model) => model.id === id);
   const fits = (id: string) =>
     !modelOf(id)?.needsLargePhone || system.memoryBytes >= LARGE_PHONE_BYTES;
@@ -56,8 +57,12 @@ export function createModelLibrary(
     shelf,
     modelOf,
     onProgress: () => events.emit("progress"),
+    onInstalled: () => events.emit("change"),
   });
-  changes.on("models", () => events.emit("progress"));
+  events.on("change", () => {
+    changes.emit("models");
+    events.emit("progress");
+  });
 
   let unpacking: Promise<void> | null = null;
   async function unpackDetector() {
@@ -138,10 +143,8 @@ export function createModelLibrary(
     const storedBytes = await folderBytes(files, modelFolder(id));
     const inUse = (await installed(job))?.id === id;
     const isReady = await shelf.has(id);
-    const [activity, failure] = [
-      downloads.activityOf(id),
-      downloads.failureOf(id),
-    ];
+    const activity = downloads.activityOf(id);
+    const failure = downloads.failureOf(id);
     let stage: ModelStage = storedBytes ? "paused" : "absent";
     if (isReady) stage = "ready";
     else if (failure) stage = "error";
@@ -189,7 +192,7 @@ export function createModelLibrary(
     await downloads.stop([id]);
     const wasReady = await shelf.has(id);
     await shelf.remove(id, async () => wasReady && memory.releaseAll());
-    changes.emit("models");
+    events.emit("change");
   }
 
   async function takeOwnModels(offered: OfferedFiles) {
@@ -200,7 +203,7 @@ export function createModelLibrary(
       for (const { id, job } of [...(await shelf.all()).values()])
         if (job === model.job && id !== model.id && !modelOf(id))
           await remove(id);
-      changes.emit("models");
+      events.emit("change");
     }
   }
 
@@ -222,6 +225,8 @@ export function createModelLibrary(
   return {
     installed,
     status,
+    /** Calls back when a model became usable, was switched or was deleted. */
+    onChange: (listener: () => void) => events.on("change", listener),
     /** Calls back, a few times a second at most during a download, when `status` may have changed. Returns a function that stops that. */
     subscribe(listener: () => void) {
       events.on("progress", listener);
@@ -235,8 +240,8 @@ export function createModelLibrary(
       for (const name of ids) {
         const known = catalogue.map(({ id }) => id).join(", ");
         if (!modelOf(name))
-          throw new Error(i18n.t("models.unknown", { name, known }));
-        if (!fits(name)) throw new Error(i18n.t("models.needsLargePhone"));
+          throw new DiaryError("models.unknown", { name, known });
+        if (!fits(name)) throw new DiaryError("models.needsLargePhone");
       }
       const offered = from && (await openOfferedFiles(from, files));
       if (offered) await takeOwnModels(offered);
@@ -255,7 +260,7 @@ export function createModelLibrary(
       await settings.update({
         chosenModels: { ...settings.get().chosenModels, [model.job]: id },
       });
-      changes.emit("models");
+      events.emit("change");
     },
   };
 }

@@ -1,11 +1,11 @@
 import { FRAME_LEAD, FRAME_SAMPLES } from "@/native/voice-engine/types";
-import type { Core } from "@/services/pipeline";
 
 import type { ModelLibrary } from "../models";
+import type { ModelDeps } from "../memory/model-memory";
 
 import { gainFor, toFloats } from "./signal";
 
-export type SpeechDeps = Core & { models: ModelLibrary };
+export type SpeechDeps = ModelDeps & { models: ModelLibrary };
 
 const LANE_FRAMES = 96;
 /** The detector needs to have heard a second before it can be trusted. */

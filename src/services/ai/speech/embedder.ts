@@ -1,6 +1,7 @@
 import type { InstalledModel } from "@/models";
 import { yieldThread, msToSamples, toUnitLength } from "@/utils";
-import type { Core } from "@/services/pipeline";
+
+import type { ModelDeps } from "../memory/model-memory";
 
 import { gainFor, toFloats } from "./signal";
 
@@ -9,7 +10,7 @@ export const VOICE_SAMPLES = msToSamples(2000);
 
 /** The unit vector of up to 2 s of speech. Shorter speech is looped. */
 export async function embedVoice(
-  { device: { voiceEngine }, memory, system }: Core,
+  { device: { voiceEngine }, memory, system }: ModelDeps,
   model: InstalledModel,
   samples: Int16Array,
 ): Promise<Float32Array> {

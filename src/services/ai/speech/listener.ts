@@ -57,11 +57,9 @@ export function createListener(deps: SpeechDeps) {
     const extents = inOrder.map(extentOf);
     function withMargins(windowRuns: Span[]): SpeechWindow {
       const index = inOrder.indexOf(windowRuns);
-      const [before, own, after] = [
-        extents[index - 1],
-        extents[index],
-        extents[index + 1],
-      ];
+      const before = extents[index - 1];
+      const own = extents[index];
+      const after = extents[index + 1];
       return {
         runs: windowRuns,
         isDoubtful: isDoubtful(chances, windowRuns),

@@ -16,7 +16,9 @@ export const MARGIN = msToSamples(300);
 /** Unbroken stretches of speech. The last one may be too new to be sure of, and counts if `mayGoOn`. */
 export function findRuns(chances: ArrayLike<number>, mayGoOn = false): Span[] {
   const runs: Span[] = [];
-  let [first, last, sure] = [-1, -1, 0];
+  let first = -1;
+  let last = -1;
+  let sure = 0;
   const close = (keep: boolean) => {
     // The detector notices speech a frame late.
     if (keep)

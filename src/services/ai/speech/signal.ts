@@ -52,7 +52,8 @@ export function quietestPoint(
   samples: Int16Array,
   { start, end }: Span,
 ): number {
-  let [best, least] = [(start + end) >> 1, Infinity];
+  let best = (start + end) >> 1;
+  let least = Infinity;
   for (let from = start; from + DIP_SAMPLES <= end; from += DIP_HOP) {
     let energy = 0;
     for (let i = from; i < from + DIP_SAMPLES; i += PEAK_STRIDE)

@@ -1,6 +1,7 @@
 import type { InstalledModel } from "@/models";
 import type { Completion, Prompt } from "@/native";
-import type { Core } from "@/services/pipeline";
+
+import type { ModelDeps } from "../memory/model-memory";
 
 import { withoutControlTokens } from "./prompt-text";
 
@@ -18,7 +19,7 @@ const NO_REPLY = { text: "", cutOff: true, promptTokens: 0, replyTokens: 0 };
 
 /** Runs one prompt on the writer or the translator, which share one engine. */
 export async function runModel(
-  core: Core,
+  core: ModelDeps,
   model: InstalledModel,
   request: WriteRequest,
 ): Promise<Completion> {
@@ -50,7 +51,8 @@ export async function runModel(
     release: () => engine.release(),
   };
 
-  let [lostGpu, streamed] = [false, false];
+  let lostGpu = false;
+  let streamed = false;
   const reply = await memory.use(loadable, async () => {
     lostGpu = gpu && !system.inForeground();
     if (lostGpu || signal?.aborted) return NO_REPLY;

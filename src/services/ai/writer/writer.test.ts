@@ -12,7 +12,9 @@ describe("the real engine", () => {
   let writer;
   beforeAll(
     async () =>
-      ({ writer } = await openTestDiary(await testModels("smollm2-writer"))),
+      ({ writer } = (
+        await openTestDiary(await testModels("smollm2-writer"))
+      ).ai),
   );
 
   test("follows a grammar, streams, and evaluates fixed instructions once", async () => {
@@ -79,7 +81,7 @@ test("work that loses the GPU to the lock screen is done again on the CPU", asyn
   });
   model.hasGpu = async () => true;
   model.load = jest.fn();
-  expect(await diary.writer.write(request)).toMatchObject({
+  expect(await diary.ai.writer.write(request)).toMatchObject({
     text: "Yes.",
     cutOff: false,
   });

@@ -1,8 +1,8 @@
-import { i18n } from "@/localization";
+import { DiaryError } from "@/localization";
 import type { Completion } from "@/native";
-import type { Core } from "@/services/pipeline";
 
 import type { ModelLibrary } from "../models";
+import type { ModelDeps } from "../memory/model-memory";
 
 import { runModel, type WriteRequest } from "./model-runner";
 
@@ -13,12 +13,12 @@ export interface Writer {
 }
 
 export const createWriter = (
-  deps: Core & { models: ModelLibrary },
+  deps: ModelDeps & { models: ModelLibrary },
 ): Writer => ({
   available: async () => (await deps.models.installed("writer")) !== null,
   async write(request) {
     const model = await deps.models.installed("writer");
-    if (!model) throw new Error(i18n.t("notes.noWriter"));
+    if (!model) throw new DiaryError("notes.noWriter");
     return runModel(deps, model, request);
   },
 });

@@ -1,5 +1,6 @@
-import { i18n } from "@/localization";
+import { DiaryError } from "@/localization";
 import type { Database } from "@/native";
+import { logged } from "@/utils";
 
 import { ASSISTANT } from "./001/assistant";
 import { NOTES } from "./001/notes";
@@ -8,10 +9,12 @@ import { RECORDS } from "./001/records";
 import { SEARCH } from "./001/search";
 import { SPEECH } from "./001/speech";
 import { WORDS } from "./001/words";
+import { OWNERSHIP } from "./002/ownership";
 
 /** Entry N takes a database from version N to N + 1. A released entry never changes. */
 export const MIGRATIONS = [
   [RECORDS, SPEECH, NOTES, SEARCH, ASSISTANT, WORDS, ONLINE].join(""),
+  [OWNERSHIP].join(""),
 ];
 
 // secure_delete zeroes freed pages, so that deleted words leave the file.
@@ -31,8 +34,7 @@ export async function migrate(
   const [{ user_version: version }] = await database.query<{
     user_version: number;
   }>("PRAGMA user_version");
-  if (version > migrations.length)
-    throw new Error(i18n.t("diary.newerDatabase"));
+  if (version > migrations.length) throw new DiaryError("diary.newerDatabase");
   for (let from = version; from < migrations.length; from++) {
     await database.script("BEGIN IMMEDIATE");
     try {
@@ -41,7 +43,7 @@ export async function migrate(
       );
     } catch (error) {
       // SQLite may have rolled back by itself; the first error is the one to report.
-      await database.script("ROLLBACK").catch(() => {});
+      await database.script("ROLLBACK").catch(logged("migrations script"));
       throw error;
     }
   }

@@ -4,6 +4,7 @@ import { i18n } from "@/localization";
 import type { HealthFigures } from "@/models/health-figures";
 import type { Health } from "@/native";
 import type { Core } from "@/services/pipeline";
+import { logged } from "@/utils";
 
 import { dueNudge, nightBefore, wholeDay } from "./nudges";
 import { minutesAsleep } from "./sleep";
@@ -16,9 +17,11 @@ export type HealthHelper = ReturnType<typeof createHealthHelper>;
 /** The user may allow one kind of data and not another, so a read that fails counts as no data. */
 const forgiving = (health: Health): Health => ({
   ...health,
-  steps: (span) => health.steps(span).catch(() => null),
-  heartRate: (span) => health.heartRate(span).catch(() => null),
-  sleep: (span) => health.sleep(span).catch(() => []),
+  steps: (span) =>
+    health.steps(span).catch(logged("health-helper steps", null)),
+  heartRate: (span) =>
+    health.heartRate(span).catch(logged("health-helper heartRate", null)),
+  sleep: (span) => health.sleep(span).catch(logged("health-helper sleep", [])),
 });
 
 const rounded = (value: number | null) => value && Math.round(value);
@@ -55,7 +58,8 @@ export function createHealthHelper({
         body: i18n.t(`health.nudge.${nudge}.body`),
       });
     });
-  const checkQuietly = () => nudgeIfDue().catch(() => {});
+  const checkQuietly = () =>
+    nudgeIfDue().catch(logged("health-helper nudgeIfDue"));
 
   async function followSwitches() {
     clearInterval(timer);
@@ -66,7 +70,7 @@ export function createHealthHelper({
     // Where the system grants no background time, nudges still come while the app is open.
     await health
       .checkInBackground(nudgesAreOn() ? checkQuietly : null)
-      .catch(() => {});
+      .catch(logged("health-helper checkInBackground"));
   }
 
   lifecycle.onStart(() => {
@@ -97,10 +101,8 @@ export function createHealthHelper({
       timeZone = system.timeZone(),
     ): Promise<HealthFigures | null> {
       if (!settings.get().healthHelper) return null;
-      const [day, night] = [
-        wholeDay(dayKey, timeZone),
-        nightBefore(dayKey, timeZone),
-      ];
+      const day = wholeDay(dayKey, timeZone);
+      const night = nightBefore(dayKey, timeZone);
       return {
         steps: rounded(await health.steps(day)),
         sleepMinutes: minutesAsleep(await health.sleep(night), night),

@@ -56,7 +56,8 @@ export async function dueNudge(
   timeZone: string,
   lastNudgeAt: string | null,
 ): Promise<Nudge | null> {
-  const [now, today] = [moment.getTime(), dayKeyOf(moment, timeZone)];
+  const now = moment.getTime();
+  const today = dayKeyOf(moment, timeZone);
   const waking = hoursOf(today, timeZone, WAKING_HOURS.from, WAKING_HOURS.to);
   const last = lastNudgeAt ? Date.parse(lastNudgeAt) : -Infinity;
   if (now < waking.from || now >= waking.to || Math.abs(now - last) < NUDGE_GAP)

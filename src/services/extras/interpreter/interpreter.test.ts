@@ -49,7 +49,7 @@ test("both directions are translated, and saved turn by turn as a record", async
   const { samples, parts } = joinClips([english, spanish], 1000);
   await microphone.speak(samples);
   await session.caughtUp();
-  expect(await diary.records.segments(session.recordId)).toHaveLength(2);
+  expect(await diary.segments.of(session.recordId)).toHaveLength(2);
   await expect(start()).rejects.toThrow("already running");
 
   const id = await session.stop();
@@ -60,7 +60,7 @@ test("both directions are translated, and saved turn by turn as a record", async
     status: "ready",
   });
   expect(await diary.audio.length(id)).toBeCloseTo(samples.length, -2);
-  const lines = await diary.records.segments(id);
+  const lines = await diary.segments.of(id);
   expect(
     lines.map((line) => [line.translatedLang, line.translatedText]),
   ).toEqual([
@@ -68,7 +68,7 @@ test("both directions are translated, and saved turn by turn as a record", async
     ["en", IN_ENGLISH],
   ]);
   expect(Math.abs(lines[1].startMs - parts[1].startMs)).toBeLessThan(500);
-  expect((await diary.records.speakers(id)).map(({ label }) => label)).toEqual([
+  expect((await diary.speakers.of(id)).map(({ label }) => label)).toEqual([
     "Me",
     "Other person",
   ]);
@@ -124,7 +124,7 @@ test("a recording takes the microphone, and the session is saved", async () => {
   );
   await diary.recorder.start();
   expect(await ended).toBeNull();
-  expect(await diary.records.segments(recordId)).toHaveLength(1);
+  expect(await diary.segments.of(recordId)).toHaveLength(1);
   await diary.recorder.stop();
 });
 
@@ -154,7 +154,7 @@ test("Whisper alone translates into English, and says that the other way needs a
     external: true,
   });
   await session.feed(joinClips([spanish, english], 1000).samples);
-  const lines = await diary.records.segments(await session.stop());
+  const lines = await diary.segments.of(await session.stop());
   expect(lines.find(({ text }) => /familia/.test(text))).toMatchObject({
     translatedText: expect.stringMatching(/family/),
     translationState: "rough",

@@ -2,18 +2,19 @@ import { Mutex } from "async-mutex";
 import mitt from "mitt";
 
 import type { InterfaceLanguage } from "@/constants";
-import { i18n } from "@/localization";
-import type { Segment } from "@/models";
+import { DiaryError } from "@/localization";
 import {
   baseLanguage,
   isForeign,
+  logged,
   messageOf,
   msToSamples,
   samplesToMs,
 } from "@/utils";
 import type { Recorder } from "@/services/recording/recorder";
 import type { SpeechDeps } from "@/services/ai/speech";
-import { recordsTable } from "@/services/database";
+import { recordWrites, type Segment } from "@/services/database";
+import { jobsWith } from "@/services/pipeline";
 
 import { createSession } from "./session";
 import { reachToward, type Pair, type TurnDeps } from "./turns";
@@ -49,11 +50,12 @@ export function createInterpreter(
   const {
     ai,
     audio,
-    database,
+    commit,
+
     device,
     lifecycle,
     memory,
-    models,
+
     queue,
     recorder,
     records,
@@ -62,7 +64,7 @@ export function createInterpreter(
   const events = mitt<InterpreterEvents>();
   const starting = new Mutex();
   let current: InterpreterSession | null = null;
-  let isClosing = false;
+
   const report = (error: unknown) => events.emit("failure", messageOf(error));
 
   function show(session: InterpreterSession | null) {
@@ -72,43 +74,41 @@ export function createInterpreter(
 
   async function readiness(otherLang: InterfaceLanguage) {
     return {
-      canHear: (await models.installed("speech", "whisper")) !== null,
+      canHear: await ai.can("chooseLanguage"),
       toOther: await reachToward(ai, otherLang),
       toNative: await reachToward(ai, settings.get().nativeLang),
     };
   }
 
   /** Keeps both models loaded, and the queue's work off them, until the returned function is called. */
-  async function reserveModels({ otherLang, nativeLang }: Pair) {
+  function reserveModels({ otherLang, nativeLang }: Pair) {
     const stopSharing = memory.allowSharing();
-    const isQueueRunning = lifecycle.hasStarted();
-    if (isQueueRunning) await queue.run(["read", "compress"]);
+    const releaseQueue = queue.hold(jobsWith("lane", "models"));
     // The first turn should not wait for the models to load. If they fail to, that turn says why.
     void Promise.allSettled([
       ai.transcribe(new Int16Array(msToSamples(200)), {
         langs: [baseLanguage(otherLang)],
       }),
       ai.translate("1", otherLang, nativeLang),
-      deps.embeddings.embed(["1"]),
+      ai.embeddings.embed(["1"]),
     ]);
-    return async () => {
+    return () => {
       stopSharing();
-      if (isQueueRunning && !isClosing) await queue.run();
+      releaseQueue();
     };
   }
 
   async function save(recordId: string) {
     const sampleCount = await audio.length(recordId);
     if (!sampleCount) {
-      await database.write([recordsTable.remove(recordId)]);
-      deps.changes.emit("record", recordId);
+      await commit([recordWrites.remove(recordId)]);
       return null;
     }
     await queue.add(
       recordId,
       ["translate"],
       [
-        recordsTable.update(recordId, {
+        recordWrites.endRecording(recordId, {
           status: "ready",
           durationMs: samplesToMs(sampleCount),
         }),
@@ -120,18 +120,18 @@ export function createInterpreter(
 
   async function begin({ external, onTurn, ...given }: SessionOptions) {
     const pair = { ...given, nativeLang: settings.get().nativeLang };
-    if (current) throw new Error(i18n.t("interpreter.busy"));
+    if (current) throw new DiaryError("interpreter.busy");
     if (!isForeign(pair.otherLang, pair.nativeLang))
-      throw new Error(i18n.t("interpreter.sameLanguage"));
+      throw new DiaryError("interpreter.sameLanguage");
     if (!(await readiness(pair.otherLang)).canHear)
-      throw new Error(i18n.t("interpreter.needsWhisper"));
+      throw new DiaryError("interpreter.needsWhisper");
 
     const record = records.draft({
       type: "interpreter",
       status: "recording",
       sourceLang: baseLanguage(pair.otherLang),
     });
-    const releaseModels = await reserveModels(pair);
+    const releaseModels = reserveModels(pair);
     const speaking = new Mutex();
     let stopListening = async () => {};
     let stopping: Promise<string | null> | undefined;
@@ -154,7 +154,7 @@ export function createInterpreter(
         return await save(record.id);
       } finally {
         show(null);
-        await releaseModels();
+        releaseModels();
       }
     }
     const stop = () => (stopping ??= end());
@@ -173,14 +173,14 @@ export function createInterpreter(
 
     try {
       // The job is queued now, so that a killed session also gets its notes and words.
-      await queue.add(record.id, ["translate"], [recordsTable.insert(record)]);
+      await queue.add(record.id, ["translate"], [recordWrites.add(record)]);
       if (!external)
         stopListening = await recorder.listen(
           session.feed,
           () => void stop().catch(report),
         );
     } catch (error) {
-      await stop().catch(() => {});
+      await stop().catch(logged("interpreter stop"));
       throw error;
     }
     const { feed, caughtUp, muteWhile } = session;
@@ -196,10 +196,7 @@ export function createInterpreter(
     return handle;
   }
 
-  lifecycle.onClose(() => {
-    isClosing = true;
-    return current?.stop();
-  });
+  lifecycle.onClose(() => current?.stop());
 
   return {
     events,

@@ -1,12 +1,12 @@
 import { Mutex } from "async-mutex";
 
-import type { Segment } from "@/models";
 import { msToSamples } from "@/utils";
 import {
   createUtteranceCutter,
   type SpeechDeps,
   type Utterance,
 } from "@/services/ai/speech";
+import type { Segment } from "@/services/database";
 
 import { createTurnTaker, type Pair, type TurnDeps } from "./turns";
 
@@ -30,9 +30,12 @@ export function createSession(
 ) {
   const cutter = createUtteranceCutter(deps, { pauseMs: PAUSE_MS });
   const takeTurn = createTurnTaker(deps, recordId, pair);
-  const [feeding, turns] = [new Mutex(), new Mutex()];
+  const feeding = new Mutex();
+  const turns = new Mutex();
   const waitingForQuiet: (() => void)[] = [];
-  let [voices, echoLeft, isOver] = [0, 0, false];
+  let voices = 0;
+  let echoLeft = 0;
+  let isOver = false;
 
   function interpret(utterances: Utterance[]) {
     for (const utterance of utterances)

@@ -1,19 +1,23 @@
 import type { InterfaceLanguage } from "@/constants";
-import type { Segment, TranslationState } from "@/models";
+import type { TranslationState } from "@/models";
 import { baseLanguage, isForeign, samplesToMs } from "@/utils";
 import type { RecordAudio } from "@/services/recording/audio";
 import type { Core } from "@/services/pipeline";
 import type { LocalAI } from "@/services/ai/local-ai";
-import type { Embeddings } from "@/services/ai/embeddings";
 import type { Speakers } from "@/services/transcripts/speakers";
 import type { Utterance } from "@/services/ai/speech";
-import { segmentsTable, speakersTable } from "@/services/database";
+import {
+  draftSpeaker,
+  segmentWrites,
+  speakerWrites,
+  type Segment,
+} from "@/services/database";
 import { translateAudio } from "@/services/translation/rough";
 
 export type TurnDeps = Core & {
   ai: LocalAI;
   audio: RecordAudio;
-  embeddings: Embeddings;
+
   speakers: Speakers;
 };
 
@@ -38,14 +42,14 @@ export function createTurnTaker(
   recordId: string,
   { nativeLang, otherLang, oneWay }: Pair,
 ) {
-  const { ai, database, records, changes, speakers } = deps;
+  const { ai, commit, segments, speakers, system } = deps;
   const speakerIds = new Map<boolean, string>();
   const said: string[] = [];
 
   async function speakerFor(isMe: boolean) {
     if (speakerIds.has(isMe)) return speakerIds.get(isMe)!;
-    const speaker = records.draftSpeaker({ recordId, isMe, confirmed: true });
-    await database.write([speakersTable.insert(speaker)]);
+    const speaker = draftSpeaker(system, { recordId, isMe, confirmed: true });
+    await commit([speakerWrites.add(speaker)], recordId);
     speakerIds.set(isMe, speaker.id);
     await speakers.identify(recordId);
     return speaker.id;
@@ -53,7 +57,8 @@ export function createTurnTaker(
 
   async function translate(line: Segment, to: string) {
     const reach: TranslationState = await reachToward(ai, to);
-    if (reach === "needs_model") return { translationState: reach };
+    if (reach === "needs_model")
+      return { translatedText: null, translationState: reach };
     const translatedText = await (reach === "rough"
       ? translateAudio(deps, line)
       : ai.translate(line.text, line.lang, to, said));
@@ -73,7 +78,7 @@ export function createTurnTaker(
     if (!text) return null;
     const isMine = !isForeign(lang, nativeLang);
     const to = isMine ? otherLang : nativeLang;
-    const line = records.draftSegment({
+    const line = segments.draft({
       recordId,
       text,
       lang,
@@ -82,14 +87,14 @@ export function createTurnTaker(
       endMs: samplesToMs(startSample + samples.length),
     });
     // What was heard shows, and is safe, before it is translated.
-    await database.write([segmentsTable.insert(line)]);
-    changes.emit("record", recordId);
+    await commit([segmentWrites.add(line)], recordId);
+
     if (isMine && oneWay) return null;
 
     const translation = { ...(await translate(line, to)), translatedLang: to };
     said.push(text);
-    await database.write([segmentsTable.update(line.id, translation)]);
-    changes.emit("record", recordId);
+    await commit([segmentWrites.setTranslation(line, translation)], recordId);
+
     return { ...line, ...translation };
   };
 }

@@ -1,11 +1,6 @@
 import { i18n } from "@/localization";
-import type { Core } from "@/services/pipeline";
-
-export interface LookupResult {
-  title: string;
-  text: string;
-  url: string;
-}
+import type { Core, LookupResult } from "@/services/pipeline";
+import { logFailure } from "@/utils";
 
 export interface LookupProvider {
   lookUp(query: string): Promise<LookupResult[]>;
@@ -24,7 +19,8 @@ export function createLookups({ settings }: Core, provider = LOCAL_LOOKUPS) {
         results: settings.get().webLookups ? await provider.lookUp(query) : [],
         note: null,
       };
-    } catch {
+    } catch (error) {
+      logFailure("lookup", error);
       return { results: [], note: i18n.t("online.lookups.skipped") };
     }
   };

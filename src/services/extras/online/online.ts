@@ -11,8 +11,6 @@ export interface OnlineOptions {
   syncProvider?: SyncProvider;
 }
 
-export type Online = ReturnType<typeof createOnline>;
-
 /** The optional extras. Each is off until its switch is on. */
 export function createOnline(
   deps: Core & { network: Network; options: OnlineOptions },

@@ -1,28 +1,21 @@
 import { Mutex } from "async-mutex";
 
 import { i18n } from "@/localization";
-import type { DiaryRecord } from "@/models";
 import type { Core } from "@/services/pipeline";
-import { defineTable, recordsTable } from "@/services/database";
+import {
+  recordsTable,
+  syncStatesTable,
+  type DiaryRecord,
+  type SyncState,
+} from "@/services/database";
+import { logged } from "@/utils";
 
 const RECORDS_PER_STEP = 200;
-
-interface SyncState {
-  recordId: string;
-  uploadedAt: string | null;
-  etag: string | null;
-}
 
 export interface SyncProvider {
   put(record: DiaryRecord): Promise<Omit<SyncState, "recordId">>;
   remove(recordId: string): Promise<void>;
 }
-
-const syncStatesTable = defineTable<SyncState>("syncStates", {
-  recordId: "plain",
-  uploadedAt: "plain",
-  etag: "plain",
-});
 
 /** The only provider in this release. It uploads nothing, and so gives no time of upload. */
 const LOCAL_SYNC: SyncProvider = {
@@ -31,7 +24,7 @@ const LOCAL_SYNC: SyncProvider = {
 };
 
 export function createSync(
-  { database, settings, changes, lifecycle }: Core,
+  { database, commit, onCommit, settings, changes, lifecycle }: Core,
   provider = LOCAL_SYNC,
 ) {
   const turn = new Mutex();
@@ -41,7 +34,7 @@ export function createSync(
 
   async function removeCopy(recordId: string) {
     await provider.remove(recordId);
-    await database.write([
+    await commit([
       { sql: "DELETE FROM syncStates WHERE recordId = ?", params: [recordId] },
     ]);
   }
@@ -50,7 +43,7 @@ export function createSync(
     while (isOn()) {
       const records = await recordsTable.select(
         database,
-        `WHERE status = 'ready' AND NOT deleted AND id NOT IN (SELECT recordId FROM syncStates) LIMIT ${RECORDS_PER_STEP}`,
+        `WHERE status = 'ready' AND id NOT IN (SELECT recordId FROM syncStates) LIMIT ${RECORDS_PER_STEP}`,
       );
       if (!records.length) return;
       const states: SyncState[] = [];
@@ -62,9 +55,7 @@ export function createSync(
               recordId: record.id,
             });
       } finally {
-        await database.write(
-          states.map((state) => syncStatesTable.insert(state)),
-        );
+        await commit(states.map((state) => syncStatesTable.insert(state)));
       }
     }
   }
@@ -75,7 +66,7 @@ export function createSync(
     const before = note;
     note = await work().then(
       () => null,
-      () => i18n.t("online.sync.skipped"),
+      logged("sync", i18n.t("online.sync.skipped")),
     );
     if (note !== before) changes.emit("settings");
   }
@@ -87,7 +78,7 @@ export function createSync(
       return attempt(async () => {
         const left = await syncStatesTable.select(
           database,
-          "WHERE recordId NOT IN (SELECT id FROM records WHERE NOT deleted)",
+          "WHERE recordId NOT IN (SELECT id FROM live_records)",
         );
         for (const { recordId } of left) await removeCopy(recordId);
         await putNewRecords();
@@ -96,8 +87,7 @@ export function createSync(
 
   lifecycle.onStart(() => {
     const follow = () => void (isOn() && catchUp());
-    changes.on("record", follow);
-    changes.on("records", follow);
+    onCommit((tables) => tables.has("records") && follow());
     settings.follow("cloudSync", follow);
     follow();
   });

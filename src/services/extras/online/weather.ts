@@ -1,9 +1,9 @@
-import type { DiaryRecord } from "@/models";
 import type { DayWeather } from "@/models/weather";
 import type { Coordinates } from "@/native";
 import { dayKeyOf } from "@/utils";
 import type { Core } from "@/services/pipeline";
 import type { Network } from "@/services/network";
+import type { DiaryRecord } from "@/services/database";
 
 const TIME_LIMIT_MS = 8000;
 

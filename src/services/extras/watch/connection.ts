@@ -1,3 +1,5 @@
+import { logged } from "@/utils";
+
 import { createDelivery } from "./delivery/delivery";
 import { pack, PhoneSettings } from "./messages/messages";
 import { createRequests } from "./talk/requests";
@@ -15,10 +17,10 @@ export function connectWatch(deps: TalkDeps) {
 
   const catchUp = () => Promise.all([publish(), delivery.receiveAll()]);
   // After a failure, as on a full disk, the watch still has its copy and the next event tries again.
-  const changed = () => void catchUp().catch(() => {});
+  const changed = () => void catchUp().catch(logged("connection catchUp"));
 
   for (const name of ["uiLang", "watchWorkout"] as const)
-    settings.follow(name, () => publish().catch(() => {}));
+    settings.follow(name, () => publish().catch(logged("connection publish")));
   lifecycle.onClose(() => Promise.all([requests.close(), delivery.settled()]));
   lifecycle.onClose(
     device.watchLink.listen({ answer: requests.answer, changed }),

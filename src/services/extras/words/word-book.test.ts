@@ -86,7 +86,7 @@ test("a word stays out once removed, and goes with its line's text or its record
     (await diary.words.list()).find(({ term }) => term === "mercado").id,
   );
   await hear(diary, "El mercado");
-  await diary.database.write([
+  await diary.commit([
     segmentsTable.update(segments[0].id, { text: "La zanahoria del mercado" }),
   ]);
   expect(terms(await diary.words.list())).toEqual(["zanahoria"]);

@@ -2,16 +2,16 @@ import { addDays, addMinutes } from "date-fns";
 import { supermemo, type SuperMemoGrade } from "supermemo";
 
 import type { InterfaceLanguage } from "@/constants";
-import { i18n } from "@/localization";
-import type { ReviewGrade, Word } from "@/models";
+import { DiaryError } from "@/localization";
+import type { ReviewGrade } from "@/models";
 import { baseLanguage, isForeign } from "@/utils";
 import { quotesOf } from "@/services/recall/assistant";
-import { queueJobs } from "@/services/pipeline";
 import type { LocalAI } from "@/services/ai/local-ai";
 import { BREAK, searchKey } from "@/services/recall/search";
+import { wordsTable, type Word } from "@/services/database";
 
 import { wordsForScene, type SceneDeps } from "./scenes/scenes";
-import { draftWord, wordsTable } from "./table";
+import { draftWord } from "./draft-word";
 import { wordsStep, type WordsDeps } from "./words-job";
 
 export const LONGEST_SCENE = 100;
@@ -27,38 +27,23 @@ const GRADES: Record<ReviewGrade, SuperMemoGrade> = {
 export type WordBook = ReturnType<typeof createWordBook>;
 
 export function createWordBook(deps: WordsDeps & SceneDeps & { ai: LocalAI }) {
-  const { ai, changes, database, lifecycle, queue, settings, system } = deps;
-  queue.handle("words", wordsStep(deps));
-  queue.events.on(
-    "step",
-    ({ kind }) => kind === "words" && changes.emit("words"),
+  const { ai, commit, database, queue, settings, system } = deps;
+  queue.handle("words", wordsStep(deps), async () =>
+    (await ai.canTranslate())
+      ? database.query(
+          "SELECT DISTINCT recordId FROM words WHERE meaningLang IS NULL AND recordId IS NOT NULL AND NOT dismissed",
+        )
+      : [],
   );
-
-  async function queueMissingMeanings() {
-    if (!(await ai.canTranslate())) return;
-    const lacking = await database.query<{ recordId: string }>(
-      "SELECT DISTINCT recordId FROM words WHERE meaningLang IS NULL AND recordId IS NOT NULL AND NOT dismissed",
-    );
-    if (!lacking.length) return;
-    await database.write(
-      lacking.flatMap(({ recordId }) => queueJobs(recordId, ["words"])),
-    );
-    queue.poke();
-  }
-  lifecycle.onStart(queueMissingMeanings);
-  // What fails here is made up for at the next start.
-  changes.on("models", () => void queueMissingMeanings().catch(() => {}));
 
   async function requireWord(id: string) {
     const word = await wordsTable.get(database, id);
-    if (!word) throw new Error(i18n.t("words.noSuchWord"));
+    if (!word) throw new DiaryError("words.noSuchWord");
     return word;
   }
 
-  async function update(id: string, patch: Partial<Word>) {
-    await database.write([wordsTable.update(id, patch)]);
-    changes.emit("words");
-  }
+  const update = (id: string, patch: Partial<Word>) =>
+    commit([wordsTable.update(id, patch)]);
 
   return {
     /** Newest first. */
@@ -68,7 +53,7 @@ export function createWordBook(deps: WordsDeps & SceneDeps & { ai: LocalAI }) {
     ofDay: (dayKey: string) =>
       wordsTable.select(
         database,
-        "JOIN records ON records.id = words.recordId WHERE dayKey = ? AND NOT deleted AND NOT dismissed ORDER BY words.rowid",
+        "JOIN live_records records ON records.id = words.recordId WHERE dayKey = ? AND NOT dismissed ORDER BY words.rowid",
         [dayKey],
       ),
     /** The next words to review, the longest due first. */
@@ -116,19 +101,18 @@ export function createWordBook(deps: WordsDeps & SceneDeps & { ai: LocalAI }) {
 
     /** Adds five words for a scene, and gives them. Those already in the book keep their progress. */
     async learnScene(typed: string, lang: InterfaceLanguage): Promise<Word[]> {
-      const [scene, { nativeLang }] = [typed.trim(), settings.get()];
+      const scene = typed.trim();
+      const { nativeLang } = settings.get();
       if (!scene || scene.length > LONGEST_SCENE)
-        throw new Error(i18n.t("words.scene.invalid", { most: LONGEST_SCENE }));
+        throw new DiaryError("words.scene.invalid", { most: LONGEST_SCENE });
       if (!isForeign(lang, nativeLang))
-        throw new Error(i18n.t("interpreter.sameLanguage"));
+        throw new DiaryError("interpreter.sameLanguage");
       const entries = await wordsForScene(deps, { scene, lang, nativeLang });
       if (!entries.length)
-        throw new Error(
-          i18n.t(
-            (await deps.writer.available())
-              ? "words.scene.failed"
-              : "words.scene.unknown",
-          ),
+        throw new DiaryError(
+          (await ai.writer.available())
+            ? "words.scene.failed"
+            : "words.scene.unknown",
         );
       const words = entries.map((entry) =>
         draftWord(system, {
@@ -138,7 +122,7 @@ export function createWordBook(deps: WordsDeps & SceneDeps & { ai: LocalAI }) {
           scene,
         }),
       );
-      await database.write(
+      await commit(
         words.map((word) =>
           wordsTable.insert(
             word,
@@ -146,7 +130,7 @@ export function createWordBook(deps: WordsDeps & SceneDeps & { ai: LocalAI }) {
           ),
         ),
       );
-      changes.emit("words");
+
       return wordsTable.select(
         database,
         "WHERE lang = ? AND sameness IN (SELECT value FROM json_each(?)) ORDER BY rowid",

@@ -1,11 +1,15 @@
-import type { DiaryRecord, Segment } from "@/models";
 import type { Statement } from "@/native";
 import { yieldThread, isForeign } from "@/utils";
 import type { Core, JobStep } from "@/services/pipeline";
 import type { TranslationAI } from "@/services/translation";
+import {
+  wordsTable,
+  type DiaryRecord,
+  type Segment,
+} from "@/services/database";
 
 import { samenessOf, WORD_LANGUAGES, wordsToLearn } from "./picking";
-import { draftWord, wordsTable } from "./table";
+import { draftWord } from "./draft-word";
 
 /** More would bury the review queue after one long recording. */
 const MOST_WORDS_A_RECORD = 10;
@@ -20,9 +24,9 @@ interface Heard {
   times: number;
 }
 
-async function foreignWordsOf({ records, settings }: Core, recordId: string) {
+async function foreignWordsOf({ segments, settings }: Core, recordId: string) {
   const heard = new Map<string, Heard>();
-  const lines = (await records.segments(recordId)).filter(
+  const lines = (await segments.of(recordId)).filter(
     ({ lang }) =>
       isForeign(lang, settings.get().nativeLang) &&
       WORD_LANGUAGES.includes(lang),

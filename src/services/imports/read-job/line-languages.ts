@@ -1,7 +1,7 @@
 import { INTERFACE_LANGUAGE_CODES, UNKNOWN_LANGUAGE } from "@/constants";
 import { languageOfText, languageScores } from "@/services/text";
+import { eachPaced } from "@/utils";
 
-import { eachPaced } from "../pace";
 import type { Line } from "../readers/source";
 
 /** The language around a line, and whether that is written in Latin letters. */

@@ -1,8 +1,7 @@
-import { i18n } from "@/localization";
-import type { DiaryRecord, RecordType } from "@/models";
+import type { RecordType } from "@/models";
 import type { RecordAudio } from "@/services/recording/audio";
 import type { Core, JobStep, StepOutcome } from "@/services/pipeline";
-import { recordsTable } from "@/services/database";
+import { recordWrites, type DiaryRecord } from "@/services/database";
 
 import {
   MOST_BYTES,
@@ -74,16 +73,17 @@ export function createReadStep(deps: ReadDeps): JobStep<ReadCursor> {
       const type = hasVideo ? "import_video" : "import_audio";
       const madeAt = createdAt ? new Date(createdAt) : undefined;
       if (record.type !== "watch_voice")
-        await deps.database.write([
-          await refile(deps, record.id, { type, madeAt }, keepsTime),
-        ]);
+        await deps.commit(
+          [await refile(deps, record.id, { type, madeAt }, keepsTime)],
+          record.id,
+        );
       if (!record.audioPath) await audio.decodeInto(record.id, path);
       await files.remove(path);
     }
     return {
       state: "done",
       then: ["transcribe"],
-      writes: [recordsTable.update(record.id, { sourcePath: null })],
+      writes: [recordWrites.setFiles(record.id, { sourcePath: null })],
     };
   }
 
@@ -101,7 +101,8 @@ export function createReadStep(deps: ReadDeps): JobStep<ReadCursor> {
     const { source } = open;
     const began = performance.now();
     let { nextPart, unreadPages = [] } = cursor;
-    let [lines, needsModel]: [Line[], boolean] = [[], false];
+    let lines: Line[] = [];
+    let needsModel: boolean = false;
     while (nextPart < source.partCount) {
       const part = await source.part(nextPart);
       needsModel = !part;
@@ -125,7 +126,7 @@ export function createReadStep(deps: ReadDeps): JobStep<ReadCursor> {
     if (cursor.nextPart === 0)
       writes.push(await refile(deps, record.id, source, cursor.keepsTime));
     writes.push(
-      recordsTable.update(record.id, { sourceLang: mainLanguage(tally) }),
+      recordWrites.setLanguage(record.id, { sourceLang: mainLanguage(tally) }),
     );
     if (nextPart < source.partCount) {
       const rest = {
@@ -138,12 +139,13 @@ export function createReadStep(deps: ReadDeps): JobStep<ReadCursor> {
         : { state: "more", ...rest };
     }
     if (!tally.lines) throw new UnreadableFile(source.whenEmpty ?? "noText");
-    if (unreadPages.length) {
-      const errorText = i18n.t("imports.unreadPages", {
-        pages: asRanges(unreadPages),
-      });
-      writes.push(recordsTable.update(record.id, { errorText }));
-    }
+    if (unreadPages.length)
+      writes.push(
+        recordWrites.setProblem(record.id, {
+          code: "imports.unreadPages",
+          params: { pages: asRanges(unreadPages) },
+        }),
+      );
     return { state: "done", writes };
   }
 

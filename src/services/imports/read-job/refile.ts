@@ -1,7 +1,6 @@
-import type { DiaryRecord } from "@/models";
 import type { Statement } from "@/native";
 import type { Core } from "@/services/pipeline";
-import { recordsTable } from "@/services/database";
+import { recordWrites, type DiaryRecord } from "@/services/database";
 
 import { asTitle } from "../file-name";
 import type { Facts } from "../readers/source";
@@ -33,7 +32,7 @@ export async function refile(
         ? madeAt.toISOString()
         : record.createdAt,
   });
-  return recordsTable.update(recordId, {
+  return recordWrites.refile(recordId, {
     type,
     title,
     titleIsDefault,

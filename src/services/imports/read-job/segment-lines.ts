@@ -1,6 +1,6 @@
 import { splitSentences } from "@/services/text";
+import { eachPaced } from "@/utils";
 
-import { eachPaced } from "../pace";
 import type { Line } from "../readers/source";
 
 /** About what a long turn of speech holds, which is what translation and search are made for. */

@@ -1,11 +1,15 @@
 import { UNKNOWN_LANGUAGE } from "@/constants";
 import type { Statement } from "@/native";
-import { baseLanguage } from "@/utils";
+import { baseLanguage, eachPaced } from "@/utils";
 import type { Core } from "@/services/pipeline";
 import { inReadersScript } from "@/services/text";
-import { segmentsTable, speakersTable } from "@/services/database";
+import {
+  draftSpeaker,
+  segmentWrites,
+  speakersOf,
+  speakerWrites,
+} from "@/services/database";
 
-import { eachPaced } from "../pace";
 import type { Line } from "../readers/source";
 
 import { languagesOfLines, type Surroundings } from "./line-languages";
@@ -25,7 +29,7 @@ export const mainLanguage = ({ charactersByLang }: Tally) =>
 
 /** The statements that add lines to a record, with a speaker for each new sender. */
 export async function storeLines(
-  { records, settings }: Core,
+  { database, segments, settings, system }: Core,
   recordId: string,
   read: Line[],
   before: Tally,
@@ -41,14 +45,14 @@ export async function storeLines(
   );
   const charactersByLang = { ...before.charactersByLang };
   const speakerIds = new Map(
-    (await records.speakers(recordId)).map(({ label, id }) => [label, id]),
+    (await speakersOf(database, recordId)).map(({ label, id }) => [label, id]),
   );
   const writes: Statement[] = [];
 
   function speakerIdOf(label: string) {
     if (!speakerIds.has(label)) {
-      const speaker = records.draftSpeaker({ recordId, label });
-      writes.push(speakersTable.insert(speaker));
+      const speaker = draftSpeaker(system, { recordId, label });
+      writes.push(speakerWrites.add(speaker));
       speakerIds.set(label, speaker.id);
     }
     return speakerIds.get(label)!;
@@ -60,7 +64,7 @@ export async function storeLines(
       const lang = langs[index];
       if (lang !== UNKNOWN_LANGUAGE)
         charactersByLang[lang] = (charactersByLang[lang] ?? 0) + text.length;
-      const segment = records.draftSegment({
+      const segment = segments.draft({
         recordId,
         text: readsChinese ? inReadersScript(text, lang, nativeLang) : text,
         lang,
@@ -68,7 +72,7 @@ export async function storeLines(
         sentAt,
         anchor,
       });
-      writes.push(segmentsTable.insert(segment));
+      writes.push(segmentWrites.add(segment));
     },
   );
   return {

@@ -11,6 +11,7 @@ import {
   zipOf,
 } from "@/test-utils/import-samples/import-samples";
 import { openTestDiary } from "@/test-utils/test-diary";
+import { withErrorText } from "@/localization";
 
 let diary;
 beforeAll(async () => (diary = await openTestDiary()));
@@ -361,7 +362,7 @@ describe("a bad file fails, and names the cause", () => {
     ["long.txt", "a\n".repeat(500_001), "too much text"],
   ])("%s", async (name, content, cause) => {
     const record = await importFile(await openTestDiary(), name, content);
-    expect(record).toMatchObject({
+    expect(withErrorText(record)).toMatchObject({
       status: "failed",
       errorText: expect.stringContaining(cause),
       texts: [],

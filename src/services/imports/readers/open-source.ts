@@ -1,5 +1,5 @@
-import type { DiaryRecord } from "@/models";
 import type { Core } from "@/services/pipeline";
+import type { DiaryRecord } from "@/services/database";
 
 import { extensionOf, HEAD_BYTES, kindOfFile } from "../file-kind";
 import {
@@ -8,10 +8,10 @@ import {
   requireBytesWithin,
   UnreadableFile,
 } from "../limits";
-import type { PhotoDeps } from "../photo/photo-source";
-import { openPhoto } from "../photo/photo-source";
 import { provideWebGlobals } from "../web-globals";
 
+import type { PhotoDeps } from "./photo";
+import { openPhoto } from "./photo";
 import { readZipFile } from "./archive/zip-file";
 import { openPdf } from "./pdf/pdf";
 import { sourceOf, type ImportedFile, type Source } from "./source";

@@ -2,8 +2,7 @@ import fc from "fast-check";
 
 import { openTestDiary, storeRecord } from "@/test-utils/test-diary";
 import { wordsOnDisk } from "@/test-utils/words-on-disk";
-import { recordFolder } from "@/services/pipeline";
-import { recordsTable, segmentsTable } from "@/services/database";
+import { recordFolder, recordsTable, segmentsTable } from "@/services/database";
 
 async function withAudio(diary, lines) {
   const { record } = await storeRecord(diary, lines);
@@ -14,10 +13,8 @@ async function withAudio(diary, lines) {
 
 test("acceptance check 11: a deleted record is gone from the list and from search, and its audio is removed", async () => {
   const diary = await openTestDiary();
-  const [gone, kept] = [
-    await withAudio(diary, ["The quokka signed."]),
-    await withAudio(diary, ["The wombat stayed."]),
-  ];
+  const gone = await withAudio(diary, ["The quokka signed."]);
+  const kept = await withAudio(diary, ["The wombat stayed."]);
   expect((await diary.search.find({ words: "quokka" })).hits).toHaveLength(1);
   await diary.deletion.deleteRecord(gone.id);
   expect((await diary.records.list()).map(({ id }) => id)).toEqual([kept.id]);
@@ -44,25 +41,25 @@ test("after a delete, the record's words are in no file's bytes, however its row
         const records = WORDS.map((title) =>
           diary.records.draft({ type: "voice", status: "ready", title }),
         );
-        await diary.database.write(
+        await diary.commit(
           records.map((record) => recordsTable.insert(record)),
         );
         const lines = [];
         for (const [index, { who, length, edits }] of steps.entries()) {
           const old = edits === null ? undefined : lines[edits % lines.length];
           if (old)
-            await diary.database.write([
+            await diary.commit([
               segmentsTable.update(old.id, {
                 translatedText: `${old.text} `.repeat(length % 4),
               }),
             ]);
           lines.push(
-            diary.records.draftSegment({
+            diary.segments.draft({
               recordId: records[who].id,
               text: `${WORDS[who]} `.repeat(length),
             }),
           );
-          await diary.database.write([segmentsTable.insert(lines.at(-1))]);
+          await diary.commit([segmentsTable.insert(lines.at(-1))]);
           if (index % 50 === 0) await diary.search.find({ words: "anything" });
         }
         for (const [index, { id }] of records.entries()) {
@@ -92,7 +89,7 @@ test("a record can be deleted while a job is working on it, and the job leaves n
       state: "done",
       writes: [
         segmentsTable.insert(
-          diary.records.draftSegment({ recordId: record.id, text: "quokka" }),
+          diary.segments.draft({ recordId: record.id, text: "quokka" }),
         ),
       ],
     };
@@ -108,7 +105,7 @@ test("a record can be deleted while a job is working on it, and the job leaves n
 test("a delete that a kill cut short is finished at the next start", async () => {
   const first = await openTestDiary();
   const record = await withAudio(first, ["The quokka signed."]);
-  await first.records.update(record.id, { deleted: true });
+  await first.commit([recordsTable.update(record.id, { deleted: true })]);
   await first.close();
   const diary = await openTestDiary(first.folders);
   expect(await diary.start()).toEqual([]);

@@ -1,29 +1,28 @@
 import { Mutex } from "async-mutex";
 
-import { i18n } from "@/localization";
+import { DiaryError } from "@/localization";
 import type { RecordAudio } from "@/services/recording/audio";
+import type { Core, DeletionExtras } from "@/services/pipeline";
 import {
   EXPORT_FOLDER,
   recordFolder,
   recordScratch,
-  type Core,
-} from "@/services/pipeline";
-import type { Online } from "@/services/extras/online";
-import { recordsTable } from "@/services/database";
+  recordWrites,
+} from "@/services/database";
 
 export type Deletion = ReturnType<typeof createDeletion>;
 
 export function createDeletion({
   database,
   files,
-  changes,
+  commit,
   queue,
   records,
   lifecycle,
-  scrubber,
+  erase,
   audio,
   online,
-}: Core & { audio: RecordAudio; online: Online }) {
+}: Core & DeletionExtras & { audio: RecordAudio }) {
   const turn = new Mutex();
 
   async function removeFiles(recordId: string) {
@@ -34,7 +33,9 @@ export function createDeletion({
 
   /** Finishes off the records that are marked `deleted`. Rows derived from them go by cascade. */
   async function purge() {
-    const marked = await recordsTable.select(database, "WHERE deleted");
+    const marked = await database.query<{ id: string }>(
+      "SELECT id FROM records WHERE deleted",
+    );
     if (!marked.length) return;
     for (const { id } of marked) {
       await queue.stepsEnded(id);
@@ -42,15 +43,7 @@ export function createDeletion({
       await online.removeRemoteCopy(id);
     }
     await files.remove(EXPORT_FOLDER);
-    await scrubber.erase(marked.map(({ id }) => recordsTable.remove(id)));
-    for (const topic of [
-      "records",
-      "people",
-      "recap",
-      "chat",
-      "words",
-    ] as const)
-      changes.emit(topic);
+    await erase(marked.map(({ id }) => recordWrites.remove(id)));
   }
   lifecycle.onStart(() => turn.runExclusive(purge));
 
@@ -60,8 +53,8 @@ export function createDeletion({
       const record = await records.require(recordId);
       // A kill or a full disk can leave that status behind.
       if (record.status === "recording" && audio.isGrowing(recordId))
-        throw new Error(i18n.t("diary.stillRecording"));
-      const mark = () => records.update(recordId, { deleted: true });
+        throw new DiaryError("diary.stillRecording");
+      const mark = () => commit([recordWrites.hide(recordId)]);
       // On a full disk the mark has no room until the files are gone.
       await mark().catch(() => removeFiles(recordId).then(mark));
       await turn.runExclusive(purge);

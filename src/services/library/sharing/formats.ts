@@ -1,16 +1,16 @@
 import type { InterfaceLanguage } from "@/constants";
 import { i18n } from "@/localization";
 import { formatsFor } from "@/localization/formats/formats";
-import {
-  NOTE_KINDS,
-  type DiaryRecord,
-  type Gap,
-  type Marker,
-  type NoteItem,
-  type Segment,
-  type Speaker,
-} from "@/models";
+import { NOTE_KINDS } from "@/models";
 import { formatDuration } from "@/utils";
+import type {
+  DiaryRecord,
+  Gap,
+  Marker,
+  Segment,
+  Speaker,
+} from "@/services/database";
+import type { NoteItem } from "@/services/summaries/notes/notes";
 
 import { anchorLabel, transcriptRows, type TranscriptRow } from "../timeline";
 

@@ -1,10 +1,15 @@
 import { strToU8 } from "fflate";
 
-import { i18n } from "@/localization";
-import type { DiaryRecord } from "@/models";
+import { DiaryError } from "@/localization";
 import type { RecordAudio } from "@/services/recording/audio";
-import { recordScratch, type Core } from "@/services/pipeline";
+import type { Core } from "@/services/pipeline";
 import type { Notes } from "@/services/summaries/notes";
+import {
+  recordScratch,
+  speakersOf,
+  type DiaryRecord,
+  type Store,
+} from "@/services/database";
 
 import {
   recordAsMarkdown,
@@ -41,13 +46,13 @@ export const titleForFile = (title: string) =>
     .replace(/^[ .]+|[ .]+$/g, "");
 
 export async function readContents(
-  { records, notes }: Pick<Core, "records"> & { notes: Notes },
+  { database, records, segments: lines, notes }: Store & { notes: Notes },
   record: DiaryRecord,
 ): Promise<RecordContents> {
   const { id } = record;
   const [segments, speakers, markers, gaps, noteItems] = await Promise.all([
-    records.segments(id),
-    records.speakers(id),
+    lines.of(id),
+    speakersOf(database, id),
     records.markers(id),
     records.gaps(id),
     notes.ofRecord(id),
@@ -57,23 +62,15 @@ export async function readContents(
 
 /** Hands a copy of a record to the share sheet. The copy lies in the record's scratch folder, which goes when it does. */
 export async function shareRecord(
-  {
-    device,
-    files,
-    records,
-    notes,
-    audio,
-  }: Core & { notes: Notes; audio: RecordAudio },
+  deps: Core & { notes: Notes; audio: RecordAudio },
   recordId: string,
   format: ShareFormat,
 ) {
+  const { device, files, records, audio } = deps;
   const copy = `${recordScratch(recordId)}/shared/copy`;
 
   async function writeText({ write, ...kind }: (typeof WRITTEN)["text"]) {
-    const contents = await readContents(
-      { records, notes },
-      await records.require(recordId),
-    );
+    const contents = await readContents(deps, await records.require(recordId));
     await files.write(copy, strToU8(write(contents)));
     return kind;
   }
@@ -81,7 +78,7 @@ export async function shareRecord(
   async function copyAudio() {
     const { audioPath } = await records.require(recordId);
     const size = audioPath && (await files.size(audioPath));
-    if (!size) throw new Error(i18n.t("record.noAudio"));
+    if (!size) throw new DiaryError("record.noAudio");
     await files.remove(copy);
     for (let offset = 0; offset < size; offset += COPY_STEP_BYTES)
       await files.append(

@@ -1,4 +1,4 @@
-import type { DiaryRecord, Job } from "@/models";
+import type { DiaryRecord, Job } from "@/services/database";
 
 export type TextState =
   | "recording"

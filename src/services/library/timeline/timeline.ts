@@ -1,8 +1,13 @@
 import { UNKNOWN_LANGUAGE } from "@/constants";
-import type { DiaryRecord, JobKind, Segment, WaitReason } from "@/models";
+import type { JobKind, WaitReason } from "@/models";
 import { baseLanguage } from "@/utils";
 import type { Core } from "@/services/pipeline";
-import { segmentsTable } from "@/services/database";
+import {
+  speakersOf,
+  type DiaryRecord,
+  type Segment,
+} from "@/services/database";
+import { describeProblem } from "@/localization";
 
 export interface TimelineEntry extends Pick<
   DiaryRecord,
@@ -14,9 +19,9 @@ export interface TimelineEntry extends Pick<
   | "timeZone"
   | "durationMs"
   | "status"
-  | "errorText"
   | "placeLabel"
 > {
+  errorText: string | null;
   firstWords: string | null;
   /** Of the job that is making its text, if there is one. */
   jobKind: JobKind | null;
@@ -26,32 +31,41 @@ export interface TimelineEntry extends Pick<
 
 const PREVIEW_LENGTH = 120;
 const LAST_DAY = "9999-12-31";
-const EVERY_ROW = -1;
 
 const ENTRIES = `
-  SELECT records.id, type, title, createdAt, dayKey, timeZone, durationMs, status, records.errorText, placeLabel,
+  SELECT records.id, type, title, createdAt, dayKey, timeZone, durationMs, status, records.problem, placeLabel,
     jobs.kind AS jobKind, jobs.waitingFor, jobs.progress,
     (SELECT substr(group_concat(text, ' '), 1, ${PREVIEW_LENGTH}) FROM (
       SELECT text FROM segments WHERE recordId = records.id ORDER BY startMs, seq LIMIT 4)) AS firstWords
-  FROM records LEFT JOIN jobs ON jobs.id = (
+  FROM live_records records LEFT JOIN jobs ON jobs.id = (
     SELECT id FROM jobs WHERE recordId = records.id AND kind IN ('read', 'transcribe') ORDER BY kind LIMIT 1)
-  WHERE dayKey <= ? AND NOT deleted
+  WHERE dayKey <= ?
   ORDER BY dayKey DESC, createdAt DESC, records.id DESC LIMIT ?`;
 
 export type Timeline = ReturnType<typeof createTimeline>;
 export type RecordView = NonNullable<Awaited<ReturnType<Timeline["view"]>>>;
 
 /** What the Timeline and Record Detail read. Each read is bounded, so a big diary opens as fast as a small one. */
-export function createTimeline({ database, records, queue, settings }: Core) {
+export function createTimeline({
+  database,
+  records,
+  segments,
+  queue,
+  settings,
+}: Core) {
   return {
     /** The newest `count` records, or those up to the end of a day. */
     async entries(count: number, upToDay: string | null = null) {
-      const entries = await database.query<TimelineEntry>(ENTRIES, [
-        upToDay ?? LAST_DAY,
-        count + 1,
-      ]);
+      const entries = await database.query<
+        Omit<TimelineEntry, "errorText"> & { problem: string | null }
+      >(ENTRIES, [upToDay ?? LAST_DAY, count + 1]);
       return {
-        entries: entries.slice(0, count),
+        entries: entries
+          .slice(0, count)
+          .map(({ problem, ...entry }): TimelineEntry => ({
+            ...entry,
+            errorText: problem && describeProblem(JSON.parse(problem)),
+          })),
         hasMore: entries.length > count,
       };
     },
@@ -59,7 +73,7 @@ export function createTimeline({ database, records, queue, settings }: Core) {
     /** The days of a month, given as YYYY-MM, that have records. */
     async daysOf(month: string): Promise<string[]> {
       const days = await database.query<{ dayKey: string }>(
-        "SELECT DISTINCT dayKey FROM records WHERE dayKey BETWEEN ? AND ? AND NOT deleted ORDER BY dayKey",
+        "SELECT DISTINCT dayKey FROM live_records WHERE dayKey BETWEEN ? AND ? ORDER BY dayKey",
         [`${month}-01`, `${month}-31`],
       );
       return days.map(({ dayKey }) => dayKey);
@@ -70,12 +84,12 @@ export function createTimeline({ database, records, queue, settings }: Core) {
       const [record, lines, speakers, markers, gaps, jobs, translatable] =
         await Promise.all([
           records.get(recordId),
-          segmentsTable.select(
-            database,
-            "WHERE recordId = ? ORDER BY startMs, seq LIMIT ?",
-            [recordId, lineCount === null ? EVERY_ROW : lineCount + 1],
+          segments.of(
+            recordId,
+            0,
+            lineCount === null ? undefined : lineCount + 1,
           ),
-          records.speakers(recordId),
+          speakersOf(database, recordId),
           records.markers(recordId),
           records.gaps(recordId),
           queue.jobsOf(recordId),

@@ -1,5 +1,6 @@
 import { i18n } from "@/localization";
-import type { Gap, Marker, Segment, SegmentAnchor } from "@/models";
+import type { SegmentAnchor } from "@/models";
+import type { Gap, Marker, Segment } from "@/services/database";
 
 export type TranscriptRow =
   | {
@@ -74,7 +75,8 @@ export function transcriptRows({
 
 /** The line being spoken at a time, or else the last one before it. */
 export function lineAt(segments: Segment[], ms: number): Segment | undefined {
-  let [low, high] = [0, segments.length];
+  let low = 0;
+  let high = segments.length;
   while (low < high) {
     const middle = (low + high) >> 1;
     if (segments[middle].startMs <= ms) low = middle + 1;

@@ -1,3 +1,9 @@
+import {
+  DiaryError,
+  errorTextOf,
+  MESSAGES,
+  withErrorText,
+} from "@/localization";
 import { createNodeDevice } from "@/native/node-device";
 import { temporaryFolder } from "@/test-utils/test-diary";
 import { recordsTable, segmentsTable } from "@/services/database";
@@ -22,9 +28,9 @@ async function queued(core, given = {}) {
 }
 
 const line = (core, recordId, text) =>
-  segmentsTable.insert(core.records.draftSegment({ recordId, text }));
+  segmentsTable.insert(core.segments.draft({ recordId, text }));
 const texts = async (core, id) =>
-  (await core.records.segments(id)).map(({ text }) => text);
+  (await core.segments.of(id)).map(({ text }) => text);
 
 async function drain(core) {
   await core.queue.run();
@@ -96,14 +102,14 @@ test("a failure names its cause, and Retry goes on from the cursor", async () =>
   });
   const id = await queued(core);
   await drain(core);
-  expect(await core.records.get(id)).toMatchObject({
+  expect(withErrorText(await core.records.get(id))).toMatchObject({
     status: "failed",
     errorText: "The disk is unplugged",
   });
   broken = false;
   await core.queue.retry(id);
   await core.queue.idle();
-  expect(await core.records.get(id)).toMatchObject({
+  expect(withErrorText(await core.records.get(id))).toMatchObject({
     status: "ready",
     errorText: null,
   });
@@ -126,7 +132,7 @@ test("a job in which the app died twice fails instead of running again", async (
   const core = await open(home);
   core.queue.handle("transcribe", async () => ({ state: "done" }));
   await drain(core);
-  expect(await core.records.get(id)).toMatchObject({
+  expect(withErrorText(await core.records.get(id))).toMatchObject({
     status: "failed",
     errorText: expect.stringContaining("twice"),
   });
@@ -169,8 +175,37 @@ test("notes wait for the end of a live recording whose speech model fills the me
   const live = await queued(core, { title: "live", status: "recording" });
   await drain(core);
   expect(ran).toEqual([]);
-  await core.records.update(live, { status: "queued" });
+  await core.commit([recordsTable.update(live, { status: "queued" })]);
   await core.queue.wake("audio");
   await core.queue.idle();
   expect(ran.sort()).toEqual(["earlier", "live"]);
+});
+
+test("a hold is lifted only by its own release", async () => {
+  const core = await open();
+  core.queue.handle("transcribe", async () => ({ state: "done" }));
+  const first = core.queue.hold(["transcribe"]);
+  const second = core.queue.hold();
+  const id = await queued(core);
+  first();
+  first();
+  await drain(core);
+  expect((await core.records.get(id)).status).toBe("queued");
+  second();
+  await core.queue.idle();
+  expect((await core.records.get(id)).status).toBe("ready");
+});
+
+test("a stored failure is shown in the language of the day", async () => {
+  const core = await open();
+  await core.settings.update({ uiLang: "en" });
+  core.queue.handle("transcribe", async () => {
+    throw new DiaryError("speech.noAudio");
+  });
+  const id = await queued(core);
+  await drain(core);
+  await core.settings.update({ uiLang: "ja" });
+  expect(errorTextOf(await core.records.get(id))).toBe(
+    MESSAGES.ja.speech.noAudio,
+  );
 });

@@ -1,31 +1,32 @@
 import mitt from "mitt";
 
-import { i18n } from "@/localization";
-import { JOB_KINDS, type Job, type JobKind, type WaitReason } from "@/models";
-import type { Database, Statement } from "@/native";
-import { yieldThread, messageOf } from "@/utils";
-import { jobsTable, recordsTable } from "@/services/database";
-import type { Changes } from "@/services/database/changes";
+import { DiaryError, problemOf } from "@/localization";
+import { JOB_KINDS, type JobKind, type WaitReason } from "@/models";
+import type { Statement } from "@/native";
 import { ModelsPausedError } from "@/services/ai/memory/model-memory";
+import { jobsTable, type Job, type Store } from "@/services/database";
+import { logFailure, logged, yieldThread } from "@/utils";
 
 import {
-  LANES,
-  TEXT_JOBS,
-  WRITING_JOBS,
+  jobsWith,
+  type FindMissing,
   type JobStep,
   type StepOutcome,
-} from "./job-kinds";
+} from "../jobs";
+
 import {
   failJob,
-  isTranscribingLive,
-  nextJob,
   queueJobs,
+  queueUnlessQueued,
   requireJob,
+  retryJob,
   saveOutcome,
-  setStatus,
-} from "./job-statements";
+} from "./job-writes";
+import { isTranscribingLive, nextJob } from "./next-job";
 
 const MOST_DEATHS = 2;
+const WAKE_ALL =
+  "UPDATE jobs SET state = 'pending', waitingFor = NULL WHERE state = 'waiting'";
 
 type QueueEvents = {
   /** Whether any job is running. */
@@ -33,32 +34,32 @@ type QueueEvents = {
   step: { recordId: string; kind: JobKind; elapsedMs: number };
 };
 
-/** The durable queue. Jobs are rows, worked off a step at a time. */
+/** The durable queue. Jobs are rows, worked off a step at a time. Any commit that writes one is noticed. */
 export function createQueue(
-  database: Database,
-  changes: Changes,
+  { database, commit, onCommit, records }: Store,
   memoryIsFull: () => boolean,
 ) {
   const events = mitt<QueueEvents>();
   const steps = new Map<JobKind, JobStep<unknown>>();
-  const lanes = LANES.map((kinds) => ({
-    kinds,
+  const finders = new Map<JobKind, FindMissing>();
+  const lanes = (["files", "models"] as const).map((lane) => ({
+    kinds: jobsWith("lane", lane),
     running: null as Promise<void> | null,
     poked: false,
   }));
   const stepsUnderWay = new Map<Promise<void>, string>();
-  const wakes: Record<WaitReason, number> = {
-    model: 0,
-    audio: 0,
-    foreground: 0,
-  };
+  const wakes: Partial<Record<WaitReason, number>> = {};
+  const holds = new Set<{ kinds: readonly JobKind[] }>();
   let allowed: readonly JobKind[] = [];
-  let holds = 0;
   let stoppedBy: { error: unknown } | null = null;
 
+  const mayRun = (kind: JobKind) =>
+    allowed.includes(kind) &&
+    steps.has(kind) &&
+    ![...holds].some(({ kinds }) => kinds.includes(kind));
+
   async function attempt(job: Job): Promise<StepOutcome<unknown>> {
-    const record = await recordsTable.get(database, job.recordId);
-    if (!record) throw new Error(i18n.t("diary.noSuchRecord"));
+    const record = await records.require(job.recordId);
     try {
       return await steps.get(job.kind)!({ record, cursor: job.cursor });
     } catch (error) {
@@ -69,37 +70,33 @@ export function createQueue(
   }
 
   async function runStep(job: Job) {
-    const [began, wakesBefore] = [performance.now(), { ...wakes }];
+    const { id, recordId, kind, unfinishedSteps } = job;
+    const began = performance.now();
+    const wakesBefore = { ...wakes };
+    const update = (patch: Partial<Job>) =>
+      commit([jobsTable.update(id, patch)], recordId);
     try {
-      if (job.unfinishedSteps >= MOST_DEATHS)
-        throw new Error(i18n.t("diary.diedTwice"));
-      await database.write([
-        jobsTable.update(job.id, { unfinishedSteps: job.unfinishedSteps + 1 }),
-      ]);
+      if (unfinishedSteps >= MOST_DEATHS)
+        throw new DiaryError("diary.diedTwice");
+      await update({ unfinishedSteps: unfinishedSteps + 1 });
       const outcome = await attempt(job);
       const elapsedMs = Math.round(performance.now() - began);
-      await database.write([
-        requireJob(job),
-        ...saveOutcome(job, outcome, elapsedMs),
-      ]);
-      events.emit("step", {
-        recordId: job.recordId,
-        kind: job.kind,
-        elapsedMs,
-      });
+      await commit(
+        [requireJob(job), ...saveOutcome(job, outcome, elapsedMs)],
+        recordId,
+      );
+      events.emit("step", { recordId, kind, elapsedMs });
       // What it waits for may have come while the step ran.
       if (
         outcome.state === "waiting" &&
         wakes[outcome.waitingFor] !== wakesBefore[outcome.waitingFor]
       )
-        await database.write([
-          jobsTable.update(job.id, { state: "pending", waitingFor: null }),
-        ]);
+        await update({ state: "pending", waitingFor: null });
     } catch (error) {
-      if (await jobsTable.get(database, job.id))
-        await database.write(failJob(job, messageOf(error)));
+      if (!(await jobsTable.get(database, id))) return;
+      logFailure(`job ${kind}`, error);
+      await commit(failJob(job, problemOf(error)), recordId);
     }
-    changes.emit("record", job.recordId);
   }
 
   async function work(lane: (typeof lanes)[number]) {
@@ -108,29 +105,25 @@ export function createQueue(
       // Between the sentences of a live recording, these would swap the speech model out and in again.
       const deferred =
         memoryIsFull() && (await isTranscribingLive(database))
-          ? WRITING_JOBS
+          ? jobsWith("usesLanguageModel", true)
           : [];
       const job = await nextJob(
         database,
-        lane.kinds.filter(
-          (kind) =>
-            allowed.includes(kind) &&
-            steps.has(kind) &&
-            !deferred.includes(kind),
-        ),
+        lane.kinds.filter((kind) => mayRun(kind) && !deferred.includes(kind)),
       );
-      if (!job || holds || !allowed.includes(job.kind)) continue;
+      if (!job) continue;
+      lane.poked = true;
+      if (!mayRun(job.kind)) continue;
       const step = runStep(job);
       stepsUnderWay.set(step, job.recordId);
       await step.finally(() => stepsUnderWay.delete(step));
       await yieldThread();
-      poke();
     }
   }
 
   const isBusy = () => lanes.some((lane) => lane.running);
 
-  /** Makes the lanes look for work. Call it after writing jobs. */
+  /** Makes the lanes look for work. */
   function poke() {
     if (!allowed.length) return;
     for (const lane of lanes) {
@@ -140,6 +133,7 @@ export function createQueue(
       lane.running = work(lane)
         .catch((error: unknown) => {
           // The database itself failed, as on a full disk. The next poke tries again.
+          logFailure("queue", error);
           stoppedBy = { error };
           lane.poked = false;
         })
@@ -151,32 +145,64 @@ export function createQueue(
       if (!wasBusy) events.emit("busy", true);
     }
   }
+  onCommit((tables) => tables.has("jobs") && poke());
 
   async function settle() {
     while (isBusy()) await Promise.all(lanes.map((lane) => lane.running));
   }
 
-  async function commit(recordId: string, statements: Statement[]) {
-    await database.write(statements);
-    changes.emit("record", recordId);
-    poke();
+  /** Starts no step of these kinds until the returned function is called. Each hold is lifted only by its own. */
+  function hold(kinds: readonly JobKind[] = JOB_KINDS) {
+    const own = { kinds };
+    holds.add(own);
+    return () => void (holds.delete(own) && poke());
+  }
+
+  /** Never rejects: a job that could not be woken is woken at the next start. */
+  async function wake(reason: WaitReason) {
+    wakes[reason] = (wakes[reason] ?? 0) + 1;
+    if (!allowed.length) return;
+    await wakeWaiting(reason).catch(logged("queue wake"));
+  }
+
+  async function wakeWaiting(reason: WaitReason) {
+    const waiting = await database.query<{ recordId: string }>(
+      "SELECT recordId FROM jobs WHERE state = 'waiting' AND waitingFor = ? LIMIT 2",
+      [reason],
+    );
+    if (!waiting.length) return poke();
+    await commit(
+      [{ sql: `${WAKE_ALL} AND waitingFor = ?`, params: [reason] }],
+      waiting.length === 1 ? waiting[0].recordId : undefined,
+    );
   }
 
   return {
     events,
     poke,
-    handle: <Cursor>(kind: JobKind, step: JobStep<Cursor>) =>
-      void steps.set(kind, step as JobStep<unknown>),
+    hold,
+    wake,
+    handle<Cursor>(
+      kind: JobKind,
+      step: JobStep<Cursor>,
+      findMissing?: FindMissing,
+    ) {
+      steps.set(kind, step as JobStep<unknown>);
+      if (findMissing) finders.set(kind, findMissing);
+    },
     /** Queues jobs afresh, in one transaction with `writes`. */
     add: (recordId: string, kinds: JobKind[], writes: Statement[] = []) =>
-      commit(recordId, [...writes, ...queueJobs(recordId, kinds)]),
-    /** Never rejects: a job that could not be woken is woken at the next start. */
-    async wake(reason: WaitReason) {
-      wakes[reason]++;
-      const sql =
-        "UPDATE jobs SET state = 'pending', waitingFor = NULL WHERE state = 'waiting' AND waitingFor = ?";
-      if (allowed.length)
-        await database.write([{ sql, params: [reason] }]).then(poke, () => {});
+      commit([...writes, ...queueJobs(recordId, kinds)], recordId),
+    /** Queues the work that is missing. A job under way goes on, unless `afresh` says that a new model could do better. */
+    async queueMissing({ afresh = false } = {}) {
+      for (const [kind, findMissing] of finders)
+        await commit(
+          (await findMissing()).flatMap(({ recordId }) =>
+            afresh
+              ? queueJobs(recordId, [kind])
+              : queueUnlessQueued(recordId, kind),
+          ),
+        );
     },
     /** Lets a record's failed jobs go on from where they stopped. */
     async retry(recordId: string) {
@@ -185,32 +211,16 @@ export function createQueue(
         "WHERE recordId = ? AND state = 'failed'",
         [recordId],
       );
-      const hadNoText = failed.some((job) => TEXT_JOBS.includes(job.kind));
-      await commit(recordId, [
-        ...failed.map((job) =>
-          jobsTable.update(job.id, { state: "pending", errorText: null }),
-        ),
-        ...(hadNoText
-          ? [
-              setStatus(recordId, "queued"),
-              recordsTable.update(recordId, { errorText: null }),
-            ]
-          : []),
-      ]);
+      await commit(failed.flatMap(retryJob), recordId);
     },
     jobsOf: (recordId: string) =>
       jobsTable.select(database, "WHERE recordId = ?", [recordId]),
     /** Starts working, on all kinds of job or only on some. */
-    async run(kinds: readonly JobKind[] = JOB_KINDS) {
+    run(kinds: readonly JobKind[] = JOB_KINDS) {
       allowed = kinds;
-      await database.write([
-        {
-          sql: "UPDATE jobs SET state = 'pending', waitingFor = NULL WHERE state = 'waiting'",
-        },
-      ]);
-      poke();
+      return commit([{ sql: WAKE_ALL }]);
     },
-    /** Resolves when every job left is waiting or has failed. */
+    /** Resolves when every job left is waiting, held or has failed. */
     async idle() {
       stoppedBy = null;
       poke();
@@ -226,14 +236,13 @@ export function createQueue(
       );
     },
     /** Runs `work` while no step does, so that no file or row changes under it. */
-    async whileStill<Result>(work: () => Promise<Result>): Promise<Result> {
-      holds++;
+    async whileHeld<Result>(work: () => Promise<Result>): Promise<Result> {
+      const release = hold();
       try {
         await settle();
         return await work();
       } finally {
-        holds--;
-        poke();
+        release();
       }
     },
     /** Lets the running steps end, and starts no more. */

@@ -1,13 +1,14 @@
 import type { Quote } from "@/models";
 import { inReadersScript } from "@/services/text";
 import type { Embeddings } from "@/services/ai/embeddings";
-import type { CloudModel } from "@/services/extras/online";
 import {
   asPromptLine,
   checkClaim,
   englishName,
   type Writer,
 } from "@/services/ai/writer";
+import { logged } from "@/utils";
+import type { CloudModel } from "@/services/pipeline";
 
 const MOST_SENTENCES = 3;
 const LONGEST_QUOTE = 700;
@@ -98,7 +99,8 @@ function createReplyReader(
   onSentences: (sentences: string[]) => void,
 ) {
   const sentences: string[] = [];
-  let [unfinished, isRefused] = ["", false];
+  let unfinished = "";
+  let isRefused = false;
   let checking = Promise.resolve();
 
   function take(line: string) {
@@ -106,7 +108,7 @@ function createReplyReader(
     checking = checking.then(async () => {
       // A sentence that cannot be checked is not shown.
       const sentence = await checkedSentence(embeddings, line, brief).catch(
-        () => null,
+        logged("answer checkedSentence", null),
       );
       if (
         !sentence ||

@@ -1,4 +1,7 @@
-import { installScriptedModel } from "@/test-utils/scripted-model";
+import {
+  announceModels,
+  installScriptedModel,
+} from "@/test-utils/scripted-model";
 import { openTestDiary, storeRecord } from "@/test-utils/test-diary";
 import { testModels } from "@/test-utils/test-models/test-models";
 import { wordsOnDisk } from "@/test-utils/words-on-disk";
@@ -162,7 +165,7 @@ test("records get their vectors when the meaning model arrives", async () => {
   const indexed = new Promise((done) =>
     diary.queue.events.on("step", ({ kind }) => kind === "index" && done()),
   );
-  diary.changes.emit("models");
+  announceModels(diary);
   await indexed;
   expect(quoted(await ask())).toEqual([JAPANESE]);
 });
@@ -219,7 +222,7 @@ describe("with a writer", () => {
   test("an answer loses its words when a quoted line is edited, and the exchange goes with its record", async () => {
     reply = () => `[1] ${TRUE}\n`;
     await diary.assistant.ask(QUESTION);
-    await diary.database.write([
+    await diary.commit([
       segmentsTable.update(diary.rent.segments[0].id, {
         text: "The rent is rising for the penthouse.",
       }),
@@ -242,7 +245,7 @@ describe("with a writer", () => {
 
 test("the real engine keeps to the grammar, and its nonsense is not shown", async () => {
   const diary = await openFilledDiary({ models: ["minilm", "smollm2-writer"] });
-  const write = jest.spyOn(diary.writer, "write");
+  const write = jest.spyOn(diary.ai.writer, "write");
   const turn = await diary.assistant.ask("How much is the rent?");
   expect((await write.mock.results[0].value).text).toMatch(
     /^(NONE|\[\d(,\d)*\] )/,

@@ -1,17 +1,11 @@
-import { i18n } from "@/localization";
+import { DiaryError, i18n } from "@/localization";
 import type { ChatTurn, Quote } from "@/models";
 import { dayKeyOf, messageOf } from "@/utils";
-import type { Online } from "@/services/extras/online";
-import type { SpeechAI } from "@/services/ai/speech";
-import type { Writer } from "@/services/ai/writer";
+import type { StoredTurn } from "@/services/database";
+import type { AssistantExtras } from "@/services/pipeline";
 
 import { writeInCloud, writeLocally, type Brief, type Written } from "./answer";
-import {
-  createHistory,
-  quotesOf,
-  withQuotes,
-  type StoredTurn,
-} from "./history";
+import { createHistory, quotesOf, withQuotes } from "./history";
 import { prepareToUnderstand, understand } from "./question/question";
 import { chooseEvidence } from "./retrieval/evidence";
 import { rankLines, type RetrievalDeps } from "./retrieval/retrieval";
@@ -37,10 +31,9 @@ const whenAborted = (signal?: AbortSignal) =>
 
 export type Assistant = ReturnType<typeof createAssistant>;
 
-export function createAssistant(
-  deps: RetrievalDeps & { ai: SpeechAI; online: Online; writer: Writer },
-) {
-  const { ai, database, embeddings, online, settings, system, writer } = deps;
+export function createAssistant(deps: RetrievalDeps & AssistantExtras) {
+  const { ai, database, online, settings, system } = deps;
+  const { embeddings, writer } = ai;
   const history = createHistory(deps);
   const joined = (sentences: string[]) =>
     sentences.join(/^(?:zh|ja)/.test(settings.get().nativeLang) ? "" : " ");
@@ -111,7 +104,7 @@ export function createAssistant(
       return { ...UNWRITTEN, viaCloud: false };
     const show = (sentences: string[]) =>
       onProgress?.({ text: joined(sentences), quotes: brief.quotes });
-    const written = await writeLocally(deps, brief, show, signal).catch(
+    const written = await writeLocally(ai, brief, show, signal).catch(
       remark("writerFailed"),
     );
     return { ...(written ?? UNWRITTEN), viaCloud: false };
@@ -122,9 +115,9 @@ export function createAssistant(
     options: AskOptions = {},
   ): Promise<ChatTurn> {
     const question = draftTurn({ role: "user", text: typed.trim() });
-    if (!question.text) throw new Error(i18n.t("assistant.emptyQuestion"));
+    if (!question.text) throw new DiaryError("assistant.emptyQuestion");
     if (question.text.length > LONGEST_QUESTION)
-      throw new Error(i18n.t("assistant.tooLong", { most: LONGEST_QUESTION }));
+      throw new DiaryError("assistant.tooLong", { most: LONGEST_QUESTION });
     const before = options.afresh ? [] : await history.latest(TURNS_REMEMBERED);
     const brief = await gather(
       [...before, question].flatMap(({ role, text }) =>

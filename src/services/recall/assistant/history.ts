@@ -1,42 +1,21 @@
 import { i18n } from "@/localization";
 import type { ChatTurn, Quote } from "@/models";
-import type { Database } from "@/native";
 import type { Core } from "@/services/pipeline";
-import { defineTable } from "@/services/database";
-
-export type StoredTurn = Omit<ChatTurn, "quotes">;
-
-export const chatTurnsTable = defineTable<StoredTurn>("chat_turns", {
-  id: "plain",
-  role: "plain",
-  text: "plain",
-  viaCloud: "flag",
-  basis: "plain",
-  remarks: "json",
-  replyTo: "plain",
-  createdAt: "plain",
-});
-
-export const chatQuotesTable = defineTable<{
-  id: string;
-  turnId: string;
-  segmentId: string;
-  rank: number;
-}>("chat_quotes", {
-  id: "plain",
-  turnId: "plain",
-  segmentId: "plain",
-  rank: "plain",
-});
+import {
+  chatQuotesTable,
+  chatTurnsTable,
+  type Reader,
+  type StoredTurn,
+} from "@/services/database";
 
 /** The lines as they are now, in the given order, without those that are gone. */
-export const quotesOf = (database: Database, segmentIds: string[]) =>
+export const quotesOf = (database: Reader, segmentIds: string[]) =>
   database.query<Quote>(
     `SELECT line.id AS segmentId, line.recordId, line.text, line.lang, translatedText, translatedLang,
        nullif(speakers.label, '') AS speaker, iif(endMs > 0, startMs, NULL) AS startMs, title, records.type,
        ifnull(date(sentAt, 'localtime'), dayKey) AS dayKey
      FROM json_each(?) given CROSS JOIN segments line ON line.id = given.value
-     CROSS JOIN records ON records.id = line.recordId AND NOT deleted
+     CROSS JOIN live_records records ON records.id = line.recordId
      LEFT JOIN speakers ON speakers.id = line.speakerId`,
     [JSON.stringify(segmentIds)],
   );
@@ -62,7 +41,7 @@ export function withQuotes(turn: StoredTurn, quotes: Quote[]): ChatTurn {
   };
 }
 
-export function createHistory({ database, changes, scrubber, system }: Core) {
+export function createHistory({ database, commit, erase, system }: Core) {
   /** The last turns, oldest first. */
   async function latest(count: number): Promise<ChatTurn[]> {
     const turns = await chatTurnsTable.select(
@@ -93,7 +72,7 @@ export function createHistory({ database, changes, scrubber, system }: Core) {
   return {
     latest,
     async save(question: StoredTurn, answer: StoredTurn, quotes: Quote[]) {
-      await database.write([
+      await commit([
         chatTurnsTable.insert(question),
         chatTurnsTable.insert(answer),
         ...quotes.map(({ segmentId }, rank) =>
@@ -105,11 +84,7 @@ export function createHistory({ database, changes, scrubber, system }: Core) {
           }),
         ),
       ]);
-      changes.emit("chat");
     },
-    async clear() {
-      await scrubber.erase([{ sql: "DELETE FROM chat_turns" }]);
-      changes.emit("chat");
-    },
+    clear: () => erase([{ sql: "DELETE FROM chat_turns" }]),
   };
 }

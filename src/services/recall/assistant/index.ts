@@ -1,2 +1,2 @@
 export * from "./assistant";
-export { chatQuotesTable, chatTurnsTable, quotesOf } from "./history";
+export { quotesOf } from "./history";

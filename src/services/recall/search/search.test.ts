@@ -2,7 +2,12 @@ import fc from "fast-check";
 
 import { openTestDiary, storeRecord } from "@/test-utils/test-diary";
 import { wordsOnDisk } from "@/test-utils/words-on-disk";
-import { peopleTable, segmentsTable, speakersTable } from "@/services/database";
+import {
+  peopleTable,
+  recordsTable,
+  segmentsTable,
+  speakersTable,
+} from "@/services/database";
 
 import { markMatches, phrasesOf } from ".";
 
@@ -15,7 +20,7 @@ const marked = (text, words) =>
     .map((part) => (part.isMatch ? `[${part.text}]` : part.text))
     .join("");
 const addNote = (diary, recordId, kind, text, segmentId) =>
-  diary.database.write([
+  diary.commit([
     {
       sql: `INSERT INTO notes (id, recordId, kind, text, segmentId, done, origin, touched, rank, sourceWords)
             VALUES (?, ?, ?, ?, ?, 0, 'user', 1, 0, '')`,
@@ -149,7 +154,7 @@ test("titles, translations and notes are found, and follow every change", async 
   expect(await find(diary, "budget")).toEqual([]);
 
   await diary.records.rename(record.id, "Budget talk");
-  await diary.database.write([
+  await diary.commit([
     segmentsTable.update(first.id, { translatedText: "The budget is short" }),
   ]);
   await addNote(diary, record.id, "todo", "Raise the budget", first.id);
@@ -163,7 +168,7 @@ test("titles, translations and notes are found, and follow every change", async 
     { kind: "line", startMs: 5000 },
   ]);
 
-  await diary.database.write([
+  await diary.commit([
     segmentsTable.update(second.id, { text: "Call the dentist" }),
   ]);
   expect(await find(diary, "plumber")).toMatchObject([{ kind: "note" }]);
@@ -193,7 +198,7 @@ test("pages run from the newest record, and filters narrow them", async () => {
   const { speakers } = await store(2, "voice", "Anna");
   await store(3, "chat", "Ben");
   const oldest = await store(1, "voice", "Ben");
-  await diary.database.write([
+  await diary.commit([
     peopleTable.insert({ id: "anna", name: "Anna" }),
     speakersTable.update(speakers[0].id, { personId: "anna" }),
   ]);
@@ -212,9 +217,11 @@ test("pages run from the newest record, and filters narrow them", async () => {
     await texts(diary, "tea a", { fromDay: "2026-03-03", toDay: "2026-03-03" }),
   ).toEqual(["tea 2 a"]);
 
-  await diary.records.update(oldest.record.id, {
-    createdAt: "2026-04-01T00:00:00Z",
-  });
+  await diary.commit([
+    recordsTable.update(oldest.record.id, {
+      createdAt: "2026-04-01T00:00:00Z",
+    }),
+  ]);
   expect(await texts(diary, "tea a")).toEqual([
     "tea 1 a",
     "tea 3 a",
@@ -246,7 +253,7 @@ test("acceptance check 11: a deleted or edited line leaves search and the bytes 
     expect(await find(diary, "xylophonist")).toHaveLength(1);
   }
 
-  await diary.database.write([
+  await diary.commit([
     segmentsTable.update(edited.segments[0].id, { text: "A secret" }),
   ]);
   await diary.deletion.deleteRecord(doomed.record.id);
@@ -261,7 +268,7 @@ test("acceptance check 11: a deleted or edited line leaves search and the bytes 
     ]),
   ).toEqual(["filler3x7"]);
   expect(await find(diary, "xylophonist")).toEqual([]);
-  await diary.database.script(
+  await diary.device.database.script(
     "INSERT INTO search_text (search_text) VALUES ('integrity-check')",
   );
 });

@@ -1,10 +1,11 @@
 import { LARGE_PHONE_BYTES } from "@/constants";
-import { i18n } from "@/localization";
+import { DiaryError } from "@/localization";
 import type { RecordType } from "@/models";
 import type { SqlValue } from "@/native";
 import type { Core } from "@/services/pipeline";
-import type { Embeddings } from "@/services/ai/embeddings";
-import { placeOfTime } from "@/services/database/migrations/001/search";
+import { placeOfTime } from "@/services/database";
+import type { LocalAI } from "@/services/ai/local-ai";
+import { logged } from "@/utils";
 
 import { matchForAll } from "./matching";
 import { phrasesOf } from "./terms";
@@ -58,9 +59,9 @@ const HITS = `
   CROSS JOIN search_entries entry ON entry.place = search_text.rowid
   LEFT JOIN notes note ON note.id = entry.noteId
   LEFT JOIN segments line ON line.seq = ifnull(entry.lineSeq, (SELECT seq FROM segments WHERE id = note.segmentId))
-  CROSS JOIN records ON records.id = coalesce(line.recordId, note.recordId, entry.titleOf)
+  CROSS JOIN live_records records ON records.id = coalesce(line.recordId, note.recordId, entry.titleOf)
   LEFT JOIN speakers ON speakers.id = line.speakerId
-  WHERE search_text MATCH ? AND NOT records.deleted`;
+  WHERE search_text MATCH ?`;
 
 // A note that only repeats its line would be the same hit twice.
 const NOT_A_REPEAT =
@@ -100,25 +101,18 @@ function conditionsOf({
 
 export type Search = ReturnType<typeof createSearch>;
 
-export function createSearch(deps: Core & { embeddings: Embeddings }) {
-  const { database, system, changes, lifecycle } = deps;
+export function createSearch(deps: Core & { ai: LocalAI }) {
+  const { database, system, lifecycle } = deps;
   const shownHits = [
     HITS,
     NOT_A_REPEAT,
     ...(system.memoryBytes < LARGE_PHONE_BYTES ? [NO_KEY_POINTS] : []),
   ];
-  const index = createTextIndex(database);
-  const queueMissingVectors = handleIndexJob(deps, index);
+  const index = createTextIndex(deps);
+  handleIndexJob(deps, index);
 
   // What fails here, as on a full disk, is tried again by the next search or start.
-  const fillIn = () =>
-    void Promise.allSettled([index.catchUp(), queueMissingVectors()]);
-  changes.on("models", () => void queueMissingVectors().catch(() => {}));
-  changes.on("records", () => lifecycle.hasStarted() && fillIn());
-  lifecycle.onStart(async () => {
-    void index.catchUp().catch(() => {});
-    await queueMissingVectors();
-  });
+  lifecycle.onStart(() => void index.catchUp().catch(logged("search index")));
   lifecycle.onClose(index.close);
 
   return {
@@ -129,7 +123,7 @@ export function createSearch(deps: Core & { embeddings: Embeddings }) {
     ): Promise<{ hits: SearchHit[]; next: string | null }> {
       const { words, limit = HITS_A_PAGE } = request;
       if (words.length > LONGEST_SEARCH)
-        throw new Error(i18n.t("search.tooLong", { most: LONGEST_SEARCH }));
+        throw new DiaryError("search.tooLong", { most: LONGEST_SEARCH });
       const phrases = phrasesOf(words);
       if (!phrases.length) return { hits: [], next: null };
       await index.catchUp();

@@ -87,7 +87,8 @@ export function termsOf(text: string): PlacedTerm[] {
   let isAfterPunctuation = false;
   PIECE.lastIndex = 0;
   for (let found; (found = PIECE.exec(text));) {
-    const [start, end] = [found.index, PIECE.lastIndex];
+    const start = found.index;
+    const end = PIECE.lastIndex;
     for (const { text: folded, kind } of termsOfPiece(found[0])) {
       if (kind === "break") {
         isAfterPunctuation = true;

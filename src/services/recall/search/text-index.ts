@@ -1,7 +1,7 @@
 import { Mutex } from "async-mutex";
 
-import type { Database } from "@/native";
 import { yieldThread } from "@/utils";
+import type { Store } from "@/services/database";
 
 import { BREAK, searchKey } from "./terms";
 
@@ -39,7 +39,7 @@ export type TextIndex = ReturnType<typeof createTextIndex>;
  * Triggers take changed text out of the index at once, and list it in `search_backlog`.
  * SQLite cannot fold text, so putting it back is done here.
  */
-export function createTextIndex(database: Database) {
+export function createTextIndex({ commit, database }: Store) {
   const turn = new Mutex();
   let isClosed = false;
 
@@ -56,7 +56,7 @@ export function createTextIndex(database: Database) {
       await yieldThread();
     }
     const params = [JSON.stringify(terms)];
-    await database.write([
+    await commit([
       { sql: ADD_TERMS, params },
       { sql: MARK_ADDED, params },
     ]);

@@ -1,6 +1,6 @@
-import type { Segment } from "@/models";
-import { queueJobs, type Core } from "@/services/pipeline";
-import type { Embeddings } from "@/services/ai/embeddings";
+import type { Core } from "@/services/pipeline";
+import type { LocalAI } from "@/services/ai/local-ai";
+import type { Segment } from "@/services/database";
 
 import type { TextIndex } from "./text-index";
 
@@ -8,9 +8,9 @@ const LINES_A_STEP = 48;
 const HAS_NO_VECTOR =
   "NOT EXISTS (SELECT 1 FROM line_vectors INDEXED BY line_sketches WHERE seq = segments.seq)";
 
-/** The `index` job gives each line a vector. Returns a function that queues it for every record that lacks some. */
+/** The `index` job gives each line a vector.  */
 export function handleIndexJob(
-  { database, queue, embeddings }: Core & { embeddings: Embeddings },
+  { database, queue, ai: { embeddings } }: Core & { ai: LocalAI },
   index: TextIndex,
 ) {
   queue.handle<{ after: number; total: number }>(
@@ -34,17 +34,10 @@ export function handleIndexJob(
         progress: 1 - (lacking - lines.length) / total,
       };
     },
+    async () =>
+      (await embeddings.available())
+        ? database.query(`SELECT id AS recordId FROM live_records records WHERE status = 'ready'
+           AND EXISTS (SELECT 1 FROM segments WHERE recordId = records.id AND ${HAS_NO_VECTOR})`)
+        : [],
   );
-
-  return async function queueMissing() {
-    if (!(await embeddings.available())) return;
-    const lacking = await database.query<{ id: string }>(
-      `SELECT id FROM records WHERE status = 'ready' AND NOT deleted
-       AND NOT EXISTS (SELECT 1 FROM jobs WHERE recordId = records.id AND kind = 'index')
-       AND EXISTS (SELECT 1 FROM segments WHERE recordId = records.id AND ${HAS_NO_VECTOR})`,
-    );
-    if (!lacking.length) return;
-    await database.write(lacking.flatMap(({ id }) => queueJobs(id, ["index"])));
-    queue.poke();
-  };
 }

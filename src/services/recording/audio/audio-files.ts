@@ -1,4 +1,4 @@
-import { recordFolder } from "@/services/pipeline";
+import { recordFolder } from "@/services/database";
 
 export const chunkFolder = (recordId: string) =>
   `${recordFolder(recordId)}/chunks`;

@@ -1,4 +1,4 @@
-import { i18n } from "@/localization";
+import { DiaryError } from "@/localization";
 import type { MediaFacts, MediaFault } from "@/native";
 import { msToSamples, samplesToMs } from "@/utils";
 import { WAV_HEADER_BYTES } from "@/utils/wav";
@@ -12,7 +12,7 @@ const CAUSES = {
 } as const satisfies Record<MediaFault, string>;
 
 const refusal = (cause: "cut" | "unreadable" | "empty" | "silent" | "noRoom") =>
-  new Error(i18n.t(`recorder.audio.${cause}`));
+  new DiaryError(`recorder.audio.${cause}`);
 
 function explain(error: unknown): never {
   const cause = CAUSES[(error as { code: MediaFault }).code];

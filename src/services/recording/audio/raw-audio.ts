@@ -1,5 +1,5 @@
 import { CHUNK_SAMPLES } from "@/constants";
-import { i18n } from "@/localization";
+import { DiaryError } from "@/localization";
 import type { Files } from "@/native";
 import { asInt16, bytesOf } from "@/utils";
 import { WAV_HEADER_BYTES, wavHeader } from "@/utils/wav";
@@ -70,7 +70,8 @@ export function createRawAudio(files: Files) {
     forget: (recordId: string) => void growing.delete(recordId),
 
     async read(recordId: string, fromSample: number, count: number) {
-      const [from, joined] = [fromSample * 2, await joinedBytes(recordId)];
+      const from = fromSample * 2;
+      const joined = await joinedBytes(recordId);
       if (from + count * 2 <= joined)
         return asInt16(await readJoined(recordId, from, count * 2));
       const available = (await length(recordId)) - fromSample;
@@ -99,7 +100,8 @@ export function createRawAudio(files: Files) {
      * their copy is checked, so that ten hours can be joined on a disk with 2 MB free.
      */
     async joinSome(recordId: string, sampleCount: number): Promise<boolean> {
-      const [file, end] = [joinedFile(recordId), sampleCount * 2];
+      const file = joinedFile(recordId);
+      const end = sampleCount * 2;
       const from = await joinedBytes(recordId);
       const to = Math.max(from, Math.min(from + JOIN_STEP_BYTES, end));
       const bytes = new Uint8Array(to - from);
@@ -109,7 +111,7 @@ export function createRawAudio(files: Files) {
       release(bytes);
       await files.flush(file);
       if ((await joinedBytes(recordId)) !== to)
-        throw new Error(i18n.t("recorder.audio.notSaved"));
+        throw new DiaryError("recorder.audio.notSaved");
 
       if (to >= end) await files.remove(chunkFolder(recordId));
       else

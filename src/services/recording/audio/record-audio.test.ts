@@ -5,6 +5,7 @@ import path from "node:path";
 import fc from "fast-check";
 
 import { openTestDiary, storeRecord } from "@/test-utils/test-diary";
+import { recordsTable } from "@/services/database";
 
 import { chunkFile, compressedFile, joinedFile } from "./audio-files";
 import { soundsAlike } from "./compression/sounds-alike";
@@ -38,7 +39,8 @@ const lavfi = (source) => ["-f", "lavfi", "-i", source];
 
 describe("chunks", () => {
   it("outlive a power cut during the join, which takes what was not flushed", async () => {
-    let [flushedBytes, removals] = [0, 0];
+    let flushedBytes = 0;
+    let removals = 0;
     const { audio, id, at } = await setUp(({ files }) => ({
       files: {
         ...files,
@@ -187,7 +189,9 @@ describe("compression", () => {
     await audio.append(id, speechLike(3));
     await audio.seal(id);
     await compress();
-    await diary.records.update(id, { audioPath: joinedFile(id) });
+    await diary.commit([
+      recordsTable.update(id, { audioPath: joinedFile(id) }),
+    ]);
     await diary.queue.add(id, ["compress"]);
     await diary.queue.idle();
     expect((await diary.records.get(id)).audioPath).toBe(compressedFile(id));

@@ -1,9 +1,9 @@
 import { Mutex } from "async-mutex";
 
 import type { MediaFacts } from "@/native";
-import { yieldThread, msToSamples, samplesToMs } from "@/utils";
-import { recordScratch, type Core } from "@/services/pipeline";
-import { recordsTable } from "@/services/database";
+import { logged, msToSamples, samplesToMs, yieldThread } from "@/utils";
+import type { Core } from "@/services/pipeline";
+import { recordScratch, recordWrites } from "@/services/database";
 
 import { compressedFile, joinedFile, peaksFile } from "./audio-files";
 import { createCompressedAudio } from "./compressed-audio";
@@ -90,7 +90,7 @@ export function createRecordAudio(core: Core): RecordAudio {
       recordId,
       ["compress"],
       [
-        recordsTable.update(recordId, {
+        recordWrites.setFiles(recordId, {
           audioPath: joinedFile(recordId),
           durationMs: samplesToMs(sampleCount),
         }),
@@ -138,7 +138,7 @@ export function createRecordAudio(core: Core): RecordAudio {
     await inTurn(recordId, async () => {
       // On a full disk they are simply found again next time.
       if (isWhole && (await records.get(recordId)))
-        await files.write(file, peaks).catch(() => {});
+        await files.write(file, peaks).catch(logged("record-audio write"));
     });
     return peaksToBars(peaks, bars);
   }
@@ -146,7 +146,14 @@ export function createRecordAudio(core: Core): RecordAudio {
   const adopt = (recordId: string) =>
     inTurn(recordId, async () => {
       if ([...holds].some((hold) => hold.recordId === recordId)) return false;
-      await records.update(recordId, { audioPath: compressedFile(recordId) });
+      await core.commit(
+        [
+          recordWrites.setFiles(recordId, {
+            audioPath: compressedFile(recordId),
+          }),
+        ],
+        recordId,
+      );
       await files.remove(joinedFile(recordId));
       return true;
     });

@@ -1,7 +1,8 @@
-import { i18n } from "@/localization";
+import { DiaryError } from "@/localization";
 import type { Coordinates } from "@/native";
 import type { Core } from "@/services/pipeline";
-import { recordsTable } from "@/services/database";
+import { recordWrites } from "@/services/database";
+import { logged } from "@/utils";
 
 import type { Recorder } from "../recorder";
 
@@ -16,14 +17,14 @@ export function createPlaces({
   database,
   settings,
   records,
-  changes,
+  commit,
   recorder,
 }: Core & { recorder: Recorder }) {
   async function recordsAt(point: Coordinates) {
     const rows = await database.query<
       Coordinates & { id: string; placeLabel: string | null }
     >(
-      "SELECT id, lat, lon, placeLabel FROM records WHERE abs(lat - ?) < ? AND NOT deleted ORDER BY createdAt DESC",
+      "SELECT id, lat, lon, placeLabel FROM live_records WHERE abs(lat - ?) < ? ORDER BY createdAt DESC",
       [point.lat, SAME_PLACE_DEGREES],
     );
     return rows.filter((row) => distanceKm(point, row) < SAME_PLACE_KM);
@@ -35,33 +36,40 @@ export function createPlaces({
     if (!point) return;
     const known = (await recordsAt(point)).find(({ placeLabel }) => placeLabel);
     const placeLabel = known?.placeLabel ?? nearestTown(point);
-    await records.update(recordId, { ...point, placeLabel });
+    await commit(
+      [recordWrites.setPlace(recordId, { ...point, placeLabel })],
+      recordId,
+    );
   }
 
   // A recording goes on without its place.
-  recorder.events.on("started", (id) => void locate(id).catch(() => {}));
+  recorder.events.on(
+    "started",
+    (id) => void locate(id).catch(logged("places locate")),
+  );
 
   return {
     /** Turning it on asks for the location permission, and throws when that is refused. */
     async setEnabled(places: boolean) {
       if (places && !(await device.location.requestPermission()))
-        throw new Error(i18n.t("recap.locationRefused"));
+        throw new DiaryError("recap.locationRefused");
       await settings.update({ places });
     },
+    unname: (recordId: string) =>
+      commit([recordWrites.setPlace(recordId, { placeLabel: null })], recordId),
     /** Names the record's place, for every record made there, now and later. */
     async rename(recordId: string, label: string) {
-      if (!label.trim()) throw new Error(i18n.t("notes.emptyLine"));
+      if (!label.trim()) throw new DiaryError("notes.emptyLine");
       const { lat, lon } = await records.require(recordId);
       const there =
         lat === null || lon === null
           ? [{ id: recordId }]
           : await recordsAt({ lat, lon });
-      await database.write(
+      await commit(
         there.map(({ id }) =>
-          recordsTable.update(id, { placeLabel: label.trim() }),
+          recordWrites.setPlace(id, { placeLabel: label.trim() }),
         ),
       );
-      changes.emit("records");
     },
   };
 }

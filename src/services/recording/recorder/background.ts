@@ -3,6 +3,7 @@ import { Mutex } from "async-mutex";
 import { i18n } from "@/localization";
 import type { BackgroundActivity } from "@/native";
 import type { Core } from "@/services/pipeline";
+import { logged } from "@/utils";
 
 import type { RecorderPhase } from "./states";
 
@@ -61,7 +62,7 @@ export function createPocket({
   function update() {
     memory
       .setPaused(phase !== "idle" && !system.inForeground())
-      .catch(() => {});
+      .catch(logged("background setPaused"));
     void turn.runExclusive(() =>
       Promise.allSettled([announce(), notifyOfInterruption()]),
     );

@@ -11,7 +11,8 @@ import {
 } from "@/test-utils/scripted-microphone";
 import { openTestDiary } from "@/test-utils/test-diary";
 import { bytesOf } from "@/utils";
-import { ModelsPausedError } from "@/services/pipeline";
+import { ModelsPausedError } from "@/services/ai/memory/model-memory";
+import { withErrorText } from "@/localization";
 
 import { MicrophoneDeniedError } from "./recorder";
 
@@ -36,7 +37,8 @@ beforeEach(() =>
 afterEach(() => jest.useRealTimers());
 
 async function setUp() {
-  const [microphone, disk] = [createScriptedMicrophone(), createFaultyDisk()];
+  const microphone = createScriptedMicrophone();
+  const disk = createFaultyDisk();
   const listeners = new Set();
   const phone = {
     inFront: true,
@@ -304,7 +306,8 @@ describe("the buttons", () => {
 
   it("the microphone is lent between recordings, and a recording takes it back", async () => {
     const { recorder, microphone } = await setUp();
-    const [heard, onTaken] = [jest.fn(), jest.fn()];
+    const heard = jest.fn();
+    const onTaken = jest.fn();
     const giveBack = await recorder.listen(heard, onTaken);
     await microphone.speak(tone(440, 0.2));
     await recorder.start();
@@ -332,7 +335,7 @@ describe("the buttons", () => {
     expect((await diary.records.get(id)).status).toBe("recording");
     await recorder.stop();
     await diary.queue.idle();
-    expect(await diary.records.get(id)).toMatchObject({
+    expect(withErrorText(await diary.records.get(id))).toMatchObject({
       status: "ready",
       errorText: null,
     });

@@ -1,10 +1,10 @@
 import { Mutex } from "async-mutex";
 import mitt from "mitt";
 
-import { i18n } from "@/localization";
-import type { Marker } from "@/models";
+import { DiaryError } from "@/localization";
 import type { Core } from "@/services/pipeline";
-import { recordsTable } from "@/services/database";
+import { recordWrites, type Marker } from "@/services/database";
+import { logged } from "@/utils";
 
 import type { RecordAudio } from "../audio";
 
@@ -20,9 +20,9 @@ import {
 } from "./states";
 import { createTake, storageLevel, type StorageLevel, type Take } from "./take";
 
-export class MicrophoneDeniedError extends Error {
+export class MicrophoneDeniedError extends DiaryError {
   constructor() {
-    super(i18n.t("recorder.denied.body"));
+    super("recorder.denied.body");
   }
 }
 
@@ -91,7 +91,7 @@ export function createRecorder(core: Core & { audio: RecordAudio }) {
 
   const open = (listener: CaptureListener) =>
     capture.open(listener).catch((cause: unknown) => {
-      throw new Error(i18n.t("recorder.unavailable"), { cause });
+      throw new DiaryError("recorder.unavailable", undefined, { cause });
     });
 
   async function takeBackMicrophone() {
@@ -106,7 +106,7 @@ export function createRecorder(core: Core & { audio: RecordAudio }) {
       files.freeBytes().then(storageLevel),
       requireMicrophone(),
     ]);
-    if (storage === "full") throw new Error(i18n.t("recorder.full.refused"));
+    if (storage === "full") throw new DiaryError("recorder.full.refused");
     await takeBackMicrophone();
 
     const record = records.draft({ type: "voice", status: "recording" });
@@ -117,7 +117,7 @@ export function createRecorder(core: Core & { audio: RecordAudio }) {
     move("starting", { recordId: record.id, storageIsLow: storage === "low" });
     // The microphone does not wait for the row: the database may be busy for seconds, as after a delete.
     const steps = await Promise.allSettled([
-      queue.add(record.id, ["transcribe"], [recordsTable.insert(record)]),
+      queue.add(record.id, ["transcribe"], [recordWrites.add(record)]),
       open(listenerOf(own)),
     ]);
     const failed = steps.find((step) => step.status === "rejected");
@@ -125,14 +125,14 @@ export function createRecorder(core: Core & { audio: RecordAudio }) {
       move("stopping");
       await capture.close();
       await own.flush();
-      await recovery.discard(record.id).catch(() => {});
+      await recovery.discard(record.id).catch(logged("recorder discard"));
       move("idle", IDLE);
       throw failed.reason;
     }
     take = own;
     if (state.phase === "starting") move("recording");
     events.emit("started", record.id);
-    await recovery.noteOrigin(record).catch(() => {});
+    await recovery.noteOrigin(record).catch(logged("recorder noteOrigin"));
     return record.id;
   }
 
@@ -141,7 +141,10 @@ export function createRecorder(core: Core & { audio: RecordAudio }) {
       () => stopped,
       () => ({ ...stopped, storageIsFull: true }),
     );
-    if (saved.storageIsFull) pocket.notifyOfFullStorage().catch(() => {});
+    if (saved.storageIsFull)
+      pocket
+        .notifyOfFullStorage()
+        .catch(logged("recorder notifyOfFullStorage"));
     events.emit("saved", saved);
     return saved;
   }
@@ -155,7 +158,7 @@ export function createRecorder(core: Core & { audio: RecordAudio }) {
       const allWritten = await take.flush();
       const hasAudio = await recovery
         .close({ id, type: "voice" })
-        .catch(() => true);
+        .catch(logged("close recording", true));
       const stopped = {
         recordId: hasAudio ? id : null,
         storageIsFull: storageIsFull || !allWritten,
@@ -204,7 +207,7 @@ export function createRecorder(core: Core & { audio: RecordAudio }) {
      */
     listen: (onSamples: (samples: Int16Array) => void, onTaken?: () => void) =>
       commands.runExclusive(async () => {
-        if (take) throw new Error(i18n.t("recorder.busy"));
+        if (take) throw new DiaryError("recorder.busy");
         await requireMicrophone();
         await takeBackMicrophone();
         await open({ samples: onSamples });

@@ -1,9 +1,13 @@
 import { CHUNK_SAMPLES, SAMPLE_RATE } from "@/constants";
-import type { Gap, Marker } from "@/models";
-import { samplesToMs } from "@/utils";
+import { logFailure, logged, samplesToMs } from "@/utils";
 import type { Core } from "@/services/pipeline";
 import { joinSamples } from "@/services/ai/speech/signal";
-import { gapsTable, markersTable } from "@/services/database";
+import {
+  gapsTable,
+  markersTable,
+  type Gap,
+  type Marker,
+} from "@/services/database";
 
 import {
   STOP_BELOW_FREE_BYTES,
@@ -28,20 +32,14 @@ export type Take = ReturnType<typeof createTake>;
 
 /** One recording on its way to the disk: its samples, markers and gaps. */
 export function createTake(
-  {
-    audio,
-    changes,
-    database,
-    files,
-    queue,
-    system,
-  }: Core & { audio: RecordAudio },
+  { audio, commit, files, queue, system }: Core & { audio: RecordAudio },
   recordId: string,
   onStorage: (level: StorageLevel) => void,
 ) {
   const waiting: Int16Array[] = [];
   let writing: Promise<void> | null = null;
-  let [heard, written] = [0, 0];
+  let heard = 0;
+  let written = 0;
   let writeFailed = false;
   let lastHeardAt = system.now().getTime();
   let gapReason: Gap["reason"] | null = null;
@@ -49,19 +47,23 @@ export function createTake(
   async function writeWaiting() {
     try {
       while (waiting.length) {
-        const [samples, before] = [joinSamples(waiting.splice(0)), written];
+        const samples = joinSamples(waiting.splice(0));
+        const before = written;
         await audio.append(recordId, samples);
         written += samples.length;
         const passed = (every: number) =>
           Math.floor(written / every) > Math.floor(before / every);
         if (passed(WAKE_EVERY_SAMPLES)) void queue.wake("audio");
         if (passed(CHUNK_SAMPLES))
-          files.freeBytes().then(
-            (bytes) => onStorage(storageLevel(bytes)),
-            () => {},
-          );
+          files
+            .freeBytes()
+            .then(
+              (bytes) => onStorage(storageLevel(bytes)),
+              logged("free space"),
+            );
       }
-    } catch {
+    } catch (error) {
+      logFailure("write audio", error);
       // Later samples are not written either: they would close up a hole that nothing marks.
       writeFailed = true;
       onStorage("full");
@@ -80,10 +82,7 @@ export function createTake(
       reason,
     };
     // The audio matters more than the note of a gap in it.
-    database.write([gapsTable.insert(gap)]).then(
-      () => changes.emit("record", recordId),
-      () => {},
-    );
+    commit([gapsTable.insert(gap)], recordId).catch(logged("gap"));
   }
 
   return {
@@ -111,8 +110,7 @@ export function createTake(
         atMs: samplesToMs(heard),
         createdAt: system.now().toISOString(),
       };
-      await database.write([markersTable.insert(marker)]);
-      changes.emit("record", recordId);
+      await commit([markersTable.insert(marker)], recordId);
       return marker;
     },
     /** Resolves, when nothing is being written, to whether every sample was. */

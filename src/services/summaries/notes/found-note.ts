@@ -1,5 +1,6 @@
-import type { NoteKind, Segment, Sphere } from "@/models";
+import type { NoteKind, Sphere } from "@/models";
 import type { Passage } from "@/services/ai/writer";
+import type { Segment } from "@/services/database";
 
 /** A line for the notes, before it has been weighed against the rest of the record. */
 export interface FoundNote extends Passage {

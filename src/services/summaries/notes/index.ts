@@ -1,3 +1,2 @@
 export * from "./notes-ai";
 export * from "./notes";
-export * from "./tables";

@@ -1,6 +1,9 @@
-import type { Segment, StoredNote } from "@/models";
-import type { Database } from "@/native";
-import { segmentsTable } from "@/services/database";
+import {
+  segmentsTable,
+  type Reader,
+  type Segment,
+  type StoredNote,
+} from "@/services/database";
 import { contentWords, shareAmong } from "@/services/ai/writer";
 
 /** A new transcript cuts the same speech a little differently. */
@@ -11,7 +14,7 @@ const wordsOf = ({ sourceWords }: StoredNote) => sourceWords.split(" ");
 
 /** The line of the present transcript that says what the note's lost source said. */
 export async function findSourceAgain(
-  database: Database,
+  database: Reader,
   note: StoredNote,
 ): Promise<Segment | undefined> {
   const { recordId, atMs } = note;
@@ -32,7 +35,8 @@ export async function findSourceAgain(
 function likeness(fresh: StoredNote, held: StoredNote): number {
   if (held.text === fresh.text) return 1;
   if (held.origin === "added") return 0;
-  const [a, b] = [wordsOf(fresh), wordsOf(held)];
+  const a = wordsOf(fresh);
+  const b = wordsOf(held);
   const shares = [shareAmong(a, new Set(b)), shareAmong(b, new Set(a))];
   const sameKind = Number(fresh.kind === held.kind);
   if (fresh.segmentId === held.segmentId)

@@ -1,7 +1,7 @@
-import type { Segment } from "@/models";
 import type { Core } from "@/services/pipeline";
 import type { Embeddings } from "@/services/ai/embeddings";
 import { weightOf, type Writer } from "@/services/ai/writer";
+import type { Segment } from "@/services/database";
 
 import { chooseSentences } from "./chooser";
 import type { FoundNote } from "./found-note";

@@ -1,16 +1,20 @@
-import type { Segment, StoredNote } from "@/models";
 import type { Statement } from "@/native";
 import type { Core, JobStep } from "@/services/pipeline";
-import type { Embeddings } from "@/services/ai/embeddings";
-import { segmentsTable } from "@/services/database";
-import { readLines } from "@/services/translation";
-import { weightOf, type Writer } from "@/services/ai/writer";
+import {
+  highlightsTable,
+  notesTable,
+  segmentsTable,
+  speakersOf,
+  type Segment,
+  type StoredNote,
+} from "@/services/database";
+import { weightOf } from "@/services/ai/writer";
+import type { LocalAI } from "@/services/ai/local-ai";
 
 import { readingOf, type FoundNote } from "./found-note";
 import { findSourceAgain, withoutHeld } from "./keep-touched";
 import { mergeNotes, shortlist, type Extent } from "./merge";
-import { WRITER_WINDOW, type NotesAI } from "./notes-ai";
-import { highlightsTable, notesTable } from "./tables";
+import { WRITER_WINDOW } from "./notes-ai";
 
 /** About an hour of talk, within which a sentence is compared with its topic. */
 const CHOOSER_WINDOW = 60_000;
@@ -18,11 +22,7 @@ const LINES_A_READ = { writer: 200, chooser: 2000 };
 /** A window starts with the last lines of the one before, so that an answer keeps its question. */
 const OVERLAP = 2;
 
-export type NotesDeps = Core & {
-  ai: NotesAI;
-  writer: Writer;
-  embeddings: Embeddings;
-};
+export type NotesDeps = Core & { ai: LocalAI };
 
 interface Cursor {
   extent: Extent;
@@ -56,12 +56,11 @@ async function readWindow(
   recordId: string,
   { extent, done, found }: Cursor,
 ): Promise<Cursor> {
-  const { database, records, writer, ai } = deps;
-  const writes = await writer.available();
+  const { database, segments, ai } = deps;
+  const writes = await ai.writer.available();
   const first = Math.max(0, done - OVERLAP);
   const lines = fitting(
-    await readLines(
-      database,
+    await segments.of(
       recordId,
       first,
       LINES_A_READ[writes ? "writer" : "chooser"],
@@ -69,7 +68,7 @@ async function readWindow(
     writes ? WRITER_WINDOW : CHOOSER_WINDOW,
     done - first + 1,
   );
-  const named = (await records.speakers(recordId)).filter(
+  const named = (await speakersOf(database, recordId)).filter(
     ({ labelIsDefault }) => !labelIsDefault,
   );
   const fresh = await ai.summarize(
@@ -89,8 +88,8 @@ async function saveNotes(
   recordId: string,
   { found, extent }: Cursor,
 ): Promise<Statement[]> {
-  const { database, system, embeddings } = deps;
-  const { notes, highlights } = await mergeNotes(embeddings, found, extent);
+  const { ai, database, system } = deps;
+  const { notes, highlights } = await mergeNotes(ai.embeddings, found, extent);
   const sources = await segmentsTable.select(
     database,
     "WHERE id IN (SELECT value FROM json_each(?))",

@@ -171,10 +171,8 @@ describe("chosen notes", () => {
     fc.assert(
       fc.property(fc.array(word, { maxLength: 20 }), (said) => {
         const wordsOf = (text) => text.toLowerCase().match(/[\w']+/g) ?? [];
-        const [all, kept] = [
-          wordsOf(said.join(" ")),
-          wordsOf(tidy(said.join(" "), "en")),
-        ];
+        const all = wordsOf(said.join(" "));
+        const kept = wordsOf(tidy(said.join(" "), "en"));
         let at = 0;
         for (const one of kept)
           expect((at = all.indexOf(one, at) + 1)).toBeGreaterThan(0);
@@ -237,7 +235,7 @@ test("ticks, edits, additions and removals survive regeneration and a new transc
     startMs: line.startMs + 900,
     text: line.text.replace("signed", "sealed").replace("book", "book in"),
   }));
-  await diary.database.write([
+  await diary.commit([
     ...segments.map(({ id }) => segmentsTable.remove(id)),
     ...again.map((line) => segmentsTable.insert(line)),
   ]);
@@ -342,7 +340,7 @@ describe("with a writer", () => {
 
   test("SmolLM2's nonsense, through the real engine, never reaches the screen", async () => {
     const real = await openBeside(diary, await testModels("smollm2-writer"));
-    const write = jest.spyOn(real.writer, "write");
+    const write = jest.spyOn(real.ai.writer, "write");
     const { notes } = await takeNotes(real, PLANNING);
     expect((await write.mock.results[0].value).text).toMatch(
       /^(NONE|[A-Z]+ \[\d)/,

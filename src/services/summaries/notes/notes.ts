@@ -1,18 +1,18 @@
 import { LARGE_PHONE_BYTES } from "@/constants";
-import { i18n } from "@/localization";
-import {
-  NOTE_KINDS,
-  type NoteItem,
-  type NoteKind,
-  type StoredNote,
-} from "@/models";
+import { DiaryError } from "@/localization";
+import { NOTE_KINDS, type NoteKind } from "@/models";
+import { notesTable, type StoredNote } from "@/services/database";
 
 import { notesStep, type NotesDeps } from "./notes-job";
-import { notesTable } from "./tables";
 
 const LONGEST_NOTE = 1000;
 /** Lines that the user adds come after all others. */
 const ADDED_RANK = 1e6;
+
+export type NoteItem = Pick<
+  StoredNote,
+  "id" | "recordId" | "kind" | "text" | "segmentId" | "done" | "origin"
+>;
 
 /** A note with where it came from. */
 export interface SourcedNote extends NoteItem {
@@ -26,7 +26,7 @@ export interface SourcedNote extends NoteItem {
 export type Notes = ReturnType<typeof createNotes>;
 
 export function createNotes(deps: NotesDeps) {
-  const { database, system, queue, changes, records } = deps;
+  const { commit, database, system, queue, records } = deps;
   const showsKeyPoints = () => system.memoryBytes >= LARGE_PHONE_BYTES;
   queue.handle("notes", notesStep(deps));
 
@@ -37,9 +37,9 @@ export function createNotes(deps: NotesDeps) {
     const rows = await database.query<SourcedNote>(
       `SELECT notes.id, notes.recordId, kind, notes.text, segmentId, done, origin, speakers.label AS speaker,
          iif(audioPath IS NULL, NULL, startMs) AS startMs, title AS recordTitle, dayKey
-       FROM notes JOIN records ON records.id = notes.recordId
+       FROM notes JOIN live_records records ON records.id = notes.recordId
          LEFT JOIN segments ON segments.id = segmentId LEFT JOIN speakers ON speakers.id = speakerId
-       WHERE notes.text != '' AND NOT deleted AND ${where}
+       WHERE notes.text != ''  AND ${where}
        ORDER BY dayKey DESC, createdAt DESC, records.id, rank, notes.rowid`,
       params,
     );
@@ -47,22 +47,24 @@ export function createNotes(deps: NotesDeps) {
   }
 
   function typed(text: string): string {
-    if (!text.trim()) throw new Error(i18n.t("notes.emptyLine"));
+    if (!text.trim()) throw new DiaryError("notes.emptyLine");
     if (text.length > LONGEST_NOTE)
-      throw new Error(i18n.t("notes.longLine", { limit: LONGEST_NOTE }));
+      throw new DiaryError("notes.longLine", { limit: LONGEST_NOTE });
     return text.trim();
   }
 
   async function touch(id: string, patch: Partial<StoredNote>) {
     const note = await notesTable.get(database, id);
-    if (!note?.text) throw new Error(i18n.t("notes.noSuchLine"));
+    if (!note?.text) throw new DiaryError("notes.noSuchLine");
     const isOwnRemoved = note.origin === "added" && patch.text === "";
-    await database.write([
-      isOwnRemoved
-        ? notesTable.remove(id)
-        : notesTable.update(id, { ...patch, touched: true }),
-    ]);
-    changes.emit("record", note.recordId);
+    await commit(
+      [
+        isOwnRemoved
+          ? notesTable.remove(id)
+          : notesTable.update(id, { ...patch, touched: true }),
+      ],
+      note.recordId,
+    );
   }
 
   return {
@@ -100,8 +102,7 @@ export function createNotes(deps: NotesDeps) {
         sourceWords: "",
         sphere: null,
       };
-      await database.write([notesTable.insert(note)]);
-      changes.emit("record", recordId);
+      await commit([notesTable.insert(note)], recordId);
       return note;
     },
     regenerate: (recordId: string) => queue.add(recordId, ["notes"]),

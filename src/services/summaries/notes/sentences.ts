@@ -1,8 +1,8 @@
 import { UNKNOWN_LANGUAGE } from "@/constants";
-import type { Segment } from "@/models";
 import { yieldThread } from "@/utils";
 import { splitSentences } from "@/services/text";
 import { contentWords, passagesOf, weightOf } from "@/services/ai/writer";
+import type { Segment } from "@/services/database";
 
 import { ADDRESSES_MODEL, cuesIn, type Cue } from "./cues/cues";
 import { readingOf } from "./found-note";

@@ -152,7 +152,8 @@ export async function writeNotes(
     };
   }
 
-  const [written, doubted]: [FoundNote[], Sentence[]] = [[], []];
+  const written: FoundNote[] = [];
+  const doubted: Sentence[] = [];
   for (const row of rows) {
     const { note, cited } = await check(row);
     if (note) written.push(note);

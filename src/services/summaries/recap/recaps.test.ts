@@ -51,13 +51,13 @@ test("a day's recap has people, places, said, work and life, each line linked to
     Object.keys(day).length,
   );
   for (const { text, recordId, segmentId } of sentences) {
-    const source = (await diary.records.segments(recordId)).find(
+    const source = (await diary.segments.of(recordId)).find(
       ({ id }) => id === segmentId,
     );
     expect(source.text).toContain(text.split(" — ")[0].slice(-15));
   }
 
-  const embed = jest.spyOn(diary.embeddings, "embed");
+  const embed = jest.spyOn(diary.ai.embeddings, "embed");
   expect((await diary.recaps.generate(DAY)).sectionsJson).toEqual(
     recap.sectionsJson,
   );

@@ -1,50 +1,24 @@
-import { i18n } from "@/localization";
-import type { DayRecap, RecapSentence } from "@/models";
-import type { Core } from "@/services/pipeline";
-import type { HealthHelper } from "@/services/extras/health";
-import type { Online } from "@/services/extras/online";
-import { defineTable } from "@/services/database";
-import type { WordBook } from "@/services/extras/words";
+import { DiaryError } from "@/localization";
+import type { DayRecap } from "@/models";
+import type { Core, RecapExtras } from "@/services/pipeline";
+import {
+  recapLinesTable,
+  recapRecordsTable,
+  recapsTable,
+  type StoredRecap,
+} from "@/services/database";
 
 import { readSections } from "./sections";
 import { selectSentences } from "./selection";
 
-type StoredRecap = Pick<
-  DayRecap,
-  "dayKey" | "generatedAt" | "weatherJson" | "healthJson"
-> & { recordCount: number };
-
-export const recapsTable = defineTable<StoredRecap>("recaps", {
-  dayKey: "plain",
-  generatedAt: "plain",
-  recordCount: "plain",
-  weatherJson: "json",
-  healthJson: "json",
-});
-
-export const recapLinesTable = defineTable<RecapSentence>("recap_lines", {
-  dayKey: "plain",
-  section: "plain",
-  segmentId: "plain",
-  kind: "plain",
-  text: "plain",
-});
-
-export const recapRecordsTable = defineTable<{
-  recordId: string;
-  dayKey: string;
-}>("recap_records", { recordId: "plain", dayKey: "plain" });
-
 const FINISHED = `
-SELECT id FROM records WHERE dayKey = ? AND status = 'ready' AND NOT deleted
+SELECT id FROM live_records records WHERE dayKey = ? AND status = 'ready'
   AND NOT EXISTS (SELECT 1 FROM jobs WHERE recordId = records.id AND kind = 'notes')
 ORDER BY createdAt, id`;
 const COVERED = "SELECT recordId AS id FROM recap_records WHERE dayKey = ?";
 
-export function createRecaps(
-  deps: Core & { online: Online; health: HealthHelper; words: WordBook },
-) {
-  const { database, records, system, settings, changes, online, health } = deps;
+export function createRecaps(deps: Core & RecapExtras) {
+  const { database, records, system, settings, commit, online, health } = deps;
   const idsOf = async (sql: string, dayKey: string) =>
     (await database.query<{ id: string }>(sql, [dayKey])).map(({ id }) => id);
 
@@ -96,11 +70,9 @@ export function createRecaps(
     get,
     async generate(dayKey: string): Promise<DayRecap> {
       if (!isDayKey(dayKey))
-        throw new Error(i18n.t("recap.badDay", { day: dayKey }));
-      const [earlier, dayRecords] = [
-        await read(dayKey),
-        await records.ofDay(dayKey),
-      ];
+        throw new DiaryError("recap.badDay", { day: dayKey });
+      const earlier = await read(dayKey);
+      const dayRecords = await records.ofDay(dayKey);
       const [weatherJson, healthJson] = await Promise.all([
         online.weatherFor(dayKey, dayRecords, earlier?.weatherJson),
         health.figuresFor(dayKey, dayRecords[0]?.timeZone),
@@ -110,7 +82,7 @@ export function createRecaps(
       const sentences = await selectSentences(database, dayKey, finished);
       const recordCount = (await records.ofDay(dayKey)).length;
       const generatedAt = system.now().toISOString();
-      await database.write([
+      await commit([
         { sql: "DELETE FROM recaps WHERE dayKey = ?", params: [dayKey] },
         recapsTable.insert({
           dayKey,
@@ -124,7 +96,7 @@ export function createRecaps(
         ),
         ...sentences.map((sentence) => recapLinesTable.insert(sentence)),
       ]);
-      changes.emit("recap");
+
       return (await get(dayKey))!;
     },
   };

@@ -4,13 +4,12 @@ import {
   type RecapLine,
   type RecapSection,
 } from "@/models";
-import type { Core } from "@/services/pipeline";
-import type { WordBook } from "@/services/extras/words";
+import type { Core, RecapExtras } from "@/services/pipeline";
 
 const MOST_WORDS = 12;
 
 const COVERED =
-  "recap_records JOIN records ON records.id = recap_records.recordId WHERE recap_records.dayKey = ? AND NOT deleted";
+  "recap_records JOIN live_records records ON records.id = recap_records.recordId WHERE recap_records.dayKey = ?";
 const firstLine = (where: string) =>
   `(SELECT id FROM segments WHERE ${where} ORDER BY startMs, seq LIMIT 1)`;
 
@@ -28,9 +27,9 @@ GROUP BY ifnull(placeLabel, round(lat, 2) || ',' || round(lon, 2)) ORDER BY sinc
 
 const SENTENCES = `
 SELECT section, recap_lines.text, segments.recordId, segmentId, kind, label AS speaker
-FROM recap_lines JOIN segments ON segments.id = segmentId JOIN records ON records.id = segments.recordId
+FROM recap_lines JOIN segments ON segments.id = segmentId JOIN live_records records ON records.id = segments.recordId
   LEFT JOIN speakers ON speakers.id = speakerId
-WHERE recap_lines.dayKey = ? AND NOT deleted ORDER BY recap_lines.rowid`;
+WHERE recap_lines.dayKey = ? ORDER BY recap_lines.rowid`;
 
 const WORD_SOURCES = `
 SELECT segments.id, segments.recordId FROM segments JOIN ${COVERED}
@@ -38,7 +37,7 @@ SELECT segments.id, segments.recordId FROM segments JOIN ${COVERED}
 
 /** A stored recap's sections. Names and words are read afresh, so that a rename or a deletion shows at once. */
 export async function readSections(
-  { database, settings, words }: Core & { words: WordBook },
+  { database, settings, words }: Core & RecapExtras,
   dayKey: string,
 ): Promise<DayRecap["sectionsJson"]> {
   const named = async (sql: string) =>

@@ -1,5 +1,5 @@
-import type { NoteKind, RecapSentence, Sphere } from "@/models";
-import type { Database } from "@/native";
+import type { NoteKind, Sphere } from "@/models";
+import type { Reader, RecapSentence } from "@/services/database";
 
 const MOST_SAID = 5;
 const MOST_OF_A_SPHERE = 8;
@@ -53,7 +53,7 @@ function bestFirst(offers: Offer[]): Offer[] {
 
 /** Picks a day's sentences from its records' notes and highlights. No model runs, and every record gets a line. */
 export async function selectSentences(
-  database: Database,
+  database: Reader,
   dayKey: string,
   recordIds: string[],
 ): Promise<RecapSentence[]> {

@@ -68,7 +68,8 @@ export function languageScores(text: string): Record<string, number> {
 /** The language of a text, as ISO 639-1 or "und". `among` narrows it. */
 export function languageOfText(text: string, among?: string[]): string {
   const allowed = among?.map(baseLanguage);
-  let [best, bestScore] = [UNKNOWN_LANGUAGE, 0];
+  let best = UNKNOWN_LANGUAGE;
+  let bestScore = 0;
   for (const [lang, fit] of Object.entries(languageScores(text))) {
     if (allowed?.length && !allowed.includes(lang)) continue;
     const score = fit + (FAMILIAR.has(lang) ? FAMILIAR_BONUS : 0);

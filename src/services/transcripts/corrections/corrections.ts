@@ -1,15 +1,4 @@
-import { defineTable } from "@/services/database";
-
-/** A name as the recognizer writes it, and as the user does. */
-export interface Correction {
-  heard: string;
-  meant: string;
-}
-
-export const correctionsTable = defineTable<Correction>("corrections", {
-  heard: "plain",
-  meant: "plain",
-});
+import type { Correction } from "@/services/database";
 
 const SPACED_LETTER = "0-9A-Za-z\\u00c0-\\u1fff";
 const UNSPACED_LETTER = "\\u3041-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7a3";
@@ -29,9 +18,11 @@ export function correctedName(
   before: string,
   after: string,
 ): Correction | null {
-  const [a, b] = [tokensOf(before), tokensOf(after)];
+  const a = tokensOf(before);
+  const b = tokensOf(after);
   const most = Math.min(a.length, b.length);
-  let [head, tail] = [0, 0];
+  let head = 0;
+  let tail = 0;
   while (head < most && a[head] === b[head]) head++;
   while (tail < most - head && a.at(-1 - tail) === b.at(-1 - tail)) tail++;
   const changed = (tokens: string[]) =>
@@ -41,7 +32,8 @@ export function correctedName(
     if (IS_NAME_CHARACTER.test(a[head - 1] ?? "")) head--;
     else if (tail && IS_NAME_CHARACTER.test(a[a.length - tail])) tail--;
   }
-  const [heard, meant] = [changed(a), changed(b)];
+  const heard = changed(a);
+  const meant = changed(b);
   if (heard.length < 2 || !IS_NAME.test(heard) || !IS_NAME.test(meant))
     return null;
   if (IS_UNSPACED.test(meant))

@@ -18,7 +18,7 @@ it("holds a bounded number of voices, and still finds someone who comes late", a
     const cast = await openCast(diary, record.id);
     for (let turn = step * 10; turn < step * 10 + 10; turn++)
       cast.add(turnOf(step < 14 ? 0 : 1, turn), "en", null);
-    await diary.database.write(cast.assign("test"));
+    await diary.commit(cast.assign("test"));
   }
   const voices = await voicesOf(diary, record.id);
   expect(voices.length).toBeLessThan(60);

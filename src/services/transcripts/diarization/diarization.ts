@@ -1,26 +1,26 @@
-import type { Speaker } from "@/models";
 import type { Statement } from "@/native";
 import { toUnitLength } from "@/utils";
 import type { Core } from "@/services/pipeline";
 import { joinVoices, type Voice } from "@/services/ai/speech";
-import { speakersTable } from "@/services/database";
+import {
+  draftSpeaker,
+  segmentWrites,
+  speakersOf,
+  speakerWrites,
+  type HeardVoice,
+  type Speaker,
+} from "@/services/database";
 
 import { groupVoices } from "./grouping";
-import {
-  makeRoom,
-  nearestVoice,
-  saveVoice,
-  voicesOf,
-  type HeardVoice,
-} from "./heard-voices";
+import { makeRoom, nearestVoice, saveVoice, voicesOf } from "./heard-voices";
 
 const SURELY_SAME = 0.58;
 
 /** A record's voices and speakers, for one step: `add` its turns, then `assign`. */
 export async function openCast(core: Core, recordId: string) {
-  const { database, records, system } = core;
+  const { database, system } = core;
   const voices = await voicesOf(core, recordId);
-  const speakers = await records.speakers(recordId);
+  const speakers = await speakersOf(database, recordId);
   const confirmed = new Set(
     speakers.filter((speaker) => speaker.confirmed).map(({ id }) => id),
   );
@@ -76,15 +76,9 @@ export async function openCast(core: Core, recordId: string) {
     )?.speakerId;
     return (
       speakers.find((speaker) => speaker.id === id) ??
-      records.draftSpeaker({ recordId })
+      draftSpeaker(system, { recordId })
     );
   }
-
-  const moveLines = (voice: HeardVoice, to: string): Statement => ({
-    sql: `UPDATE segments SET speakerId = ?1 WHERE id IN (SELECT segmentId FROM heard_lines WHERE voiceId = ?2)
-            AND speakerId = ?3 AND NOT EXISTS (SELECT 1 FROM speakers WHERE id = ?3 AND confirmed)`,
-    params: [to, voice.id, voice.speakerId],
-  });
 
   /** Groups the voices anew, sets each one's `speakerId`, and returns the writes that store that. */
   function assign(voiceModel: string): Statement[] {
@@ -101,15 +95,19 @@ export async function openCast(core: Core, recordId: string) {
       const speaker = keptSpeaker(members, taken);
       taken.add(speaker.id);
       writes.push(
-        speakersTable.insert(
-          { ...speaker, voiceEmbedding: toUnitLength(whole.sum), voiceModel },
-          "ON CONFLICT (id) DO UPDATE SET voiceEmbedding = excluded.voiceEmbedding, voiceModel = excluded.voiceModel",
-        ),
+        speakerWrites.saveVoice({
+          ...speaker,
+          voiceEmbedding: toUnitLength(whole.sum),
+          voiceModel,
+        }),
       );
       for (const voice of members.filter(
         ({ speakerId }) => speakerId !== speaker.id,
       )) {
-        if (voice.speakerId) writes.push(moveLines(voice, speaker.id));
+        if (voice.speakerId)
+          writes.push(
+            segmentWrites.moveVoice(voice.id, voice.speakerId, speaker.id),
+          );
         voice.speakerId = speaker.id;
         changed.add(voice);
       }

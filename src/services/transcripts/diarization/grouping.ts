@@ -67,7 +67,8 @@ export function groupVoices(
       for (const a of left)
         for (const b of left) {
           if (b >= a) break;
-          const [pinA, pinB] = [groups[a].pin, groups[b].pin];
+          const pinA = groups[a].pin;
+          const pinB = groups[b].pin;
           const fit =
             pinA && pinB ? (pinA === pinB ? Infinity : 0) : score(a, b);
           if (fit > best.score) best = { a, b, score: fit };

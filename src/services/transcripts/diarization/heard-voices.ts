@@ -1,26 +1,7 @@
 import type { Statement } from "@/native";
 import type { Core } from "@/services/pipeline";
 import { joinVoices, likeness, type Voice } from "@/services/ai/speech";
-import { defineTable } from "@/services/database";
-
-/** Turns that surely share a voice. A speaker is a group of these, which may still change while more is heard. */
-export interface HeardVoice extends Voice {
-  id: string;
-  recordId: string;
-  speakerId: string | null;
-  /** The language that it last spoke at some length. */
-  lang: string | null;
-}
-
-const voicesTable = defineTable<HeardVoice>("heard_voices", {
-  id: "plain",
-  recordId: "plain",
-  speakerId: "plain",
-  sum: "vector",
-  weight: "plain",
-  seconds: "plain",
-  lang: "plain",
-});
+import { heardVoicesTable, type HeardVoice } from "@/services/database";
 
 /** This bound keeps each step's work the same, however long the record. */
 const MOST_VOICES = 48;
@@ -36,10 +17,12 @@ export const linkLine = (segmentId: string, { id }: HeardVoice): Statement => ({
 });
 
 export const voicesOf = ({ database }: Core, recordId: string) =>
-  voicesTable.select(database, "WHERE recordId = ? ORDER BY rowid", [recordId]);
+  heardVoicesTable.select(database, "WHERE recordId = ? ORDER BY rowid", [
+    recordId,
+  ]);
 
 export const saveVoice = (voice: HeardVoice) =>
-  voicesTable.insert(
+  heardVoicesTable.insert(
     voice,
     `ON CONFLICT (id) DO UPDATE SET speakerId = excluded.speakerId, sum = excluded.sum,
        weight = excluded.weight, seconds = excluded.seconds, lang = excluded.lang`,
@@ -79,7 +62,7 @@ export function makeRoom(voices: HeardVoice[]) {
         params: [kept.id, gone.id],
       });
     }
-    writes.push(voicesTable.remove(gone.id));
+    writes.push(heardVoicesTable.remove(gone.id));
   }
   return { changed, writes };
 }

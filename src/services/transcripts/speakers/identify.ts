@@ -1,12 +1,15 @@
-import type { DiaryRecord, Speaker } from "@/models";
-import type { Database, Statement } from "@/native";
+import type { Statement } from "@/native";
 import {
+  FIRST_HEARD,
   peopleTable,
   speakersTable,
+  speakerWrites,
   voiceprintsTable,
+  type DiaryRecord,
+  type Reader,
+  type Speaker,
 } from "@/services/database";
 
-import { FIRST_HEARD, writeDefaultLabels } from "./labels";
 import {
   assignVoices,
   likenesses,
@@ -32,7 +35,7 @@ function presumedOwner(
 
 /** The statements that give each of a record's voices its Person and label. What the user chose stays. */
 export async function identifySpeakers(
-  database: Database,
+  database: Reader,
   record: DiaryRecord,
 ): Promise<Statement[]> {
   const speakers = await speakersTable.select(
@@ -72,14 +75,14 @@ export async function identifySpeakers(
     const who = assigned.get(id);
     const person =
       who && who !== OWNER ? await peopleTable.get(database, who) : null;
-    const { sql, params } = speakersTable.update(id, {
-      isMe: who === OWNER,
-      personId: person?.id ?? null,
-      labelIsDefault: !person,
-      label: person?.name,
-    });
-    // The user may have named it since it was read.
-    updates.push({ sql: `${sql} AND NOT confirmed`, params });
+    updates.push(
+      speakerWrites.match(id, {
+        isMe: who === OWNER,
+        personId: person?.id ?? null,
+        labelIsDefault: !person,
+        label: person?.name,
+      }),
+    );
   }
-  return [...updates, writeDefaultLabels(record.id)];
+  return [...updates, speakerWrites.defaultLabels(record.id)];
 }

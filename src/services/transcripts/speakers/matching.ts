@@ -1,5 +1,5 @@
-import type { Speaker, Voiceprint } from "@/models";
 import { dot, poolVectors } from "@/utils";
+import type { Speaker, Voiceprint } from "@/services/database";
 
 /** The cosine similarity at which a voice is someone known. */
 export const MATCH_SIMILARITY = 0.75;

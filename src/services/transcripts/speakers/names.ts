@@ -1,7 +1,5 @@
-import { i18n } from "@/localization";
-import type { Person } from "@/models";
-import type { Database } from "@/native";
-import { peopleTable } from "@/services/database";
+import { DiaryError } from "@/localization";
+import { peopleTable, type Person, type Reader } from "@/services/database";
 
 const LONGEST_NAME = 100;
 
@@ -9,15 +7,15 @@ const folded = (name: string) => name.normalize("NFKC").toLowerCase();
 
 export function cleanName(typed: string): string {
   const name = typed.trim().replace(/\s+/g, " ");
-  if (!name) throw new Error(i18n.t("people.emptyName"));
+  if (!name) throw new DiaryError("people.emptyName");
   if (name.length > LONGEST_NAME)
-    throw new Error(i18n.t("people.longName", { limit: LONGEST_NAME }));
+    throw new DiaryError("people.longName", { limit: LONGEST_NAME });
   return name;
 }
 
 /** Case and character width do not make another person. */
 export const personNamed = async (
-  database: Database,
+  database: Reader,
   name: string,
 ): Promise<Person | undefined> =>
   (await peopleTable.select(database)).find(

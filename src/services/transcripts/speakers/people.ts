@@ -1,10 +1,7 @@
-import { i18n } from "@/localization";
-import type { Person } from "@/models";
-import type { Statement } from "@/native";
+import { DiaryError } from "@/localization";
 import type { Core } from "@/services/pipeline";
-import { peopleTable } from "@/services/database";
+import { peopleTable, speakerWrites, type Person } from "@/services/database";
 
-import { writeDefaultLabels } from "./labels";
 import { cleanName, personNamed } from "./names";
 
 export interface PersonSummary extends Person {
@@ -12,23 +9,12 @@ export interface PersonSummary extends Person {
   lastDayKey: string | null;
 }
 
-export function createPeople({ database, changes, scrubber }: Core) {
-  async function change(statements: Statement[], write = database.write) {
-    await write(statements);
-    changes.emit("people");
-    changes.emit("records");
-  }
-
+export function createPeople({ database, commit, erase }: Core) {
   async function requirePerson(id: string): Promise<Person> {
     const person = await peopleTable.get(database, id);
-    if (!person) throw new Error(i18n.t("people.noSuchPerson"));
+    if (!person) throw new DiaryError("people.noSuchPerson");
     return person;
   }
-
-  const relink = (from: string, { id, name }: Person): Statement => ({
-    sql: "UPDATE speakers SET personId = ?, label = ? WHERE personId = ?",
-    params: [id, name, from],
-  });
 
   return {
     /** Those heard most recently come first. */
@@ -36,7 +22,7 @@ export function createPeople({ database, changes, scrubber }: Core) {
       database.query<PersonSummary>(
         `SELECT people.id, name, count(DISTINCT records.id) AS recordCount, max(dayKey) AS lastDayKey FROM people
          LEFT JOIN speakers ON speakers.personId = people.id
-         LEFT JOIN records ON records.id = speakers.recordId AND NOT deleted
+         LEFT JOIN live_records records ON records.id = speakers.recordId
          GROUP BY people.id ORDER BY lastDayKey DESC, name`,
       ),
 
@@ -44,22 +30,20 @@ export function createPeople({ database, changes, scrubber }: Core) {
       const name = cleanName(typed);
       const namesake = await personNamed(database, name);
       if (namesake && namesake.id !== id)
-        throw new Error(i18n.t("people.nameTaken", { name: namesake.name }));
-      await change([
+        throw new DiaryError("people.nameTaken", { name: namesake.name });
+      await commit([
         peopleTable.update(id, { name }),
-        relink(id, { id, name }),
+        speakerWrites.movePerson(id, { id, name }),
       ]);
     },
 
     /** The second Person gets the first one's voices and records. */
     async merge(id: string, intoId: string) {
-      const [gone, kept] = [
-        await requirePerson(id),
-        await requirePerson(intoId),
-      ];
+      const gone = await requirePerson(id);
+      const kept = await requirePerson(intoId);
       if (gone.id === kept.id) return;
-      await change([
-        relink(gone.id, kept),
+      await commit([
+        speakerWrites.movePerson(gone.id, kept),
         {
           sql: "UPDATE voiceprints SET personId = ? WHERE personId = ?",
           params: [kept.id, gone.id],
@@ -70,16 +54,10 @@ export function createPeople({ database, changes, scrubber }: Core) {
 
     /** Forgets the name and the voice. Their lines stay, as "Other person". */
     remove: (id: string) =>
-      change(
-        [
-          {
-            sql: "UPDATE speakers SET labelIsDefault = 1, confirmed = 1, voiceEmbedding = NULL, voiceModel = NULL WHERE personId = ?",
-            params: [id],
-          },
-          peopleTable.remove(id),
-          writeDefaultLabels(),
-        ],
-        scrubber.erase,
-      ),
+      erase([
+        speakerWrites.forgetPerson(id),
+        peopleTable.remove(id),
+        speakerWrites.defaultLabels(),
+      ]),
   };
 }

@@ -22,7 +22,7 @@ async function talk(diary, day, filter?) {
     readAudio(wavFile(samples), filter),
   );
   await diary.queue.idle();
-  const segments = await diary.records.segments(id);
+  const segments = await diary.segments.of(id);
   return Promise.all(
     parts.map(({ startMs, endMs }) =>
       diary.speakers.get(

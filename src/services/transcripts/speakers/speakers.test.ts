@@ -1,6 +1,7 @@
 import { openTestDiary } from "@/test-utils/test-diary";
 import { toUnitLength } from "@/utils";
 import {
+  draftSpeaker,
   recordsTable,
   segmentsTable,
   speakersTable,
@@ -30,14 +31,14 @@ async function heard(
 ) {
   const record = diary.records.draft({ type, status: "ready" });
   const speakers = voices.map((voiceEmbedding) =>
-    diary.records.draftSpeaker({
+    draftSpeaker(diary.system, {
       recordId: record.id,
       voiceEmbedding,
       voiceModel,
     }),
   );
   const lines = speakers.map(({ id }, index) =>
-    diary.records.draftSegment({
+    diary.segments.draft({
       recordId: record.id,
       speakerId: id,
       text: "Hello",
@@ -45,7 +46,7 @@ async function heard(
       endMs: index * 1000 + 900,
     }),
   );
-  await diary.database.write([
+  await diary.commit([
     recordsTable.insert(record),
     // Backwards, so that the order of rows cannot pass for the order of speaking.
     ...speakers.toReversed().map((speaker) => speakersTable.insert(speaker)),
@@ -54,7 +55,7 @@ async function heard(
   await diary.speakers.identify(record.id);
   const labels = async () =>
     Promise.all(
-      (await diary.records.segments(record.id)).map(
+      (await diary.segments.of(record.id)).map(
         async ({ speakerId }) => (await diary.speakers.get(speakerId)).label,
       ),
     );
@@ -134,7 +135,7 @@ test("a line moves to another speaker or a new one, and two speakers merge", asy
   const record = await heard(diary, [ANNA, BEN, CARA]);
   await diary.speakers.moveLine(record.lines[1].id, record.ids[0]);
   expect(await record.labels()).toEqual(["Me", "Me", "Other person"]);
-  expect(await diary.records.speakers(record.id)).toHaveLength(2);
+  expect(await diary.speakers.of(record.id)).toHaveLength(2);
   await diary.speakers.moveLine(record.lines[1].id, null);
   expect(await record.labels()).toEqual([
     "Me",
@@ -148,10 +149,8 @@ test("a line moves to another speaker or a new one, and two speakers merge", asy
 test("People merge and rename everywhere, and deleting one forgets the voice", async () => {
   const diary = await open();
   const record = await heard(diary, [ANNA, BEN, CARA]);
-  const [ben, benny] = [
-    await diary.speakers.name(record.ids[1], "Ben"),
-    await diary.speakers.name(record.ids[2], "Benny"),
-  ];
+  const ben = await diary.speakers.name(record.ids[1], "Ben");
+  const benny = await diary.speakers.name(record.ids[2], "Benny");
   await expect(diary.people.rename(benny.id, "ben")).rejects.toThrow(
     "already in People",
   );
@@ -175,10 +174,8 @@ test("People merge and rename everywhere, and deleting one forgets the voice", a
 
 test("acceptance check 9: default titles and labels follow the interface language, and the user's own stay", async () => {
   const diary = await open();
-  const [plain, custom] = [
-    await heard(diary, [ANNA, BEN, CARA]),
-    await heard(diary, [ANNA, BEN]),
-  ];
+  const plain = await heard(diary, [ANNA, BEN, CARA]);
+  const custom = await heard(diary, [ANNA, BEN]);
   await diary.records.rename(custom.id, "Voice note");
   await diary.speakers.name(custom.ids[1], "Other person");
   await diary.settings.update({ uiLang: "ja" });

@@ -1,18 +1,22 @@
 import { Mutex } from "async-mutex";
 
-import { i18n } from "@/localization";
-import type { Person, Speaker } from "@/models";
+import { DiaryError } from "@/localization";
 import type { Statement } from "@/native";
 import { poolVectors } from "@/utils";
 import {
+  draftSpeaker,
   peopleTable,
   segmentsTable,
+  segmentWrites,
+  speakersOf,
   speakersTable,
+  speakerWrites,
   voiceprintsTable,
+  type Person,
+  type Speaker,
 } from "@/services/database";
 
 import { identifySpeakers } from "./identify";
-import { writeDefaultLabels } from "./labels";
 import { cleanName, personNamed } from "./names";
 import { voiceprintsOf, type VoiceprintDeps } from "./voiceprints";
 
@@ -20,32 +24,24 @@ export type Speakers = ReturnType<typeof createSpeakers>;
 
 /** Who a record's voices are, and the user's corrections to that. */
 export function createSpeakers(deps: VoiceprintDeps) {
-  const { database, records, changes, settings, system } = deps;
+  const { database, commit, records, system } = deps;
   // Naming reads, embeds and then writes; two at once could make the same Person twice.
   const turn = new Mutex();
-
-  async function relabelAll() {
-    await database.write([writeDefaultLabels()]);
-    changes.emit("records");
-  }
-  settings.follow("uiLang", relabelAll);
 
   async function identify(recordId: string) {
     const record = await records.get(recordId);
     if (!record) return;
-    await database.write(await identifySpeakers(database, record));
-    changes.emit("record", recordId);
+    await commit(await identifySpeakers(database, record), recordId);
   }
 
   async function correct(recordId: string, statements: Statement[]) {
-    await database.write(statements);
+    await commit(statements, recordId);
     await identify(recordId);
-    changes.emit("people");
   }
 
   async function requireSpeaker(id: string): Promise<Speaker> {
     const speaker = await speakersTable.get(database, id);
-    if (!speaker) throw new Error(i18n.t("people.noSuchSpeaker"));
+    if (!speaker) throw new DiaryError("people.noSuchSpeaker");
     return speaker;
   }
 
@@ -69,15 +65,13 @@ export function createSpeakers(deps: VoiceprintDeps) {
         )
       : null;
     return [
-      {
-        sql: "UPDATE segments SET speakerId = ? WHERE speakerId = ?",
-        params: [kept.id, gone.id],
-      },
-      speakersTable.update(kept.id, {
+      segmentWrites.moveSpeaker(gone.id, kept.id),
+      speakerWrites.saveVoice({
+        ...kept,
         voiceEmbedding,
         voiceModel: voices[0]?.voiceModel ?? null,
       }),
-      speakersTable.remove(gone.id),
+      speakerWrites.remove(gone.id),
     ];
   }
 
@@ -95,7 +89,7 @@ export function createSpeakers(deps: VoiceprintDeps) {
     });
     const formerMe = person
       ? []
-      : (await records.speakers(speaker.recordId)).filter(
+      : (await speakersOf(database, speaker.recordId)).filter(
           ({ id, isMe, confirmed }) => isMe && confirmed && id !== speaker.id,
         );
     // A chat's sender keeps the name that the chat gave.
@@ -104,10 +98,10 @@ export function createSpeakers(deps: VoiceprintDeps) {
       ...before,
       ...formerMe.flatMap(({ id }) => [
         forget(id),
-        speakersTable.update(id, { isMe: false, confirmed: false }),
+        speakerWrites.choose(id, { isMe: false, confirmed: false }),
       ]),
       forget(speaker.id),
-      speakersTable.update(speaker.id, {
+      speakerWrites.choose(speaker.id, {
         personId,
         isMe: !person,
         confirmed: true,
@@ -121,16 +115,15 @@ export function createSpeakers(deps: VoiceprintDeps) {
   return {
     /** Matches a record's voices to the owner and to People, and writes every default label. Call it after writing speakers. */
     identify,
-    relabelAll,
+
+    of: (recordId: string) => speakersOf(database, recordId),
     get: (id: string) => speakersTable.get(database, id),
 
     /** Links the speaker to the Person of that name, new or existing, who is recognized from then on. */
     name: (speakerId: string, typed: string): Promise<Person> =>
       turn.runExclusive(async () => {
-        const [name, speaker] = [
-          cleanName(typed),
-          await requireSpeaker(speakerId),
-        ];
+        const name = cleanName(typed);
+        const speaker = await requireSpeaker(speakerId);
         const known = await personNamed(database, name);
         const person = known ?? { id: system.newId(), name };
         await confirm(
@@ -149,33 +142,28 @@ export function createSpeakers(deps: VoiceprintDeps) {
     /** Gives a line to another of the record's speakers, or with null to a new one. */
     async moveLine(segmentId: string, toSpeakerId: string | null) {
       const line = await segmentsTable.get(database, segmentId);
-      if (!line) throw new Error(i18n.t("diary.noSuchRecord"));
+      if (!line) throw new DiaryError("diary.noSuchRecord");
       const target = toSpeakerId
         ? await requireSpeaker(toSpeakerId)
-        : records.draftSpeaker({ recordId: line.recordId, confirmed: true });
+        : draftSpeaker(system, { recordId: line.recordId, confirmed: true });
       if (target.recordId !== line.recordId)
-        throw new Error(i18n.t("people.noSuchSpeaker"));
+        throw new DiaryError("people.noSuchSpeaker");
       await correct(line.recordId, [
-        ...(toSpeakerId ? [] : [speakersTable.insert(target)]),
-        segmentsTable.update(line.id, { speakerId: target.id }),
-        {
-          sql: "DELETE FROM speakers WHERE id = ?1 AND NOT EXISTS (SELECT 1 FROM segments WHERE speakerId = ?1)",
-          params: [line.speakerId],
-        },
+        ...(toSpeakerId ? [] : [speakerWrites.add(target)]),
+        segmentWrites.setSpeaker(line.id, target.id),
+        speakerWrites.removeIfSilent(line.speakerId),
       ]);
     },
 
     /** Makes two of a record's voices one, which keeps the second's name. */
     async merge(speakerId: string, intoSpeakerId: string) {
-      const [gone, kept] = [
-        await requireSpeaker(speakerId),
-        await requireSpeaker(intoSpeakerId),
-      ];
+      const gone = await requireSpeaker(speakerId);
+      const kept = await requireSpeaker(intoSpeakerId);
       if (gone.id === kept.id || gone.recordId !== kept.recordId)
-        throw new Error(i18n.t("people.noSuchSpeaker"));
+        throw new DiaryError("people.noSuchSpeaker");
       await correct(kept.recordId, [
         ...(await absorb(kept, gone)),
-        speakersTable.update(kept.id, { confirmed: true }),
+        speakerWrites.choose(kept.id, { confirmed: true }),
       ]);
     },
   };

@@ -53,7 +53,8 @@ const LANDLINE_FLOOR_HZ = 300;
 /** Landlines, and most calls between carriers, also lose the bass. This is a second-order Butterworth high-pass. */
 export function withoutBass(samples: Int16Array): Int16Array {
   const angle = (2 * Math.PI * LANDLINE_FLOOR_HZ) / SAMPLE_RATE;
-  const [cosine, damping] = [Math.cos(angle), Math.sin(angle) / Math.SQRT2];
+  const cosine = Math.cos(angle);
+  const damping = Math.sin(angle) / Math.SQRT2;
   const [gain, back1, back2] = [(1 + cosine) / 2, 2 * cosine, damping - 1].map(
     (value) => value / (1 + damping),
   );

@@ -1,9 +1,12 @@
-import type { Speaker, Voiceprint } from "@/models";
 import { msToSamples } from "@/utils";
 import type { RecordAudio } from "@/services/recording/audio";
 import type { Core } from "@/services/pipeline";
 import type { LocalAI } from "@/services/ai/local-ai";
-import { segmentsTable } from "@/services/database";
+import {
+  segmentsTable,
+  type Speaker,
+  type Voiceprint,
+} from "@/services/database";
 
 import { throughTelephone, withoutBass } from "./telephone-band";
 

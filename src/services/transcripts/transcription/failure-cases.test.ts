@@ -41,7 +41,7 @@ async function open(models, options?) {
 /** Stores a record a part at a time, since an hour and a half is too much to hold. */
 async function transcribedParts(diary, parts) {
   const record = diary.records.draft({ type: "voice", status: "queued" });
-  await diary.database.write([recordsTable.insert(record)]);
+  await diary.commit([recordsTable.insert(record)]);
   for (const part of parts) await diary.audio.append(record.id, part);
   await diary.queue.add(record.id, ["transcribe"]);
   const transcript = await transcriptOf(diary, record.id);

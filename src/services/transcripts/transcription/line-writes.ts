@@ -1,9 +1,13 @@
-import type { Segment } from "@/models";
 import type { Statement } from "@/native";
 import type { Core } from "@/services/pipeline";
-import { segmentsTable, speakersTable } from "@/services/database";
+import {
+  draftSpeaker,
+  segmentsTable,
+  segmentWrites,
+  speakerWrites,
+  type Segment,
+} from "@/services/database";
 
-import { writeDefaultLabels } from "../speakers/labels";
 import { openCast } from "../diarization/diarization";
 import { linkLine } from "../diarization/heard-voices";
 
@@ -12,12 +16,6 @@ import type { Line, SpokenTurn } from "./spoken-turns";
 type Times = Pick<Line, "startMs" | "endMs">;
 
 const LONGEST_LINE_MS = 60_000;
-
-const UNTRANSLATED = {
-  translatedText: null,
-  translatedLang: null,
-  translationState: null,
-};
 
 const overlap = (a: Times, b: Times) =>
   Math.min(a.endMs, b.endMs) - Math.max(a.startMs, b.startMs);
@@ -28,11 +26,6 @@ const mostOverlapping = (lines: Segment[], times: Times) =>
     .sort((a, b) => overlap(b, times) - overlap(a, times))[0] as
     Segment | undefined;
 
-const removeSilentSpeakers = (recordId: string): Statement => ({
-  sql: "DELETE FROM speakers WHERE recordId = ? AND NOT confirmed AND NOT EXISTS (SELECT 1 FROM segments WHERE speakerId = speakers.id)",
-  params: [recordId],
-});
-
 /**
  * The writes that store a block's lines with their speakers. Lines that the block had before are replaced in
  * place where they can be, so that notes and quotes keep pointing at them. Those that the user edited stay.
@@ -42,7 +35,7 @@ export async function lineWrites(
   recordId: string,
   block: Times & { turns: SpokenTurn[]; voiceModel: string | null },
 ): Promise<Statement[]> {
-  const { database, records } = core;
+  const { database, segments, system } = core;
   const nearby = await segmentsTable.select(
     database,
     "WHERE recordId = ? AND startMs >= ? AND startMs < ?",
@@ -63,10 +56,10 @@ export async function lineWrites(
     return voice && cast.add(voice, lang, former?.speakerId ?? null);
   });
   // Without a voices model, everything is one speaker's.
-  const only = cast.speakers[0] ?? records.draftSpeaker({ recordId });
+  const only = cast.speakers[0] ?? draftSpeaker(system, { recordId });
   const writes = block.voiceModel
     ? cast.assign(block.voiceModel)
-    : [speakersTable.insert(only, "ON CONFLICT DO NOTHING")];
+    : [speakerWrites.add(only)];
 
   block.turns.forEach(({ lines }, index) => {
     const voice = voices[index];
@@ -80,26 +73,19 @@ export async function lineWrites(
       const keepsSpeaker = former && (!voice || cast.confirmed.has(former));
       const speakerId = keepsSpeaker ? former : (voice?.speakerId ?? only.id);
       const old = mostOverlapping([...unclaimed], line);
-      const segment =
-        old ?? records.draftSegment({ recordId, ...line, speakerId });
+      const segment = old ?? segments.draft({ recordId, ...line, speakerId });
       if (old) {
         unclaimed.delete(old);
-        const isSame = old.text === line.text && old.lang === line.lang;
-        const { sql, params } = segmentsTable.update(old.id, {
-          ...line,
-          speakerId,
-          ...(isSame ? {} : UNTRANSLATED),
-        });
-        writes.push({ sql: `${sql} AND NOT edited`, params });
-      } else writes.push(segmentsTable.insert(segment));
+        writes.push(segmentWrites.hearAgain(old, { ...line, speakerId }));
+      } else writes.push(segmentWrites.add(segment));
       if (voice) writes.push(linkLine(segment.id, voice));
     }
   });
 
   return [
     ...writes,
-    ...[...unclaimed].map(({ id }) => segmentsTable.remove(id)),
-    removeSilentSpeakers(recordId),
-    writeDefaultLabels(recordId),
+    ...[...unclaimed].map(({ id }) => segmentWrites.remove(id)),
+    speakerWrites.removeSilent(recordId),
+    speakerWrites.defaultLabels(recordId),
   ];
 }

@@ -1,5 +1,4 @@
 import { UNKNOWN_LANGUAGE } from "@/constants";
-import type { DiaryRecord, Segment } from "@/models";
 import { samplesToMs } from "@/utils";
 import type { Core } from "@/services/pipeline";
 import type { LocalAI } from "@/services/ai/local-ai";
@@ -12,9 +11,14 @@ import {
   type Heard,
   type Voice,
 } from "@/services/ai/speech";
+import {
+  correctionsTable,
+  type DiaryRecord,
+  type Segment,
+} from "@/services/database";
 
 import { nearestVoice, voicesOf } from "../diarization/heard-voices";
-import { applyCorrections, correctionsTable } from "../corrections/corrections";
+import { applyCorrections } from "../corrections/corrections";
 
 export type Line = Pick<Segment, "startMs" | "endMs" | "text" | "lang">;
 

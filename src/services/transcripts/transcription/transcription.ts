@@ -1,9 +1,6 @@
-import { UNKNOWN_LANGUAGE } from "@/constants";
-import type { DiaryRecord } from "@/models";
-import type { Statement } from "@/native";
 import { msToSamples, samplesToMs } from "@/utils";
 import type { RecordAudio } from "@/services/recording/audio";
-import type { JobStep, StepOutcome } from "@/services/pipeline";
+import type { Core, JobStep, StepOutcome } from "@/services/pipeline";
 import type { LocalAI } from "@/services/ai/local-ai";
 import {
   BLOCK_SAMPLES,
@@ -11,6 +8,7 @@ import {
   LEAD_IN_SAMPLES,
   type SpeechDeps,
 } from "@/services/ai/speech";
+import { recordWrites, type DiaryRecord } from "@/services/database";
 
 import type { Speakers } from "../speakers";
 import { forgetVoices } from "../diarization/heard-voices";
@@ -18,12 +16,12 @@ import { forgetVoices } from "../diarization/heard-voices";
 import { lineWrites } from "./line-writes";
 import { recognizeTurns } from "./spoken-turns";
 
-export type TranscriptionDeps = SpeechDeps & {
-  audio: RecordAudio;
-  ai: LocalAI;
-  speakers: Speakers;
-  options: { ai?: Partial<LocalAI> };
-};
+export type TranscriptionDeps = Core &
+  SpeechDeps & {
+    audio: RecordAudio;
+    ai: LocalAI;
+    speakers: Speakers;
+  };
 
 interface Cursor {
   /** Everything before this sample is transcribed. */
@@ -48,16 +46,6 @@ const START: Cursor = {
 
 /** While recording, less new audio than this is not worth another listen. */
 const LEAST_NEW_SAMPLES = msToSamples(2000);
-
-export const setSourceLang = (recordId: string): Statement => ({
-  sql: `UPDATE records SET sourceLang = (
-          SELECT lang FROM segments WHERE recordId = ?1 AND lang != ?2
-          GROUP BY lang ORDER BY sum(endMs - startMs) DESC, sum(length(text)) DESC LIMIT 1) WHERE id = ?1`,
-  params: [recordId, UNKNOWN_LANGUAGE],
-});
-
-export const canTranscribe = async ({ options, models }: TranscriptionDeps) =>
-  Boolean(options.ai?.transcribe ?? (await models.installed("speech")));
 
 /** The `transcribe` job. Each step takes up to 30 s of audio, as far as its last pause. */
 export function transcriptionStep(deps: TranscriptionDeps): JobStep<Cursor> {
@@ -118,15 +106,18 @@ export function transcriptionStep(deps: TranscriptionDeps): JobStep<Cursor> {
   }
 
   return async ({ record, cursor: saved }) => {
-    if (!saved) await deps.database.write([forgetVoices(record.id)]);
+    if (!saved) await deps.commit([forgetVoices(record.id)]);
     if (saved?.unidentified) await speakers.identify(record.id);
     const cursor = { ...(saved ?? START), unidentified: false };
     if (cursor.ended)
       return {
         state: "done",
-        writes: [forgetVoices(record.id), setSourceLang(record.id)],
+        writes: [
+          forgetVoices(record.id),
+          recordWrites.takeLanguageOfLines(record.id),
+        ],
       };
-    if (!(await canTranscribe(deps)))
+    if (!(await deps.ai.can("transcribe")))
       return { state: "waiting", waitingFor: "model", cursor };
 
     const length = await audio.length(record.id);

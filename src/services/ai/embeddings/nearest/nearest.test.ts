@@ -12,7 +12,7 @@ test("the sign bits find the few near lines among many, on every page", async ()
   const near = [1, 300, 8192, 8193, 9000];
   const diary = await openTestDiary();
   const { segments } = await storeRecord(diary, Array(9000).fill("A line"));
-  await diary.database.write(
+  await diary.commit(
     segments.map((_, at) => {
       const share = near.includes(at + 1) ? 0.6 : 0;
       const vector = noise().map((value, i) => value + share * target[i]);
@@ -22,7 +22,7 @@ test("the sign bits find the few near lines among many, on every page", async ()
       };
     }),
   );
-  const found = await diary.embeddings.nearest(target, 200);
+  const found = await diary.ai.embeddings.nearest(target, 200);
   expect(found).toHaveLength(200);
   expect(found.slice(0, 20)).toEqual(expect.arrayContaining(near));
 });

@@ -1,5 +1,5 @@
-import type { Database } from "@/native";
 import { yieldThread } from "@/utils";
+import type { Reader } from "@/services/database";
 
 import { SEQ_BYTES } from "../packing";
 
@@ -31,7 +31,7 @@ function distanceTable(target: Float32Array): Uint16Array {
  * and a line is given up as soon as it trails far behind the worst one kept.
  */
 export async function nearestLines(
-  database: Database,
+  database: Reader,
   target: Float32Array,
   count: number,
 ): Promise<number[]> {

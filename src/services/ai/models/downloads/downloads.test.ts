@@ -175,7 +175,8 @@ test("a process killed at any step of download, check, rename or preparation end
   const [{ prepared }] = MADE_UP_CATALOGUE.slice(-1);
   const diedIn = new Set();
   for (let nth = 1; ; nth++) {
-    const [home, models] = [temporaryFolder(), temporaryFolder()];
+    const home = temporaryFolder();
+    const models = temporaryFolder();
     const child = spawn(
       process.execPath,
       ["--no-warnings", script, home, models, origin, "prepared", String(nth)],

@@ -2,8 +2,7 @@ import { Mutex } from "async-mutex";
 
 import { i18n } from "@/localization";
 import type { ModelJob } from "@/models";
-import { messageOf } from "@/utils";
-import type { Core } from "@/services/pipeline";
+import { logged, messageOf } from "@/utils";
 import { NetworkError, type Network } from "@/services/network";
 
 import { loadedFiles, type CatalogueModel } from "../catalogue/catalogue-model";
@@ -11,6 +10,7 @@ import type { OfferedFiles } from "../own-files/offered-files";
 import type { Shelf } from "../installed";
 import { install, type InstallStage } from "../transfer/install";
 import { DownloadError } from "../transfer/problems";
+import type { ModelDeps } from "../../memory/model-memory";
 
 const WIFI_CHECK_MS = 2000;
 const REPORT_GAP_MS = 200;
@@ -28,7 +28,8 @@ export interface Failure {
   replacedBy?: string;
 }
 
-interface Deps extends Core {
+interface Deps extends ModelDeps {
+  onInstalled(): void;
   network: Network;
   shelf: Shelf;
   modelOf(id: string): CatalogueModel | undefined;
@@ -52,14 +53,16 @@ export function createDownloads({
   files,
   settings,
   system,
-  changes,
+  onInstalled,
+
   lifecycle,
   network,
   shelf,
   modelOf,
   onProgress,
 }: Deps) {
-  const [working, editing] = [new Mutex(), new Mutex()];
+  const working = new Mutex();
+  const editing = new Mutex();
   const failures = new Map<string, Failure>();
   let current: {
     id: string;
@@ -129,7 +132,7 @@ export function createDownloads({
       if (await shelf.has(model.id)) return;
       await installPatiently(model, signal, offered);
       await shelf.add(model, loadedFiles(model));
-      changes.emit("models");
+      onInstalled();
     } catch (error) {
       if (signal.aborted) return;
       const isKnown =
@@ -152,7 +155,8 @@ export function createDownloads({
     working.runExclusive(async () => {
       while (!closed && wanted().length) {
         const [id] = wanted();
-        const [model, abort] = [modelOf(id), new AbortController()];
+        const model = modelOf(id);
+        const abort = new AbortController();
         const ended = Promise.resolve().then(
           () => model && obtain(model, abort.signal, offered),
         );
@@ -172,7 +176,7 @@ export function createDownloads({
       }
     });
 
-  lifecycle.onStart(() => void work().catch(() => {}));
+  lifecycle.onStart(() => void work().catch(logged("downloads work")));
   lifecycle.onClose(
     system.listen((event) => {
       if (event === "background") leftForeground = true;

@@ -1,4 +1,5 @@
 import type { Files } from "@/native";
+import { logged } from "@/utils";
 
 import type { Pin } from "../catalogue/catalogue-model";
 
@@ -16,7 +17,9 @@ export async function openOfferedFiles(folder: Files, files: Files) {
       if (!isFolder) sizes.set(prefix + name, bytes);
       // A folder that cannot be read offers nothing.
       else if (level < MOST_LEVELS)
-        await walk(`${prefix}${name}/`, level + 1).catch(() => {});
+        await walk(`${prefix}${name}/`, level + 1).catch(
+          logged("offered-files walk"),
+        );
     }
   }
   await walk("./", 1);

@@ -1,4 +1,4 @@
-import { i18n } from "@/localization";
+import { DiaryError } from "@/localization";
 import type { Files } from "@/native";
 
 import type {
@@ -38,7 +38,7 @@ async function checkFormat(offered: OfferedFiles, { name }: Pin) {
   const signature = SIGNATURES[name.split(".").pop()!] ?? "";
   const start = await offered.start(name, signature.length);
   if (String.fromCharCode(...start) !== signature)
-    throw new Error(i18n.t("models.own.notAModel", { name }));
+    throw new DiaryError("models.own.notAModel", { name });
 }
 
 /** Throws if a file is not a model, or if only some of a model's files are there. */
@@ -61,7 +61,7 @@ export async function findOwnModels(
     }
     if (pins.every(({ sha256 }) => pinned.has(sha256))) continue;
     if (missing.length)
-      throw new Error(i18n.t("models.own.incomplete", { name: missing[0] }));
+      throw new DiaryError("models.own.incomplete", { name: missing[0] });
     for (const pin of pins) await checkFormat(offered, pin);
     // Stored voices and vectors name their model, so other content must mean another id.
     const fingerprint = pins.map(({ sha256 }) => sha256.slice(0, 6)).join("");

@@ -25,7 +25,8 @@ function roundRows(
     start += width, row++
   ) {
     const end = start + width;
-    let [high, low] = [1e-9, 0];
+    let high = 1e-9;
+    let low = 0;
     for (let i = start; i < end; i++) {
       const weight = weights[i];
       if (weight > high) high = weight;

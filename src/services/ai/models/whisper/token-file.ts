@@ -27,7 +27,8 @@ export async function tokenFile(
   vocabulary: Record<string, number>,
   textTokens: number,
 ): Promise<Piece[]> {
-  const [hex, encoder] = [hexByCharacter(), new TextEncoder()];
+  const hex = hexByCharacter();
+  const encoder = new TextEncoder();
   const tokens: string[] = [];
   for (const token in vocabulary) tokens[vocabulary[token]] = token;
 

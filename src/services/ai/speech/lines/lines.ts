@@ -30,7 +30,8 @@ function timeAfter(runs: Span[], spoken: number): number {
 /** The sentence border and the pause that fit each other best. */
 function surestBorder(sentences: string[], runs: Span[]) {
   const sizes = sentences.map((sentence) => syllablesIn(sentence) + 1);
-  const [speech, size] = [totalLength(runs), sizes.reduce((a, b) => a + b)];
+  const speech = totalLength(runs);
+  const size = sizes.reduce((a, b) => a + b);
   const pauses = pausesBetween(runs);
   let best: { sentence: number; pause: Span; cost: number } | null = null;
   let said = 0;

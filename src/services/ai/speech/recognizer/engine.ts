@@ -2,9 +2,9 @@ import { SAMPLE_RATE } from "@/constants";
 import type { InstalledModel } from "@/models";
 import type { Prompting, Recognition } from "@/native";
 import { UNPROMPTED } from "@/native/speech-engine/types";
-import type { Core } from "@/services/pipeline";
 
 import { gainFor, toFloats } from "../signal";
+import type { ModelDeps } from "../../memory/model-memory";
 
 import { spokenWords } from "./guards";
 
@@ -23,7 +23,7 @@ const fromHex = (hex: string) =>
 
 /** One pass of the engine over one window. */
 export async function recognizeOnce(
-  { device: { speechEngine }, memory, system }: Core,
+  { device: { speechEngine }, memory, system }: ModelDeps,
   model: InstalledModel,
   samples: Int16Array,
   prompting: Prompting,

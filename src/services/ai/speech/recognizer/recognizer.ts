@@ -4,7 +4,7 @@ import {
   UNKNOWN_LANGUAGE,
 } from "@/constants";
 import { SPEECH_LANGUAGES } from "@/constants/speech-languages";
-import { i18n } from "@/localization";
+import { DiaryError } from "@/localization";
 import type { InstalledModel } from "@/models";
 import type { Prompting, Recognition } from "@/native";
 import { baseLanguage, msToSamples } from "@/utils";
@@ -139,8 +139,8 @@ export async function recognize(
 ): Promise<{ text: string; lang: string }> {
   const model = await speechModelFor(deps, options);
   if (!model)
-    throw new Error(
-      i18n.t(options.toEnglish ? "speech.needsWhisper" : "speech.needsModel"),
+    throw new DiaryError(
+      options.toEnglish ? "speech.needsWhisper" : "speech.needsModel",
     );
   if (samples.length < SHORTEST) return { text: "", lang: UNKNOWN_LANGUAGE };
 

@@ -170,7 +170,8 @@ describe.each(Object.entries(PROVIDERS))("%s", (provider, api) => {
 });
 
 test("nothing is sent without the switch, a key and this session's confirmation", async () => {
-  let [listeners, now] = [[], 0];
+  let listeners = [];
+  let now = 0;
   const { diary, cloud, complete, requests } = await open(
     "openai",
     ({ system }) => ({

@@ -1,6 +1,6 @@
-import { i18n } from "@/localization";
+import { DiaryError } from "@/localization";
 import type { CloudProvider } from "@/models";
-import type { Core } from "@/services/pipeline";
+import type { CloudModel, CloudState, Core } from "@/services/pipeline";
 import type { Network } from "@/services/network";
 
 import { CLOUD_PROVIDERS, type ProviderReply } from "./providers";
@@ -9,13 +9,6 @@ const TIME_LIMIT_MS = 45_000;
 /** A phone keeps an app for days, so this long in the background also ends a session. */
 const SESSION_BREAK_MS = 30 * 60_000;
 const LONGEST_MESSAGE = 400;
-
-export interface CloudModel {
-  /** `prompt` is the instructions, and `context` all that is sent of the diary. Rejects with a message for the user. */
-  complete(prompt: string, context: string): Promise<string>;
-}
-
-export type CloudState = "off" | "needsKey" | "needsConfirmation" | "ready";
 
 const secretName = (provider: CloudProvider) => `cloud-key.${provider}`;
 
@@ -71,7 +64,7 @@ export function createCloud({
 
   const complete: CloudModel["complete"] = async (prompt, context) => {
     if ((await state()) !== "ready")
-      throw new Error(i18n.t("online.cloud.notReady"));
+      throw new DiaryError("online.cloud.notReady");
     const provider = confirmed!;
     const { title, defaultModel, request } = CLOUD_PROVIDERS[provider];
     const key = (await secrets.get(secretName(provider)))!;
@@ -91,14 +84,16 @@ export function createCloud({
     const { answer, complaint } = readReply(provider, text);
     if (status === 200 && answer) return answer;
     if (!complaint)
-      throw new Error(
-        i18n.t("online.cloud.noAnswer", { provider: title, status }),
-      );
+      throw new DiaryError("online.cloud.noAnswer", {
+        provider: title,
+        status,
+      });
     // The message is stored with the chat, and a provider may quote the key in it.
     const message = complaint.split(key).join("…").slice(0, LONGEST_MESSAGE);
-    throw new Error(
-      i18n.t("online.cloud.complaint", { provider: title, message }),
-    );
+    throw new DiaryError("online.cloud.complaint", {
+      provider: title,
+      message,
+    });
   };
 
   return {
@@ -114,7 +109,7 @@ export function createCloud({
       const key = pasted.trim();
       // It goes into a header.
       if (!/^[\x21-\x7e]{8,1000}$/.test(key))
-        throw new Error(i18n.t("online.cloud.badKey"));
+        throw new DiaryError("online.cloud.badKey");
       await secrets.set(secretName(provider), key);
       changes.emit("settings");
     },

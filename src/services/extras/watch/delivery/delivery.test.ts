@@ -88,7 +88,8 @@ test("transfers dropped, cut, repeated or reordered, and the app killed at any s
   const property = fc.asyncProperty(
     fc.array(event, { minLength: 4, maxLength: 16 }),
     async (events) => {
-      const [watch, home] = [createScriptedWatch(), temporaryFolder()];
+      const watch = createScriptedWatch();
+      const home = temporaryFolder();
       const takes = [watch.record(sound(1)), watch.record(sound(2))];
       const files = takes.flatMap((take) => take.files);
 

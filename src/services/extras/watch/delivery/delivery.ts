@@ -1,8 +1,8 @@
 import { Mutex } from "async-mutex";
 import { strFromU8 } from "fflate";
 
-import { queueJobs, recordFolder, type Core } from "@/services/pipeline";
-import { markersTable, recordsTable } from "@/services/database";
+import { queueJobs, type Core } from "@/services/pipeline";
+import { markersTable, recordFolder, recordWrites } from "@/services/database";
 
 import {
   Manifest,
@@ -30,13 +30,11 @@ function isKnownZone(timeZone: string) {
  * may die at any point: the watch sends again until it has a receipt, which is given only for a stored copy.
  */
 export function createDelivery({
-  database,
+  commit,
   device,
   files,
   records,
   system,
-  changes,
-  queue,
 }: Core) {
   const turn = new Mutex();
 
@@ -68,13 +66,10 @@ export function createDelivery({
         }),
       );
     await files.move(audio, record.sourcePath!);
-    await database.write([
-      recordsTable.insert(record),
-      ...markers,
-      ...queueJobs(recordId, ["read"]),
-    ]);
-    changes.emit("record", recordId);
-    queue.poke();
+    await commit(
+      [recordWrites.add(record), ...markers, ...queueJobs(recordId, ["read"])],
+      recordId,
+    );
     return true;
   }
 
@@ -93,11 +88,7 @@ export function createDelivery({
     if ((await files.size(receipt)) === null) {
       const manifest = await readManifest(recordId);
       if (!manifest) return;
-      if (
-        !(await recordsTable.get(database, recordId)) &&
-        !(await store(manifest))
-      )
-        return;
+      if (!(await records.get(recordId)) && !(await store(manifest))) return;
       await files.write(receipt, new Uint8Array());
     }
     await device.watchLink.post(pack(Receipt, { recordId }));

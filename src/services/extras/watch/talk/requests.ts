@@ -1,8 +1,8 @@
 import { Mutex } from "async-mutex";
 import { base64Decode } from "@bufbuild/protobuf/wire";
 
-import { i18n } from "@/localization";
-import { asInt16, messageOf } from "@/utils";
+import { DiaryError } from "@/localization";
+import { asInt16, logged, messageOf } from "@/utils";
 
 import {
   pack,
@@ -41,7 +41,7 @@ export function createRequests(deps: TalkDeps) {
   const close = () => turn.runExclusive(abandon);
 
   function sessionOf(id: string) {
-    if (session?.id !== id) throw new Error(i18n.t("watch.cutOff"));
+    if (session?.id !== id) throw new DiaryError("watch.cutOff");
     return session;
   }
 
@@ -88,7 +88,7 @@ export function createRequests(deps: TalkDeps) {
       case "words":
         return dueCards();
       case undefined:
-        throw new Error(i18n.t("watch.mismatch"));
+        throw new DiaryError("watch.mismatch");
     }
   }
 
@@ -102,7 +102,10 @@ export function createRequests(deps: TalkDeps) {
           error: messageOf(error),
         }));
         if (session)
-          silence = setTimeout(() => close().catch(() => {}), SILENCE_MS);
+          silence = setTimeout(
+            () => close().catch(logged("requests close")),
+            SILENCE_MS,
+          );
         return pack(Reply, answer);
       }),
   };

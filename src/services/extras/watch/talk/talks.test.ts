@@ -9,8 +9,9 @@ import {
   speechClips,
   synthesizedClip,
 } from "@/test-utils/test-speech/test-speech";
+import { wordsTable } from "@/services/database";
 
-import { draftWord, wordsTable } from "../../words/table";
+import { draftWord } from "../../words/draft-word";
 import examples from "../messages/examples.json";
 
 async function pair(...models) {
@@ -30,7 +31,7 @@ async function addWord(diary, term, lang, meaning) {
     meaning,
     meaningLang: "en",
   });
-  await diary.database.write([wordsTable.insert(word)]);
+  await diary.commit([wordsTable.insert(word)]);
   return word.id;
 }
 
@@ -54,7 +55,7 @@ test("a watch recording is transcribed on the phone", async () => {
     type: "watch_voice",
     status: "ready",
   });
-  expect((await diary.records.segments(recordId))[0].text).toMatch(/meeting/i);
+  expect((await diary.segments.of(recordId))[0].text).toMatch(/meeting/i);
 });
 
 test("a spoken question is answered from the records, to be read aloud", async () => {
@@ -96,7 +97,7 @@ test.each(["interpret", "call"])(
     });
     const { lines } = await watch.talk({ purpose }, samples, 2);
     const [record] = await diary.records.list();
-    const segments = await diary.records.segments(record.id);
+    const segments = await diary.segments.of(record.id);
     expect(record).toMatchObject({ type: "interpreter", status: "ready" });
     expect(await diary.audio.length(record.id)).toBe(samples.length);
     expect(segments[0]).toMatchObject({

@@ -1,9 +1,9 @@
 import { SAMPLE_RATE } from "@/constants";
-import { i18n } from "@/localization";
-import type { Segment } from "@/models";
+import { DiaryError, i18n } from "@/localization";
 import type { Assistant } from "@/services/recall/assistant";
 import type { Core } from "@/services/pipeline";
 import { joinSamples } from "@/services/ai/speech";
+import type { Segment } from "@/services/database";
 
 import type { Interpreter } from "../../interpreter";
 import type { WordBook } from "../../words";
@@ -35,7 +35,7 @@ function answerAtEnd(
   return {
     async feed(samples) {
       if ((length += samples.length) > MOST_SAMPLES)
-        throw new Error(i18n.t("watch.tooLong"));
+        throw new DiaryError("watch.tooLong");
       pieces.push(samples);
       return [];
     },
@@ -47,7 +47,7 @@ function answerAtEnd(
 const ask = ({ assistant, settings }: TalkDeps) =>
   answerAtEnd(async (samples) => {
     const heard = await assistant.hear(samples);
-    if (!heard) throw new Error(i18n.t("watch.nothingHeard"));
+    if (!heard) throw new DiaryError("watch.nothingHeard");
     const { text, basis } = await assistant.ask(heard);
     const short =
       basis === "quotes"
@@ -72,7 +72,7 @@ async function interpret(
     interpreterSpeaks,
     uiLang,
   } = settings.get();
-  if (!otherLang) throw new Error(i18n.t("watch.noLanguage"));
+  if (!otherLang) throw new DiaryError("watch.noLanguage");
   const lines: Lines = [];
   const onTurn = ({ text: heard, translatedText, translatedLang }: Segment) =>
     void lines.push({
@@ -101,6 +101,6 @@ export async function beginTalk(
 ) {
   if (purpose === "ask") return ask(deps);
   if (purpose !== "drill") return interpret(deps, purpose === "call");
-  if (!wordId) throw new Error(i18n.t("watch.mismatch"));
+  if (!wordId) throw new DiaryError("watch.mismatch");
   return drill(deps, wordId);
 }

@@ -1,13 +1,7 @@
 import { baseLanguage, dot } from "@/utils";
 import { inReadersScript } from "@/services/text";
-import type { Embeddings } from "@/services/ai/embeddings";
-import type { TranslationAI } from "@/services/translation";
-import {
-  asPromptLine,
-  englishName,
-  isInLanguage,
-  type Writer,
-} from "@/services/ai/writer";
+import { asPromptLine, englishName, isInLanguage } from "@/services/ai/writer";
+import type { LocalAI } from "@/services/ai/local-ai";
 
 import { samenessOf } from "../picking";
 
@@ -23,9 +17,7 @@ List ${WORDS_ASKED} different everyday words of that language that are useful in
 const LIST_GRAMMAR = `root ::= ([^\\n0-9(:]{1,30} "\\n"){${WORDS_ASKED}}`;
 
 export interface SceneDeps {
-  ai: TranslationAI;
-  embeddings: Embeddings;
-  writer: Writer;
+  ai: LocalAI;
 }
 
 interface Lesson {
@@ -36,11 +28,8 @@ interface Lesson {
 
 type Entry = { term: string; meaning: string };
 
-async function written(
-  { ai, writer }: SceneDeps,
-  { scene, lang, nativeLang }: Lesson,
-) {
-  const { text } = await writer.write({
+async function written({ ai }: SceneDeps, { scene, lang, nativeLang }: Lesson) {
+  const { text } = await ai.writer.write({
     system: INSTRUCTIONS,
     user: `Language: ${englishName(lang)}\nScene: ${asPromptLine(scene)}`,
     grammar: LIST_GRAMMAR,
@@ -64,7 +53,7 @@ async function written(
 }
 
 async function fromPhrasebook(
-  { embeddings }: SceneDeps,
+  { ai }: SceneDeps,
   { scene, lang, nativeLang }: Lesson,
 ): Promise<Entry[]> {
   const { languages, scenes } =
@@ -73,7 +62,8 @@ async function fromPhrasebook(
     about.map((name) => ({ name, words })),
   );
   const [asked, ...known] =
-    (await embeddings.embed([scene, ...choices.map(({ name }) => name)])) ?? [];
+    (await ai.embeddings.embed([scene, ...choices.map(({ name }) => name)])) ??
+    [];
   const cosines = known.map((vector) => dot(vector, asked));
   const best = Math.max(...cosines);
   if (best < SAME_SCENE_COSINE) return [];
@@ -90,7 +80,7 @@ export async function wordsForScene(
   deps: SceneDeps,
   lesson: Lesson,
 ): Promise<Entry[]> {
-  const entries = (await deps.writer.available())
+  const entries = (await deps.ai.writer.available())
     ? await written(deps, lesson)
     : [];
   if (entries.length === WORDS_A_SCENE) return entries;

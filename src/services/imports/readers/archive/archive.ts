@@ -1,6 +1,7 @@
 import { concatBytes } from "@/utils/concat-bytes";
-import { zipEntries, type ZipEntry } from "@/services/backup/zip";
+import { pace } from "@/utils";
 
+import { zipEntries, type ZipEntry } from "../../zip";
 import {
   MOST_ARCHIVE_ENTRIES,
   MOST_BYTES,
@@ -8,7 +9,6 @@ import {
   requireBytesWithin,
   UnreadableFile,
 } from "../../limits";
-import { pace } from "../../pace";
 import { startParsing, type MarkupHandler } from "../markup/markup";
 import type { ImportedFile } from "../source";
 
@@ -17,7 +17,8 @@ export type Archive = Awaited<ReturnType<typeof openArchive>>;
 /** Only the entries that are asked for are read, so a chat with gigabytes of attachments opens quickly. */
 export async function openArchive({ files, path, bytes }: ImportedFile) {
   const entries = new Map<string, ZipEntry>();
-  let [count, unpacked] = [0, 0];
+  let count = 0;
+  let unpacked = 0;
   const read = (offset: number, length: number) =>
     files.read(path, offset, length);
   for await (const entry of zipEntries({ size: bytes, read })) {

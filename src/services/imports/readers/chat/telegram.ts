@@ -1,7 +1,7 @@
 import type { System } from "@/native";
+import { eachPaced } from "@/utils";
 
 import { UnreadableFile } from "../../limits";
-import { eachPaced } from "../../pace";
 import { wallClock } from "../../wall-clock";
 import { parseHtml } from "../markup/markup";
 import { collectLines, type Source } from "../source";
@@ -94,7 +94,9 @@ export async function readTelegramPage(
   const instant = wallClock(system.timeZone());
   const { lines, add } = collectLines();
   const classes: string[] = [];
-  let [title, sender, text] = ["", "", ""];
+  let title = "";
+  let sender = "";
+  let text = "";
   let sentAt: string | undefined;
   const within = (name: string) => classes.includes(name);
   const inSendersName = () => within("from_name") && !within("forwarded body");

@@ -1,6 +1,6 @@
 import type { System } from "@/native";
+import { eachPaced } from "@/utils";
 
-import { eachPaced } from "../../pace";
 import { wallClock } from "../../wall-clock";
 import { collectLines, sourceOf, type Line, type Source } from "../source";
 
@@ -24,7 +24,8 @@ interface Message extends Opening {
 }
 
 async function parse(rows: string[], layout: Layout) {
-  const [heading, messages]: [string[], Message[]] = [[], []];
+  const heading: string[] = [];
+  const messages: Message[] = [];
   const senders = new Set<string>();
   let day: string | undefined;
   let current: Message | undefined;
@@ -54,7 +55,8 @@ const isOpenQuote = (text = "") =>
 
 async function layoutOf(rows: string[]): Promise<Layout | undefined> {
   const sample = rows.slice(0, SAMPLE_LINES);
-  let [best, mostSent]: [Layout | undefined, number] = [undefined, 0];
+  let best: Layout | undefined = undefined;
+  let mostSent: number = 0;
   for (const layout of LAYOUTS) {
     const { heading, messages } = await parse(sample, layout);
     const sent = messages.filter(({ sender }) => sender).length;
@@ -106,7 +108,8 @@ export async function readTextChat(
     else if (!SAVED_ON.test(line)) add(line);
   }
   await eachPaced(spokenOnly(messages), ({ date, time, sender, text }) => {
-    const [day, clock] = [days.get(date!) ?? null, readTime(time)];
+    const day = days.get(date!) ?? null;
+    const clock = readTime(time);
     add(layout.unquote?.(text.trim()) ?? text, {
       sender: sender!.replace(/^~\s/, "").replace(/\s+/g, " ").trim(),
       sentAt:

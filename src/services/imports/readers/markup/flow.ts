@@ -41,7 +41,8 @@ export function flow(
   also: MarkupHandler = {},
 ): MarkupHandler & { insert(text: string): void } {
   const blocks: Block[] = [];
-  let [hidden, inLetters] = [0, 0];
+  let hidden = 0;
+  let inLetters = 0;
 
   function write(text: string) {
     const block = blocks.at(-1);

@@ -1,4 +1,4 @@
-import { pace } from "../../pace";
+import { pace } from "@/utils";
 
 export type Attributes = Record<string, string | undefined>;
 

@@ -37,7 +37,11 @@ export async function readOpenDocument(archive: Archive): Promise<Line[]> {
   const collector = collectLines();
   const pages = countPages(collector);
   const breakingStyles = new Set<string | undefined>();
-  let [kind, parent, slides, rowRepeats, wasLaidOut] = ["", "", 0, 1, false];
+  let kind = "";
+  let parent = "";
+  let slides = 0;
+  let rowRepeats = 1;
+  let wasLaidOut = false;
   let style: string | undefined;
   let anchor: SegmentAnchor | undefined;
 

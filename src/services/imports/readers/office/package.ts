@@ -76,7 +76,9 @@ export async function listedParts(
 
 /** When the document was last saved. Its stated creation is often that of the template it came from. */
 export async function savedAt(archive: Archive): Promise<Date | undefined> {
-  let [element, time, isStale] = ["", "", false];
+  let element = "";
+  let time = "";
+  let isStale = false;
   await archive.parse(
     archive.has("meta.xml") ? "meta.xml" : "docProps/core.xml",
     {

@@ -4,7 +4,8 @@ import type { Collector } from "../source";
 
 /** Follows the page breaks that a word processor noted when it last laid the document out. */
 export function countPages({ add }: Collector) {
-  let [page, hasText] = [1, false];
+  let page = 1;
+  let hasText = false;
   let anchor: SegmentAnchor | undefined;
   return {
     /** A forced break is often noted twice, so one counts only after some text. */

@@ -20,7 +20,8 @@ export async function readWordDocument(
 
   await readParts(["header"], addOnce(collector));
   const pages = countPages(collector);
-  let [wasLaidOut, isRaised] = [false, false];
+  let wasLaidOut = false;
+  let isRaised = false;
   const body = flow(OFFICE_TEXT, pages.add, {
     text: pages.text,
     open(name, attributes) {

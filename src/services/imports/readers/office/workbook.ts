@@ -21,7 +21,9 @@ function values(
   take: (value: string) => void,
   also: MarkupHandler = {},
 ): MarkupHandler {
-  let [value, inValue, inReading] = ["", false, false];
+  let value = "";
+  let inValue = false;
+  let inReading = false;
   return {
     open(name, attributes) {
       if (name === "rPh") inReading = true;
@@ -83,7 +85,10 @@ export async function readWorkbook(
   )) {
     const anchor = { kind: "sheet", name: attributes.name ?? "" } as const;
     let cells: string[] = [];
-    let [type, style, column, lastFilled] = ["n", 0, -1, -1];
+    let type = "n";
+    let style = 0;
+    let column = -1;
+    let lastFilled = -1;
 
     function shown(value: string) {
       if (type === "s") return strings[+value] ?? "";

@@ -1,8 +1,7 @@
 import { unzipSync } from "fflate";
 
 import type { BundledAssets } from "@/native";
-
-import { pace } from "../../pace";
+import { pace } from "@/utils";
 
 type Listener = (event: { data: unknown }) => void;
 

@@ -1,11 +1,12 @@
-import { paragraphsOf } from "../../layout/paragraphs";
+import { paragraphsOf } from "@/services/text/layout/paragraphs";
 import {
   heightOf,
   inReadingOrder,
   isProse,
   joinRuns,
   type Run,
-} from "../../layout/reading-order";
+} from "@/services/text/layout/reading-order";
+
 import { raised } from "../source";
 
 import type { PdfPage } from "./document";
@@ -23,8 +24,10 @@ function runOf({ str, transform, width, height, dir }: Item): Run {
   const [a, b, c, d, x, y] = transform as number[];
   const size = Math.hypot(c, d) || 1;
   const turn = Math.atan2(b, a) - (dir === "ttb" ? Math.PI / 2 : 0);
-  const [cos, sin] = [Math.cos(turn), Math.sin(turn)];
-  const [left, bottom] = [x * cos + y * sin, x * sin - y * cos];
+  const cos = Math.cos(turn);
+  const sin = Math.sin(turn);
+  const left = x * cos + y * sin;
+  const bottom = x * sin - y * cos;
   return {
     text: str,
     left,

@@ -1,8 +1,8 @@
 import type { Core } from "@/services/pipeline";
+import { onWhite } from "@/services/ai/photo/pixels";
 
 import { MOST_PAGES, parsing, UnreadableFile } from "../../limits";
-import type { PhotoDeps } from "../../photo/photo-source";
-import { onWhite } from "../../photo/pixels";
+import type { PhotoDeps } from "../photo";
 import { collectLines, type ImportedFile, type Source } from "../source";
 
 import { loadDocument, type PdfDocument } from "./document";
@@ -11,7 +11,8 @@ import { textOfPage } from "./page-text";
 /** A scan may carry this much real text, such as a scanner app's stamp or a page number. */
 const MOST_STAMP_CHARACTERS = 100;
 /** The share of its page that a picture must cover to be read: beside some text, and alone. */
-const [SCAN_SHARE, PICTURE_SHARE] = [0.5, 0.02];
+const SCAN_SHARE = 0.5;
+const PICTURE_SHARE = 0.02;
 const TAIL_BYTES = 65_536;
 
 async function load(deps: Core, { files, path }: ImportedFile) {

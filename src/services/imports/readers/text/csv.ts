@@ -1,4 +1,5 @@
-import { eachPaced, pace } from "../../pace";
+import { eachPaced, pace } from "@/utils";
+
 import { collectLines, rowText, type Line } from "../source";
 
 const SEPARATORS = [",", ";", "\t", "|"];

@@ -1,5 +1,6 @@
+import { pace } from "@/utils";
+
 import { UnreadableFile } from "../../limits";
-import { pace } from "../../pace";
 
 /** The encodings that people save text in: the detector's name for each, and the decoder's. */
 const ENCODINGS: Record<string, string> = {

@@ -1,4 +1,5 @@
-import { pace } from "../../pace";
+import { pace } from "@/utils";
+
 import { flow, rolesOf } from "../markup/flow";
 import { parseHtml } from "../markup/markup";
 import { collectLines, type Line } from "../source";
@@ -41,7 +42,9 @@ export async function readMarkdown(rows: string[]): Promise<Line[]> {
     .join("\n")
     .slice(0, CHUNK_LENGTH);
   // The parser cannot pause, so it is given a few blocks at a time.
-  let [html, chunk, isFenced] = ["", "", false];
+  let html = "";
+  let chunk = "";
+  let isFenced = false;
   for (const [index, row] of rows.entries()) {
     chunk += `${row}\n`;
     if (FENCE.test(row)) isFenced = !isFenced;

@@ -1,4 +1,5 @@
-import { eachPaced } from "../../pace";
+import { eachPaced } from "@/utils";
+
 import { collectLines, type Line } from "../source";
 
 const SHORTEST_WRAPPED_LINE = 50;
@@ -13,7 +14,8 @@ const wrapsInto = (line: string, next: string) =>
 
 export async function readPlainText(rows: string[]): Promise<Line[]> {
   const { lines, add } = collectLines();
-  let [paragraph, previous] = ["", ""];
+  let paragraph = "";
+  let previous = "";
   await eachPaced(rows, (row) => {
     const line = row.trim();
     if (wrapsInto(previous, line)) paragraph += ` ${line}`;

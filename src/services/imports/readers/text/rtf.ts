@@ -1,5 +1,6 @@
+import { pace } from "@/utils";
+
 import { UnreadableFile } from "../../limits";
-import { pace } from "../../pace";
 import { collectLines, rowText, type Line } from "../source";
 
 const TOKEN =
@@ -89,7 +90,10 @@ export async function readRtf(file: Uint8Array): Promise<Line[]> {
     standIns: 1,
     out: noText(),
   };
-  let [page, defaultFont, toSkip, isOptional] = [1252, 0, 0, false];
+  let page = 1252;
+  let defaultFont = 0;
+  let toSkip = 0;
+  let isOptional = false;
   let bytes: number[] = [];
 
   function write(text: string) {
@@ -148,7 +152,7 @@ export async function readRtf(file: Uint8Array): Promise<Line[]> {
     else write(CHARACTERS.get(word) ?? "");
   }
 
-  for (let [at, count] = [source.indexOf("{"), 1]; ; count++) {
+  for (let at = source.indexOf("{"), count = 1; ; count++) {
     if (count % TOKENS_BETWEEN_PAUSES === 0) await pace();
     TOKEN.lastIndex = at;
     const token = TOKEN.exec(source);

@@ -1,5 +1,5 @@
-import type { Database, SqlValue } from "@/native";
-import { placeOfTime } from "@/services/database/migrations/001/search";
+import type { SqlValue } from "@/native";
+import { placeOfTime, type Reader } from "@/services/database";
 
 import type { DaySpan } from "../dates/dates";
 
@@ -35,7 +35,7 @@ const FACTS =
   "line.seq, speakers.label AS speaker, ifnull(date(line.sentAt, 'localtime'), dayKey) AS dayKey";
 const OF_LINES = `
   FROM json_each(?) given CROSS JOIN segments line ON line.seq = given.value
-  CROSS JOIN records ON records.id = line.recordId AND NOT records.deleted
+  CROSS JOIN live_records records ON records.id = line.recordId
   LEFT JOIN speakers ON speakers.id = line.speakerId`;
 
 // A note or a title stands for its line, or for its record's first.
@@ -47,7 +47,7 @@ const byWords = (within: string, limit: number) => `
   CROSS JOIN search_entries entry USING (place)`;
 
 /** The queries that find lines worth a closer look. Each gives their `seq`, best first. */
-export function findCandidates(database: Database) {
+export function findCandidates(database: Reader) {
   const seqs = async (sql: string, params: SqlValue[]) =>
     (await database.query<{ seq: number | null }>(sql, params)).flatMap(
       ({ seq }) => seq ?? [],

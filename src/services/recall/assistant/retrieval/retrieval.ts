@@ -1,6 +1,6 @@
 import { yieldThread } from "@/utils";
 import type { Core } from "@/services/pipeline";
-import type { Embeddings } from "@/services/ai/embeddings";
+import type { LocalAI } from "@/services/ai/local-ai";
 
 import { quoted, type Search } from "../../search";
 import type { Question } from "../question/question";
@@ -18,14 +18,15 @@ import { weighKeywords } from "./word-evidence";
 const BEST_OF_A_LIST = 20;
 const MOST_EMBEDDED_LATE = 24;
 
-export type RetrievalDeps = Core & { embeddings: Embeddings; search: Search };
+export type RetrievalDeps = Core & { ai: LocalAI; search: Search };
 
 /** The lines that may answer a question, best first, each with its signs. */
 export async function rankLines(
   deps: RetrievalDeps,
   question: Question,
 ): Promise<RankedLine[]> {
-  const { database, embeddings, search } = deps;
+  const { database, search } = deps;
+  const { embeddings } = deps.ai;
   const { speakers, days } = question;
   const find = findCandidates(database);
   await search.index.catchUp();

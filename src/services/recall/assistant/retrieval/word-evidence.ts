@@ -1,4 +1,4 @@
-import type { Database } from "@/native";
+import type { Reader } from "@/services/database";
 
 import { anyOf, quoted, stemOf, type Search } from "../../search";
 import type { Keyword, Question } from "../question/question";
@@ -10,7 +10,7 @@ const USUAL_LENGTH = 120;
 
 /** Looks up each keyword's forms in the diary, and how rare it is there. */
 export async function weighKeywords(
-  { database, search }: { database: Database; search: Search },
+  { database, search }: { database: Reader; search: Search },
   { keywords, lang }: Question,
 ) {
   const stem = (word: string) => stemOf(word, lang);

@@ -1,8 +1,9 @@
 import { SAMPLE_RATE } from "@/constants";
-import { i18n } from "@/localization";
+import { DiaryError } from "@/localization";
 import { COMPRESSED_BITS_PER_SECOND } from "@/native";
-import { yieldThread, msToSamples } from "@/utils";
-import { recordScratch, type Core, type JobStep } from "@/services/pipeline";
+import { logged, msToSamples, yieldThread } from "@/utils";
+import type { Core, JobStep } from "@/services/pipeline";
+import { recordScratch } from "@/services/database";
 
 import { compressedFile, joinedFile } from "../audio-files";
 import { decodeSamples } from "../compressed-audio";
@@ -29,7 +30,8 @@ export function compressionStep(
   { audio, adopt }: Parts,
 ): JobStep<Cursor> {
   return async ({ record: { id, audioPath, durationMs }, cursor }) => {
-    const [raw, compressed] = [joinedFile(id), compressedFile(id)];
+    const raw = joinedFile(id);
+    const compressed = compressedFile(id);
     if (audioPath === compressed) await files.remove(raw);
     if (audioPath !== raw || !durationMs) return { state: "done" };
     const sampleCount = msToSamples(durationMs);
@@ -57,12 +59,12 @@ export function compressionStep(
 
     const count = Math.min(CHECK_STEP_SAMPLES, sampleCount - from);
     const copy = await decodeSamples(audioCodec, compressed, from, count).catch(
-      () => null,
+      logged("compression decodeSamples", null),
     );
     await yieldThread();
     if (!copy || !soundsAlike(await audio.read(id, from, count), copy)) {
       await files.remove(compressed);
-      throw new Error(i18n.t("recorder.audio.notCompressed"));
+      throw new DiaryError("recorder.audio.notCompressed");
     }
     return {
       state: "more",

@@ -24,7 +24,8 @@ export function soundsAlike(original: Int16Array, copy: Int16Array): boolean {
   const spanSamples = FRAMES_PER_SPAN * FRAME_SAMPLES;
   for (let span = 0; span < original.length; span += spanSamples) {
     const end = Math.min(span + spanSamples, original.length);
-    let [total, difference] = [0, 0];
+    let total = 0;
+    let difference = 0;
     for (let from = span; from < end; from += FRAME_SAMPLES) {
       const expected = loudness(original, from);
       total += expected + NOISE_FLOOR;

@@ -17,7 +17,8 @@ export function distanceKm(a: Coordinates, b: Coordinates): number {
 export function nearestTown(point: Coordinates): string | null {
   // By degree of latitude: "name|lat|lon|radius;…", in hundredths of a degree and in km.
   const bands = require("./towns.json") as Record<string, string>;
-  let [best, bestReach] = [null as string | null, Infinity];
+  let best = null as string | null;
+  let bestReach = Infinity;
   for (const band of new Set(
     [-0.4, 0.4].map((step) => Math.floor(point.lat + step)),
   ))

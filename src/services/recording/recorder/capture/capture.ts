@@ -2,6 +2,7 @@ import { Mutex } from "async-mutex";
 
 import type { MicrophoneEvent } from "@/native";
 import type { Core } from "@/services/pipeline";
+import { logged } from "@/utils";
 
 import { createResampler } from "../resampler";
 
@@ -34,7 +35,7 @@ export function createCapture({
     void turn.runExclusive(async () => {
       restartIsQueued = false;
       // After a refusal the next ticks try again.
-      if (ticker) await microphone.restart().catch(() => {});
+      if (ticker) await microphone.restart().catch(logged("capture restart"));
       // However long that took, the microphone gets its full time to deliver.
       silentTicks -= silentTicks % SILENT_TICKS_TO_RESTART;
     });
@@ -87,7 +88,7 @@ export function createCapture({
         if (!ticker) return;
         clearInterval(ticker);
         ticker = null;
-        await microphone.close().catch(() => {});
+        await microphone.close().catch(logged("capture close"));
       }),
   };
 }

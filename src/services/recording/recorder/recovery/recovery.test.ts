@@ -71,7 +71,7 @@ describe("what is found at launch", () => {
           .subarray(index * 320_000)
           .subarray(0, index < 4 ? 320_000 : fifthBytes),
       );
-    if (given) await diary.database.write([recordsTable.insert(record)]);
+    if (given) await diary.commit([recordsTable.insert(record)]);
     return { id: record.id, home: diary.folders.home };
   }
 
@@ -136,10 +136,8 @@ describe("what is found at launch", () => {
   });
 
   it("every record still plays after the cache is wiped and the data folder is moved", async () => {
-    const [home, moved] = [
-      temporaryFolder(),
-      path.join(temporaryFolder(), "moved"),
-    ];
+    const home = temporaryFolder();
+    const moved = path.join(temporaryFolder(), "moved");
     const lives = [
       await recordAndDie({ home, seconds: 2, compresses: true }),
       await recordAndDie({ home, seconds: 12 }),
@@ -211,7 +209,8 @@ it("any sequence of start, pause, call, marker, stop, kill and full disk gives b
         if (!takes.has(id)) takes.set(id, { given: 0, written: 0 });
         const take = takes.get(id);
         for (let left = count; left > 0; left -= 1600) {
-          const [from, size] = [take.given, Math.min(left, 1600)];
+          const from = take.given;
+          const size = Math.min(left, 1600);
           take.given += size;
           take.given = from + (await microphone.speak(numbered(from, size)));
           if (!disk.room) return recorder.stop();

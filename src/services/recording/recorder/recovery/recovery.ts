@@ -1,10 +1,15 @@
 import { Mutex } from "async-mutex";
 import { strFromU8, strToU8 } from "fflate";
 
-import type { DiaryRecord } from "@/models";
-import { samplesToMs } from "@/utils";
-import { RECORDS_FOLDER, recordFolder, type Core } from "@/services/pipeline";
-import { recordsTable } from "@/services/database";
+import { logged, samplesToMs } from "@/utils";
+import type { Core } from "@/services/pipeline";
+import {
+  recordFolder,
+  RECORDS_FOLDER,
+  recordsTable,
+  recordWrites,
+  type DiaryRecord,
+} from "@/services/database";
 
 import { compressedFile, type RecordAudio } from "../../audio";
 
@@ -18,7 +23,7 @@ export function createRecovery(
   core: Core & { audio: RecordAudio },
   isLive: (recordId: string) => boolean,
 ) {
-  const { audio, changes, database, files, queue, records } = core;
+  const { audio, commit, database, files, queue, records } = core;
   const turn = new Mutex();
   /** Records that a full disk kept from being finished. */
   const unfinished = new Set<string>();
@@ -26,26 +31,28 @@ export function createRecovery(
   async function discard(recordId: string) {
     await audio.forget(recordId);
     await files.remove(recordFolder(recordId));
-    await database.write([recordsTable.remove(recordId)]);
-    changes.emit("record", recordId);
+    await commit([recordWrites.remove(recordId)]);
   }
 
   /** Takes the record out of `recording`, and says whether it has any audio. One without is removed. */
   async function close({ id, type }: Pick<DiaryRecord, "id" | "type">) {
     const sampleCount = await audio.length(id);
     const durationMs = samplesToMs(sampleCount);
-    if (!sampleCount && !(await records.segments(id)).length) {
+    if (!sampleCount && !(await core.segments.count(id))) {
       await discard(id);
       return false;
     }
     const status = type === "interpreter" ? "ready" : "queued";
-    await database.write([
-      recordsTable.update(id, { status, durationMs }),
-      {
-        sql: "DELETE FROM markers WHERE recordId = ? AND atMs > ?",
-        params: [id, durationMs],
-      },
-    ]);
+    await commit(
+      [
+        recordWrites.endRecording(id, { status, durationMs }),
+        {
+          sql: "DELETE FROM markers WHERE recordId = ? AND atMs > ?",
+          params: [id, durationMs],
+        },
+      ],
+      id,
+    );
     await queue.retry(id);
     await queue.wake("audio");
     return true;
@@ -84,7 +91,7 @@ export function createRecovery(
         durationMs: (await audio.probe(compressed)).durationMs,
       }),
     });
-    await queue.add(id, ["transcribe"], [recordsTable.insert(record)]);
+    await queue.add(id, ["transcribe"], [recordWrites.add(record)]);
     await finish(id);
   }
 
@@ -103,7 +110,7 @@ export function createRecovery(
     const errors: unknown[] = [];
     const interrupted = await recordsTable.select(
       database,
-      `WHERE NOT deleted AND (status = 'recording' OR audioPath IS NULL AND type IN ('voice', 'interpreter'))`,
+      `WHERE status = 'recording' OR audioPath IS NULL AND type IN ('voice', 'interpreter')`,
     );
     for (const { id } of interrupted)
       if (!isLive(id) && !audio.isGrowing(id))
@@ -116,14 +123,15 @@ export function createRecovery(
   function tryUnfinished() {
     if (!unfinished.size || turn.isLocked()) return;
     void turn.runExclusive(async () => {
-      for (const id of [...unfinished]) await finish(id).catch(() => {});
+      for (const id of [...unfinished])
+        await finish(id).catch(logged("recovery finish"));
     });
   }
 
   core.lifecycle.onStart(() => turn.runExclusive(recoverAll));
   core.lifecycle.onClose(() => turn.waitForUnlock());
   // Room comes from deleting a record here, or from something that the user did in another app.
-  changes.on("records", tryUnfinished);
+  core.onCommit((tables) => tables.has("records") && tryUnfinished());
   core.lifecycle.onClose(
     core.system.listen((event) => event === "foreground" && tryUnfinished()),
   );

@@ -82,7 +82,8 @@ export function inReadingOrder(runs: Run[]): Run[] {
   const strips = bands(runs, down);
   for (let first = 0; first < strips.length;) {
     // The longest stretch of the page from here that a gutter runs through.
-    let [stretch, end] = [strips[first], first + 1];
+    let stretch = strips[first];
+    let end = first + 1;
     let columns: Run[][] | null = null;
     for (let next = first; next < strips.length; next++) {
       if (next > first) stretch = stretch.concat(strips[next]);

@@ -6,7 +6,8 @@ const LIST_ITEM = /^([•◦▪●■‣·*–-]\s|[•●■・]|\(?\d{1,3}[.)]
 
 /** Whether `next` goes on with the text of `line`, which only ended because it was full. */
 function runsOn(line: Run, next: Run, before?: Run) {
-  const [size, nextSize] = [heightOf(line), heightOf(next)];
+  const size = heightOf(line);
+  const nextSize = heightOf(next);
   if (!isProse(line) || line.isRow || next.isRow || LIST_ITEM.test(next.text))
     return false;
   if (Math.max(size, nextSize) > 1.3 * Math.min(size, nextSize)) return false;

@@ -1,9 +1,10 @@
 import type { InstalledModel } from "@/models";
 import type { Picture } from "@/native";
-import { SCRATCH_FOLDER, type Core } from "@/services/pipeline";
-import type { ModelLibrary } from "@/services/ai/models";
+import { SCRATCH_FOLDER } from "@/services/database";
+import { pace } from "@/utils";
 
-import { pace } from "../pace";
+import type { ModelDeps } from "../memory/model-memory";
+import type { ModelLibrary } from "../models";
 
 import { readDictionary } from "./dictionary";
 import { detectorGraph, readerGraph } from "./graphs";
@@ -28,7 +29,7 @@ export function createPhotoAI({
   memory,
   models,
   system,
-}: Core & { models: ModelLibrary }): PhotoAI {
+}: ModelDeps & { models: ModelLibrary }): PhotoAI {
   const engine = device.photoEngine;
   let dictionaries: Readers["dictionaries"];
 

@@ -1,15 +1,18 @@
-import type { DiaryRecord } from "@/models";
 import { PICTURE_UNREADABLE } from "@/native";
-import { recordFolder, type Core } from "@/services/pipeline";
-import { recordsTable } from "@/services/database";
+import type { Core } from "@/services/pipeline";
+import {
+  recordFolder,
+  recordWrites,
+  type DiaryRecord,
+} from "@/services/database";
+import type { PhotoAI } from "@/services/ai/photo/photo-ai";
+import { MOST_READ_PIXELS } from "@/services/ai/photo/read-picture";
 
 import { MOST_PIXELS, UnreadableFile } from "../limits";
 import { refile } from "../read-job/refile";
-import type { ImportedFile, Source } from "../readers/source";
 import { wallClock } from "../wall-clock";
 
-import type { PhotoAI } from "./photo-ai";
-import { MOST_READ_PIXELS } from "./read-picture";
+import type { ImportedFile, Source } from "./source";
 
 export interface PhotoDeps {
   ai: PhotoAI;
@@ -70,10 +73,13 @@ async function keepPicture(
       ? new UnreadableFile("damaged")
       : error;
   }
-  await deps.database.write([
-    await refile(deps, record.id, { type: "photo_text", madeAt }, keepsTime),
-    recordsTable.update(record.id, { sourcePath: kept }),
-  ]);
+  await deps.commit(
+    [
+      await refile(deps, record.id, { type: "photo_text", madeAt }, keepsTime),
+      recordWrites.setFiles(record.id, { sourcePath: kept }),
+    ],
+    record.id,
+  );
   await deps.files.remove(file.path);
 }
 

@@ -1,4 +1,4 @@
-import { yieldThread } from "@/utils";
+import { yieldThread } from "./yield-thread";
 
 const TURN_MS = 25;
 const ITEMS_BETWEEN_CHECKS = 16;

@@ -1,7 +1,5 @@
 import type { Picture } from "@/native";
-import { bytesOf } from "@/utils";
-
-import { eachPaced } from "../pace";
+import { bytesOf, eachPaced } from "@/utils";
 
 /** A rectangle about its centre. `angle` is the direction of its width, clockwise from the right. */
 export interface Area {
@@ -27,14 +25,15 @@ export async function cutOut(
   width: number,
   height: number,
 ): Promise<Picture> {
-  const [from, to] = [wordsOf(picture), new Int32Array(width * height)];
+  const from = wordsOf(picture);
+  const to = new Int32Array(width * height);
   const stride = picture.width;
-  const [lastX, lastY] = [picture.width - 1.001, picture.height - 1.001];
-  const [cos, sin] = [Math.cos(area.angle), Math.sin(area.angle)];
-  const [stepX, stepY] = [
-    (cos * area.width) / width,
-    (sin * area.width) / width,
-  ];
+  const lastX = picture.width - 1.001;
+  const lastY = picture.height - 1.001;
+  const cos = Math.cos(area.angle);
+  const sin = Math.sin(area.angle);
+  const stepX = (cos * area.width) / width;
+  const stepY = (sin * area.width) / width;
 
   await eachPaced(rowsOf(height), (_, row) => {
     const drop = ((row + 0.5) / height - 0.5) * area.height;

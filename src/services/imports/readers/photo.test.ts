@@ -10,9 +10,9 @@ import {
 } from "@/test-utils/import-samples/import-samples";
 import { openTestDiary } from "@/test-utils/test-diary";
 import { hasTestModel, testModels } from "@/test-utils/test-models/test-models";
-
-import { readDictionary } from "./dictionary";
-import { readLine } from "./read-line";
+import { readDictionary } from "@/services/ai/photo/dictionary";
+import { readLine } from "@/services/ai/photo/read-line";
+import { withErrorText } from "@/localization";
 
 const SIGN = ["Visitor Parking", "North Entrance"];
 const sign = () => pictureOf(SIGN.join("\n"));
@@ -87,7 +87,7 @@ withModel.each([
       "a.png",
       await (await pictureOf(text)).png().toBuffer(),
     );
-    expect(record).toMatchObject({
+    expect(withErrorText(record)).toMatchObject({
       status: "failed",
       errorText: "No supported text found",
       texts: [],
@@ -110,7 +110,7 @@ withModel("a scanned PDF gives its text, or a clear error", async () => {
     ],
   );
   expect(
-    await importFile(diary, "b.pdf", pdf([await scanOf(" . ")])),
+    withErrorText(await importFile(diary, "b.pdf", pdf([await scanOf(" . ")]))),
   ).toMatchObject({
     status: "failed",
     errorText: expect.stringContaining("No supported text found in this scan"),
@@ -120,13 +120,14 @@ withModel("a scanned PDF gives its text, or a clear error", async () => {
 withModel(
   "a partly readable PDF names the pages that gave no text",
   async () => {
-    const [typed, blot] = [latinAt(72, 700, "Typed"), await scanOf(" . ")];
+    const typed = latinAt(72, 700, "Typed");
+    const blot = await scanOf(" . ");
     const record = await importFile(
       diary,
       "a.pdf",
       pdf([typed, blot, typed, "", blot, blot, blot]),
     );
-    expect(record).toMatchObject({
+    expect(withErrorText(record)).toMatchObject({
       status: "ready",
       errorText: "Pages on which no text could be read: 2, 5–7",
     });

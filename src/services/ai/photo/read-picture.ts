@@ -1,8 +1,7 @@
 import { sizeWithin, type Picture } from "@/native";
 import { languageScores } from "@/services/text";
-
-import { paragraphsOf } from "../layout/paragraphs";
-import { inReadingOrder, type Run } from "../layout/reading-order";
+import { paragraphsOf } from "@/services/text/layout/paragraphs";
+import { inReadingOrder, type Run } from "@/services/text/layout/reading-order";
 
 import { MAP_SHRINK } from "./graphs";
 import { cutOut, resized, type Area } from "./pixels";
@@ -72,10 +71,8 @@ async function readAlike(readers: Readers, picture: Picture, areas: Area[]) {
   const sorted = [...areas].sort(
     (a, b) => b.width / b.height - a.width / a.height,
   );
-  const [tried, rest] = [
-    sorted.slice(0, LINES_TO_TRY),
-    sorted.slice(LINES_TO_TRY),
-  ];
+  const tried = sorted.slice(0, LINES_TO_TRY);
+  const rest = sorted.slice(LINES_TO_TRY);
   const asFound = await readAll(readers, picture, tried, true);
   const isClear = asFound.every(
     ({ confidence }) => confidence >= PLAINLY_UPRIGHT,
@@ -102,9 +99,11 @@ function runsOf(readings: Reading[]): Run[] {
   const { angle } = readings.reduce((a, b) =>
     weightOf(b) > weightOf(a) ? b : a,
   ).area;
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  const cos = Math.cos(angle);
+  const sin = Math.sin(angle);
   return readings.map(({ text, area: { x, y, width, height } }) => {
-    const [along, down] = [x * cos + y * sin, y * cos - x * sin];
+    const along = x * cos + y * sin;
+    const down = y * cos - x * sin;
     return {
       text,
       left: along - width / 2,

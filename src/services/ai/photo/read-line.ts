@@ -22,11 +22,14 @@ export const CJK = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7a3]/;
 export const HANGUL = /[\uac00-\ud7a3]/;
 
 const LINE_HEIGHT = 48;
-const [NARROWEST_LINE, WIDEST_LINE] = [16, 4000];
+const NARROWEST_LINE = 16;
+const WIDEST_LINE = 4000;
 /** The reader drops characters that take fewer or more pixels than this. */
-const [LEAST_PITCH, MOST_PITCH] = [18, 24];
+const LEAST_PITCH = 18;
+const MOST_PITCH = 24;
 /** A step this unsure may be a dropped character. Below `HOPELESS`, a second look would not help. */
-const [DOUBT, HOPELESS] = [0.6, 0.7];
+const DOUBT = 0.6;
+const HOPELESS = 0.7;
 
 /** Latin letters are read better with more room above and below them. */
 const LATIN_SECOND_LOOK_HEIGHT = 1.35;
@@ -54,7 +57,9 @@ async function look(
   const outputs = await engine.run(model, line);
   const indices = asFloat32(outputs.indices);
   const scores = asFloat32(outputs.scores);
-  let [text, sum, count] = ["", 0, 0];
+  let text = "";
+  let sum = 0;
+  let count = 0;
   indices.forEach((index, step) => {
     if (!index || index === indices[step - 1]) return;
     const character = dictionaries[model]![index];

@@ -16,8 +16,13 @@ import {
  * takes plain pixels, and a tail that gives only its verdict, in operators that every ONNX version since 7 has.
  * The numbers are the field numbers of onnx.proto.
  */
-const [GRAPH, NODE, INITIALIZER, INPUT, OUTPUT] = [7, 1, 5, 11, 12];
-const [FLOAT, UINT8] = [1, 2];
+const GRAPH = 7;
+const NODE = 1;
+const INITIALIZER = 5;
+const INPUT = 11;
+const OUTPUT = 12;
+const FLOAT = 1;
+const UINT8 = 2;
 
 /** The detector's map is this many times smaller each way than its picture. */
 export const MAP_SHRINK = 2;

@@ -1,4 +1,4 @@
-import { eachPaced } from "../pace";
+import { eachPaced } from "@/utils";
 
 import type { Area } from "./pixels";
 
@@ -57,18 +57,21 @@ async function blobsOf(map: Uint8Array, width: number): Promise<Stretch[][]> {
 }
 
 function boxAt(blob: Stretch[], angle: number): Area {
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  let [left, right, top, bottom] = [Infinity, -Infinity, Infinity, -Infinity];
+  const cos = Math.cos(angle);
+  const sin = Math.sin(angle);
+  let left = Infinity;
+  let right = -Infinity;
+  let top = Infinity;
+  let bottom = -Infinity;
   for (const { y, from, to } of blob)
     for (const x of [from + 0.5, to - 0.5]) {
-      const [along, down] = [
-        x * cos + (y + 0.5) * sin,
-        (y + 0.5) * cos - x * sin,
-      ];
+      const along = x * cos + (y + 0.5) * sin;
+      const down = (y + 0.5) * cos - x * sin;
       [left, right] = [Math.min(left, along), Math.max(right, along)];
       [top, bottom] = [Math.min(top, down), Math.max(bottom, down)];
     }
-  const [along, down] = [(left + right) / 2, (top + bottom) / 2];
+  const along = (left + right) / 2;
+  const down = (top + bottom) / 2;
   return {
     x: along * cos - down * sin,
     y: along * sin + down * cos,
@@ -80,9 +83,15 @@ function boxAt(blob: Stretch[], angle: number): Area {
 
 /** The direction in which the blob is longest. */
 function axisOf(blob: Stretch[]) {
-  let [n, sx, sy, sxx, sxy, syy] = [0, 0, 0, 0, 0, 0];
+  let n = 0;
+  let sx = 0;
+  let sy = 0;
+  let sxx = 0;
+  let sxy = 0;
+  let syy = 0;
   for (const { y, from, to } of blob) {
-    const [length, x] = [to - from, (from + to) / 2];
+    const length = to - from;
+    const x = (from + to) / 2;
     n += length;
     sx += length * x;
     sy += length * y;
@@ -121,7 +130,8 @@ export async function textAreas(
       return;
     const axis = axisOf(blob);
     const tilt = axis - (Math.round(axis / (Math.PI / 2)) * Math.PI) / 2;
-    const [tilted, level] = [boxAt(blob, tilt), boxAt(blob, 0)];
+    const tilted = boxAt(blob, tilt);
+    const level = boxAt(blob, 0);
     const box =
       tilted.width * tilted.height < level.width * level.height
         ? tilted

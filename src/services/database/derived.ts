@@ -1,0 +1,47 @@
+/** SQL in which `old` is the line as it was and, after an edit, `new` is the line as it is. */
+interface Derived {
+  /** Run when the line's words change, and when it is deleted. */
+  always?: string;
+  edited?: string;
+  deleted?: string;
+}
+
+/**
+ * Everything that is made from a line's words, and what becomes of it when they change or go. The search index follows
+ * by its own triggers, and a row that only points at a line goes by its foreign key.
+ */
+const DERIVED_FROM_LINE: Record<string, Derived> = {
+  translation: {
+    edited: `UPDATE segments SET translatedText = NULL, translatedLang = NULL, translationState = NULL
+             WHERE seq = old.seq AND translationState IS NOT NULL AND new.translatedText IS old.translatedText`,
+  },
+  vector: { always: "DELETE FROM line_vectors WHERE seq = old.seq" },
+  notes: {
+    always: "DELETE FROM notes WHERE segmentId = old.id AND NOT touched",
+  },
+  highlights: { always: "DELETE FROM highlights WHERE segmentId = old.id" },
+  recap: { always: "DELETE FROM recap_lines WHERE segmentId = old.id" },
+  answers: {
+    always: `UPDATE chat_turns SET text = '', basis = 'quotes'
+             WHERE basis = 'written' AND id IN (SELECT turnId FROM chat_quotes WHERE segmentId = old.id)`,
+  },
+  words: {
+    edited:
+      "DELETE FROM words WHERE sourceSegmentId = old.id AND NOT instr(new.text, term)",
+    deleted:
+      "DELETE FROM words WHERE sourceSegmentId = old.id AND intervalDays = 0 AND NOT dismissed",
+  },
+};
+
+const statementsWhen = (change: "edited" | "deleted") =>
+  Object.values(DERIVED_FROM_LINE)
+    .flatMap((derived) => [derived.always, derived[change]])
+    .filter(Boolean)
+    .join(";\n");
+
+/** Triggers, so that no writer can forget them. They belong to the connection, so changing them needs no migration. */
+export const FOLLOW_LINES = `
+CREATE TEMP TRIGGER IF NOT EXISTS line_edited AFTER UPDATE OF text ON main.segments WHEN new.text != old.text
+BEGIN ${statementsWhen("edited")}; END;
+CREATE TEMP TRIGGER IF NOT EXISTS line_deleted BEFORE DELETE ON main.segments
+BEGIN ${statementsWhen("deleted")}; END;`;

@@ -1,0 +1,41 @@
+import { JOB_KINDS, type JobKind } from "@/models";
+import { jobsTable, type Job, type Reader } from "@/services/database";
+
+import { jobsWith } from "../jobs";
+
+const MINUTE_MS = 60_000;
+const listOf = (kinds: JobKind[]) => kinds.map((kind) => `'${kind}'`).join();
+const stageOf = (job: string) => `instr('${JOB_KINDS.join()}', ${job}.kind)`;
+
+const AUDIO_READERS = listOf(jobsWith("readsAudio", true));
+const TEXT_MAKERS = listOf(jobsWith("text", "makes"));
+
+/**
+ * A live recording goes first, then short records. Among records of like length, one kind of job
+ * is finished before the next, which saves swapping models.
+ */
+export async function nextJob(
+  database: Reader,
+  kinds: JobKind[],
+): Promise<Job | undefined> {
+  const [job] = await jobsTable.select(
+    database,
+    `JOIN live_records records ON records.id = jobs.recordId
+     WHERE jobs.state = 'pending' AND jobs.kind IN (${listOf(kinds)}) AND NOT EXISTS (
+       SELECT 1 FROM jobs earlier WHERE earlier.recordId = jobs.recordId AND CASE jobs.kind
+         WHEN 'compress' THEN earlier.kind IN (${AUDIO_READERS}) AND earlier.state = 'pending'
+         ELSE earlier.kind IN (${TEXT_MAKERS}) AND ${stageOf("earlier")} < ${stageOf("jobs")} END)
+     ORDER BY records.status = 'recording' DESC,
+       (ifnull(records.durationMs, 0) > ${2 * MINUTE_MS}) + (ifnull(records.durationMs, 0) > ${20 * MINUTE_MS}),
+       ${stageOf("jobs")}, records.createdAt DESC
+     LIMIT 1`,
+  );
+  return job;
+}
+
+export const isTranscribingLive = async (database: Reader) =>
+  (
+    await database.query(
+      "SELECT 1 FROM jobs WHERE state = 'waiting' AND kind = 'transcribe' AND waitingFor = 'audio' LIMIT 1",
+    )
+  ).length > 0;
