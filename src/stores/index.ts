@@ -1,2 +1,3 @@
+export * from "./copy-text";
 export * from "./diary/diary";
 export * from "./messages";
