@@ -2,13 +2,19 @@ import type * as Stopword from "stopword";
 
 import { baseLanguage } from "@/utils";
 
+import { HAN, HANGUL, KATAKANA, oneOf, UNSPACED } from "./characters";
+import { stemOf } from "./stems";
+
 import { toSimplified } from ".";
 
-const CJK = /[\u3040-\u30ff\u3400-\u9fff]/g;
-const HANGUL = /[\uac00-\ud7a3]/g;
-const WORD =
-  /[\u3400-\u9fff]+|[\u30a1-\u30fc]+|[\uac00-\ud7a3]+|[a-z\d\u00df-\u1fff]+/g;
-const STEM_LENGTH = 5;
+const UNSPACED_CHARACTERS = oneOf(UNSPACED, "g");
+const HANGUL_CHARACTERS = oneOf(HANGUL, "g");
+const IS_HAN = oneOf(HAN);
+const IS_HANGUL = oneOf(HANGUL);
+const WORD = new RegExp(
+  `[${HAN}]+|[${KATAKANA}]+|[${HANGUL}]+|[a-z\\d\\u00df-\\u1fff]+`,
+  "g",
+);
 
 const LISTS = {
   en: "eng",
@@ -65,24 +71,25 @@ function pairsOf(run: string, stops: Set<string>): string[] {
   return pairs;
 }
 
-/** Rough stems of the words that carry a text's subject. Chinese characters are taken in pairs. */
+/** The stems of the words that carry a text's subject. Chinese characters are taken in pairs. */
 export function contentWords(text: string, lang: string): string[] {
   const stops = stopWords(lang);
-  const plain = fold(baseLanguage(lang) === "zh" ? toSimplified(text) : text);
+  const base = baseLanguage(lang);
+  const plain = fold(base === "zh" ? toSimplified(text) : text);
   return (plain.match(WORD) ?? []).flatMap((word) => {
     if (stops.has(word)) return [];
-    if (word >= "\uac00") return word.length > 1 ? word.slice(0, 2) : [];
-    if (word >= "\u3400") return pairsOf(word, stops);
+    if (IS_HANGUL.test(word)) return word.length > 1 ? word.slice(0, 2) : [];
+    if (IS_HAN.test(word)) return pairsOf(word, stops);
     if (word.length < 3 && !/^\d/.test(word)) return [];
-    return word.replace(/s$/, "").slice(0, STEM_LENGTH);
+    return stemOf(word, base);
   });
 }
 
 /** A text's length in Latin letters' worth, so that texts in different scripts can be compared. */
 export const weightOf = (text: string) =>
   text.length +
-  1.6 * (text.match(CJK)?.length ?? 0) +
-  1.3 * (text.match(HANGUL)?.length ?? 0);
+  1.6 * (text.match(UNSPACED_CHARACTERS)?.length ?? 0) +
+  1.3 * (text.match(HANGUL_CHARACTERS)?.length ?? 0);
 
 /** The share of `words` that `among` also holds. */
 export const shareAmong = (words: string[], among: Set<string>) =>

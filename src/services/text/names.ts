@@ -1,5 +1,6 @@
 import { baseLanguage } from "@/utils";
 
+import { HAN, HANGUL, KATAKANA } from "./characters";
 import { fold, stopWords } from "./content-words";
 import type { Passage } from "./numbers";
 
@@ -13,11 +14,15 @@ const FOLLOWS_SUBJECT =
 /** German capitalizes every noun, but an article or an adjective marks most common ones. */
 const BEFORE_GERMAN_NOUN =
   /^(?:das|ein|kein|mein|sein|ihr|[ai]m|zu[mr]|beim|vom|ins|[a-zäöüß]+e[mnrs]?)$/i;
-const NAMES_WITHOUT_CAPITALS =
-  /[\u30a1-\u30fc]{2,}|[\u3400-\u9fff]{1,2}(?=さん|様|氏|くん|ちゃん|部長|課長)|[\u3400-\u9fff](?=先生|女士|小姐|老[师師]|[经經]理)|[\uac00-\ud7a3]{2,3}(?= ?(?:씨|님))/g;
-const STEM_LENGTH = 5;
+const NAMES_WITHOUT_CAPITALS = new RegExp(
+  `[${KATAKANA}]{2,}|[${HAN}]{1,2}(?=さん|様|氏|くん|ちゃん|部長|課長)|[${HAN}](?=先生|女士|小姐|老[师師]|[经經]理)|[${HANGUL}]{2,3}(?= ?(?:씨|님))`,
+  "g",
+);
+/** A name may take an ending, as in "Annas". */
+const COMPARED_LETTERS = 5;
 
-function namesIn({ text, lang }: Passage): string[] {
+/** The words that look like names, of people or of anything else. */
+export function namesIn({ text, lang }: Passage): string[] {
   const stops = stopWords(lang);
   const capitalized = splitSentences(text).flatMap((sentence) =>
     [...(sentence.match(WORD) ?? [])].filter((word, at, words) => {
@@ -44,9 +49,9 @@ export function hasForeignName(
     (name) => name.length > 1 && passage.text.includes(name),
   );
   return [...namesIn(passage), ...named].some((name) => {
-    const stem = fold(name).slice(0, STEM_LENGTH);
-    return /^[a-z]+$/.test(stem)
-      ? !new RegExp(`(?:^|[^a-z])${stem}`).test(known)
-      : !known.includes(stem);
+    const start = fold(name).slice(0, COMPARED_LETTERS);
+    return /^[a-z]+$/.test(start)
+      ? !new RegExp(`(?:^|[^a-z])${start}`).test(known)
+      : !known.includes(start);
   });
 }
