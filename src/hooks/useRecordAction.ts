@@ -2,27 +2,40 @@ import { router } from "expo-router";
 import { useCallback } from "react";
 
 import { haptic } from "@/native/haptics";
+import type { Diary } from "@/services";
 import { MicrophoneDeniedError } from "@/services/recording/recorder";
 import { showFailure } from "@/stores";
 import { showRecorderSheet } from "@/stores/recorder";
 
 import { useDiary } from "./useDiary";
 
+export const showMicrophoneFailure = (error: unknown) =>
+  error instanceof MicrophoneDeniedError
+    ? showRecorderSheet({ name: "denied" })
+    : showFailure(error);
+
+/** Runs `start`, which begins a recording, once the user has seen the notice about consent. */
+export function afterConsent(
+  { settings }: Pick<Diary, "settings">,
+  start: () => Promise<unknown>,
+) {
+  const onAccept = () => start().catch(showMicrophoneFailure);
+  return settings.get().consentNoticeSeen
+    ? onAccept()
+    : showRecorderSheet({ name: "consent", onAccept });
+}
+
 /** What a Record button does: start a recording, or return to the running one, or explain why not. */
 export function useRecordAction() {
-  const { recorder, settings } = useDiary();
-  return useCallback(async () => {
-    const isIdle = recorder.state().phase === "idle";
-    if (isIdle && !settings.get().consentNoticeSeen)
-      return showRecorderSheet("consent");
-    // iOS gives no haptics while the microphone is open.
-    if (isIdle) haptic("medium");
-    try {
-      await recorder.start();
-      router.navigate("/recorder");
-    } catch (error) {
-      if (error instanceof MicrophoneDeniedError) showRecorderSheet("denied");
-      else showFailure(error);
-    }
-  }, [recorder, settings]);
+  const diary = useDiary();
+  return useCallback(
+    () =>
+      afterConsent(diary, async () => {
+        // iOS gives no haptics while the microphone is open.
+        if (diary.recorder.state().phase === "idle") haptic("medium");
+        await diary.recorder.start();
+        router.navigate("/recorder");
+      }),
+    [diary],
+  );
 }

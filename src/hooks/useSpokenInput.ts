@@ -1,21 +1,14 @@
 import { useEffect, useRef, useState } from "react";
 
 import { DiaryError } from "@/localization";
-import { MicrophoneDeniedError } from "@/services/recording/recorder";
 import { createUtteranceCutter, type Utterance } from "@/services/ai/speech";
-import { showFailure } from "@/stores";
-import { showRecorderSheet } from "@/stores/recorder";
 import { msToSamples } from "@/utils";
 
 import { useDiary } from "./useDiary";
+import { showMicrophoneFailure } from "./useRecordAction";
 
 const PAUSE_MS = 1200;
 const MOST_SAMPLES = msToSamples(30_000);
-
-export const showMicrophoneFailure = (error: unknown) =>
-  error instanceof MicrophoneDeniedError
-    ? showRecorderSheet("denied")
-    : showFailure(error);
 
 /** Listens for one utterance, until a pause or `finish`, and hands it to `onHeard`. Leaving the screen drops it. */
 export function useSpokenInput(

@@ -1,4 +1,4 @@
-import { i18n, withErrorText } from "@/localization";
+import { describeProblem, withErrorText } from "@/localization";
 import type { Diary } from "@/services";
 
 import { fail, print } from "../output";
@@ -14,9 +14,9 @@ export async function record({ recorder, records }: Diary) {
   >((resolve) => recorder.events.on("saved", resolve));
   onInterrupt(recorder.stop);
   await recorder.start();
-  const { recordId, storageIsFull } = await saved;
+  const { recordId, problem } = await saved;
   if (recordId) print(withErrorText(await records.require(recordId)));
-  if (storageIsFull) fail(i18n.t("recorder.full.refused"));
+  if (problem) fail(describeProblem(problem));
   else if (!recordId)
     fail("Standard input held no sound, so nothing was recorded.");
 }

@@ -1,4 +1,4 @@
 export * from "./core";
 export * from "./jobs";
-export { queueAfterText, queueJobs } from "./queue/job-writes";
+export { finishJob, queueAfterText, queueJobs } from "./queue/job-writes";
 export type * from "./extras";

@@ -1,1 +1,2 @@
 export * from "./transcripts";
+export { transcribeFrom } from "./transcription/transcription";

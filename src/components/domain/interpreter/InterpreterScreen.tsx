@@ -5,18 +5,23 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type ScrollView } from "react-native";
 
 import { Dock, Screen } from "@/components/shared";
-import { Button, Text } from "@/components/ui";
+import { Button, Notice, Text } from "@/components/ui";
 import { useAction, useDiary, useDiaryQuery } from "@/hooks";
-import { showMicrophoneFailure } from "@/hooks/useSpokenInput";
+import { afterConsent } from "@/hooks/useRecordAction";
 import type { InterpreterSession } from "@/services/extras/interpreter";
-import { showFailure } from "@/stores";
+import type { Stopped } from "@/services/recording/recorder";
+import { showFailure, showMessage } from "@/stores";
+import { useRecorder } from "@/stores/recorder";
 
 import { LiveColumns } from "./LiveColumns";
 import { PairSettings, useOtherLanguage } from "./PairSettings";
 
 export function InterpreterScreen() {
   const { t } = useTranslation();
-  const { interpreter } = useDiary();
+  const diary = useDiary();
+  const { interpreter, recorder } = diary;
+  const phase = useRecorder((state) => state.phase);
+  const storageIsLow = useRecorder((state) => state.storageIsLow);
   const otherLang = useOtherLanguage();
   const [session, setSession] = useState(interpreter.current);
   const own = useRef<Promise<InterpreterSession>>(null);
@@ -41,14 +46,19 @@ export function InterpreterScreen() {
   }, [interpreter]);
 
   const [start, isStarting] = useAction(() =>
-    (own.current = interpreter.start({ otherLang })).catch(
-      showMicrophoneFailure,
-    ),
+    afterConsent(diary, () => (own.current = interpreter.start({ otherLang }))),
   );
+  // The record opens at once, and its last turn follows there.
   const [end, isEnding] = useAction(async () => {
-    const id = await session?.stop();
-    if (id) router.replace({ pathname: "/record/[id]", params: { id } });
+    function leave({ recordId }: Stopped) {
+      if (recordId) router.replace(`/record/${recordId}`);
+      else showMessage(t("recorder.nothingRecorded"));
+    }
+    recorder.events.on("stopped", leave);
+    await recorder.stop();
+    recorder.events.off("stopped", leave);
   });
+  const isCut = session && (phase === "interrupted" || phase === "stalled");
 
   return (
     <Screen
@@ -56,8 +66,20 @@ export function InterpreterScreen() {
       scrollRef={scroller}
       dock={
         <Dock>
-          <Text variant="detail" tone="soft" center aria-live="polite">
-            {t(session ? "interpreter.listening" : "interpreter.about")}
+          {session && storageIsLow && (
+            <Notice tone="caution" text={t("recorder.storageLow")} />
+          )}
+          <Text
+            variant="detail"
+            tone={isCut ? "caution" : "soft"}
+            center
+            aria-live="polite"
+          >
+            {!session
+              ? t("interpreter.about")
+              : phase === "recording"
+                ? t("interpreter.listening")
+                : t(`recorder.phase.${phase}`)}
           </Text>
           {session ? (
             <Button

@@ -16,7 +16,7 @@ export function RecordDock() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const record = useRecordAction();
-  const isLive = useRecorder(({ phase }) => phase !== "idle");
+  const isLive = useRecorder(({ type }) => type === "voice");
   return (
     <View style={{ paddingBottom: bottom }}>
       <Frost />

@@ -31,8 +31,8 @@ function useFollowRecorder(isOnRecorder: boolean) {
     const copyState = () => {
       if (system.inForeground()) useRecorder.setState(recorder.state());
     };
-    const onSaved = ({ storageIsFull }: Stopped) => {
-      if (storageIsFull) showRecorderSheet("full");
+    const onSaved = ({ problem }: Stopped) => {
+      if (problem) showRecorderSheet({ name: "stopped", problem });
     };
     copyState();
     recorder.events.on("state", copyState);
@@ -96,10 +96,14 @@ const SHEETS = <RecorderSheets />;
 /** Wraps the routes, since a recording outlives every screen. Above any other screen, a bar leads back to it. */
 export function RecorderHost({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
-  const isOnRecorder = usePathname() === "/recorder";
+  const path = usePathname();
+  const isOnRecorder = path === "/recorder";
+  const isOnInterpreter = path === "/interpreter";
   // Not at once, or it would flash while the Recorder is opening.
   const isAway = useRecorder(
-    ({ elapsedMs }) => elapsedMs > 300 && !isOnRecorder,
+    ({ elapsedMs, type }) =>
+      elapsedMs > 300 &&
+      !(type === "interpreter" ? isOnInterpreter : isOnRecorder),
   );
   const [barHeight, setBarHeight] = useState(0);
   const banner = useMemo(

@@ -1,3 +1,4 @@
+import { Redirect } from "expo-router";
 import Bookmark from "lucide-react-native/icons/bookmark";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -50,7 +51,9 @@ export function RecorderScreen() {
   const phase = useRecorder((state) => state.phase);
   const recordId = useRecorder((state) => state.recordId);
   const storageIsLow = useRecorder((state) => state.storageIsLow);
+  const type = useRecorder((state) => state.type);
   const isCut = phase === "interrupted" || phase === "stalled";
+  if (type === "interpreter") return <Redirect href="/interpreter" />;
   return (
     <Screen title={t("recorder.title")} dock={<RecorderControls />}>
       <View style={styles.heading}>

@@ -6,19 +6,18 @@ import { Linking, Platform } from "react-native";
 
 import { Button, createNewestHook, ExplainerSheet } from "@/components/ui";
 import { useAction, useDiary } from "@/hooks";
-import { useRecordAction } from "@/hooks/useRecordAction";
+import { describeProblem, type Problem } from "@/localization";
 import { showRecorderSheet, useRecorder } from "@/stores/recorder";
 
 const close = () => showRecorderSheet(null);
 
-function ConsentSheet() {
+function ConsentSheet({ onAccept }: { onAccept: () => unknown }) {
   const { t } = useTranslation();
   const { device, recorder, settings } = useDiary();
-  const record = useRecordAction();
   const [accept] = useAction(async () => {
     await settings.update({ consentNoticeSeen: true });
     close();
-    await record();
+    await onAccept();
     // Asked once, and only now, so that the question holds up no recording.
     if (recorder.state().recordId) await device.notifier.requestPermission();
   });
@@ -57,13 +56,13 @@ function DeniedSheet() {
   );
 }
 
-function FullSheet() {
+function StoppedSheet({ problem }: { problem: Problem }) {
   const { t } = useTranslation();
   return (
     <ExplainerSheet
       icon={HardDrive}
       title={t("recorder.full.title")}
-      body={t("recorder.full.body")}
+      body={describeProblem(problem)}
       onClose={close}
     >
       <Button label={t("common.close")} onPress={close} />
@@ -71,15 +70,17 @@ function FullSheet() {
   );
 }
 
-const SHEETS = {
-  consent: <ConsentSheet />,
-  denied: <DeniedSheet />,
-  full: <FullSheet />,
-};
-
 const useIsNewest = createNewestHook();
 
 export function RecorderSheets() {
   const sheet = useRecorder((state) => state.sheet);
-  return useIsNewest() && sheet && SHEETS[sheet];
+  if (!useIsNewest() || !sheet) return null;
+  switch (sheet.name) {
+    case "consent":
+      return <ConsentSheet onAccept={sheet.onAccept} />;
+    case "denied":
+      return <DeniedSheet />;
+    case "stopped":
+      return <StoppedSheet problem={sheet.problem} />;
+  }
 }

@@ -1,3 +1,4 @@
+import { createFaultyDisk } from "@/test-utils/faulty-disk";
 import { createScriptedMicrophone } from "@/test-utils/scripted-microphone";
 import { installScriptedModel } from "@/test-utils/scripted-model";
 import { openTestDiary } from "@/test-utils/test-diary";
@@ -17,11 +18,13 @@ const IN_ENGLISH =
 /** Real speech detection, with a recognizer that gives the lines in turn. */
 async function openWithScript(lines, speechOutput) {
   const microphone = createScriptedMicrophone();
+  const disk = createFaultyDisk();
   const transcribe = async (samples) =>
     samples.some(Boolean) ? (lines.shift() ?? spanish) : { text: "" };
   const diary = await openTestDiary({
     ...(await testModels("whisper-base")),
     device: (real) => ({
+      ...disk.wrap(real),
       microphone,
       speechOutput: { ...real.speechOutput, ...speechOutput },
     }),
@@ -40,7 +43,7 @@ async function openWithScript(lines, speechOutput) {
       onTurn: (turn) => turns.push(turn),
       ...options,
     });
-  return { diary, microphone, turns, start };
+  return { diary, disk, microphone, turns, start };
 }
 
 test("both directions are translated, and saved turn by turn as a record", async () => {
@@ -117,15 +120,110 @@ test("a call fed from elsewhere translates only the other person", async () => {
 
 test("a recording takes the microphone, and the session is saved", async () => {
   const { diary, microphone, start } = await openWithScript([english]);
-  const { recordId } = await start();
+  const { recordId, caughtUp } = await start();
   await microphone.speak(english.samples);
   const ended = new Promise((done) =>
     diary.interpreter.events.on("session", done),
   );
   await diary.recorder.start();
   expect(await ended).toBeNull();
+  await caughtUp();
   expect(await diary.segments.of(recordId)).toHaveLength(1);
   await diary.recorder.stop();
+});
+
+test("a call is a gap in the record, and ends the turn that it cut", async () => {
+  const { diary, microphone, turns, start } = await openWithScript([
+    english,
+    spanish,
+  ]);
+  const session = await start();
+  await microphone.speak(english.samples);
+  microphone.beginCall();
+  await session.caughtUp();
+  expect([diary.recorder.state().phase, turns.length]).toEqual([
+    "interrupted",
+    1,
+  ]);
+  microphone.endCall();
+  await new Promise(setImmediate);
+  await microphone.speak(spanish.samples);
+  expect(await diary.records.gaps(await session.stop())).toMatchObject([
+    { reason: "call" },
+  ]);
+  expect(turns.map(({ lang }) => lang)).toEqual(["en", "es"]);
+});
+
+test.each([false, true])(
+  "with 50 MB free a session stops and keeps its turns, and the next is refused (fed: %s)",
+  async (external) => {
+    const { diary, disk, microphone, start } = await openWithScript([english]);
+    const session = await start({ external });
+    const saved = new Promise((done) =>
+      diary.recorder.events.on("saved", done),
+    );
+    disk.reportedFree = 50e6;
+    const { samples } = joinClips([english], 6000);
+    await (external ? session.feed : microphone.speak)(samples);
+    expect((await saved).problem).toEqual({ code: "recorder.full.body" });
+    expect(await diary.segments.of(await session.stop())).toHaveLength(1);
+    await expect(session.feed(samples)).rejects.toThrow("stopped listening");
+    await expect(start({ external })).rejects.toThrow("Storage is full");
+  },
+);
+
+test("speech that a kill kept from becoming a turn is transcribed at the next start", async () => {
+  const { diary, disk, microphone, start } = await openWithScript([english]);
+  const { recordId, caughtUp } = await start();
+  await microphone.speak(joinClips([english], 1000).samples);
+  await caughtUp();
+  const [first] = await diary.segments.of(recordId);
+  await microphone.speak(synthesizedClip("low-2").samples.subarray(0, 48_000));
+  await disk.kill();
+  diary.close = async () => {};
+
+  const again = await openTestDiary({
+    ...(await testModels("whisper-base")),
+    home: diary.folders.home,
+  });
+  await again.start();
+  await again.queue.idle();
+  const lines = await again.segments.of(recordId);
+  expect(lines[0]).toEqual(first);
+  expect(
+    lines
+      .slice(1)
+      .map(({ text }) => text)
+      .join(),
+  ).toMatch(/meeting/i);
+  expect((await again.records.get(recordId)).status).toBe("ready");
+});
+
+test("the recording ends at once, though its last turn is still being heard", async () => {
+  const slow = Promise.withResolvers();
+  const { diary, microphone, start } = await openWithScript([slow.promise]);
+  const session = await start();
+  await microphone.speak(english.samples);
+  await diary.recorder.stop();
+  const status = async () => (await diary.records.get(session.recordId)).status;
+  expect([diary.interpreter.current(), await status()]).toEqual([
+    null,
+    "queued",
+  ]);
+  slow.resolve(english);
+  expect(await diary.segments.of(await session.stop())).toHaveLength(1);
+  expect(await status()).toBe("ready");
+});
+
+test("a session in which nobody spoke leaves no record", async () => {
+  const { diary, microphone, start } = await openWithScript([]);
+  const session = await start();
+  await microphone.speak(silence(2000));
+  expect([
+    await session.stop(),
+    await diary.records.list(),
+    await diary.files.list("records"),
+  ]).toEqual([null, [], []]);
 });
 
 test("a session that cannot start says why, and leaves no record", async () => {

@@ -3,21 +3,14 @@ import mitt from "mitt";
 
 import type { InterfaceLanguage } from "@/constants";
 import { DiaryError } from "@/localization";
-import {
-  baseLanguage,
-  isForeign,
-  logged,
-  messageOf,
-  msToSamples,
-  samplesToMs,
-} from "@/utils";
+import { baseLanguage, isForeign, messageOf, msToSamples } from "@/utils";
 import type { Recorder } from "@/services/recording/recorder";
 import type { SpeechDeps } from "@/services/ai/speech";
-import { recordWrites, type Segment } from "@/services/database";
-import { jobsWith } from "@/services/pipeline";
+import type { Segment } from "@/services/database";
+import { finishJob, jobsWith } from "@/services/pipeline";
 
-import { createSession } from "./session";
-import { reachToward, type Pair, type TurnDeps } from "./turns";
+import { createConversation } from "./conversation";
+import { bestTranslationInto, type Pair, type TurnDeps } from "./turns";
 
 interface SessionOptions extends Omit<Pair, "nativeLang"> {
   /** The samples come through `feed`, as from the watch, and the phone neither listens nor speaks. */
@@ -28,12 +21,11 @@ interface SessionOptions extends Omit<Pair, "nativeLang"> {
 export interface InterpreterSession {
   recordId: string;
   otherLang: InterfaceLanguage;
+  /** Throws once the session has ended. */
   feed(samples: Int16Array): Promise<void>;
   /** Resolves when every utterance that has ended is translated. */
   caughtUp(): Promise<void>;
-  /** What is heard until `speech` settles, and a moment after, is not interpreted. */
-  muteWhile(speech: Promise<unknown>): Promise<void>;
-  /** Saves the session, and gives its record's id, or null if no sound came. */
+  /** Ends the recording at once. Resolves after the last turn, to the record's id, or null if nobody spoke. */
   stop(): Promise<string | null>;
 }
 
@@ -44,26 +36,15 @@ type InterpreterEvents = {
 
 export type Interpreter = ReturnType<typeof createInterpreter>;
 
+/** Follows a recording, and writes and translates its lines in place of the queue. */
 export function createInterpreter(
   deps: TurnDeps & SpeechDeps & { recorder: Recorder },
 ) {
-  const {
-    ai,
-    audio,
-    commit,
-
-    device,
-    lifecycle,
-    memory,
-
-    queue,
-    recorder,
-    records,
-    settings,
-  } = deps;
+  const { ai, device, memory, queue, recorder, records, settings } = deps;
   const events = mitt<InterpreterEvents>();
   const starting = new Mutex();
   let current: InterpreterSession | null = null;
+  let last: InterpreterSession | undefined;
 
   const report = (error: unknown) => events.emit("failure", messageOf(error));
 
@@ -75,48 +56,30 @@ export function createInterpreter(
   async function readiness(otherLang: InterfaceLanguage) {
     return {
       canHear: await ai.can("chooseLanguage"),
-      toOther: await reachToward(ai, otherLang),
-      toNative: await reachToward(ai, settings.get().nativeLang),
+      toOther: await bestTranslationInto(ai, otherLang),
+      toNative: await bestTranslationInto(ai, settings.get().nativeLang),
     };
   }
 
   /** Keeps both models loaded, and the queue's work off them, until the returned function is called. */
-  function reserveModels({ otherLang, nativeLang }: Pair) {
+  function reserveModels() {
     const stopSharing = memory.allowSharing();
     const releaseQueue = queue.hold(jobsWith("lane", "models"));
-    // The first turn should not wait for the models to load. If they fail to, that turn says why.
-    void Promise.allSettled([
-      ai.transcribe(new Int16Array(msToSamples(200)), {
-        langs: [baseLanguage(otherLang)],
-      }),
-      ai.translate("1", otherLang, nativeLang),
-      ai.embeddings.embed(["1"]),
-    ]);
     return () => {
       stopSharing();
       releaseQueue();
     };
   }
 
-  async function save(recordId: string) {
-    const sampleCount = await audio.length(recordId);
-    if (!sampleCount) {
-      await commit([recordWrites.remove(recordId)]);
-      return null;
-    }
-    await queue.add(
-      recordId,
-      ["translate"],
-      [
-        recordWrites.endRecording(recordId, {
-          status: "ready",
-          durationMs: samplesToMs(sampleCount),
-        }),
-      ],
-    );
-    await audio.seal(recordId);
-    return recordId;
-  }
+  /** The first turn should not wait for the models to load. If they fail to, that turn says why. */
+  const warmUp = ({ otherLang, nativeLang }: Pair) =>
+    Promise.allSettled([
+      ai.transcribe(new Int16Array(msToSamples(200)), {
+        langs: [baseLanguage(otherLang)],
+      }),
+      ai.translate("1", otherLang, nativeLang),
+      ai.embeddings.embed(["1"]),
+    ]);
 
   async function begin({ external, onTurn, ...given }: SessionOptions) {
     const pair = { ...given, nativeLang: settings.get().nativeLang };
@@ -131,72 +94,78 @@ export function createInterpreter(
       status: "recording",
       sourceLang: baseLanguage(pair.otherLang),
     });
-    const releaseModels = reserveModels(pair);
     const speaking = new Mutex();
-    let stopListening = async () => {};
-    let stopping: Promise<string | null> | undefined;
+    let lastTurns: Promise<void> | undefined;
 
     async function speak({ translatedText, translatedLang }: Segment) {
-      await session.whenQuiet();
-      if (stopping || !translatedText || !settings.get().interpreterSpeaks)
-        return;
-      if (await device.speechOutput.canSpeak(translatedLang!))
-        await session.muteWhile(
+      await conversation.whenQuiet();
+      if (!translatedText || !settings.get().interpreterSpeaks) return;
+      const hasVoice = await device.speechOutput.canSpeak(translatedLang!);
+      if (hasVoice && current === session)
+        await conversation.muteWhile(
           device.speechOutput.speak(translatedText, translatedLang!),
         );
     }
 
-    async function end() {
-      try {
-        await stopListening();
-        if (!external) await device.speechOutput.stop();
-        await session.finish();
-        return await save(record.id);
-      } finally {
-        show(null);
-        releaseModels();
-      }
-    }
-    const stop = () => (stopping ??= end());
-
-    const session = createSession(deps, record.id, pair, {
+    const conversation = createConversation(deps, record.id, pair, {
       onTurn(turn) {
         onTurn?.(turn);
         if (!external) speaking.runExclusive(() => speak(turn)).catch(report);
       },
       onFailure: report,
-      onBreak(error) {
-        if (!stopping) report(error);
-        stop().catch(report);
-      },
     });
 
-    try {
-      // The job is queued now, so that a killed session also gets its notes and words.
-      await queue.add(record.id, ["translate"], [recordWrites.add(record)]);
-      if (!external)
-        stopListening = await recorder.listen(
-          session.feed,
-          () => void stop().catch(report),
-        );
-    } catch (error) {
-      await stop().catch(logged("interpreter stop"));
-      throw error;
+    /** What could not be interpreted is left to the record's own transcription. */
+    async function finishTurns(recordIsClosed: Promise<unknown>) {
+      await Promise.all([conversation.caughtUp(), recordIsClosed]);
+      if (conversation.isComplete())
+        await deps.commit(finishJob(record.id, "transcribe"), record.id);
     }
-    const { feed, caughtUp, muteWhile } = session;
-    const handle = {
+
+    async function end() {
+      show(null);
+      if (!external) device.speechOutput.stop().catch(report);
+      const anyoneSpoke = conversation.end();
+      lastTurns = anyoneSpoke
+        .then(() => finishTurns(recording.stop()))
+        .catch(report)
+        .finally(releaseModels);
+      return anyoneSpoke;
+    }
+
+    const releaseModels = reserveModels();
+    const recording = await recorder
+      .startFollowed(record, external ? "fed" : "microphone", {
+        hear: conversation.hear,
+        breakOff: conversation.breakOff,
+        end,
+      })
+      .catch((error: unknown) => {
+        releaseModels();
+        throw error;
+      });
+    void warmUp(pair);
+
+    const session: InterpreterSession = {
       recordId: record.id,
       otherLang: pair.otherLang,
-      feed,
-      caughtUp,
-      muteWhile,
-      stop,
+      caughtUp: conversation.caughtUp,
+      async feed(samples) {
+        if (!(await recording.feed(samples)))
+          throw new DiaryError("watch.cutOff");
+      },
+      async stop() {
+        if (!lastTurns) await recording.stop();
+        await lastTurns;
+        return (await records.get(record.id))?.id ?? null;
+      },
     };
-    show(handle);
-    return handle;
+    last = session;
+    if (!lastTurns) show(session);
+    return session;
   }
 
-  lifecycle.onClose(() => current?.stop());
+  deps.lifecycle.onClose(() => last?.stop());
 
   return {
     events,

@@ -1,5 +1,6 @@
 import type { InterfaceLanguage } from "@/constants";
 import type { TranslationState } from "@/models";
+import type { Statement } from "@/native";
 import { baseLanguage, isForeign, samplesToMs } from "@/utils";
 import type { RecordAudio } from "@/services/recording/audio";
 import type { Core } from "@/services/pipeline";
@@ -17,7 +18,6 @@ import { translateAudio } from "@/services/translation/rough";
 export type TurnDeps = Core & {
   ai: LocalAI;
   audio: RecordAudio;
-
   speakers: Speakers;
 };
 
@@ -29,15 +29,15 @@ export interface Pair {
 }
 
 /** The best that the installed models can do toward a language. Whisper alone translates only into English. */
-export const reachToward = async (ai: LocalAI, lang: string) =>
+export const bestTranslationInto = async (ai: LocalAI, lang: string) =>
   (await ai.canTranslate())
     ? "checked"
     : lang === "en"
       ? "rough"
       : "needs_model";
 
-/** Returns the function that hears, stores and translates one utterance. It gives null for one without words. */
-export function createTurnTaker(
+/** A turn is what one side says before a pause. It is written down, and then translated. */
+export function createTurns(
   deps: TurnDeps,
   recordId: string,
   { nativeLang, otherLang, oneWay }: Pair,
@@ -55,46 +55,49 @@ export function createTurnTaker(
     return speaker.id;
   }
 
-  async function translate(line: Segment, to: string) {
-    const reach: TranslationState = await reachToward(ai, to);
-    if (reach === "needs_model")
-      return { translatedText: null, translationState: reach };
-    const translatedText = await (reach === "rough"
+  async function translationOf(line: Segment, to: string) {
+    const best: TranslationState = await bestTranslationInto(ai, to);
+    if (best === "needs_model")
+      return { translatedText: null, translationState: best };
+    const translatedText = await (best === "rough"
       ? translateAudio(deps, line)
       : ai.translate(line.text, line.lang, to, said));
     return {
       translatedText,
-      translationState: translatedText ? reach : ("failed" as const),
+      translationState: translatedText ? best : ("failed" as const),
     };
   }
 
-  return async function takeTurn({
-    startSample,
-    samples,
-  }: Utterance): Promise<Segment | null> {
-    const { text, lang } = await ai.transcribe(samples, {
-      langs: [otherLang, nativeLang].map(baseLanguage),
-    });
-    if (!text) return null;
-    const isMine = !isForeign(lang, nativeLang);
-    const to = isMine ? otherLang : nativeLang;
-    const line = segments.draft({
-      recordId,
-      text,
-      lang,
-      speakerId: await speakerFor(isMine),
-      startMs: samplesToMs(startSample),
-      endMs: samplesToMs(startSample + samples.length),
-    });
-    // What was heard shows, and is safe, before it is translated.
-    await commit([segmentWrites.add(line)], recordId);
-
-    if (isMine && oneWay) return null;
-
-    const translation = { ...(await translate(line, to)), translatedLang: to };
-    said.push(text);
-    await commit([segmentWrites.setTranslation(line, translation)], recordId);
-
-    return { ...line, ...translation };
+  return {
+    /** Stores the utterance's line together with `writes`. Null for one without words. */
+    async writeDown({ startSample, samples }: Utterance, writes: Statement[]) {
+      const { text, lang } = await ai.transcribe(samples, {
+        langs: [otherLang, nativeLang].map(baseLanguage),
+      });
+      if (!text) return null;
+      const line = segments.draft({
+        recordId,
+        text,
+        lang,
+        speakerId: await speakerFor(!isForeign(lang, nativeLang)),
+        startMs: samplesToMs(startSample),
+        endMs: samplesToMs(startSample + samples.length),
+      });
+      await commit([segmentWrites.add(line), ...writes], recordId);
+      return line;
+    },
+    /** Null for the user's own line in a one-way session. */
+    async translate(line: Segment): Promise<Segment | null> {
+      const isMine = !isForeign(line.lang, nativeLang);
+      if (isMine && oneWay) return null;
+      const to = isMine ? otherLang : nativeLang;
+      const translation = {
+        ...(await translationOf(line, to)),
+        translatedLang: to,
+      };
+      said.push(line.text);
+      await commit([segmentWrites.setTranslation(line, translation)], recordId);
+      return { ...line, ...translation };
+    },
   };
 }

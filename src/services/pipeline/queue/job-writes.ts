@@ -30,6 +30,16 @@ export const queueUnlessQueued = (recordId: string, kind: JobKind) =>
 export const queueAfterText = (recordId: string) =>
   queueJobs(recordId, jobsWith("text", "follows"));
 
+/** Ends the job that makes a record's text, when the text has come from elsewhere. */
+export const finishJob = (recordId: string, kind: JobKind): Statement[] => [
+  {
+    sql: "DELETE FROM jobs WHERE recordId = ? AND kind = ?",
+    params: [recordId, kind],
+  },
+  ...queueAfterText(recordId),
+  recordWrites.setStatus(recordId, "ready"),
+];
+
 export function failJob(job: Job, problem: Problem): Statement[] {
   const failed = jobsTable.update(job.id, {
     state: "failed",

@@ -1,11 +1,11 @@
 import { Mutex } from "async-mutex";
 
-import { i18n } from "@/localization";
+import { describeProblem, i18n, type Problem } from "@/localization";
 import type { BackgroundActivity } from "@/native";
 import type { Core } from "@/services/pipeline";
 import { logged } from "@/utils";
 
-import type { RecorderPhase } from "./states";
+import type { RecorderPhase, RecorderState } from "./states";
 
 const INTERRUPTED_NOTICE = "recording-interrupted";
 
@@ -18,14 +18,14 @@ const activityOf = (doing: Doing): BackgroundActivity => ({
 });
 
 /** What has to happen while the app is out of sight: stay alive, free memory, and say when the recording needs a look. */
-export function createPocket({
+export function createKeepAlive({
   device: { background, notifier },
   lifecycle,
   memory,
   queue,
   system,
 }: Core) {
-  const turn = new Mutex();
+  const lock = new Mutex();
   let phase: RecorderPhase = "idle";
   let queueIsBusy = false;
   let saves = 0;
@@ -63,7 +63,7 @@ export function createPocket({
     memory
       .setPaused(phase !== "idle" && !system.inForeground())
       .catch(logged("background setPaused"));
-    void turn.runExclusive(() =>
+    void lock.runExclusive(() =>
       Promise.allSettled([announce(), notifyOfInterruption()]),
     );
   }
@@ -81,8 +81,8 @@ export function createPocket({
   );
 
   return {
-    follow(next: RecorderPhase) {
-      phase = next;
+    follow(next: RecorderState) {
+      phase = next.source === "fed" ? "idle" : next.phase;
       update();
     },
     /** Keeps the app alive until `saving` settles. */
@@ -92,13 +92,15 @@ export function createPocket({
       saves--;
       update();
     },
-    async notifyOfFullStorage() {
+    notifyOfStop(problem: Problem) {
       if (system.inForeground()) return;
-      await notifier.show({
-        id: "recording-stopped",
-        title: i18n.t("recorder.full.title"),
-        body: i18n.t("recorder.full.body"),
-      });
+      notifier
+        .show({
+          id: "recording-stopped",
+          title: i18n.t("recorder.full.title"),
+          body: describeProblem(problem),
+        })
+        .catch(logged("notify of stop"));
     },
   };
 }

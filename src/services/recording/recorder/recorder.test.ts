@@ -12,11 +12,12 @@ import {
 import { openTestDiary } from "@/test-utils/test-diary";
 import { bytesOf } from "@/utils";
 import { ModelsPausedError } from "@/services/ai/memory/model-memory";
-import { withErrorText } from "@/localization";
+import { describeProblem, withErrorText } from "@/localization";
 
 import { MicrophoneDeniedError } from "./recorder";
 
 const RATE = 16_000;
+const STORAGE_FULL = { code: "recorder.full.body" };
 const settle = () => new Promise(setImmediate);
 const next = (diary, name) =>
   new Promise((resolve) => diary.recorder.events.on(name, resolve));
@@ -355,10 +356,25 @@ describe("storage", () => {
     disk.reportedFree = 99e6;
     const saved = next(diary, "saved");
     const more = await microphone.speak(numbered(11 * RATE, 60 * RATE));
-    expect(await saved).toEqual({ recordId: id, storageIsFull: true });
+    expect(await saved).toEqual({ recordId: id, problem: STORAGE_FULL });
     expect(more).toBeLessThan(10 * RATE);
     expect(isNumbered(await whole(id), 11 * RATE + more)).toBe(true);
     await expect(recorder.start()).rejects.toThrow("Storage is full");
+  });
+
+  it("a write that fails with room to spare names its own cause, and keeps what came before", async () => {
+    const { diary, recorder, microphone, whole } = await setUp();
+    const id = await recorder.start();
+    await microphone.speak(numbered(0, 3 * RATE));
+    jest
+      .spyOn(diary.files, "append")
+      .mockRejectedValueOnce(new Error("EIO: i/o error, write"));
+    const saved = next(diary, "saved");
+    await microphone.speak(numbered(3 * RATE, RATE));
+    expect(describeProblem((await saved).problem)).toMatch(
+      /^The audio could not be written.*EIO/,
+    );
+    expect(isNumbered(await whole(id), 3 * RATE)).toBe(true);
   });
 
   async function fillAtChunkSeven() {
@@ -373,7 +389,7 @@ describe("storage", () => {
     disk.room = 0;
     const saved = next(diary, "saved");
     await microphone.speak(numbered(60 * RATE, 20 * RATE));
-    expect(await saved).toEqual({ recordId: id, storageIsFull: true });
+    expect(await saved).toEqual({ recordId: id, problem: STORAGE_FULL });
     return { ...parts, old, id };
   }
 
@@ -409,7 +425,7 @@ it("records standard input that is split inside samples, until it ends", async (
   });
   const saved = next(diary, "saved");
   const id = await diary.recorder.start();
-  expect(await saved).toEqual({ recordId: id, storageIsFull: false });
+  expect(await saved).toEqual({ recordId: id, problem: null });
   expect(isNumbered(await diary.audio.read(id, 0, 1e6), 11 * RATE)).toBe(true);
 });
 

@@ -1,16 +1,25 @@
 import { Mutex } from "async-mutex";
 import mitt from "mitt";
 
-import { DiaryError } from "@/localization";
+import { DiaryError, problemOf, type Problem } from "@/localization";
 import type { Core } from "@/services/pipeline";
-import { recordWrites, type Marker } from "@/services/database";
-import { logged } from "@/utils";
+import {
+  recordWrites,
+  type DiaryRecord,
+  type Marker,
+} from "@/services/database";
+import { isOutOfSpace, logged, logFailure } from "@/utils";
 
 import type { RecordAudio } from "../audio";
 
+import { createKeepAlive } from "./background";
 import { createCapture, type CaptureListener } from "./capture/capture";
 import { levelOf } from "./capture/level";
-import { createPocket } from "./background";
+import {
+  createLiveRecording,
+  storageLevel,
+  type LiveRecording,
+} from "./live-recording";
 import { createRecovery } from "./recovery/recovery";
 import {
   canMove,
@@ -18,7 +27,6 @@ import {
   type RecorderPhase,
   type RecorderState,
 } from "./states";
-import { createTake, storageLevel, type StorageLevel, type Take } from "./take";
 
 export class MicrophoneDeniedError extends DiaryError {
   constructor() {
@@ -29,8 +37,22 @@ export class MicrophoneDeniedError extends DiaryError {
 export interface Stopped {
   /** Null when nothing was captured, which leaves no record. */
   recordId: string | null;
-  /** Whether the recording ended, or could not be joined yet, for lack of room. */
-  storageIsFull: boolean;
+  /** Why the recording ended by itself, or could not be joined yet. */
+  problem: Problem | null;
+}
+
+/** Hears a recording while it is made, as the interpreter does. */
+export interface Follower {
+  hear(samples: Int16Array): unknown;
+  /** The samples that come next do not continue the last ones. */
+  breakOff(): void;
+  /** No more samples come. Resolves to whether they are worth a record, and never rejects. */
+  end(): Promise<boolean>;
+}
+
+interface Running {
+  recording: LiveRecording;
+  follower?: Follower;
 }
 
 type RecorderEvents = {
@@ -41,18 +63,20 @@ type RecorderEvents = {
   saved: Stopped;
 };
 
+const STORAGE_FULL: Problem = { code: "recorder.full.body" };
+
 export type Recorder = ReturnType<typeof createRecorder>;
 
-/** Commands run in the order given, and one that makes no sense at its turn does nothing. */
+/** The only code that turns live sound into a record. Commands run in the order given, and one that makes no sense by then does nothing. */
 export function createRecorder(core: Core & { audio: RecordAudio }) {
   const { device, files, lifecycle, queue, records } = core;
   const events = mitt<RecorderEvents>();
   const commands = new Mutex();
   const capture = createCapture(core);
-  const pocket = createPocket(core);
+  const keepAlive = createKeepAlive(core);
   const recovery = createRecovery(core, (id) => id === state.recordId);
   let state = IDLE;
-  let take: Take | null = null;
+  let running: Running | null = null;
   let borrower: { onTaken?: () => void } | null = null;
   let saving: Promise<Stopped | null> = Promise.resolve(null);
 
@@ -63,25 +87,27 @@ export function createRecorder(core: Core & { audio: RecordAudio }) {
 
   function move(phase: RecorderPhase, patch?: Partial<RecorderState>) {
     if (!canMove(state.phase, phase)) return false;
-    pocket.follow(phase);
     show({ phase, level: 0, ...patch });
+    keepAlive.follow(state);
     return true;
   }
 
-  const listenerOf = (own: Take): CaptureListener => ({
+  const listenerOf = (own: Running): CaptureListener => ({
     samples(samples) {
-      const written = own.add(samples);
+      const written = own.recording.add(samples);
+      const heard = own.follower?.hear(samples);
       if (state.phase === "interrupted" || state.phase === "stalled")
         move("recording");
       const level = state.phase === "recording" ? levelOf(samples) : 0;
-      show({ elapsedMs: own.elapsedMs(), level });
-      return written;
+      show({ elapsedMs: own.recording.elapsedMs(), level });
+      return heard ? Promise.all([written, heard]) : written;
     },
     lost(cause) {
-      if (move(cause === "call" ? "interrupted" : "stalled"))
-        own.openGap(cause);
+      if (!move(cause === "call" ? "interrupted" : "stalled")) return;
+      own.recording.openGap(cause);
+      own.follower?.breakOff();
     },
-    ended: () => void end(own, false),
+    ended: () => void end(own),
   });
 
   async function requireMicrophone() {
@@ -101,79 +127,104 @@ export function createRecorder(core: Core & { audio: RecordAudio }) {
     last?.onTaken?.();
   }
 
-  async function begin(): Promise<string> {
+  async function begin(
+    record: DiaryRecord,
+    source: RecorderState["source"] = "microphone",
+    follower?: Follower,
+  ): Promise<Running> {
+    const usesMicrophone = source === "microphone";
     const [storage] = await Promise.all([
       files.freeBytes().then(storageLevel),
-      requireMicrophone(),
+      usesMicrophone && requireMicrophone(),
     ]);
     if (storage === "full") throw new DiaryError("recorder.full.refused");
-    await takeBackMicrophone();
+    if (usesMicrophone) await takeBackMicrophone();
 
-    const record = records.draft({ type: "voice", status: "recording" });
-    const own = createTake(core, record.id, (level: StorageLevel) => {
-      if (level === "full") void end(own, true);
-      else if (take === own) show({ storageIsLow: level === "low" });
+    const recording = createLiveRecording(core, record.id, {
+      onStorage(level) {
+        if (level === "full") void end(own, STORAGE_FULL);
+        else if (running === own) show({ storageIsLow: level === "low" });
+      },
+      onFailure: () => void end(own),
     });
-    move("starting", { recordId: record.id, storageIsLow: storage === "low" });
+    const own: Running = { recording, follower };
+    move("starting", {
+      recordId: record.id,
+      type: record.type,
+      source,
+      storageIsLow: storage === "low",
+    });
     // The microphone does not wait for the row: the database may be busy for seconds, as after a delete.
     const steps = await Promise.allSettled([
       queue.add(record.id, ["transcribe"], [recordWrites.add(record)]),
-      open(listenerOf(own)),
+      usesMicrophone && open(listenerOf(own)),
     ]);
     const failed = steps.find((step) => step.status === "rejected");
     if (failed) {
       move("stopping");
-      await capture.close();
-      await own.flush();
+      if (usesMicrophone) await capture.close();
+      await recording.flush();
       await recovery.discard(record.id).catch(logged("recorder discard"));
       move("idle", IDLE);
       throw failed.reason;
     }
-    take = own;
+    running = own;
     if (state.phase === "starting") move("recording");
     events.emit("started", record.id);
     await recovery.noteOrigin(record).catch(logged("recorder noteOrigin"));
-    return record.id;
+    return own;
+  }
+
+  // Phones word a full disk in the user's language, so the free space is asked too.
+  async function explain(error: unknown): Promise<Problem> {
+    logFailure("save recording", error);
+    const free = await files.freeBytes().catch(logged("free space", Infinity));
+    return isOutOfSpace(error) || storageLevel(free) === "full"
+      ? STORAGE_FULL
+      : { code: "recorder.writeFailed", params: { cause: problemOf(error) } };
   }
 
   async function save(id: string, stopped: Stopped): Promise<Stopped> {
-    const saved = await recovery.finish(id).then(
-      () => stopped,
-      () => ({ ...stopped, storageIsFull: true }),
-    );
-    if (saved.storageIsFull)
-      pocket
-        .notifyOfFullStorage()
-        .catch(logged("recorder notifyOfFullStorage"));
+    const joinProblem = await recovery.finish(id).then(() => null, explain);
+    const saved = { ...stopped, problem: stopped.problem ?? joinProblem };
+    if (saved.problem) keepAlive.notifyOfStop(saved.problem);
     events.emit("saved", saved);
     return saved;
   }
 
-  /** With no take named, it ends whichever is running at its turn. */
-  async function end(only: Take | null, storageIsFull: boolean) {
+  async function finish(problem: Problem | null = null) {
+    if (!running || !move("stopping")) return;
+    const { recording, follower } = running;
+    const id = recording.recordId;
+    if (state.source === "microphone") await capture.close();
+    const failure = await recording.flush();
+    const isWanted = (await follower?.end()) ?? true;
+    const isKept = await (
+      isWanted
+        ? recovery.close({ id, type: "voice" })
+        : recovery.discard(id).then(() => false)
+    ).catch(logged("close recording", true));
+    const stopped = {
+      recordId: isKept ? id : null,
+      problem: failure ? await explain(failure.error) : problem,
+    };
+    saving = save(id, stopped);
+    void keepAlive.during(saving);
+    running = null;
+    move("idle", IDLE);
+    events.emit("stopped", stopped);
+  }
+
+  /** With none named, it ends whichever recording is running by then. */
+  async function end(only?: Running, problem?: Problem) {
     await commands.runExclusive(async () => {
-      if (!take || (only && only !== take) || !move("stopping")) return;
-      const id = take.recordId;
-      await capture.close();
-      const allWritten = await take.flush();
-      const hasAudio = await recovery
-        .close({ id, type: "voice" })
-        .catch(logged("close recording", true));
-      const stopped = {
-        recordId: hasAudio ? id : null,
-        storageIsFull: storageIsFull || !allWritten,
-      };
-      saving = save(id, stopped);
-      void pocket.during(saving);
-      take = null;
-      move("idle", IDLE);
-      events.emit("stopped", stopped);
+      if (!only || only === running) await finish(problem);
     });
     return saving;
   }
 
   lifecycle.onClose(async () => {
-    await end(null, false);
+    await end();
     await takeBackMicrophone();
   });
 
@@ -181,33 +232,60 @@ export function createRecorder(core: Core & { audio: RecordAudio }) {
     events,
     state: () => state,
     requestMicrophone: () => device.microphone.requestPermission(),
-    /** Resolves to the id of the record being recorded, whether new or already running. Throws the cause. */
-    start: () => commands.runExclusive(() => take?.recordId ?? begin()),
+    /** Resolves to the id of the voice record being made, whether new or already running. A followed one gives way. Throws the cause. */
+    start: () =>
+      commands.runExclusive(async () => {
+        if (running?.follower) await finish();
+        const own =
+          running ??
+          (await begin(records.draft({ type: "voice", status: "recording" })));
+        return own.recording.recordId;
+      }),
+    /** Records into `record`, which is not stored yet, and passes the sound on. Refused during another recording. */
+    startFollowed: (
+      record: DiaryRecord,
+      source: RecorderState["source"],
+      follower: Follower,
+    ) =>
+      commands.runExclusive(async () => {
+        if (running) throw new DiaryError("recorder.busy");
+        const own = await begin(record, source, follower);
+        const { samples } = listenerOf(own);
+        return {
+          /** Gives a `fed` recording its next samples. False once it has ended. */
+          async feed(next: Int16Array) {
+            if (running !== own || state.phase === "stopping") return false;
+            await samples(next);
+            return true;
+          },
+          stop: () => end(own),
+        };
+      }),
     /** Lets go of the microphone until `resume`. */
     pause: () =>
       commands.runExclusive(async () => {
-        if (!move("paused")) return;
+        if (running?.follower || !move("paused")) return;
         await capture.close();
-        take?.openGap("pause");
+        running?.recording.openGap("pause");
       }),
     resume: () =>
       commands.runExclusive(async () => {
-        if (!take || state.phase !== "paused") return;
-        await open(listenerOf(take));
+        if (!running || state.phase !== "paused") return;
+        await open(listenerOf(running));
         move("recording");
       }),
     /** Marks the present position. Null when nothing is being recorded. */
     mark: async (): Promise<Marker | null> =>
-      state.phase === "stopping" ? null : (take?.mark() ?? null),
+      state.phase === "stopping" ? null : (running?.recording.mark() ?? null),
     /** Resolves when the audio is one file, to how the last recording ended. */
-    stop: () => end(null, false),
+    stop: () => end(),
     /**
-     * Lends the microphone to the interpreter, the drill or a spoken question, and returns its stop function.
+     * Lends the microphone to the drill or a spoken question, which keep no sound, and returns its stop function.
      * Refused during a recording. A later recording or listener takes it over, and `onTaken` is called.
      */
     listen: (onSamples: (samples: Int16Array) => void, onTaken?: () => void) =>
       commands.runExclusive(async () => {
-        if (take) throw new DiaryError("recorder.busy");
+        if (running) throw new DiaryError("recorder.busy");
         await requireMicrophone();
         await takeBackMicrophone();
         await open({ samples: onSamples });

@@ -1,3 +1,5 @@
+import type { RecordType } from "@/models";
+
 /** `paused` is the user's choice. `interrupted` (a call) and `stalled` (no samples) end by themselves. */
 export type RecorderPhase =
   | "idle"
@@ -24,6 +26,9 @@ export const canMove = (from: RecorderPhase, to: RecorderPhase) =>
 export interface RecorderState {
   phase: RecorderPhase;
   recordId: string | null;
+  type: RecordType | null;
+  /** A `fed` recording gets its samples from elsewhere, as from the watch. */
+  source: "microphone" | "fed";
   /** The length of what was captured, from its sample count. */
   elapsedMs: number;
   /** How loud the last samples were, from 0 to 1. */
@@ -34,6 +39,8 @@ export interface RecorderState {
 export const IDLE: RecorderState = {
   phase: "idle",
   recordId: null,
+  type: null,
+  source: "microphone",
   elapsedMs: 0,
   level: 0,
   storageIsLow: false,

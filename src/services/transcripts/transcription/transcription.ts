@@ -1,6 +1,11 @@
 import { msToSamples, samplesToMs } from "@/utils";
 import type { RecordAudio } from "@/services/recording/audio";
-import type { Core, JobStep, StepOutcome } from "@/services/pipeline";
+import {
+  queueJobs,
+  type Core,
+  type JobStep,
+  type StepOutcome,
+} from "@/services/pipeline";
 import type { LocalAI } from "@/services/ai/local-ai";
 import {
   BLOCK_SAMPLES,
@@ -24,6 +29,8 @@ export type TranscriptionDeps = Core &
   };
 
 interface Cursor {
+  /** Where the job began, if the lines before it came from elsewhere. */
+  from?: number;
   /** Everything before this sample is transcribed. */
   at: number;
   /** How far the last step listened, which may be into a sentence that had not ended. */
@@ -43,6 +50,17 @@ const START: Cursor = {
   lastLang: null,
   voiceModel: null,
 };
+
+const startAt = (from = 0): Cursor => ({
+  ...START,
+  from,
+  at: from,
+  heardTo: from,
+});
+
+/** Queues the transcription of only what follows `sample`. The lines before it stay as they are. */
+export const transcribeFrom = (recordId: string, sample: number) =>
+  queueJobs(recordId, ["transcribe"], startAt(sample));
 
 /** While recording, less new audio than this is not worth another listen. */
 const LEAST_NEW_SAMPLES = msToSamples(2000);
@@ -71,10 +89,14 @@ export function transcriptionStep(deps: TranscriptionDeps): JobStep<Cursor> {
     const heard = await listen(read, leadIn, ended);
     const { voiceModel } = heard;
     // A voices model came or changed meanwhile. Voices from two models cannot be compared, so start again.
-    if (at > 0 && voiceModel && voiceModel !== cursor.voiceModel)
+    if (
+      at > (cursor.from ?? 0) &&
+      voiceModel &&
+      voiceModel !== cursor.voiceModel
+    )
       return {
         state: "more",
-        cursor: START,
+        cursor: startAt(cursor.from),
         progress: 0,
         writes: [forgetVoices(record.id)],
       };

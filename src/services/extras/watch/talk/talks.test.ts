@@ -123,7 +123,9 @@ test("a translation that the watch walks away from is saved, and its next piece 
     kind: "audio",
     sessionId: "A",
     piece: 0,
-    samples: Buffer.alloc(32_000).toString("base64"),
+    samples: Buffer.from(
+      synthesizedClip("spanish-1").samples.slice(0, 16_000).buffer,
+    ).toString("base64"),
   };
   await watch.send({ kind: "begin", sessionId: "A", purpose: "interpret" });
   jest.useFakeTimers({

@@ -23,7 +23,7 @@ export function createCapture({
   lifecycle,
   system,
 }: Core) {
-  const turn = new Mutex();
+  const lock = new Mutex();
   /** Runs while the microphone is open. */
   let ticker: ReturnType<typeof setInterval> | null = null;
   let silentTicks = 0;
@@ -32,7 +32,7 @@ export function createCapture({
   function restart() {
     if (restartIsQueued) return;
     restartIsQueued = true;
-    void turn.runExclusive(async () => {
+    void lock.runExclusive(async () => {
       restartIsQueued = false;
       // After a refusal the next ticks try again.
       if (ticker) await microphone.restart().catch(logged("capture restart"));
@@ -46,7 +46,7 @@ export function createCapture({
     ticker = setInterval(() => {
       if (++silentTicks % SILENT_TICKS_TO_RESTART) return;
       listener.lost?.("stall");
-      if (!turn.isLocked()) restart();
+      if (!lock.isLocked()) restart();
     }, TICK_MS);
   }
 
@@ -78,13 +78,13 @@ export function createCapture({
 
   return {
     open: (listener: CaptureListener) =>
-      turn.runExclusive(async () => {
+      lock.runExclusive(async () => {
         await microphone.open(relayTo(listener));
         watch(listener);
       }),
     /** Never rejects: what was captured must be saved whatever state the microphone is in. */
     close: () =>
-      turn.runExclusive(async () => {
+      lock.runExclusive(async () => {
         if (!ticker) return;
         clearInterval(ticker);
         ticker = null;

@@ -1,5 +1,5 @@
 import { CHUNK_SAMPLES, SAMPLE_RATE } from "@/constants";
-import { logFailure, logged, samplesToMs } from "@/utils";
+import { logged, samplesToMs } from "@/utils";
 import type { Core } from "@/services/pipeline";
 import { joinSamples } from "@/services/ai/speech/signal";
 import {
@@ -28,19 +28,25 @@ export const storageLevel = (freeBytes: number): StorageLevel =>
       ? "low"
       : "enough";
 
-export type Take = ReturnType<typeof createTake>;
+export type LiveRecording = ReturnType<typeof createLiveRecording>;
+
+interface Listeners {
+  onStorage(level: StorageLevel): void;
+  /** A write failed, and no more samples are taken. `flush` gives the cause. */
+  onFailure(): void;
+}
 
 /** One recording on its way to the disk: its samples, markers and gaps. */
-export function createTake(
+export function createLiveRecording(
   { audio, commit, files, queue, system }: Core & { audio: RecordAudio },
   recordId: string,
-  onStorage: (level: StorageLevel) => void,
+  { onStorage, onFailure }: Listeners,
 ) {
   const waiting: Int16Array[] = [];
   let writing: Promise<void> | null = null;
   let heard = 0;
   let written = 0;
-  let writeFailed = false;
+  let failure: { error: unknown } | null = null;
   let lastHeardAt = system.now().getTime();
   let gapReason: Gap["reason"] | null = null;
 
@@ -63,10 +69,9 @@ export function createTake(
             );
       }
     } catch (error) {
-      logFailure("write audio", error);
       // Later samples are not written either: they would close up a hole that nothing marks.
-      writeFailed = true;
-      onStorage("full");
+      failure = { error };
+      onFailure();
     }
     writing = null;
   }
@@ -90,7 +95,7 @@ export function createTake(
     elapsedMs: () => samplesToMs(heard),
     /** Resolves when the samples are written. */
     add(samples: Int16Array) {
-      if (writeFailed) return;
+      if (failure) return;
       const now = system.now().getTime();
       if (gapReason)
         closeGap(gapReason, now - lastHeardAt - samplesToMs(samples.length));
@@ -113,10 +118,10 @@ export function createTake(
       await commit([markersTable.insert(marker)], recordId);
       return marker;
     },
-    /** Resolves, when nothing is being written, to whether every sample was. */
+    /** Resolves, when nothing is being written, to the failure that kept samples from it, if any. */
     async flush() {
       await writing;
-      return !writeFailed;
+      return failure;
     },
   };
 }
