@@ -7,6 +7,7 @@ import type { NodeFolders } from "@/native/files/node";
 import { createNodeDevice } from "@/native/node-device";
 import { openDiary, type Diary, type DiaryOptions } from "@/services";
 import {
+  daysIn,
   draftSpeaker,
   recordsTable,
   segmentsTable,
@@ -90,6 +91,7 @@ export async function storeRecord(
       endMs: index * 5000 + 4500,
       lang: "en",
       speakerId: speakers.find(({ label }) => label === speaker)?.id ?? null,
+      sentDay: part.sentAt ? daysIn(record.timeZone)(part.sentAt) : null,
       ...part,
     }),
   );

@@ -5,6 +5,7 @@ import Image from "lucide-react-native/icons/image";
 import Languages from "lucide-react-native/icons/languages";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Mic from "lucide-react-native/icons/mic";
+import PenLine from "lucide-react-native/icons/pen-line";
 import Watch from "lucide-react-native/icons/watch";
 
 import type { Glyph } from "@/components/ui";
@@ -19,4 +20,5 @@ export const RECORD_ICONS: Record<RecordType, Glyph> = {
   document: FileText,
   chat: MessageCircle,
   interpreter: Languages,
+  note: PenLine,
 };

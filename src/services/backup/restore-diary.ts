@@ -192,6 +192,7 @@ export async function restoreDiary(
     );
     const counts = await storeUnpacked(deps, wanted, onProgress);
     await deps.renameDefaults();
+    await deps.fillSentDays();
     return {
       records: wanted.length,
       alreadyHere: manifest.records.length - wanted.length,

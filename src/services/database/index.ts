@@ -1,4 +1,5 @@
 export type { Change } from "./changes";
+export { daysIn } from "./line-days";
 export * from "./paths";
 export { recordWrites } from "./records";
 export type * from "./schema";

@@ -91,6 +91,8 @@ export const segments = sqliteTable("segments", {
   edited: flag(),
   /** When a chat message was sent. */
   sentAt: text(),
+  /** That day, in the record's zone. Any other line counts on its record's day: the view `line_days` has both. */
+  sentDay: text(),
   /** Where a document's line stands. */
   anchor: json<SegmentAnchor>(),
 });

@@ -1,4 +1,5 @@
 import { UNKNOWN_LANGUAGE } from "@/constants";
+import { typesWith } from "@/models";
 import type { Statement, System } from "@/native";
 
 import type { Segment } from "./schema";
@@ -61,7 +62,7 @@ export const segmentWrites = {
   /** An interpreter's record keeps what was shown and spoken. */
   keepTranslationsInto: (lang: string): Statement => ({
     sql: `UPDATE segments SET translatedText = NULL, translatedLang = NULL, translationState = NULL
-          WHERE translatedLang != ? AND recordId NOT IN (SELECT id FROM records WHERE type = 'interpreter')`,
+          WHERE translatedLang != ? AND recordId NOT IN (SELECT id FROM records WHERE type IN ${typesWith("isInterpreted", true)})`,
     params: [lang],
   }),
 };
@@ -94,6 +95,7 @@ export const createSegments = (database: Reader, system: System) => ({
     ...UNTRANSLATED,
     edited: false,
     sentAt: null,
+    sentDay: null,
     anchor: null,
     ...given,
   }),

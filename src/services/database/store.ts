@@ -4,6 +4,7 @@ import { createChanges } from "./changes";
 import { createCommit } from "./commit";
 import { FOLLOW_LINES } from "./derived";
 import { createLifecycle } from "./lifecycle";
+import { fillSentDays } from "./line-days";
 import { keepLog } from "./log-file/log-file";
 import { migrate } from "./migrations/migrations";
 import { SCRATCH_FOLDER } from "./paths";
@@ -35,6 +36,7 @@ export async function openStore(device: Device) {
   lifecycle.onClose(logFile.close);
   lifecycle.onClose(() => database.close());
   lifecycle.onStart(() => files.remove(SCRATCH_FOLDER));
+  await fillSentDays(database, commit);
 
   return {
     device,
@@ -50,6 +52,7 @@ export async function openStore(device: Device) {
     records: createRecords(database, commit, system),
     segments: createSegments(database, system),
     renameDefaults,
+    fillSentDays: () => fillSentDays(database, commit),
     readLog: logFile.read,
   };
 }

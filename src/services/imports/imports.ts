@@ -25,6 +25,7 @@ import {
   type ReadDeps,
 } from "./read-job/read-job";
 import { isLikelyTime } from "./read-job/refile";
+import { addNote } from "./typed-note";
 import { wallClock } from "./wall-clock";
 
 export interface IncomingFile {
@@ -112,5 +113,9 @@ export function createImports(deps: ReadDeps) {
     });
   }
 
-  return { addFile, ...createArrivals(deps, addFile) };
+  return {
+    addFile,
+    addNote: (text: string) => addNote(deps, text),
+    ...createArrivals(deps, addFile),
+  };
 }

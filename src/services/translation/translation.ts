@@ -1,3 +1,4 @@
+import { typesWith } from "@/models";
 import { queueJobs } from "@/services/pipeline";
 import { segmentWrites } from "@/services/database";
 
@@ -10,7 +11,7 @@ export interface Translation {
 
 /** The lines that a job would do better with what is installed now. */
 const IMPROVABLE = {
-  text: "(translationState = 'needs_model' OR (translationState = 'rough' AND recordId NOT IN (SELECT id FROM records WHERE type = 'interpreter')))",
+  text: `(translationState = 'needs_model' OR (translationState = 'rough' AND recordId NOT IN (SELECT id FROM records WHERE type IN ${typesWith("isInterpreted", true)})))`,
   audio:
     "translationState = 'needs_model' AND endMs > startMs AND NOT edited AND recordId IN (SELECT id FROM records WHERE audioPath IS NOT NULL)",
 };

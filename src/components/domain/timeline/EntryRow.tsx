@@ -35,6 +35,7 @@ export function EntryRow({ entry, first, last }: Props) {
     state === "failed"
       ? (entry.errorText ?? t("common.failed"))
       : state && t(`record.state.${state}`);
+  const opening = entry.segmentId ? `?segment=${entry.segmentId}` : "";
   const facts = [
     format.time(entry.createdAt, entry.timeZone),
     !!entry.durationMs && formatDuration(entry.durationMs),
@@ -45,9 +46,9 @@ export function EntryRow({ entry, first, last }: Props) {
     <View style={[styles.card, first && styles.first, last && styles.last]}>
       {!first && <Hairline />}
       <SwipeToDelete
-        id={entry.id}
+        id={entry.segmentId ?? entry.id}
         onPress={() =>
-          router.push(isLive ? "/recorder" : `/record/${entry.id}`)
+          router.push(isLive ? "/recorder" : `/record/${entry.id}${opening}`)
         }
         onDelete={isLive ? undefined : () => remove(entry)}
         style={styles.row}

@@ -36,7 +36,8 @@ const underDays = (entries: TimelineEntry[]) =>
     return first ? [{ dayKey: entry.dayKey }, item] : [item];
   });
 
-const keyOf = (item: Item) => ("entry" in item ? item.entry.id : item.dayKey);
+const keyOf = (item: Item) =>
+  "entry" in item ? (item.entry.segmentId ?? item.entry.id) : item.dayKey;
 const typeOf = (item: Item) => ("entry" in item ? "entry" : "day");
 const renderItem = ({ item }: { item: Item }) =>
   "entry" in item ? <EntryRow {...item} /> : <DayHeader {...item} />;

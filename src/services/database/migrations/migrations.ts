@@ -9,12 +9,13 @@ import { RECORDS } from "./001/records";
 import { SEARCH } from "./001/search";
 import { SPEECH } from "./001/speech";
 import { WORDS } from "./001/words";
+import { LINE_DAYS } from "./002/line-days";
 import { OWNERSHIP } from "./002/ownership";
 
 /** Entry N takes a database from version N to N + 1. A released entry never changes. */
 export const MIGRATIONS = [
   [RECORDS, SPEECH, NOTES, SEARCH, ASSISTANT, WORDS, ONLINE].join(""),
-  [OWNERSHIP].join(""),
+  [OWNERSHIP, LINE_DAYS].join(""),
 ];
 
 // secure_delete zeroes freed pages, so that deleted words leave the file.

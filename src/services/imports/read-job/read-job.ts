@@ -1,4 +1,4 @@
-import type { RecordType } from "@/models";
+import { RECORD_ABILITIES } from "@/models";
 import type { RecordAudio } from "@/services/recording/audio";
 import type { Core, JobStep, StepOutcome } from "@/services/pipeline";
 import { recordWrites, type DiaryRecord } from "@/services/database";
@@ -33,11 +33,6 @@ export type ReadDeps = Core & ReaderDeps & { audio: RecordAudio };
 type Outcome = StepOutcome<ReadCursor>;
 
 const STEP_MS = 1000;
-const MEDIA_TYPES: RecordType[] = [
-  "import_audio",
-  "import_video",
-  "watch_voice",
-];
 
 /** "2, 5–7" */
 const asRanges = (pages: number[]) =>
@@ -72,7 +67,7 @@ export function createReadStep(deps: ReadDeps): JobStep<ReadCursor> {
       const { hasVideo, createdAt } = await audio.probe(path);
       const type = hasVideo ? "import_video" : "import_audio";
       const madeAt = createdAt ? new Date(createdAt) : undefined;
-      if (record.type !== "watch_voice")
+      if (!RECORD_ABILITIES[record.type].isOwnRecording)
         await deps.commit(
           [await refile(deps, record.id, { type, madeAt }, keepsTime)],
           record.id,
@@ -117,7 +112,7 @@ export function createReadStep(deps: ReadDeps): JobStep<ReadCursor> {
 
     const { writes, tally } = await storeLines(
       deps,
-      record.id,
+      record,
       lines,
       cursor.tally,
     );
@@ -151,7 +146,8 @@ export function createReadStep(deps: ReadDeps): JobStep<ReadCursor> {
 
   return async ({ record, cursor }) => {
     const from = cursor ?? firstCursor(true);
-    if (MEDIA_TYPES.includes(record.type)) return readMedia(record, from);
+    if (RECORD_ABILITIES[record.type].source === "media")
+      return readMedia(record, from);
     let outcome: Outcome | undefined;
     try {
       return (outcome = await readParts(record, from));

@@ -4,10 +4,12 @@ import { baseLanguage, eachPaced } from "@/utils";
 import type { Core } from "@/services/pipeline";
 import { inReadersScript } from "@/services/text";
 import {
+  daysIn,
   draftSpeaker,
   segmentWrites,
   speakersOf,
   speakerWrites,
+  type DiaryRecord,
 } from "@/services/database";
 
 import type { Line } from "../readers/source";
@@ -30,7 +32,7 @@ export const mainLanguage = ({ charactersByLang }: Tally) =>
 /** The statements that add lines to a record, with a speaker for each new sender. */
 export async function storeLines(
   { database, segments, settings, system }: Core,
-  recordId: string,
+  { id: recordId, timeZone }: DiaryRecord,
   read: Line[],
   before: Tally,
 ): Promise<{ writes: Statement[]; tally: Tally }> {
@@ -47,6 +49,7 @@ export async function storeLines(
   const speakerIds = new Map(
     (await speakersOf(database, recordId)).map(({ label, id }) => [label, id]),
   );
+  const dayOf = daysIn(timeZone);
   const writes: Statement[] = [];
 
   function speakerIdOf(label: string) {
@@ -70,6 +73,7 @@ export async function storeLines(
         lang,
         speakerId: sender ? speakerIdOf(sender) : null,
         sentAt,
+        sentDay: sentAt && dayOf(sentAt),
         anchor,
       });
       writes.push(segmentWrites.add(segment));

@@ -35,12 +35,34 @@ test("pages run newest first, start at any day, and leave out deleted records", 
   ]);
 });
 
+test("a chat stands under each day of its messages, in its own zone", async () => {
+  const diary = await openTestDiary();
+  const { segments } = await storeRecord(
+    diary,
+    [
+      { text: "Hello.", sentAt: "2026-01-05T01:00:00.000Z" },
+      { text: "Spring!", sentAt: "2026-03-31T15:30:00.000Z" },
+      { text: "At last.", sentAt: "2026-04-01T02:00:00.000Z" },
+    ],
+    { type: "chat", createdAt: "2026-01-05T01:00Z", timeZone: "Asia/Tokyo" },
+  );
+  await storeRecord(diary, ["Between."], noon("2026-02-01"));
+
+  expect((await diary.timeline.entries(9)).entries).toMatchObject([
+    { dayKey: "2026-04-01", firstWords: "Spring!", segmentId: segments[1].id },
+    { dayKey: "2026-02-01", segmentId: null },
+    { dayKey: "2026-01-05", segmentId: null },
+  ]);
+  expect(await diary.timeline.daysOf("2026-03")).toEqual([]);
+  expect(await diary.timeline.daysOf("2026-04")).toEqual(["2026-04-01"]);
+});
+
 test("a page is read in index order, with no sort of the whole diary", async () => {
   const diary = await openTestDiary();
   const query = diary.database.query;
-  let plan;
+  const plan = [];
   diary.database.query = async (sql, params) => {
-    plan = await query(`EXPLAIN QUERY PLAN ${sql}`, params);
+    plan.push(...(await query(`EXPLAIN QUERY PLAN ${sql}`, params)));
     return [];
   };
   await diary.timeline.entries(40);
@@ -49,6 +71,7 @@ test("a page is read in index order, with no sort of the whole diary", async () 
     .map(({ detail }) => detail)
     .join("\n");
   expect(outer).toContain("records_by_day");
+  expect(outer).toContain("segments_by_day");
   expect(outer).not.toContain("TEMP B-TREE");
 });
 

@@ -21,6 +21,8 @@ export interface TimelineEntry extends Pick<
   | "status"
   | "placeLabel"
 > {
+  /** On a chat's other days, the first message of that day. `createdAt` and `dayKey` are then that message's. */
+  segmentId: string | null;
   errorText: string | null;
   firstWords: string | null;
   /** Of the job that is making its text, if there is one. */
@@ -34,13 +36,27 @@ const LAST_DAY = "9999-12-31";
 
 const ENTRIES = `
   SELECT records.id, type, title, createdAt, dayKey, timeZone, durationMs, status, records.problem, placeLabel,
-    jobs.kind AS jobKind, jobs.waitingFor, jobs.progress,
+    NULL AS segmentId, jobs.kind AS jobKind, jobs.waitingFor, jobs.progress,
     (SELECT substr(group_concat(text, ' '), 1, ${PREVIEW_LENGTH}) FROM (
       SELECT text FROM segments WHERE recordId = records.id ORDER BY startMs, seq LIMIT 4)) AS firstWords
   FROM live_records records LEFT JOIN jobs ON jobs.id = (
     SELECT id FROM jobs WHERE recordId = records.id AND kind IN ('read', 'transcribe') ORDER BY kind LIMIT 1)
   WHERE dayKey <= ?
   ORDER BY dayKey DESC, createdAt DESC, records.id DESC LIMIT ?`;
+
+/** A chat stands under each day on which it has messages. */
+const CHAT_DAYS = `
+  SELECT records.id, type, title, min(sentAt) AS createdAt, sentDay AS dayKey, timeZone, NULL AS durationMs, 'ready' AS status,
+    NULL AS problem, placeLabel, line.id AS segmentId, NULL AS jobKind, NULL AS waitingFor, NULL AS progress,
+    substr(text, 1, ${PREVIEW_LENGTH}) AS firstWords
+  FROM segments line CROSS JOIN live_records records ON records.id = recordId
+  WHERE sentDay <= ? AND sentDay != records.dayKey
+  GROUP BY sentDay, recordId ORDER BY sentDay DESC, recordId DESC LIMIT ?`;
+
+type EntryRow = Omit<TimelineEntry, "errorText"> & { problem: string | null };
+
+const placeOf = ({ dayKey, createdAt, id }: EntryRow) =>
+  dayKey + createdAt + id;
 
 export type Timeline = ReturnType<typeof createTimeline>;
 export type RecordView = NonNullable<Awaited<ReturnType<Timeline["view"]>>>;
@@ -56,9 +72,12 @@ export function createTimeline({
   return {
     /** The newest `count` records, or those up to the end of a day. */
     async entries(count: number, upToDay: string | null = null) {
-      const entries = await database.query<
-        Omit<TimelineEntry, "errorText"> & { problem: string | null }
-      >(ENTRIES, [upToDay ?? LAST_DAY, count + 1]);
+      const pages = [CHAT_DAYS, ENTRIES].map((sql) =>
+        database.query<EntryRow>(sql, [upToDay ?? LAST_DAY, count + 1]),
+      );
+      const entries = (await Promise.all(pages))
+        .flat()
+        .sort((a, b) => (placeOf(a) < placeOf(b) ? 1 : -1));
       return {
         entries: entries
           .slice(0, count)
@@ -70,10 +89,12 @@ export function createTimeline({
       };
     },
 
-    /** The days of a month, given as YYYY-MM, that have records. */
+    /** The days of a month, given as YYYY-MM, that have records or messages. */
     async daysOf(month: string): Promise<string[]> {
       const days = await database.query<{ dayKey: string }>(
-        "SELECT DISTINCT dayKey FROM live_records WHERE dayKey BETWEEN ? AND ? ORDER BY dayKey",
+        `SELECT dayKey FROM live_records WHERE dayKey BETWEEN ?1 AND ?2
+         UNION SELECT sentDay FROM segments CROSS JOIN live_records records ON records.id = recordId WHERE sentDay BETWEEN ?1 AND ?2
+         ORDER BY 1`,
         [`${month}-01`, `${month}-31`],
       );
       return days.map(({ dayKey }) => dayKey);

@@ -1,5 +1,6 @@
 import {
   RECAP_SECTIONS,
+  typesWith,
   type DayRecap,
   type RecapLine,
   type RecapSection,
@@ -17,7 +18,7 @@ const firstLine = (where: string) =>
 const PEOPLE = `
 SELECT name AS text, speakers.recordId, ${firstLine("speakerId = speakers.id")} AS segmentId, min(createdAt) AS since
 FROM people JOIN speakers ON personId = people.id JOIN ${COVERED} AND speakers.recordId = records.id
-  AND type IN ('voice', 'watch_voice', 'interpreter') AND NOT isMe AND segmentId IS NOT NULL
+  AND type IN ${typesWith("isOwnRecording", true)} AND NOT isMe AND segmentId IS NOT NULL
 GROUP BY people.id ORDER BY since, speakers.rowid`;
 
 const PLACES = `

@@ -1,3 +1,4 @@
+import { RECORD_ABILITIES } from "@/models";
 import type { Statement } from "@/native";
 import {
   FIRST_HEARD,
@@ -26,8 +27,7 @@ function presumedOwner(
   toOwner: Likeness[],
 ): Speaker | undefined {
   if (voices > 1) return toOwner.length ? undefined : unmatched[0];
-  const isImport =
-    record.type === "import_audio" || record.type === "import_video";
+  const isImport = !RECORD_ABILITIES[record.type].isOwnRecording;
   return isImport || toOwner[0]?.similarity < STRANGER_SIMILARITY
     ? undefined
     : unmatched[0];

@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 import { strFromU8, strToU8 } from "fflate";
 
+import { RECORD_ABILITIES, typesWith } from "@/models";
 import { logged, samplesToMs } from "@/utils";
 import type { Core } from "@/services/pipeline";
 import {
@@ -42,7 +43,7 @@ export function createRecovery(
       await discard(id);
       return false;
     }
-    const status = type === "interpreter" ? "ready" : "queued";
+    const status = RECORD_ABILITIES[type].isInterpreted ? "ready" : "queued";
     await commit(
       [
         recordWrites.endRecording(id, { status, durationMs }),
@@ -110,7 +111,7 @@ export function createRecovery(
     const errors: unknown[] = [];
     const interrupted = await recordsTable.select(
       database,
-      `WHERE status = 'recording' OR audioPath IS NULL AND type IN ('voice', 'interpreter')`,
+      `WHERE status = 'recording' OR audioPath IS NULL AND type IN ${typesWith("source", "microphone")}`,
     );
     for (const { id } of interrupted)
       if (!isLive(id) && !audio.isGrowing(id))
