@@ -53,8 +53,8 @@ export function installScriptedModel(
   const files = { model: "models/scripted.gguf" };
   const installed: InstalledModel = { id: job, job, family, files };
   const { installed: real } = diary.models;
-  diary.models.installed = async (asked, kind) =>
-    asked === job ? installed : real(asked, kind);
+  diary.models.installed = (async (asked, kind) =>
+    asked === job ? installed : real(asked, kind)) as typeof real;
   const model = scriptedModel(script);
   diary.device.languageModel = model;
   announceModels(diary);

@@ -43,14 +43,12 @@ export async function openTestDiary({
     locales: () => ["en-US"],
     memoryBytes: 8 * 2 ** 30,
   };
+  const diary = await openDiary({ ...real, ...device?.(real) }, options);
+  const { can } = diary.ai;
   // A scripted recognizer can do all that Whisper can.
-  const ai = options?.ai?.transcribe
-    ? { can: async () => true, ...options.ai }
-    : options?.ai;
-  const diary = await openDiary(
-    { ...real, ...device?.(real) },
-    { ...options, ai },
-  );
+  if (options?.ai?.transcribe && !options.ai.can)
+    diary.ai.can = async (ability) =>
+      ability === "transcribe" || ability === "chooseLanguage" || can(ability);
   openDiaries.add(diary);
   return Object.assign(diary, { folders: { home, models } });
 }

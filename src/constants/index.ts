@@ -1,3 +1,2 @@
 export * from "./audio";
 export * from "./languages";
-export * from "./memory";

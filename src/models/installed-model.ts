@@ -1,22 +1,16 @@
-export type ModelJob =
-  | "speech"
-  | "writer"
-  | "translator"
-  | "meaning"
-  | "voices"
-  | "photo"
-  | "detector";
+/** The families of models that can do each job. Tables keyed by these make the compiler name what a new family must supply. */
+interface Families {
+  speech: "whisper" | "qwen3-asr";
+  writer: "qwen3.5" | "chat";
+  translator: "hy-mt2" | "chat";
+  meaning: "minilm";
+  voices: "campplus";
+  photo: "ppocr";
+  detector: "silero";
+}
 
-export type ModelFamily =
-  | "qwen3-asr"
-  | "whisper"
-  | "qwen3.5"
-  | "hy-mt2"
-  | "chat"
-  | "minilm"
-  | "campplus"
-  | "ppocr"
-  | "silero";
+export type ModelJob = keyof Families;
+export type ModelFamily<Job extends ModelJob = ModelJob> = Families[Job];
 
 /**
  * A model whose files have passed their check. `files` maps roles to `Files` paths:
@@ -25,11 +19,16 @@ export type ModelFamily =
  * - ppocr: detector, reader, dictionary and, if installed, koreanReader, koreanDictionary
  * - every other family: model
  */
-export interface InstalledModel {
+export interface InstalledModel<Job extends ModelJob = ModelJob> {
   id: string;
-  job: ModelJob;
-  family: ModelFamily;
+  job: Job;
+  family: ModelFamily<Job>;
   files: Record<string, string>;
 }
+
+export type SpeechModel = InstalledModel<"speech">;
+export type SpeechFamily = SpeechModel["family"];
+export type ChatModel = InstalledModel<"writer" | "translator">;
+export type ChatFamily = ChatModel["family"];
 
 export type ModelState = "absent" | "downloading" | "ready" | "error";

@@ -6,3 +6,4 @@ export * from "./time";
 export * from "./vector";
 export * from "./log";
 export * from "./pace";
+export * from "./device-memory";

@@ -77,12 +77,12 @@ export function createPhoneLanguageModel(): LanguageModel {
           grammar,
           n_predict: Math.min(maxTokens, room),
           temperature,
-          seed: SAMPLING.seed,
+          seed: prompt.seed ?? SAMPLING.seed,
           top_k: SAMPLING.topK,
           top_p: SAMPLING.topP,
           // On by default here, and off on a computer.
           min_p: 0,
-          penalty_repeat: SAMPLING.repeatPenalty,
+          penalty_repeat: prompt.repeatPenalty ?? SAMPLING.repeatPenalty,
         },
         onText && (({ token }) => onText(token)),
       );

@@ -25,6 +25,9 @@ export interface Prompt {
   stop?: string[];
   maxTokens: number;
   temperature: number;
+  /** 1 is none. `SAMPLING` has the usual one. */
+  repeatPenalty?: number;
+  seed?: number;
 }
 
 export interface Completion {

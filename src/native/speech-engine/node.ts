@@ -1,5 +1,5 @@
 import { SAMPLE_RATE } from "@/constants";
-import type { InstalledModel } from "@/models";
+import type { SpeechFamily, SpeechModel } from "@/models";
 
 import { nodePath, type NodeFolders } from "../files/node";
 import { startModelThread, type ModelThread } from "../model-thread/node";
@@ -11,15 +11,31 @@ import {
   type SpeechEngine,
 } from "./types";
 
+const FAMILIES: Record<
+  SpeechFamily,
+  { isPrompted: boolean; config(paths: object, prompting: Prompting): object }
+> = {
+  whisper: {
+    isPrompted: true,
+    config: (paths, prompting) => ({
+      whisper: { ...paths, ...prompting, tailPaddings: 1 },
+    }),
+  },
+  "qwen3-asr": {
+    isPrompted: false,
+    config: (paths) => ({ qwen3Asr: { ...paths, ...QWEN_LIMITS } }),
+  },
+};
+
 export function createNodeSpeechEngine(folders: NodeFolders): SpeechEngine {
   let loaded: {
     thread: ModelThread;
-    model: InstalledModel;
+    model: SpeechModel;
     threads: number;
   } | null = null;
 
   function configOf(
-    model: InstalledModel,
+    model: SpeechModel,
     numThreads: number,
     prompting: Prompting,
   ) {
@@ -29,10 +45,7 @@ export function createNodeSpeechEngine(folders: NodeFolders): SpeechEngine {
         nodePath(folders, file),
       ]),
     );
-    const family =
-      model.family === "whisper"
-        ? { whisper: { ...paths, ...prompting, tailPaddings: 1 } }
-        : { qwen3Asr: { ...paths, ...QWEN_LIMITS } };
+    const family = FAMILIES[model.family].config(paths, prompting);
     return { modelConfig: { ...family, tokens, numThreads } };
   }
 
@@ -57,7 +70,9 @@ export function createNodeSpeechEngine(folders: NodeFolders): SpeechEngine {
       return thread.call(
         "recognize",
         { samples, sampleRate: SAMPLE_RATE },
-        model.family === "whisper" ? configOf(model, threads, prompting) : null,
+        FAMILIES[model.family].isPrompted
+          ? configOf(model, threads, prompting)
+          : null,
       );
     },
     release,

@@ -1,7 +1,7 @@
 import type * as Sherpa from "@siteed/sherpa-onnx.rn";
 
 import { SAMPLE_RATE } from "@/constants";
-import type { InstalledModel } from "@/models";
+import type { SpeechFamily, SpeechModel } from "@/models";
 
 import { phonePath } from "../files/phone";
 
@@ -33,8 +33,13 @@ export function inOneFolder(files: Record<string, string>) {
   };
 }
 
+const FAMILY_CONFIGS = {
+  whisper: (prompting) => ({ modelType: "whisper" as const, ...prompting }),
+  "qwen3-asr": () => ({ modelType: "qwen3" as const, qwen3: QWEN_LIMITS }),
+} satisfies Record<SpeechFamily, (prompting: Prompting) => object>;
+
 export function createPhoneSpeechEngine(): SpeechEngine {
-  let chosen: { model: InstalledModel; threads: number } | null = null;
+  let chosen: { model: SpeechModel; threads: number } | null = null;
   let startedWith: Prompting | null = null;
 
   async function stop() {
@@ -56,9 +61,7 @@ export function createPhoneSpeechEngine(): SpeechEngine {
     succeeded(
       await loadSherpa().ASR.initialize({
         ...inOneFolder(model.files),
-        ...(model.family === "whisper"
-          ? { modelType: "whisper", ...prompting }
-          : { modelType: "qwen3", qwen3: QWEN_LIMITS }),
+        ...FAMILY_CONFIGS[model.family](prompting),
         numThreads: threads,
         streaming: false,
       }),

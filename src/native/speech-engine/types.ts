@@ -1,4 +1,4 @@
-import type { InstalledModel } from "@/models";
+import type { SpeechModel } from "@/models";
 
 /** What Whisper is told. Qwen3-ASR can be told nothing. */
 export interface Prompting {
@@ -16,7 +16,7 @@ export interface Recognition {
 
 /** sherpa-onnx's recognizer. It holds one model. */
 export interface SpeechEngine {
-  load(model: InstalledModel, threads: number): Promise<void>;
+  load(model: SpeechModel, threads: number): Promise<void>;
   /** At most 29 s of 16 kHz samples from -1 to 1. The engine adds no padding. */
   recognize(samples: Float32Array, prompting: Prompting): Promise<Recognition>;
   release(): Promise<void>;

@@ -1,4 +1,5 @@
 import type { ModelLibrary } from "./models";
+import { translatorAmong } from "./translator";
 
 type Installed = ModelLibrary["installed"];
 
@@ -7,6 +8,7 @@ const NEEDS = {
   transcribe: (installed) => installed("speech"),
   /** Only Whisper can be told a language, or asked for English. */
   chooseLanguage: (installed) => installed("speech", "whisper"),
+  translate: translatorAmong,
 } satisfies Record<string, (installed: Installed) => Promise<unknown>>;
 
 export type Ability = keyof typeof NEEDS;

@@ -1,12 +1,11 @@
 // eslint-disable-next-line import/no-restricted-paths
 import type { NotesAI } from "@/services/summaries/notes";
-// eslint-disable-next-line import/no-restricted-paths
-import type { TranslationAI } from "@/services/translation";
 
 import type { SpeechAI } from "./speech";
 import type { PhotoAI } from "./photo/photo-ai";
 import type { Ability } from "./abilities";
 import type { Embeddings } from "./embeddings";
+import type { TranslationAI } from "./translator";
 import type { Writer } from "./writer";
 
 /** The one door to the models. Besides the spec's `transcribe`, `embed`, `translate`, `summarize` and `ocr`, it says what it can do now. */

@@ -34,7 +34,7 @@ const SCALES = table(
 );
 /** These can stand for a number, but are too often other words to count as one. */
 const LOOSE = table(
-  "both=2 twice=2 couple=2 dozen=12 noon=12 half=30 quarter=15 decade=10 fortnight=2 media=30 demie=30 halb=30 meia=30 mezza=30 duas=2 dezesseis=16 dezessete=17 dezenove=19 quatorze=14 sei=6 neuf=9 acht=8 半=30 〇=0 零=0 一=1 二=2 两=2 兩=2 三=3 四=4 五=5 六=6 七=7 八=8 九=9 일=1 이=2 삼=3 사=4 오=5 육=6 칠=7 팔=8 구=9 한=1 두=2 둘=2 세=3 셋=3 네=4 넷=4 다섯=5 여섯=6 일곱=7 여덟=8 아홉=9 열=10 스무=20 스물=20 서른=30 마흔=40 쉰=50 반=30",
+  "both=2 twice=2 couple=2 dozen=12 noon=12 half=30 quarter=15 cuarto=15 quart=15 quarto=15 viertel=15 刻=15 decade=10 fortnight=2 media=30 demie=30 halb=30 meia=30 mezza=30 duas=2 dezesseis=16 dezessete=17 dezenove=19 quatorze=14 sei=6 neuf=9 acht=8 半=30 〇=0 零=0 一=1 二=2 两=2 兩=2 三=3 四=4 五=5 六=6 七=7 八=8 九=9 일=1 이=2 삼=3 사=4 오=5 육=6 칠=7 팔=8 구=9 한=1 두=2 둘=2 세=3 셋=3 네=4 넷=4 다섯=5 여섯=6 일곱=7 여덟=8 아홉=9 열=10 스무=20 스물=20 서른=30 마흔=40 쉰=50 반=30",
 );
 const TOKEN =
   /\d{1,3}(?:[.,' ]\d{3})+(?!\d)|\d+(?:[.,]\d+)?|[a-zß]+|다섯|여섯|일곱|여덟|아홉|스무|스물|서른|마흔|\S/g;

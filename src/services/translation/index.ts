@@ -1,2 +1,1 @@
-export * from "./translation-ai";
 export * from "./translation";

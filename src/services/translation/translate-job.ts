@@ -7,20 +7,21 @@ import {
   type DiaryRecord,
   type Segment,
 } from "@/services/database";
+import { CONTEXT_LINES } from "@/services/ai/translator";
 
-import { translateAudio, type RoughDeps } from "./rough";
-import { CONTEXT_LINES } from "./translation-ai";
+import { translateAudio, type AudioTranslationDeps } from "./audio-translation";
+import { asEarlierLine } from "./earlier-line";
 
 const LINES_A_STEP = 200;
 const STEP_MS = 2000;
 
-export type TranslateDeps = Core & RoughDeps;
+export type TranslateDeps = Core & AudioTranslationDeps;
 
 /** The best that the installed models can do: translate text, or only speech into English. */
 type Reach = "text" | "audio" | "none";
 
 export async function reachOf({ ai, settings }: TranslateDeps) {
-  if (await ai.canTranslate()) return "text";
+  if (await ai.can("translate")) return "text";
   const hearsEnglish =
     settings.get().nativeLang === "en" && (await ai.can("chooseLanguage"));
   return hearsEnglish ? "audio" : "none";
@@ -40,6 +41,7 @@ const WORTH: Record<TranslationState, number> = {
   rough: 1,
   checked: 2,
   failed: 2,
+  corrected: 3,
 };
 
 const save = (
@@ -75,7 +77,7 @@ export const translateStep =
       const state = line.translatedLang === to && line.translationState;
       if (state && WORTH[state] >= WORTH[goal]) return [];
       if (goal === "needs_model") return save(line, null, to, goal);
-      const context = before.map(({ text }) => text);
+      const context = before.map(asEarlierLine);
       const text = await (goal === "rough"
         ? translateAudio(deps, line)
         : ai.translate(line.text, line.lang, to, context));

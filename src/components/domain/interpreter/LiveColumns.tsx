@@ -20,6 +20,7 @@ function Translation({
   const { t } = useTranslation();
   const remark = {
     checked: null,
+    corrected: null,
     rough: t("interpreter.rough"),
     failed: t("interpreter.notTranslated"),
     needs_model: t("interpreter.notTranslated"),

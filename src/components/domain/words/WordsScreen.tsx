@@ -29,7 +29,7 @@ export function WordsScreen() {
         all,
         dueCount: all.filter(({ dueAt }) => dueAt <= now).length,
         lacksMeanings:
-          all.some(({ meaning }) => !meaning) && !(await ai.canTranslate()),
+          all.some(({ meaning }) => !meaning) && !(await ai.can("translate")),
       };
     },
   );

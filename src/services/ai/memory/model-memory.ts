@@ -1,6 +1,6 @@
 import { Mutex } from "async-mutex";
 
-import { LARGE_PHONE_BYTES } from "@/constants";
+import { isLargePhone } from "@/utils";
 import type { System } from "@/native";
 import type { Store } from "@/services/database";
 
@@ -46,7 +46,7 @@ export function createModelMemory(system: System, onResume: () => void) {
     if (held.engine === next.engine) return true;
     if (held.size === "small" || next.size === "small") return false;
     if (held.size === "huge" || next.size === "huge") return true;
-    return system.memoryBytes < LARGE_PHONE_BYTES && sharing === 0;
+    return !isLargePhone(system) && sharing === 0;
   }
 
   async function unload(model: LoadableModel) {
@@ -83,6 +83,7 @@ export function createModelMemory(system: System, onResume: () => void) {
     isFull: () =>
       [...loaded.values()].some((held) => mustLeaveFor(ANY_LARGE, held)),
     releaseLarge,
+    unload: (engine: string) => release((model) => model.engine === engine),
     releaseAll: () => release(() => true),
     /** While paused, no large model is in memory. */
     async setPaused(pause: boolean) {

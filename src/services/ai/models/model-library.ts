@@ -1,6 +1,6 @@
 import mitt from "mitt";
 
-import { LARGE_PHONE_BYTES } from "@/constants";
+import { isLargePhone } from "@/utils";
 import { DiaryError } from "@/localization";
 import type { InstalledModel, ModelFamily, ModelJob } from "@/models";
 import type { Files } from "@/native";
@@ -45,7 +45,7 @@ export function createModelLibrary(
   const events = mitt<{ progress: undefined; change: undefined }>();
   const modelOf = (id?: string) => catalogue.find((model) => model.id === id);
   const fits = (id: string) =>
-    !modelOf(id)?.needsLargePhone || system.memoryBytes >= LARGE_PHONE_BYTES;
+    !modelOf(id)?.needsLargePhone || isLargePhone(system);
   const shelf = createShelf(files, system.newId, (id) => {
     const model = modelOf(id);
     return id === SPEECH_DETECTOR.id
@@ -77,10 +77,10 @@ export function createModelLibrary(
   }
 
   /** The checked model to use for a job: the user's choice, else the first in line. `family` asks for one kind only. Cheap to call. */
-  async function installed(
-    job: ModelJob,
+  async function installed<Job extends ModelJob>(
+    job: Job,
     family?: ModelFamily,
-  ): Promise<InstalledModel | null> {
+  ): Promise<InstalledModel<Job> | null> {
     if (job === "detector")
       await (unpacking ??= unpackDetector().finally(() => (unpacking = null)));
     // The user's own files are in no catalogue, and so come before it.
@@ -104,7 +104,7 @@ export function createModelLibrary(
     return {
       id: best.id,
       job,
-      family: best.family,
+      family: best.family as ModelFamily<Job>,
       files: Object.fromEntries(paths),
     };
   }

@@ -1,4 +1,4 @@
-import type { InstalledModel } from "@/models";
+import type { ChatModel } from "@/models";
 import type { Completion, Prompt } from "@/native";
 
 import type { ModelDeps } from "../memory/model-memory";
@@ -17,10 +17,15 @@ export interface WriteRequest extends Omit<Prompt, "temperature"> {
 
 const NO_REPLY = { text: "", cutOff: true, promptTokens: 0, replyTokens: 0 };
 
+const lastPrompts = new WeakMap<ModelDeps["memory"], symbol>();
+
+/** Stands for the prompt that the engine's cache holds. It changes with each prompt, and when the model is unloaded. */
+export const lastPromptOf = ({ memory }: ModelDeps) => lastPrompts.get(memory);
+
 /** Runs one prompt on the writer or the translator, which share one engine. */
 export async function runModel(
   core: ModelDeps,
-  model: InstalledModel,
+  model: ChatModel,
   request: WriteRequest,
 ): Promise<Completion> {
   const { device, system, memory } = core;
@@ -48,7 +53,10 @@ export async function runModel(
         threads: system.engineThreads,
         gpu,
       }),
-    release: () => engine.release(),
+    release() {
+      lastPrompts.delete(memory);
+      return engine.release();
+    },
   };
 
   let lostGpu = false;
@@ -56,6 +64,7 @@ export async function runModel(
   const reply = await memory.use(loadable, async () => {
     lostGpu = gpu && !system.inForeground();
     if (lostGpu || signal?.aborted) return NO_REPLY;
+    lastPrompts.set(memory, Symbol());
     const stop = () => void engine.stop();
     const stopListening = system.listen((event) => {
       if (!gpu || event !== "background") return;
@@ -80,6 +89,8 @@ export async function runModel(
       signal?.removeEventListener("abort", stop);
     }
   });
+  // Work that was cut off leaves Metal's context dead, and every later reply from it empty.
+  if (lostGpu) await memory.unload(loadable.engine);
   return lostGpu && reply.cutOff && !streamed
     ? runModel(core, model, request)
     : reply;

@@ -23,3 +23,5 @@ const LANGUAGE_NAMES: Record<string, string> = {
 /** What prompts call a language. */
 export const englishName = (lang: string) =>
   LANGUAGE_NAMES[lang] ?? LANGUAGE_NAMES[baseLanguage(lang)] ?? lang;
+
+export const hasEnglishName = (lang: string) => englishName(lang) !== lang;

@@ -13,7 +13,9 @@ import {
   speakerWrites,
   type Segment,
 } from "@/services/database";
-import { translateAudio } from "@/services/translation/rough";
+import { translateAudio } from "@/services/translation/audio-translation";
+import { asEarlierLine } from "@/services/translation/earlier-line";
+import { CONTEXT_LINES, type EarlierLine } from "@/services/ai/translator";
 
 export type TurnDeps = Core & {
   ai: LocalAI;
@@ -30,7 +32,7 @@ export interface Pair {
 
 /** The best that the installed models can do toward a language. Whisper alone translates only into English. */
 export const bestTranslationInto = async (ai: LocalAI, lang: string) =>
-  (await ai.canTranslate())
+  (await ai.can("translate"))
     ? "checked"
     : lang === "en"
       ? "rough"
@@ -44,7 +46,7 @@ export function createTurns(
 ) {
   const { ai, commit, segments, speakers, system } = deps;
   const speakerIds = new Map<boolean, string>();
-  const said: string[] = [];
+  let said: EarlierLine[] = [];
 
   async function speakerFor(isMe: boolean) {
     if (speakerIds.has(isMe)) return speakerIds.get(isMe)!;
@@ -95,7 +97,9 @@ export function createTurns(
         ...(await translationOf(line, to)),
         translatedLang: to,
       };
-      said.push(line.text);
+      said = [...said, asEarlierLine({ ...line, ...translation })].slice(
+        -CONTEXT_LINES,
+      );
       await commit([segmentWrites.setTranslation(line, translation)], recordId);
       return { ...line, ...translation };
     },

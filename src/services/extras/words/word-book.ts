@@ -29,7 +29,7 @@ export type WordBook = ReturnType<typeof createWordBook>;
 export function createWordBook(deps: WordsDeps & SceneDeps & { ai: LocalAI }) {
   const { ai, commit, database, queue, settings, system } = deps;
   queue.handle("words", wordsStep(deps), async () =>
-    (await ai.canTranslate())
+    (await ai.can("translate"))
       ? database.query(
           "SELECT DISTINCT recordId FROM words WHERE meaningLang IS NULL AND recordId IS NOT NULL AND NOT dismissed",
         )

@@ -1,7 +1,7 @@
 import type { Statement } from "@/native";
 import { yieldThread, isForeign } from "@/utils";
 import type { Core, JobStep } from "@/services/pipeline";
-import type { TranslationAI } from "@/services/translation";
+import type { LocalAI } from "@/services/ai/local-ai";
 import {
   wordsTable,
   type DiaryRecord,
@@ -15,7 +15,7 @@ import { draftWord } from "./draft-word";
 const MOST_WORDS_A_RECORD = 10;
 const LINES_A_BREATH = 20;
 
-export type WordsDeps = Core & { ai: TranslationAI };
+export type WordsDeps = Core & { ai: LocalAI };
 
 interface Heard {
   term: string;
@@ -100,13 +100,13 @@ export const wordsStep =
        WHERE words.recordId = ? AND meaningLang IS NOT ? AND NOT dismissed LIMIT 1`,
       [record.id, to],
     );
-    if (!word || !(await ai.canTranslate())) return { state: "done" };
+    if (!word || !(await ai.can("translate"))) return { state: "done" };
     const meaning = isForeign(word.lang, to)
       ? await ai.translate(
           word.term,
           word.lang,
           to,
-          word.line ? [word.line] : [],
+          word.line ? [{ text: word.line, lang: word.lang }] : [],
         )
       : null;
     return {

@@ -1,11 +1,10 @@
-import { LARGE_PHONE_BYTES } from "@/constants";
 import { DiaryError } from "@/localization";
 import type { RecordType } from "@/models";
 import type { SqlValue } from "@/native";
 import type { Core } from "@/services/pipeline";
 import { placeOfTime } from "@/services/database";
 import type { LocalAI } from "@/services/ai/local-ai";
-import { logged } from "@/utils";
+import { isLargePhone, logged } from "@/utils";
 
 import { matchForAll } from "./matching";
 import { phrasesOf } from "./terms";
@@ -106,7 +105,7 @@ export function createSearch(deps: Core & { ai: LocalAI }) {
   const shownHits = [
     HITS,
     NOT_A_REPEAT,
-    ...(system.memoryBytes < LARGE_PHONE_BYTES ? [NO_KEY_POINTS] : []),
+    ...(isLargePhone(system) ? [] : [NO_KEY_POINTS]),
   ];
   const index = createTextIndex(deps);
   handleIndexJob(deps, index);

@@ -1,4 +1,4 @@
-import { LARGE_PHONE_BYTES } from "@/constants";
+import { isLargePhone } from "@/utils";
 import { DiaryError } from "@/localization";
 import { NOTE_KINDS, type NoteKind } from "@/models";
 import { notesTable, type StoredNote } from "@/services/database";
@@ -27,7 +27,7 @@ export type Notes = ReturnType<typeof createNotes>;
 
 export function createNotes(deps: NotesDeps) {
   const { commit, database, system, queue, records } = deps;
-  const showsKeyPoints = () => system.memoryBytes >= LARGE_PHONE_BYTES;
+  const showsKeyPoints = () => isLargePhone(system);
   queue.handle("notes", notesStep(deps));
 
   async function list(

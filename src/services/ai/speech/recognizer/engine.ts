@@ -1,10 +1,10 @@
 import { SAMPLE_RATE } from "@/constants";
-import type { InstalledModel } from "@/models";
+import type { SpeechFamily, SpeechModel } from "@/models";
 import type { Prompting, Recognition } from "@/native";
 import { UNPROMPTED } from "@/native/speech-engine/types";
 
 import { gainFor, toFloats } from "../signal";
-import type { ModelDeps } from "../../memory/model-memory";
+import type { LoadableModel, ModelDeps } from "../../memory/model-memory";
 
 import { spokenWords } from "./guards";
 
@@ -21,28 +21,52 @@ const fromHex = (hex: string) =>
     Uint8Array.from(hex.match(/../g) ?? [], (pair) => parseInt(pair, 16)),
   );
 
+interface Traits {
+  size: LoadableModel["size"];
+  /** Whether it can be told a language, or asked for English. */
+  isPrompted: boolean;
+  /** How many samples to give it, silence included, for this many of speech. */
+  inputLength(length: number): number;
+  decode(text: string): string;
+}
+
+const FAMILIES: Record<SpeechFamily, Traits> = {
+  whisper: {
+    size: "large",
+    isPrompted: true,
+    inputLength: whisperInput,
+    decode: fromHex,
+  },
+  "qwen3-asr": {
+    size: "huge",
+    isPrompted: false,
+    inputLength: (length) => length,
+    decode: (text) => text,
+  },
+};
+
 /** One pass of the engine over one window. */
 export async function recognizeOnce(
   { device: { speechEngine }, memory, system }: ModelDeps,
-  model: InstalledModel,
+  model: SpeechModel,
   samples: Int16Array,
   prompting: Prompting,
 ): Promise<Recognition> {
-  const isWhisper = model.family === "whisper";
+  const { size, isPrompted, inputLength, decode } = FAMILIES[model.family];
   const floats = toFloats(
     samples,
     gainFor(samples),
-    isWhisper ? whisperInput(samples.length) : samples.length,
+    inputLength(samples.length),
   );
   const { text, lang } = await memory.use(
     {
       engine: "speech",
       key: model.id,
-      size: isWhisper ? "large" : "huge",
+      size,
       load: () => speechEngine.load(model, system.engineThreads),
       release: () => speechEngine.release(),
     },
-    () => speechEngine.recognize(floats, isWhisper ? prompting : UNPROMPTED),
+    () => speechEngine.recognize(floats, isPrompted ? prompting : UNPROMPTED),
   );
-  return { text: spokenWords(isWhisper ? fromHex(text) : text), lang };
+  return { text: spokenWords(decode(text)), lang };
 }

@@ -5,7 +5,7 @@ import {
 } from "@/constants";
 import { SPEECH_LANGUAGES } from "@/constants/speech-languages";
 import { DiaryError } from "@/localization";
-import type { InstalledModel } from "@/models";
+import type { SpeechModel } from "@/models";
 import type { Prompting, Recognition } from "@/native";
 import { baseLanguage, msToSamples } from "@/utils";
 import { inReadersScript, languageOfText } from "@/services/text";
@@ -53,7 +53,7 @@ async function speechModelFor(
 /** Recognizes a window. One that loops or stops early is heard again in halves. */
 async function recognizeWhole(
   deps: SpeechDeps,
-  model: InstalledModel,
+  model: SpeechModel,
   samples: Int16Array,
   prompting: Prompting,
   mayRetry = true,

@@ -4,7 +4,13 @@ import { fold, weightOf } from "@/services/text/content-words";
 
 /** Why generated text may not be shown. */
 export type Fault =
-  "script" | "length" | "repetition" | "numbers" | "names" | "meaning";
+  | "script"
+  | "length"
+  | "repetition"
+  | "numbers"
+  | "names"
+  | "meaning"
+  | "remark";
 
 const SCRIPTS = {
   han: /[\u3400-\u9fff]/g,

@@ -2,21 +2,19 @@ import { msToSamples } from "@/utils";
 import type { RecordAudio } from "@/services/recording/audio";
 import type { LocalAI } from "@/services/ai/local-ai";
 import type { Segment } from "@/services/database";
-
-import { checkTranslation } from "./checks/translation-check";
+import { checkTranslation } from "@/services/ai/translator";
 
 /** Whisper often gets right, with a little more sound around it, what it got wrong before. */
 const MARGINS_MS = [0, 250];
 
-export interface RoughDeps {
+export interface AudioTranslationDeps {
   audio: RecordAudio;
-
   ai: LocalAI;
 }
 
 /** Whisper's translation of a line's audio into English, or null when it fails the checks twice. */
 export async function translateAudio(
-  { audio, ai }: RoughDeps,
+  { audio, ai }: AudioTranslationDeps,
   line: Segment,
 ): Promise<string | null> {
   for (const margin of MARGINS_MS) {

@@ -1,0 +1,84 @@
+import { dot } from "@/utils";
+import type { Embeddings } from "@/services/ai/embeddings";
+import {
+  fold,
+  hasForeignNumber,
+  isInLanguage,
+  loops,
+  weightOf,
+  type Fault,
+  type Passage,
+} from "@/services/ai/writer";
+
+import type { EarlierLine } from "../prompts";
+
+import { withClockDigits } from "./clock-times";
+import { hasRemark } from "./remarks";
+
+/** Up to this length a text is a word or a set phrase. It may be the same in two languages, and its vector says little. */
+const PHRASE_LENGTH = 28;
+const SENTENCE_LENGTH = 50;
+const SENTENCE_COSINE = 0.45;
+
+/** Idioms and greetings are far from their translations, so the bar rises with the length. */
+const leastCosine = (length: number) =>
+  SENTENCE_COSINE * Math.min(1, length / SENTENCE_LENGTH);
+
+/** Whether the reply has an earlier line in it, in either language, which was not said again. */
+const repeatsEarlier = (
+  reply: string,
+  source: string,
+  earlier: EarlierLine[],
+) =>
+  earlier.some(
+    ({ text, translation }) =>
+      !source.includes(text) &&
+      [text, translation?.text ?? ""].some(
+        (piece) =>
+          reply.includes(piece) &&
+          weightOf(piece) >
+            (reply.startsWith(`${piece} `) ? PHRASE_LENGTH / 2 : PHRASE_LENGTH),
+      ),
+  );
+
+function changesNumbers(...pair: [Passage, Passage]) {
+  const [a, b] = pair.map((passage) => ({
+    ...passage,
+    text: withClockDigits(passage),
+  }));
+  return hasForeignNumber(a, [b]) || hasForeignNumber(b, [a]);
+}
+
+/** Why a translation may not be shown, or null. `earlier` is what the model was given beside its source. */
+export async function checkTranslation(
+  embeddings: Embeddings,
+  translation: Passage,
+  source: Passage,
+  earlier: EarlierLine[] = [],
+): Promise<Fault | null> {
+  const length = weightOf(translation.text);
+  const expected = weightOf(source.text);
+  if (!length || length > expected * 2.2 + 20 || length < expected * 0.4 - 6)
+    return "length";
+  const isPhrase = expected <= PHRASE_LENGTH;
+  const isCopy = !isPhrase && fold(translation.text) === fold(source.text);
+  const isAcronym = isPhrase && /^[A-Z]+[.。]?$/.test(translation.text);
+  if (
+    isCopy ||
+    !(isAcronym || isInLanguage(translation.text, translation.lang))
+  )
+    return "script";
+  if (hasRemark(translation.text, source.text)) return "remark";
+  if (
+    loops(translation.text, source.text) ||
+    repeatsEarlier(translation.text, source.text, earlier)
+  )
+    return "repetition";
+  if (changesNumbers(translation, source)) return "numbers";
+  if (isPhrase && length <= PHRASE_LENGTH) return null;
+  const vectors = await embeddings.embed([translation.text, source.text]);
+  return vectors &&
+    dot(vectors[0], vectors[1]) < leastCosine(Math.max(length, expected))
+    ? "meaning"
+    : null;
+}

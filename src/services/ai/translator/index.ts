@@ -1,0 +1,3 @@
+export * from "./checks/translation-check";
+export type { EarlierLine } from "./prompts";
+export * from "./translator";
