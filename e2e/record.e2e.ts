@@ -13,6 +13,7 @@ const openMeeting = () =>
   });
 const button = (page, name) =>
   page.getByRole("button", { name, exact: typeof name === "string" });
+const sentence = (page, name) => page.getByRole("link", { name });
 const positionOf = async (page) =>
   Number(await page.getByRole("slider").getAttribute("aria-valuenow"));
 const currentLine = (page, text) =>
@@ -31,7 +32,7 @@ test("markers, lines and the waveform seek, and the spoken line is followed", as
   await watchAudio(page);
   await button(page, "Marker at 0:20").click();
   await page.waitForFunction(() => window.audio?.currentTime > 20.2);
-  await button(page, /^Conozco/).click();
+  await sentence(page, /^Conozco/).click();
   await currentLine(page, "Then let’s switch").waitFor();
   await page.getByRole("tab", { name: /Notes/ }).click();
   await button(page, /^The asparagus supplier/).click();
@@ -120,15 +121,15 @@ test("a line is edited, its correction remembered, and the record renamed and sh
     seed: (diary) => storeRecord(diary, ["We met Kathryn at the station."]),
     route: ({ record }) => `/record/${record.id}`,
   });
-  await button(page, /^We met/).click();
-  await button(page, "Edit line").click();
+  await sentence(page, /^We met/).click();
+  await button(page, "Edit").click();
   await page.getByRole("textbox").fill("We met Catherine at the station.");
   await button(page, "Close").click();
   await page.getByText("Discard your changes?").waitFor();
   await button(page, "Cancel").click();
   await button(page, "Save").click();
   await button(page, "Remember").click();
-  await button(page, /^We met Catherine/).waitFor();
+  await sentence(page, /^We met Catherine/).waitFor();
 
   await button(page, "Voice note").click();
   await page.getByRole("textbox", { name: "Title" }).fill("<b>Trip</b>");

@@ -23,6 +23,8 @@ const FIND_FAULTS = String.raw`(() => {
     }
   }
   for (const control of document.querySelectorAll("button, input, [role=button], [role=link], [role=switch], [role=radio], [role=checkbox], [role=menuitem], [role=tab], [role=slider]")) {
+    // A sentence in running text is as tall as its line.
+    if (getComputedStyle(control).display === "inline") continue;
     const { width, height } = control.getBoundingClientRect();
     if (isShown(control) && Math.min(width, height) < 43.5) faults.push("under 44 points: " + (control.ariaLabel ?? control.textContent).slice(0, 60));
   }

@@ -12,6 +12,8 @@ export interface Question {
   message?: string;
   /** The label of the button that agrees. */
   action: string;
+  /** Agreeing loses something for good, so the button is red. */
+  destroys?: boolean;
   /** In place of Cancel. */
   decline?: string;
 }

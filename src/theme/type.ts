@@ -39,6 +39,7 @@ export const TYPE_SCALE = {
   heading: face("Manrope_600SemiBold", 24, 32),
   subheading: face("Manrope_500Medium", 20, 28),
   title: face("Manrope_600SemiBold", 18, 24),
+  reading: face("PublicSans_400Regular", 17, 27),
   body: face("PublicSans_400Regular", 16, 24),
   strong: face("PublicSans_600SemiBold", 16, 22),
   detail: face("PublicSans_400Regular", 14, 20),

@@ -1,22 +1,31 @@
-import UserRound from "lucide-react-native/icons/user-round";
 import { useTranslation } from "react-i18next";
 
-import { Group, Row, TextSheet } from "@/components/ui";
+import { Text, TextSheet } from "@/components/ui";
 import { useDiary } from "@/hooks";
+import { i18n } from "@/localization";
+import type { DiaryRecord, Segment } from "@/services/database";
+import { removeLine } from "@/services/library/edits/edits";
 import { askToConfirm } from "@/stores";
-import type { Segment } from "@/services/database";
+
+/** Whoever takes private words out of the text must know that the original still has them. */
+export function whereWordsStay({ audioPath, sourcePath }: DiaryRecord) {
+  if (audioPath) return i18n.t("record.line.staysInAudio");
+  return sourcePath ? i18n.t("record.line.staysInFile") : undefined;
+}
 
 interface Props {
   line: Segment;
-  onSpeaker: () => void;
+  record: DiaryRecord;
   onClose: () => void;
 }
 
-export function EditLineSheet({ line, onSpeaker, onClose }: Props) {
+export function EditLineSheet({ line, record, onClose }: Props) {
   const { t } = useTranslation();
-  const { transcripts } = useDiary();
+  const diary = useDiary();
+  const { transcripts } = diary;
 
   async function save(text: string) {
+    if (!text) return removeLine(diary, line);
     if (text === line.text) return;
     const correction = await transcripts.editLine(line.id, text);
     if (!correction) return;
@@ -32,22 +41,16 @@ export function EditLineSheet({ line, onSpeaker, onClose }: Props) {
   return (
     <TextSheet
       multiline
+      allowEmpty
       title={t("record.line.edit")}
       label={t("record.text")}
       initial={line.text}
       onSave={save}
       onClose={onClose}
-      whileUntouched={
-        line.speakerId && (
-          <Group>
-            <Row
-              icon={UserRound}
-              title={t("record.line.changeSpeaker")}
-              onPress={onSpeaker}
-            />
-          </Group>
-        )
-      }
-    />
+    >
+      <Text variant="caption" tone="faint">
+        {t("record.line.emptyDeletes")} {whereWordsStay(record)}
+      </Text>
+    </TextSheet>
   );
 }

@@ -1,5 +1,6 @@
 import AudioLines from "lucide-react-native/icons/audio-lines";
 import Captions from "lucide-react-native/icons/captions";
+import Copy from "lucide-react-native/icons/copy";
 import FileText from "lucide-react-native/icons/file-text";
 import Hash from "lucide-react-native/icons/hash";
 import MapPin from "lucide-react-native/icons/map-pin";
@@ -16,7 +17,8 @@ import { useAction, useDiary } from "@/hooks";
 import { useDeleteRecord } from "@/hooks/useDeleteRecord";
 import { useSpeechLanguages } from "@/hooks/useSpeechLanguages";
 import { shareRecord, type ShareFormat } from "@/services/library/sharing";
-import type { RecordView } from "@/services/library/timeline";
+import { plainTranscript, type RecordView } from "@/services/library/timeline";
+import { copyText } from "@/stores";
 import type { DiaryRecord } from "@/services/database";
 
 import { RenameSheet } from "./RecordHeading";
@@ -40,6 +42,10 @@ export function RecordActions({
   const [share] = useAction((format: ShareFormat) =>
     shareRecord(diary, record.id, format),
   );
+  const [copy] = useAction(async () => {
+    const whole = view.isWhole ? view : await diary.timeline.view(record.id);
+    if (whole) await copyText(plainTranscript(whole));
+  });
   const remove = useDeleteRecord(async () => {
     await beforeDelete();
     goBack();
@@ -60,6 +66,7 @@ export function RecordActions({
           icon={Share}
           label={t("common.share")}
           items={[
+            hasText && { label: t("record.copyAll"), icon: Copy, onPress: copy },
             hasText && shareItem("text", FileText),
             hasText && shareItem("markdown", Hash),
             hasText && hasAudio && shareItem("subtitles", Captions),

@@ -1,29 +1,30 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useMemo, useState } from "react";
 
-import { ListScreen } from "@/components/shared";
+import { Dock, ListScreen } from "@/components/shared";
 import { useDiary } from "@/hooks";
 import {
-  transcriptRows,
+  readingRows,
   type RecordView,
-  type TranscriptRow,
+  type ReadingRow,
 } from "@/services/library/timeline";
 import { createPlayback } from "@/stores/playback";
-import type { Segment } from "@/services/database";
+import type { Marker, Segment } from "@/services/database";
 
 import { SpeakerSheet } from "../speakers/SpeakerSheet";
 
-import { EditLineSheet } from "./EditLineSheet";
-import { EventRow } from "./EventRow";
-import { LineRow } from "./LineRow";
-import { PlayerDock } from "./PlayerDock";
+import { GapRow, MarkerRow } from "./EventRow";
+import { LineControls } from "./LineControls";
+import { MarkerControls } from "./MarkerControls";
+import { ParagraphRow } from "./ParagraphRow";
+import { Player } from "./Player";
 import { RecordActions } from "./RecordActions";
 import { canHaveNotes, RecordTop, type RecordTab } from "./RecordTop";
 import { useLineCursor, type Opening } from "./useLineCursor";
 
 const HEADING_HEIGHT = 44;
-const keyOf = (row: TranscriptRow) => row.id;
-const kindOf = (row: TranscriptRow) => row.kind;
+const keyOf = (row: ReadingRow) => row.id;
+const kindOf = (row: ReadingRow) => row.kind;
 
 interface Props {
   view: RecordView;
@@ -38,7 +39,7 @@ export function RecordDetail({ view, opening, loadAll }: Props) {
   const [chosenTab, setTab] = useState<RecordTab>("lines");
   const tab = canHaveNotes(view) ? chosenTab : "lines";
   const rows = useMemo(
-    () => (tab === "lines" ? transcriptRows(view) : []),
+    () => (tab === "lines" ? readingRows(view) : []),
     [view, tab],
   );
   const { list, ...cursor } = useLineCursor({
@@ -50,15 +51,18 @@ export function RecordDetail({ view, opening, loadAll }: Props) {
   });
   const [translated, setTranslated] = useState(true);
   const [pastHeading, setPastHeading] = useState(false);
-  const [sheet, setSheet] = useState<{
-    kind: "edit" | "speaker";
-    line: Segment;
-  } | null>(null);
-  const closeSheet = () => setSheet(null);
+  const [chipLine, setChipLine] = useState<Segment | null>(null);
 
   useFocusEffect(useCallback(() => () => void playback.release(), [playback]));
 
-  function playMarker(atMs: number) {
+  function chooseLine({ id }: Segment, play: boolean) {
+    cursor.choose(id);
+    if (play) cursor.goTo(id);
+  }
+
+  function chooseMarker({ id, atMs }: Marker) {
+    cursor.choose(id);
+    if (!record.audioPath) return;
     loadAll();
     void playback.playFrom(atMs);
   }
@@ -66,7 +70,8 @@ export function RecordDetail({ view, opening, loadAll }: Props) {
   // With audio, a note plays in place. Without, its source comes into view.
   function openSource(segmentId: string) {
     if (!record.audioPath) setTab("lines");
-    cursor.pick(segmentId, { scroll: !record.audioPath });
+    cursor.choose(segmentId);
+    cursor.goTo(segmentId, { scroll: !record.audioPath });
   }
 
   function locate() {
@@ -74,22 +79,48 @@ export function RecordDetail({ view, opening, loadAll }: Props) {
     cursor.showSpoken();
   }
 
-  function renderRow({ item: row }: { item: TranscriptRow }) {
-    if (row.kind !== "line") return <EventRow event={row} />;
-    const line = row.segment;
-    const voice = speakers.findIndex(({ id }) => id === line.speakerId);
+  function renderRow({ item: row }: { item: ReadingRow }) {
+    if (row.kind === "gap") return <GapRow gap={row} />;
+    if (row.kind === "marker")
+      return (
+        <MarkerRow
+          marker={row}
+          chosen={row.id === cursor.chosenId}
+          onPress={() => chooseMarker(row)}
+        />
+      );
+    const [first] = row.lines;
+    const voice = speakers.findIndex(({ id }) => id === first.speakerId);
     return (
-      <LineRow
-        row={row}
+      <ParagraphRow
+        paragraph={row}
         record={record}
         speaker={voice < 0 ? null : { label: speakers[voice].label, voice }}
         translated={translated}
-        current={row.id === cursor.currentId}
-        picked={row.id === cursor.pickedId}
-        onPress={() => cursor.pick(row.id)}
-        onEdit={() => setSheet({ kind: "edit", line })}
-        onSpeaker={() => setSheet({ kind: "speaker", line })}
+        currentId={cursor.currentId}
+        chosenId={cursor.chosenId ?? opening?.segmentId ?? null}
+        onChoose={chooseLine}
+        onSpeaker={() => setChipLine(first)}
       />
+    );
+  }
+
+  function controls() {
+    if (tab !== "lines" || !cursor.chosenId) return null;
+    const isChosen = ({ id }: { id: string }) => id === cursor.chosenId;
+    const close = () => cursor.choose(null);
+    const marker = view.markers.find(isChosen);
+    if (marker) return <MarkerControls marker={marker} onClose={close} />;
+    const line = view.segments.find(isChosen);
+    return (
+      line && (
+        <LineControls
+          line={line}
+          record={record}
+          onPause={playback.pause}
+          onClose={close}
+        />
+      )
     );
   }
 
@@ -98,15 +129,17 @@ export function RecordDetail({ view, opening, loadAll }: Props) {
       <ListScreen
         title={pastHeading ? record.title : undefined}
         actions={<RecordActions view={view} beforeDelete={playback.release} />}
+        floating={controls()}
         dock={
           record.audioPath && (
-            <PlayerDock
+<Dock>
+            <Player
               view={view}
               playback={playback}
               onPlay={loadAll}
               onMove={cursor.showSpoken}
               onLocate={locate}
-            />
+            /></Dock>
           )
         }
         listRef={list}
@@ -127,23 +160,16 @@ export function RecordDetail({ view, opening, loadAll }: Props) {
             translated={translated}
             onTab={setTab}
             onTranslated={setTranslated}
-            onMarker={playMarker}
+            onMarker={chooseMarker}
             onNote={openSource}
           />
         }
       />
-      {sheet?.kind === "edit" && (
-        <EditLineSheet
-          line={sheet.line}
-          onSpeaker={() => setSheet({ ...sheet, kind: "speaker" })}
-          onClose={closeSheet}
-        />
-      )}
-      {sheet?.kind === "speaker" && sheet.line.speakerId && (
+      {chipLine?.speakerId && (
         <SpeakerSheet
-          speakerId={sheet.line.speakerId}
-          segmentId={sheet.line.id}
-          onClose={closeSheet}
+          speakerId={chipLine.speakerId}
+          segmentId={chipLine.id}
+          onClose={() => setChipLine(null)}
         />
       )}
     </>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Chip, Tabs, Wrap } from "@/components/ui";
 import { useDiaryQuery } from "@/hooks";
+import type { Marker } from "@/services/database";
 import type { RecordView } from "@/services/library/timeline";
 import { space } from "@/theme";
 import { formatDuration } from "@/utils";
@@ -26,7 +27,7 @@ interface Props {
   translated: boolean;
   onTab: (tab: RecordTab) => void;
   onTranslated: (translated: boolean) => void;
-  onMarker: (atMs: number) => void;
+  onMarker: (marker: Marker) => void;
   onNote: (segmentId: string) => void;
 }
 
@@ -59,15 +60,15 @@ export function RecordTop({
           onPress={() => onTranslated(!translated)}
         />
       )}
-      {markers.map(({ id, atMs }) => {
-        const time = formatDuration(atMs);
+      {markers.map((marker) => {
+        const time = formatDuration(marker.atMs);
         return (
           <Chip
-            key={id}
+            key={marker.id}
             icon={Bookmark}
-            label={time}
-            aria-label={t("record.markerAt", { time })}
-            onPress={() => onMarker(atMs)}
+            label={marker.label ? `${time} · ${marker.label}` : time}
+            aria-label={marker.label ? undefined : t("record.markerAt", { time })}
+            onPress={() => onMarker(marker)}
           />
         );
       })}

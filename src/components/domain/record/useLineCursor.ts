@@ -7,7 +7,7 @@ import { useStore } from "zustand";
 import {
   lineAt,
   type RecordView,
-  type TranscriptRow,
+  type ReadingRow,
 } from "@/services/library/timeline";
 import type { Playback } from "@/stores/playback";
 
@@ -19,7 +19,7 @@ export interface Opening {
 
 interface Sources {
   view: RecordView;
-  rows: TranscriptRow[];
+  rows: ReadingRow[];
   playback: Playback;
   opening: Opening | null;
   loadAll: () => void;
@@ -35,28 +35,35 @@ export function useLineCursor({
 }: Sources) {
   const { record, segments, isWhole } = view;
   const hasAudio = record.audioPath !== null;
-  const list = useRef<FlashListRef<TranscriptRow>>(null);
+  const list = useRef<FlashListRef<ReadingRow>>(null);
   const { height } = useWindowDimensions();
   const animated = !useReducedMotion();
   const [isLaidOut, setLaidOut] = useState(false);
-  const [pickedId, setPickedId] = useState<string | null>(null);
+  const [chosenId, setChosenId] = useState<string | null>(null);
   const begun = useStore(playback.store, (state) => state.begun);
   const spokenId = useStore(
     playback.store,
     ({ positionMs }) => lineAt(segments, positionMs + 1)?.id,
   );
-  const currentId = (hasAudio && begun ? spokenId : pickedId) ?? null;
   const indexOf = (id?: string | null) =>
-    rows.findIndex((row) => row.id === id);
+    rows.findIndex(
+      (row) => row.kind === "paragraph" && row.lines.some((line) => line.id === id),
+    );
+  const topOf = (index: number) =>
+    (list.current?.getFirstItemOffset() ?? 0) +
+    (list.current?.getLayout(index)?.y ?? 0);
 
-  function scrollTo(id: string | null | undefined, smoothly = false) {
+  async function scrollTo(id: string | null | undefined, smoothly = false) {
     const index = indexOf(id);
-    if (index >= 0)
-      void list.current?.scrollToIndex({
-        index,
-        animated: smoothly && animated,
-        viewOffset: -height / 3,
-      });
+    if (index < 0) return;
+    const above = height / 4;
+    if (!smoothly)
+      await list.current?.scrollToIndex({ index, viewOffset: -above });
+    // `scrollToIndex` leaves out the room under the last row, so it would stop with that row behind the player.
+    list.current?.scrollToOffset({
+      offset: Math.max(0, topOf(index) - above),
+      animated: smoothly && animated,
+    });
   }
 
   // A request waits here until every line is loaded and the list is laid out.
@@ -70,7 +77,7 @@ export function useLineCursor({
       : lineAt(segments, playback.store.getState().positionMs + 1);
     if (line && target && hasAudio)
       void (line.play ? playback.playFrom : playback.seek)(target.startMs);
-    if (scroll) scrollTo(target?.id);
+    if (scroll) void scrollTo(target?.id);
   });
   const isReady = isWhole && isLaidOut;
   const openedId = opening?.segmentId;
@@ -93,16 +100,13 @@ export function useLineCursor({
       !list.current ||
       now < 0 ||
       now - before > 3 ||
-      now < before ||
+      now <= before ||
       !playback.store.getState().playing
     )
       return;
-    const top =
-      list.current.getFirstItemOffset() +
-      (list.current.getLayout(now)?.y ?? 0) -
-      list.current.getAbsoluteLastScrollOffset();
-    if (top > height / 2 && top < height - 80 && spokenId !== pickedId)
-      scrollTo(spokenId, true);
+    const top = topOf(now) - list.current.getAbsoluteLastScrollOffset();
+    if (top > height / 2 && top < height - 80 && spokenId !== chosenId)
+      void scrollTo(spokenId, true);
   });
   useEffect(() => follow(), [spokenId]);
 
@@ -113,14 +117,14 @@ export function useLineCursor({
 
   return {
     list,
-    currentId: currentId ?? openedId ?? null,
-    /** The line last tapped. It keeps its Edit button while playback moves on. */
-    pickedId,
+    currentId: (hasAudio && begun ? spokenId : (chosenId ?? openedId)) ?? null,
+    /** The line or marker last tapped. It keeps its controls while playback moves on. */
+    chosenId,
+    choose: setChosenId,
     onLoad: () => setLaidOut(true),
-    pick(segmentId: string, { scroll = false } = {}) {
-      setPickedId(segmentId);
-      ask({ line: { segmentId, play: true }, scroll });
-    },
+    /** Plays from a line, or brings it into view, or both. */
+    goTo: (segmentId: string, { play = true, scroll = false } = {}) =>
+      ask({ line: { segmentId, play }, scroll }),
     showSpoken: () => ask({ scroll: true }),
   };
 }

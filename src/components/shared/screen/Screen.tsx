@@ -15,7 +15,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Banner } from "@/components/ui";
-import { COLUMN_WIDTH, space, themedStyles } from "@/theme";
+import { COLUMN_WIDTH, space, themedStyles, TOUCH_TARGET } from "@/theme";
 
 import { FrostTarget } from "./Frost";
 import { TOP_BAR_HEIGHT, TopBar, type TopBarProps } from "./TopBar";
@@ -23,6 +23,8 @@ import { TOP_BAR_HEIGHT, TopBar, type TopBarProps } from "./TopBar";
 interface FrameProps extends TopBarProps {
   /** Floats on the bottom edge, and rides on the keyboard. It must keep itself clear of the home bar, as `Dock` does. */
   dock?: ReactNode;
+  /** An `ActionBar`, which floats over the content above the dock. */
+  floating?: ReactNode;
   testID?: string;
 }
 
@@ -36,6 +38,7 @@ function Frame({
   back,
   actions,
   dock,
+  floating,
   testID,
   children,
 }: FrameProps & { children: (padding: Padding) => ReactNode }) {
@@ -44,6 +47,7 @@ function Frame({
   const { width } = useWindowDimensions();
   const content = useRef<View>(null);
   const [dockHeight, setDockHeight] = useState(0);
+  const bottom = dock ? dockHeight : insets.bottom;
   return (
     <KeyboardAvoidingView
       testID={testID}
@@ -56,7 +60,7 @@ function Frame({
         <BlurTargetView ref={content} role="main" style={styles.page}>
           {children({
             paddingTop: insets.top + TOP_BAR_HEIGHT + space.sm,
-            paddingBottom: (dock ? dockHeight : insets.bottom) + space.xl,
+            paddingBottom: bottom + space.xl + (floating ? TOUCH_TARGET : 0),
             paddingHorizontal: space.lg + Math.max(0, width - COLUMN_WIDTH) / 2,
           })}
         </BlurTargetView>
@@ -70,6 +74,11 @@ function Frame({
               }
             >
               {dock}
+            </View>
+          ) : null}
+          {floating ? (
+            <View style={[styles.dock, { bottom: bottom + space.sm }]}>
+              {floating}
             </View>
           ) : null}
         </FrostTarget>
@@ -118,12 +127,13 @@ export function ListScreen<Item>({
   back,
   actions,
   dock,
+  floating,
   testID,
   listRef,
   ...list
 }: ListProps<Item>) {
   return (
-    <Frame {...{ title, back, actions, dock, testID }}>
+    <Frame {...{ title, back, actions, dock, floating, testID }}>
       {(padding) => (
         <FlashList
           ref={listRef}

@@ -14,6 +14,7 @@ export function ConfirmDialog({
   message,
   action,
   decline,
+  destroys,
   answer,
 }: Question & { answer: (agreed: boolean) => void }) {
   const { t } = useTranslation();
@@ -51,7 +52,7 @@ export function ConfirmDialog({
         />
         <View style={styles.divider} />
         <Button
-          kind="plain"
+          kind={destroys ? "danger" : "plain"}
           label={action}
           onPress={() => choose(true)}
           style={styles.button}

@@ -7,7 +7,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { Dock } from "@/components/shared";
 import { IconButton, Tappable, Text } from "@/components/ui";
 import { useFormat } from "@/hooks";
 import type { RecordView } from "@/services/library/timeline";
@@ -24,7 +23,7 @@ interface Props {
   onLocate: () => void;
 }
 
-export function PlayerDock({
+export function Player({
   view: { record, markers, segments },
   playback,
   onPlay,
@@ -49,7 +48,7 @@ export function PlayerDock({
   }
 
   return (
-    <Dock style={styles.dock}>
+    <View>
       <Waveform
         recordId={record.id}
         durationMs={durationMs}
@@ -107,12 +106,11 @@ export function PlayerDock({
           )}
         </View>
       </View>
-    </Dock>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  dock: { gap: 0, paddingTop: space.sm },
   controls: {
     flexDirection: "row",
     alignItems: "center",
