@@ -92,7 +92,13 @@ async function storeMeeting(diary: Diary) {
   await giveAudio(diary, recordId, 42);
   await diary.commit([
     speakersTable.update(meeting.speakers[0].id, { labelIsDefault: true }),
-    markersTable.insert({ id: "marker", recordId, atMs: 20_000, createdAt }),
+    markersTable.insert({
+      id: "marker",
+      recordId,
+      atMs: 20_000,
+      createdAt,
+      label: null,
+    }),
     gapsTable.insert({
       id: "gap",
       recordId,

@@ -1,5 +1,6 @@
 export type { Change } from "./changes";
 export { daysIn } from "./line-days";
+export * from "./markers";
 export * from "./paths";
 export { recordWrites } from "./records";
 export type * from "./schema";

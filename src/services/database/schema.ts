@@ -153,6 +153,7 @@ export const markers = sqliteTable("markers", {
   recordId: text().notNull(),
   atMs: integer().notNull(),
   createdAt: text().notNull(),
+  label: text(),
 });
 
 /** Time in which nothing was captured. The audio holds no padding for it. */

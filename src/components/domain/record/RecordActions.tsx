@@ -66,7 +66,11 @@ export function RecordActions({
           icon={Share}
           label={t("common.share")}
           items={[
-            hasText && { label: t("record.copyAll"), icon: Copy, onPress: copy },
+            hasText && {
+              label: t("record.copyAll"),
+              icon: Copy,
+              onPress: copy,
+            },
             hasText && shareItem("text", FileText),
             hasText && shareItem("markdown", Hash),
             hasText && hasAudio && shareItem("subtitles", Captions),

@@ -132,14 +132,15 @@ export function RecordDetail({ view, opening, loadAll }: Props) {
         floating={controls()}
         dock={
           record.audioPath && (
-<Dock>
-            <Player
-              view={view}
-              playback={playback}
-              onPlay={loadAll}
-              onMove={cursor.showSpoken}
-              onLocate={locate}
-            /></Dock>
+            <Dock>
+              <Player
+                view={view}
+                playback={playback}
+                onPlay={loadAll}
+                onMove={cursor.showSpoken}
+                onLocate={locate}
+              />
+            </Dock>
           )
         }
         listRef={list}

@@ -67,7 +67,9 @@ export function RecordTop({
             key={marker.id}
             icon={Bookmark}
             label={marker.label ? `${time} · ${marker.label}` : time}
-            aria-label={marker.label ? undefined : t("record.markerAt", { time })}
+            aria-label={
+              marker.label ? undefined : t("record.markerAt", { time })
+            }
             onPress={() => onMarker(marker)}
           />
         );

@@ -47,7 +47,8 @@ export function useLineCursor({
   );
   const indexOf = (id?: string | null) =>
     rows.findIndex(
-      (row) => row.kind === "paragraph" && row.lines.some((line) => line.id === id),
+      (row) =>
+        row.kind === "paragraph" && row.lines.some((line) => line.id === id),
     );
   const topOf = (index: number) =>
     (list.current?.getFirstItemOffset() ?? 0) +

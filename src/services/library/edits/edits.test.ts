@@ -39,7 +39,9 @@ test("a double tap makes one marker, which can be labelled and removed", async (
   const { id: recordId, createdAt } = record;
   const stored = () => diary.records.markers(recordId);
   for (const atMs of [5000, 5300, 7000])
-    await diary.commit([addMarker({ id: `at-${atMs}`, recordId, atMs, createdAt })]);
+    await diary.commit([
+      addMarker({ id: `at-${atMs}`, recordId, atMs, createdAt }),
+    ]);
   const [first, second, third] = await stored();
   expect([first.atMs, second.atMs, third]).toEqual([5000, 7000, undefined]);
 

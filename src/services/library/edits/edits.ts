@@ -30,7 +30,8 @@ export const labelMarker = (
   { erase }: Store,
   { id, recordId }: Marker,
   typed: string,
-) => erase([markersTable.update(id, { label: typed.trim() || null })], recordId);
+) =>
+  erase([markersTable.update(id, { label: typed.trim() || null })], recordId);
 
 export const removeMarker = ({ erase }: Store, { id, recordId }: Marker) =>
   erase([markersTable.remove(id)], recordId);

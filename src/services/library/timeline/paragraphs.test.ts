@@ -50,7 +50,9 @@ test("paragraphs keep every line in order, and each has one speaker, one languag
       for (const row of rows) {
         const voices = row.lines.map(({ speakerId, lang }) => speakerId + lang);
         expect(new Set(voices).size).toBe(1);
-        expect(row.lines.map(({ text }) => text).join("").length).toBeLessThan(560);
+        expect(row.lines.map(({ text }) => text).join("").length).toBeLessThan(
+          560,
+        );
       }
     }),
     { seed: 22 },

@@ -4,7 +4,7 @@ import type { Core } from "@/services/pipeline";
 import { joinSamples } from "@/services/ai/speech/signal";
 import {
   gapsTable,
-  markersTable,
+  addMarker,
   type Gap,
   type Marker,
 } from "@/services/database";
@@ -114,8 +114,9 @@ export function createLiveRecording(
         recordId,
         atMs: samplesToMs(heard),
         createdAt: system.now().toISOString(),
+        label: null,
       };
-      await commit([markersTable.insert(marker)], recordId);
+      await commit([addMarker(marker)], recordId);
       return marker;
     },
     /** Resolves, when nothing is being written, to the failure that kept samples from it, if any. */

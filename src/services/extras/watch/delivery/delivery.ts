@@ -2,7 +2,7 @@ import { Mutex } from "async-mutex";
 import { strFromU8 } from "fflate";
 
 import { queueJobs, type Core } from "@/services/pipeline";
-import { markersTable, recordFolder, recordWrites } from "@/services/database";
+import { addMarker, recordFolder, recordWrites } from "@/services/database";
 
 import {
   Manifest,
@@ -58,7 +58,7 @@ export function createDelivery({
     const markers = manifest.markersMs
       .filter((atMs) => atMs >= 0 && atMs <= manifest.durationMs)
       .map((atMs) =>
-        markersTable.insert({
+        addMarker({
           id: system.newId(),
           recordId,
           atMs,

@@ -1,0 +1,2 @@
+export const MARKER_LABELS = `
+ALTER TABLE markers ADD COLUMN label TEXT;`;
