@@ -1,9 +1,8 @@
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const corner = {
-  tight: 4,
-  card: 8,
-  popover: 12,
+  tight: 6,
+  card: 16,
   panel: 16,
   sheet: 24,
   round: 999,
@@ -17,7 +16,7 @@ export const COLUMN_WIDTH = 640;
 
 /** Values for `boxShadow`. */
 export const lift = {
-  card: "0 2px 16px rgba(0, 0, 0, 0.04)",
-  popover: "0 4px 16px rgba(0, 0, 0, 0.16)",
+  control: "0 1px 8px rgba(0, 0, 0, 0.06)",
+  popover: "0 4px 20px rgba(0, 0, 0, 0.16)",
   sheet: "0 -2px 8px rgba(0, 0, 0, 0.1)",
 } as const;

@@ -25,7 +25,7 @@ export function RecordButton({ label, icon, live, filled, onPress }: Props) {
       >
         <Icon
           glyph={icon}
-          size={filled ? 22 : 26}
+          size={filled ? 22 : 28}
           tone={live ? "onAccent" : "onInverted"}
           filled={filled}
         />
@@ -36,15 +36,13 @@ export function RecordButton({ label, icon, live, filled, onPress }: Props) {
 
 const useStyles = themedStyles((palette) => ({
   disc: {
-    width: 64,
-    height: 64,
-    borderRadius: corner.round,
-    backgroundColor: palette.inverted,
-    boxShadow: lift.card,
-  },
-  live: {
     width: 72,
     height: 72,
+    borderRadius: corner.round,
+    backgroundColor: palette.inverted,
+    boxShadow: lift.control,
+  },
+  live: {
     backgroundColor: palette.accent,
     boxShadow: `0 0 24px ${palette.accent}80`,
   },

@@ -1,6 +1,7 @@
+import { createContext, use } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { corner, space, TOUCH_TARGET, usePalette } from "@/theme";
+import { corner, lift, space, TOUCH_TARGET, usePalette } from "@/theme";
 
 import { Icon, type Glyph } from "./Icon";
 import { Spinner } from "./Progress";
@@ -10,6 +11,8 @@ import { Text, type Tone } from "./Text";
 const KINDS = {
   primary: { fill: "accent", tone: "onAccent" },
   secondary: { fill: "accentWash", tone: "accent" },
+  neutral: { fill: "fill", tone: "ink" },
+  destructive: { fill: "dangerWash", tone: "danger" },
   plain: { fill: null, tone: "accent" },
   danger: { fill: null, tone: "danger" },
 } as const;
@@ -82,6 +85,9 @@ interface IconButtonProps extends Omit<TappableProps, "children" | "onPress"> {
   filled?: boolean;
 }
 
+/** In a top bar, an icon button stands on a disc. */
+export const InTopBar = createContext(false);
+
 export function IconButton({
   icon,
   label,
@@ -93,7 +99,8 @@ export function IconButton({
   style,
   ...props
 }: IconButtonProps) {
-  const { accent } = usePalette();
+  const { accent, raised } = usePalette();
+  const inTopBar = use(InTopBar) && !solid;
   return (
     <Tappable
       round={!solid}
@@ -106,9 +113,10 @@ export function IconButton({
         style,
       ]}
     >
+      {inTopBar && <View style={[styles.plate, { backgroundColor: raised }]} />}
       <Icon
         glyph={icon}
-        size={size}
+        size={inTopBar ? 20 : size}
         tone={solid ? "onAccent" : tone}
         filled={filled}
       />
@@ -117,7 +125,7 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
-  largeTarget: { borderRadius: corner.card, overflow: "hidden" },
+  largeTarget: { borderRadius: corner.round, overflow: "hidden" },
   smallTarget: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
@@ -128,22 +136,23 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    borderRadius: corner.card,
+    borderRadius: corner.round,
   },
   large: {
     flexGrow: 1,
-    minHeight: 56,
+    minHeight: 52,
     gap: space.sm,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.xl,
     paddingVertical: space.sm,
   },
   small: {
-    minHeight: 34,
+    minHeight: 36,
     gap: 6,
-    paddingHorizontal: space.md,
+    paddingHorizontal: 14,
     paddingVertical: space.xs,
   },
   label: { flexShrink: 1 },
+  plate: { position: "absolute", inset: 2, borderRadius: corner.round, boxShadow: lift.control },
   disc: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

@@ -1,7 +1,7 @@
 import { Children, Fragment, type ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
 
-import { corner, lift, space, themedStyles } from "@/theme";
+import { corner, space, themedStyles } from "@/theme";
 
 import { Text } from "./Text";
 
@@ -70,7 +70,6 @@ const useStyles = themedStyles((palette) => ({
   surface: {
     backgroundColor: palette.card,
     borderRadius: corner.card,
-    boxShadow: lift.card,
   },
   padded: { padding: space.lg, gap: space.sm },
   clipped: { overflow: "hidden" },

@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: space.md,
     paddingVertical: 3,
-    borderRadius: corner.panel,
+    borderRadius: corner.sheet,
   },
   compact: { minHeight: 24, gap: space.xs, paddingHorizontal: 10 },
   label: { flexShrink: 1 },

@@ -46,7 +46,7 @@ export function Field({
   return (
     <View style={styles.field}>
       <View
-        style={[styles.box, focused && styles.focused, !!error && styles.wrong]}
+        style={[styles.box, compact && styles.pill, focused && styles.focused, !!error && styles.wrong]}
       >
         {leading}
         <View style={styles.column}>
@@ -141,6 +141,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.fill,
     backgroundColor: palette.card,
   },
+  pill: { borderRadius: corner.sheet },
   focused: { borderColor: palette.accent },
   wrong: { borderColor: palette.danger },
   column: { flex: 1 },

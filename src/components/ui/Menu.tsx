@@ -133,7 +133,7 @@ const useStyles = themedStyles((palette) => ({
   panel: {
     minWidth: 220,
     maxWidth: "100%",
-    borderRadius: corner.popover,
+    borderRadius: corner.card,
     borderWidth: 1,
     borderColor: palette.fill,
     backgroundColor: palette.card,

@@ -43,7 +43,7 @@ export function Row({
     <Icon glyph={ChevronRight} size={18} tone="faint" />
   );
   const valueText = !!value && (
-    <Text variant="label" tone="soft" style={styles.shrinks}>
+    <Text variant="detail" tone="soft" style={styles.shrinks}>
       {value}
     </Text>
   );
@@ -56,7 +56,7 @@ export function Row({
       )}
       <View style={styles.words}>
         <View style={styles.headline}>
-          <Text variant="strong" tone={tone} style={styles.shrinks}>
+          <Text variant="item" tone={tone} style={styles.shrinks}>
             {title}
           </Text>
           {!subtitle && valueText}

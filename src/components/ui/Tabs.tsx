@@ -52,7 +52,7 @@ export function Tabs<Value extends string>({
 const useStyles = themedStyles((palette) => ({
   track: {
     flexDirection: "row",
-    borderRadius: corner.card + 2,
+    borderRadius: corner.sheet,
     backgroundColor: palette.well,
   },
   target: { flex: 1, minHeight: TOUCH_TARGET, padding: 3 },
@@ -63,8 +63,8 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: "center",
     gap: 6,
     paddingHorizontal: space.sm,
-    borderRadius: corner.card,
+    borderRadius: corner.sheet,
   },
-  chosen: { backgroundColor: palette.raised, boxShadow: lift.card },
+  chosen: { backgroundColor: palette.raised, boxShadow: lift.control },
   label: { flexShrink: 1 },
 }));

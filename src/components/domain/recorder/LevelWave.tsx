@@ -6,8 +6,6 @@ import { useRecorder } from "@/stores/recorder";
 /** The wave, following the microphone while its screen is the one in sight. */
 export function LevelWave({ height }: { height: number }) {
   const isFocused = useIsFocused();
-  const level = useRecorder((state) =>
-    isFocused && state.phase !== "idle" ? state.level : null,
-  );
+  const level = useRecorder((state) => (isFocused ? state.level : 0));
   return <Wave height={height} level={level} />;
 }

@@ -1,41 +1,48 @@
+import { router } from "expo-router";
 import AudioLines from "lucide-react-native/icons/audio-lines";
+import Import from "lucide-react-native/icons/import";
 import Mic from "lucide-react-native/icons/mic";
+import PenLine from "lucide-react-native/icons/pen-line";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Frost } from "@/components/shared";
+import { Dock, DockButton } from "@/components/shared";
 import { RecordButton } from "@/components/shared/RecordButton";
 import { useRecordAction } from "@/hooks/useRecordAction";
 import { useRecorder } from "@/stores/recorder";
+import { space } from "@/theme";
 
 import { LevelWave } from "./LevelWave";
 
 /** The Timeline's dock. One tap starts a recording, or returns to the running one. */
-export function RecordDock() {
+export function RecordDock({ onType }: { onType: () => void }) {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
   const record = useRecordAction();
   const isLive = useRecorder(({ type }) => type === "voice");
   return (
-    <View style={{ paddingBottom: bottom }}>
-      <Frost />
-      <View style={styles.dock}>
+    <Dock style={styles.row}>
+      {isLive && (
         <View style={styles.behind}>
           <LevelWave height={56} />
         </View>
-        <RecordButton
-          label={t(isLive ? "recorder.backToRecording" : "recorder.record")}
-          icon={isLive ? AudioLines : Mic}
-          live={isLive}
-          onPress={record}
-        />
-      </View>
-    </View>
+      )}
+      <DockButton label={t("timeline.note.type")} icon={PenLine} onPress={onType} />
+      <RecordButton
+        label={t(isLive ? "recorder.backToRecording" : "recorder.record")}
+        icon={isLive ? AudioLines : Mic}
+        live={isLive}
+        onPress={record}
+      />
+      <DockButton
+        label={t("timeline.import")}
+        icon={Import}
+        onPress={() => router.push("/import")}
+      />
+    </Dock>
   );
 }
 
 const styles = StyleSheet.create({
-  dock: { height: 96, alignItems: "center", justifyContent: "center" },
-  behind: { position: "absolute", inset: 0, justifyContent: "center" },
+  row: { flexDirection: "row" },
+  behind: { position: "absolute", top: space.lg, left: 0, right: 0 },
 });

@@ -3,41 +3,18 @@ import Mic from "lucide-react-native/icons/mic";
 import Pause from "lucide-react-native/icons/pause";
 import Square from "lucide-react-native/icons/square";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 
-import { Dock } from "@/components/shared";
+import { Dock, DockButton } from "@/components/shared";
 import { RecordButton } from "@/components/shared/RecordButton";
-import { Icon, Tappable, Text, type Glyph } from "@/components/ui";
 import { useAction, useDiary } from "@/hooks";
 import { useRecordAction } from "@/hooks/useRecordAction";
 import { haptic } from "@/native/haptics";
 import { useRecorder } from "@/stores/recorder";
-import { corner, space, themedStyles } from "@/theme";
 import { formatDuration } from "@/utils";
-
-interface SideButtonProps {
-  label: string;
-  icon: Glyph;
-  onPress: () => unknown;
-}
-
-function SideButton({ label, icon, onPress }: SideButtonProps) {
-  const styles = useStyles();
-  return (
-    <Tappable round onPress={() => onPress()} style={styles.side}>
-      <View style={styles.disc}>
-        <Icon glyph={icon} size={22} />
-      </View>
-      <Text variant="caption" tone="soft" center>
-        {label}
-      </Text>
-    </Tappable>
-  );
-}
 
 export function RecorderControls() {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { recorder } = useDiary();
   const phase = useRecorder((state) => state.phase);
   const record = useRecordAction();
@@ -67,7 +44,7 @@ export function RecorderControls() {
         />
       ) : (
         <>
-          <SideButton
+          <DockButton
             label={t("recorder.marker")}
             icon={Bookmark}
             onPress={mark}
@@ -79,7 +56,7 @@ export function RecorderControls() {
             filled
             onPress={stop}
           />
-          <SideButton
+          <DockButton
             label={t(isPaused ? "recorder.resume" : "recorder.pause")}
             icon={isPaused ? Mic : Pause}
             onPress={togglePause}
@@ -90,18 +67,6 @@ export function RecorderControls() {
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  row: {
-    minHeight: 112,
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-  },
-  // The margin puts the discs, not the discs with their labels, in line with Stop.
-  side: { flex: 1, alignItems: "center", gap: space.xs, marginTop: 21 },
-  disc: {
-    padding: 15,
-    borderRadius: corner.round,
-    backgroundColor: palette.fill,
-  },
-}));
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", justifyContent: "center" },
+});

@@ -16,6 +16,7 @@ import { RecorderControls } from "./RecorderControls";
 import { useElapsedText } from "./useElapsedText";
 
 const MARKERS_SHOWN = 4;
+const WAVE_HEIGHT = 96;
 
 function Timer() {
   return (
@@ -68,7 +69,7 @@ export function RecorderScreen() {
         </Text>
       </View>
       <View role="img" aria-label={t("recorder.level")} style={styles.wave}>
-        <LevelWave height={96} />
+        {phase !== "idle" && <LevelWave height={WAVE_HEIGHT} />}
       </View>
       {isCut && <Notice tone="caution" text={t(`recorder.hint.${phase}`)} />}
       {storageIsLow && (
@@ -90,6 +91,6 @@ export function RecorderScreen() {
 
 const styles = StyleSheet.create({
   heading: { marginTop: space.lg, gap: space.xs },
-  wave: { marginHorizontal: -space.lg },
+  wave: { height: WAVE_HEIGHT, marginHorizontal: -space.lg },
   markers: { justifyContent: "center", rowGap: space.sm },
 });

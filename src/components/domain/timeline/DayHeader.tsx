@@ -8,7 +8,7 @@ import { Icon, Tappable, Text } from "@/components/ui";
 import { useDiary, useFormat } from "@/hooks";
 import { space, TOUCH_TARGET } from "@/theme";
 
-export function DayHeader({ dayKey }: { dayKey: string }) {
+export function DayHeader({ dayKey, disabled }: { dayKey: string; disabled: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
   // "Today" must not outlive the day while the app waits in the background.
@@ -17,10 +17,11 @@ export function DayHeader({ dayKey }: { dayKey: string }) {
   );
   return (
     <Tappable
+      disabled={disabled}
       onPress={() => router.push(`/recap/${dayKey}`)}
       style={styles.header}
     >
-      <Text variant="label" tone="soft" style={styles.day}>
+      <Text variant="title" style={styles.day}>
         {name}
       </Text>
       <Text variant="action" tone="accent">
@@ -35,6 +36,7 @@ const styles = StyleSheet.create({
   header: {
     minHeight: TOUCH_TARGET,
     marginTop: space.md,
+    marginBottom: 2,
     flexDirection: "row",
     alignItems: "center",
     gap: 2,

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { RECORD_ICONS } from "@/components/shared";
-import { Hairline, Icon, ProgressBar, Text } from "@/components/ui";
+import { CheckMark, Hairline, Icon, ProgressBar, Tappable, Text } from "@/components/ui";
 import { useFormat } from "@/hooks";
-import { useDeleteRecord } from "@/hooks/useDeleteRecord";
+import { useDeleteRecords } from "@/hooks/useDeleteRecords";
 import { textStateOf, type TimelineEntry } from "@/services/library/timeline";
 import { useIsLive } from "@/stores/recorder";
 import { corner, space, themedStyles } from "@/theme";
@@ -18,13 +18,16 @@ interface Props {
   /** Of its day's card. */
   first: boolean;
   last: boolean;
+  /** Null while no records are being selected. */
+  selected: boolean | null;
+  onSelect: (entry: TimelineEntry) => void;
 }
 
-export function EntryRow({ entry, first, last }: Props) {
+export function EntryRow({ entry, first, last, selected, onSelect }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
-  const remove = useDeleteRecord();
+  const remove = useDeleteRecords();
   const state = textStateOf(
     entry,
     entry.jobKind && { kind: entry.jobKind, waitingFor: entry.waitingFor },
@@ -42,24 +45,12 @@ export function EntryRow({ entry, first, last }: Props) {
     entry.placeLabel,
   ];
 
-  return (
-    <View style={[styles.card, first && styles.first, last && styles.last]}>
-      {!first && <Hairline />}
-      <SwipeToDelete
-        id={entry.segmentId ?? entry.id}
-        onPress={() =>
-          router.push(isLive ? "/recorder" : `/record/${entry.id}${opening}`)
-        }
-        onDelete={isLive ? undefined : () => remove(entry)}
-        style={styles.row}
-      >
-        <View style={[styles.disc, isLive && styles.live]}>
-          <Icon
-            glyph={RECORD_ICONS[entry.type]}
-            size={18}
-            tone={isLive ? "onAccent" : "soft"}
-          />
-        </View>
+  const isSelecting = selected !== null;
+  const select = isLive ? undefined : () => onSelect(entry);
+  const open = () => router.push(isLive ? "/recorder" : `/record/${entry.id}${opening}`);
+
+  const content = (<>
+        {isSelecting && <CheckMark on={selected} />}
         <View style={styles.words}>
           <Text variant="strong" numberOfLines={2}>
             {entry.title}
@@ -85,10 +76,29 @@ export function EntryRow({ entry, first, last }: Props) {
               />
             </View>
           )}
-          <Text variant="caption" tone="faint" style={styles.facts}>
-            {facts.filter(Boolean).join("  ·  ")}
-          </Text>
-        </View>
+          <View style={styles.facts}>
+            <Icon glyph={RECORD_ICONS[entry.type]} size={14} tone={isLive ? "accent" : "faint"} />
+            <Text variant="caption" tone="faint" style={styles.words}>
+              {facts.filter(Boolean).join(" · ")}
+            </Text>
+          </View>
+        </View></>);
+
+  return (
+    <View style={[styles.card, first && styles.first, last && styles.last]}>
+      {!first && <Hairline />}
+      <SwipeToDelete id={entry.segmentId ?? entry.id} onDelete={isLive || isSelecting ? undefined : () => remove([entry])}>
+        {(hasSlid) => (
+          <Tappable
+            {...(isSelecting && { role: "checkbox", "aria-checked": selected, disabled: isLive })}
+            {...(!hasSlid && { onPress: isSelecting ? select : open, onLongPress: select })}
+            accessibilityActions={isLive ? [] : [{ name: "delete", label: t("common.delete") }]}
+            onAccessibilityAction={() => remove([entry])}
+            style={styles.row}
+          >
+            {content}
+          </Tappable>
+        )}
       </SwipeToDelete>
     </View>
   );
@@ -106,21 +116,12 @@ const useStyles = themedStyles((palette) => ({
   },
   row: {
     flexDirection: "row",
+    alignItems: "center",
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: 14,
   },
-  disc: {
-    width: 36,
-    height: 36,
-    marginTop: 2,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: corner.round,
-    backgroundColor: palette.inset,
-  },
-  live: { backgroundColor: palette.accent },
-  words: { flex: 1, gap: 2 },
+  words: { flex: 1, gap: 3 },
   progress: { paddingVertical: space.xs },
-  facts: { marginTop: 2 },
+  facts: { flexDirection: "row", alignItems: "center", gap: 6, marginTop: space.xs },
 }));

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import BookA from "lucide-react-native/icons/book-a";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
-import Import from "lucide-react-native/icons/import";
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import Languages from "lucide-react-native/icons/languages";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import MenuLines from "lucide-react-native/icons/menu";
@@ -10,44 +10,36 @@ import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { View } from "react-native";
 
-import { Card, Icon, IconButton, Menu, Tappable, Text } from "@/components/ui";
-import { space } from "@/theme";
-
-const NARROWEST_FOR_FOUR = 350;
+import { Icon, IconButton, Menu, Tappable, Text } from "@/components/ui";
+import { corner, space, themedStyles, TOUCH_TARGET } from "@/theme";
 
 const SHORTCUTS = [
   { name: "ask", icon: MessageCircleQuestion, route: "/assistant" },
   { name: "todos", icon: ListChecks, route: "/todos" },
-  { name: "import", icon: Import, route: "/import" },
   { name: "interpreter", icon: Languages, route: "/interpreter" },
 ] as const;
 
 /** The everyday tools, above the days. */
-export function Shortcuts() {
+export function Shortcuts({ disabled }: { disabled?: boolean }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const share = width / fontScale < NARROWEST_FOR_FOUR ? "50%" : "25%";
+  const styles = useStyles();
   return (
-    <Card role="navigation" style={styles.strip}>
+    <View role="navigation" style={styles.strip}>
       {SHORTCUTS.map(({ name, icon, route }) => (
-        <Tappable
-          key={name}
-          onPress={() => router.push(route)}
-          style={[styles.shortcut, { width: share }]}
-        >
-          <Icon glyph={icon} size={22} tone="soft" />
-          <Text variant="caption" tone="soft" center>
+        <Tappable key={name} disabled={disabled} onPress={() => router.push(route)} style={styles.shortcut}>
+          <Icon glyph={icon} size={16} tone="soft" />
+          <Text variant="caption" tone="soft">
             {t(`timeline.${name}`)}
           </Text>
         </Tappable>
       ))}
-    </Card>
+    </View>
   );
 }
 
-export function TimelineActions({ onPickDay }: { onPickDay: () => void }) {
+export function TimelineActions({ onPickDay, onSelect }: { onPickDay: () => void; /** Left out while there is nothing to select. */ onSelect?: () => void }) {
   const { t } = useTranslation();
   return (
     <>
@@ -67,6 +59,7 @@ export function TimelineActions({ onPickDay }: { onPickDay: () => void }) {
         icon={MenuLines}
         label={t("timeline.menu")}
         items={[
+          !!onSelect && { label: t("timeline.select.begin"), icon: CircleCheck, onPress: onSelect },
           {
             label: t("words.title"),
             icon: BookA,
@@ -88,17 +81,18 @@ export function TimelineActions({ onPickDay }: { onPickDay: () => void }) {
   );
 }
 
-const styles = StyleSheet.create({
-  strip: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    padding: 0,
-    gap: 0,
-    overflow: "hidden",
-  },
+const useStyles = themedStyles((palette) => ({
+  strip: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
   shortcut: {
+    flexGrow: 1,
+    minHeight: TOUCH_TARGET,
+    flexDirection: "row",
     alignItems: "center",
-    gap: space.xs,
-    paddingVertical: space.md,
+    justifyContent: "center",
+    gap: 6,
+    paddingHorizontal: space.sm,
+    borderRadius: corner.sheet,
+    overflow: "hidden",
+    backgroundColor: palette.card,
   },
-});
+}));

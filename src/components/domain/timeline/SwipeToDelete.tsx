@@ -1,126 +1,71 @@
 import Trash from "lucide-react-native/icons/trash";
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View, type StyleProp, type ViewStyle } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
+import { View } from "react-native";
+import Swipeable, {
+  type SwipeableMethods,
+} from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { Icon, Tappable, Text } from "@/components/ui";
 import { haptic } from "@/native/haptics";
 import { space, themedStyles } from "@/theme";
 
-const BUTTON_WIDTH = 96;
-const SLIDE = { duration: 180 };
-// A browser follows a drag with a click, which is no tap.
-const CLICK_AFTER_DRAG_MS = 300;
-
 interface Props {
   /** The list reuses rows; a new id closes this one. */
   id: string;
-  onPress: () => void;
   onDelete?: () => unknown;
-  style: StyleProp<ViewStyle>;
-  children: ReactNode;
+  /** A row that has slid takes no tap: a browser follows every drag with one. */
+  children: (hasSlid: boolean) => ReactNode;
 }
 
-/** A row that slides left to show Delete. A long press and a screen reader's action do the same. */
-export function SwipeToDelete({
-  id,
-  onPress,
-  onDelete,
-  style,
-  children,
-}: Props) {
+/** A row that slides left to show Delete. */
+export function SwipeToDelete({ id, onDelete, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const shift = useSharedValue(0);
-  const [openId, setOpenId] = useState<string | null>(null);
-  const [dragging, setDragging] = useState(false);
-  const isOpen = openId === id;
-  useEffect(() => shift.set(0), [id, shift]);
-  const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: shift.get() }],
-  }));
-
-  function settle(open: boolean) {
-    shift.set(withTiming(open ? -BUTTON_WIDTH : 0, SLIDE));
-    setOpenId(open ? id : null);
-    setTimeout(() => setDragging(false), CLICK_AFTER_DRAG_MS);
-  }
-
-  function beginDrag() {
-    setDragging(true);
-    setOpenId(id);
-  }
-
-  const pan = Gesture.Pan()
-    .enabled(!!onDelete)
-    .activeOffsetX([-12, 12])
-    .failOffsetY([-12, 12])
-    .onStart(() => scheduleOnRN(beginDrag))
-    .onChange(({ changeX }) =>
-      shift.set(Math.min(0, Math.max(-BUTTON_WIDTH, shift.get() + changeX))),
-    )
-    .onEnd(({ velocityX }) =>
-      scheduleOnRN(settle, shift.get() + velocityX / 10 < -BUTTON_WIDTH / 2),
-    );
-
-  function press() {
-    if (dragging) return;
-    if (isOpen) settle(false);
-    else onPress();
-  }
+  const row = useRef<SwipeableMethods>(null);
+  const [slidId, setSlidId] = useState<string | null>(null);
+  const hasSlid = slidId === id;
+  useEffect(() => {
+    if (slidId !== null && (slidId !== id || !onDelete)) row.current?.close();
+  }, [id, slidId, onDelete]);
 
   function remove() {
-    settle(false);
+    row.current?.close();
     haptic("medium");
     onDelete?.();
   }
 
   return (
-    <View>
-      {isOpen && (
-        <Tappable onPress={remove} style={styles.button}>
-          <Icon glyph={Trash} size={20} tone="danger" />
-          <Text variant="caption" tone="danger" center>
-            {t("common.delete")}
-          </Text>
-        </Tappable>
+    <Swipeable
+      ref={row}
+      enabled={!!onDelete}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setSlidId(id)}
+      onSwipeableClose={() => setSlidId(null)}
+      childrenContainerStyle={styles.front}
+      renderRightActions={() => (
+        <View style={styles.room}>
+          {hasSlid && (
+            <Tappable onPress={remove} style={styles.button}>
+              <Icon glyph={Trash} size={20} tone="danger" />
+              <Text variant="caption" tone="danger" center>
+                {t("common.delete")}
+              </Text>
+            </Tappable>
+          )}
+        </View>
       )}
-      <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={[styles.front, slide]}>
-          <Tappable
-            onPress={press}
-            style={style}
-            {...(onDelete && {
-              onLongPress: isOpen ? undefined : remove,
-              accessibilityActions: [
-                { name: "delete", label: t("common.delete") },
-              ],
-              onAccessibilityAction: remove,
-            })}
-          >
-            {children}
-          </Tappable>
-        </Animated.View>
-      </GestureDetector>
-    </View>
+    >
+      {children(hasSlid)}
+    </Swipeable>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   front: { backgroundColor: palette.card },
+  room: { width: 96 },
   button: {
-    position: "absolute",
-    top: 0,
-    bottom: 0,
-    right: 0,
-    width: BUTTON_WIDTH,
+    flex: 1,
     alignItems: "center",
     justifyContent: "center",
     gap: space.xs,

@@ -1,13 +1,14 @@
 import { keepPreviousData } from "@tanstack/react-query";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Mic from "lucide-react-native/icons/mic";
-import { useMemo, useState } from "react";
+import X from "lucide-react-native/icons/x";
+import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { EmptyState, ListScreen, Loaded, Screen } from "@/components/shared";
-import { Button, Notice } from "@/components/ui";
-import { useDiaryQuery, useFormat } from "@/hooks";
+import { Button, IconButton, Notice, TextSheet } from "@/components/ui";
+import { useDiary, useDiaryQuery, useFormat } from "@/hooks";
 import { useRecordAction } from "@/hooks/useRecordAction";
 import type { TimelineEntry } from "@/services/library/timeline";
 import { space } from "@/theme";
@@ -18,7 +19,9 @@ import { RecordDock } from "../recorder/RecordDock";
 import { DayHeader } from "./DayHeader";
 import { DayPicker } from "./DayPicker";
 import { EntryRow } from "./EntryRow";
+import { SelectionDock } from "./SelectionDock";
 import { Shortcuts, TimelineActions } from "./Shortcuts";
+import { useSelection } from "./useSelection";
 
 const PAGE = 40;
 
@@ -39,8 +42,6 @@ const underDays = (entries: TimelineEntry[]) =>
 const keyOf = (item: Item) =>
   "entry" in item ? (item.entry.segmentId ?? item.entry.id) : item.dayKey;
 const typeOf = (item: Item) => ("entry" in item ? "entry" : "day");
-const renderItem = ({ item }: { item: Item }) =>
-  "entry" in item ? <EntryRow {...item} /> : <DayHeader {...item} />;
 
 export function TimelineScreen() {
   const { t } = useTranslation();
@@ -50,7 +51,9 @@ export function TimelineScreen() {
     count: PAGE,
     upToDay: null as string | null,
   });
-  const [pickingDay, setPickingDay] = useState(false);
+  const { imports, recorder } = useDiary();
+  const [sheet, setSheet] = useState<"day" | "note" | null>(null);
+  const { selected, ...selection } = useSelection();
   const query = useDiaryQuery(
     ["timeline", count, upToDay],
     ["record"],
@@ -66,18 +69,43 @@ export function TimelineScreen() {
   const showFrom = (day: string | null) =>
     setRange({ count: PAGE, upToDay: day });
 
-  const bar = {
-    back: false as const,
-    title: t("common.appName"),
-    actions: <TimelineActions onPickDay={() => setPickingDay(true)} />,
-  };
+  // A new record must be in sight, whatever date was gone to.
+  useEffect(() => {
+    const showLatest = () => setRange((range) => (range.upToDay ? { count: PAGE, upToDay: null } : range));
+    recorder.events.on("stopped", showLatest);
+    return () => recorder.events.off("stopped", showLatest);
+  }, [recorder]);
+
+  async function addNote(text: string) {
+    await imports.addNote(text);
+    showFrom(null);
+  }
+
+  const renderItem = ({ item }: { item: Item }) =>
+    "entry" in item ? (
+      <EntryRow {...item} selected={selected && selected.some(({ id }) => id === item.entry.id)} onSelect={selection.toggle} />
+    ) : (
+      <DayHeader {...item} disabled={!!selected} />
+    );
+
+  const frame = selected
+    ? {
+        title: t("timeline.select.count", { number: selected.length }),
+        actions: <IconButton icon={X} label={t("common.cancel")} onPress={selection.end} />,
+        dock: <SelectionDock selected={selected} onDone={selection.end} />,
+      }
+    : {
+        title: t("common.appName"),
+        actions: <TimelineActions onPickDay={() => setSheet("day")} onSelect={items.length ? selection.begin : undefined} />,
+        dock: <RecordDock onType={() => setSheet("note")} />,
+      };
   const isNewDiary =
     query.data?.entries.length === 0 && !upToDay && !query.isPlaceholderData;
 
   return (
     <>
       {isNewDiary ? (
-        <Screen {...bar} dock={<RecordDock />}>
+        <Screen {...frame} back={false}>
           <Shortcuts />
           <EmptyState
             icon={Mic}
@@ -89,9 +117,9 @@ export function TimelineScreen() {
         </Screen>
       ) : (
         <ListScreen
-          {...bar}
+          {...frame}
+ back={false}
           key={upToDay}
-          dock={<RecordDock />}
           data={query.error ? [] : items}
           keyExtractor={keyOf}
           getItemType={typeOf}
@@ -103,7 +131,7 @@ export function TimelineScreen() {
           }}
           ListHeaderComponent={
             <View style={styles.header}>
-              <Shortcuts />
+              <Shortcuts disabled={!!selected} />
               <ExportReminder />
               {upToDay && (
                 <Notice
@@ -136,11 +164,14 @@ export function TimelineScreen() {
           }
         />
       )}
-      {pickingDay && (
+      {sheet === "note" && (
+        <TextSheet multiline title={t("timeline.note.title")} label={t("record.text")} onSave={addNote} onClose={() => setSheet(null)} />
+      )}
+      {sheet === "day" && (
         <DayPicker
           day={upToDay}
           onChoose={showFrom}
-          onClose={() => setPickingDay(false)}
+          onClose={() => setSheet(null)}
         />
       )}
     </>

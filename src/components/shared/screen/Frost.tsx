@@ -1,54 +1,45 @@
 import { BlurView } from "expo-blur";
-import { createContext, use, type RefObject } from "react";
-import { Platform, StyleSheet, View, type ViewProps } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { RefObject } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from "react-native-reanimated";
 
-import { COLUMN_WIDTH, space, usePalette, useScheme } from "@/theme";
-
-/** Android blurs only a view that it is pointed at: the screen's content. */
-export const FrostTarget = createContext<RefObject<View | null> | undefined>(
-  undefined,
-);
+import { usePalette, useScheme } from "@/theme";
 
 // Given a target after mounting, the library starts its software blur on Android 11 and older too.
 const BLURS_SLOWLY = Platform.OS === "android" && Platform.Version < 31;
+const TINT_OPACITY = 0.8;
 
-/** Fills its parent with frosted glass over the screen's content. */
-export function Frost() {
-  const { frost } = usePalette();
+export interface FrostProps {
+  /** Android blurs only a view that it is pointed at. */
+  content: RefObject<View | null>;
+  scrolled: boolean;
+}
+
+/** Fills its parent with the page's colour, which turns to frosted glass once content has scrolled under it. */
+export function Frost({ content, scrolled }: FrostProps) {
+  const { page } = usePalette();
+  const tint = useAnimatedStyle(() => ({
+    opacity: withTiming(scrolled ? TINT_OPACITY : 1, { duration: 200 }),
+  }));
   return (
     <View style={styles.glass}>
       <BlurView
-        blurTarget={use(FrostTarget)}
+        blurTarget={content}
         blurMethod={BLURS_SLOWLY ? "none" : "dimezisBlurViewSdk31Plus"}
         intensity={50}
         tint={useScheme()}
         style={StyleSheet.absoluteFill}
       />
-      <View style={[StyleSheet.absoluteFill, { backgroundColor: frost }]} />
-    </View>
-  );
-}
-
-/** A frosted bar for a screen's `dock`, clear of the home bar. */
-export function Dock({ style, ...props }: ViewProps) {
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <View style={{ paddingBottom: bottom }}>
-      <Frost />
-      <View {...props} style={[styles.dock, style]} />
+      <Animated.View
+        style={[StyleSheet.absoluteFill, { backgroundColor: page }, tint]}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   glass: { position: "absolute", inset: 0, pointerEvents: "none" },
-  dock: {
-    width: "100%",
-    maxWidth: COLUMN_WIDTH,
-    alignSelf: "center",
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    gap: space.sm,
-  },
 });

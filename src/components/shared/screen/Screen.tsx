@@ -11,13 +11,14 @@ import {
   ScrollView,
   useWindowDimensions,
   View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Banner } from "@/components/ui";
 import { COLUMN_WIDTH, space, themedStyles, TOUCH_TARGET } from "@/theme";
 
-import { FrostTarget } from "./Frost";
 import { TOP_BAR_HEIGHT, TopBar, type TopBarProps } from "./TopBar";
 
 interface FrameProps extends TopBarProps {
@@ -33,6 +34,8 @@ type Padding = Record<
   number
 >;
 
+type OnScroll = (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+
 function Frame({
   title,
   back,
@@ -41,12 +44,14 @@ function Frame({
   floating,
   testID,
   children,
-}: FrameProps & { children: (padding: Padding) => ReactNode }) {
+}: FrameProps & { children: (padding: Padding, onScroll: OnScroll) => ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const content = useRef<View>(null);
   const [dockHeight, setDockHeight] = useState(0);
+  const [scrolled, setScrolled] = useState(false);
+  const onScroll: OnScroll = ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > space.xs);
   const bottom = dock ? dockHeight : insets.bottom;
   return (
     <KeyboardAvoidingView
@@ -62,10 +67,9 @@ function Frame({
             paddingTop: insets.top + TOP_BAR_HEIGHT + space.sm,
             paddingBottom: bottom + space.xl + (floating ? TOUCH_TARGET : 0),
             paddingHorizontal: space.lg + Math.max(0, width - COLUMN_WIDTH) / 2,
-          })}
+          }, onScroll)}
         </BlurTargetView>
-        <FrostTarget value={content}>
-          <TopBar title={title} back={back} actions={actions} />
+          <TopBar title={title} back={back} actions={actions} content={content} scrolled={scrolled} />
           {dock ? (
             <View
               style={styles.dock}
@@ -81,7 +85,6 @@ function Frame({
               {floating}
             </View>
           ) : null}
-        </FrostTarget>
       </View>
     </KeyboardAvoidingView>
   );
@@ -105,10 +108,12 @@ export function Screen({
   const styles = useStyles();
   return (
     <Frame {...frame}>
-      {(padding) => (
+      {(padding, onScroll) => (
         <ScrollView
           ref={scrollRef}
           {...scrolling}
+          onScroll={onScroll}
+          scrollEventThrottle={100}
           contentContainerStyle={[styles.column, padding]}
         >
           {children}
@@ -134,12 +139,13 @@ export function ListScreen<Item>({
 }: ListProps<Item>) {
   return (
     <Frame {...{ title, back, actions, dock, floating, testID }}>
-      {(padding) => (
+      {(padding, onScroll) => (
         <FlashList
           ref={listRef}
           {...scrolling}
           maintainVisibleContentPosition={{ disabled: true }}
           {...list}
+          onScroll={(event) => { onScroll(event); list.onScroll?.(event); }}
           contentContainerStyle={padding}
         />
       )}

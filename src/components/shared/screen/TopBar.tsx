@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { IconButton, Text } from "@/components/ui";
+import { IconButton, InTopBar, Text } from "@/components/ui";
 import { COLUMN_WIDTH, space, TOUCH_TARGET } from "@/theme";
 
-import { Frost } from "./Frost";
+import { Frost, type FrostProps } from "./Frost";
 
 export const TOP_BAR_HEIGHT = 60;
 
@@ -23,14 +23,14 @@ export interface TopBarProps {
   actions?: ReactNode;
 }
 
-export function TopBar({ title, back = goBack, actions }: TopBarProps) {
+export function TopBar({ title, back = goBack, actions, ...frost }: TopBarProps & FrostProps) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const [actionsWidth, setActionsWidth] = useState(0);
   return (
     <View role="banner" style={[styles.bar, { paddingTop: top }]}>
-      <Frost />
-      <View style={styles.row}>
+      <Frost {...frost} />
+      <InTopBar value><View style={styles.row}>
         {back && (
           <>
             <IconButton
@@ -47,7 +47,7 @@ export function TopBar({ title, back = goBack, actions }: TopBarProps) {
             />
           </>
         )}
-        <View style={[styles.title, !back && styles.leadingTitle]}>
+        <View style={styles.title}>
           {!!title && (
             <Text
               role="heading"
@@ -69,7 +69,7 @@ export function TopBar({ title, back = goBack, actions }: TopBarProps) {
         >
           {actions}
         </View>
-      </View>
+      </View></InTopBar>
     </View>
   );
 }
@@ -83,15 +83,15 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     flexDirection: "row",
     alignItems: "center",
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 14,
   },
   balance: { flexShrink: 1000 },
-  title: { flexGrow: 1, flexShrink: 1 },
-  leadingTitle: { paddingLeft: space.lg },
+  title: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6 },
   actions: {
     minWidth: TOUCH_TARGET,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "flex-end",
+    gap: space.xs,
   },
 });

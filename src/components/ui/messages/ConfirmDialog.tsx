@@ -5,7 +5,6 @@ import type { Question } from "@/stores/messages";
 import { corner, lift, space, themedStyles } from "@/theme";
 
 import { Button } from "../Button";
-import { Hairline } from "../Card";
 import { noteOverlayClosed, Overlay } from "../overlay/Overlay";
 import { Text } from "../Text";
 
@@ -42,17 +41,15 @@ export function ConfirmDialog({
           </Text>
         )}
       </ScrollView>
-      <Hairline />
       <View style={styles.buttons}>
         <Button
-          kind="plain"
+          kind="neutral"
           label={decline ?? t("common.cancel")}
           onPress={() => choose(false)}
           style={styles.button}
         />
-        <View style={styles.divider} />
         <Button
-          kind={destroys ? "danger" : "plain"}
+          kind={destroys ? "destructive" : "primary"}
           label={action}
           onPress={() => choose(true)}
           style={styles.button}
@@ -67,12 +64,14 @@ const useStyles = themedStyles((palette) => ({
   panel: {
     width: "100%",
     maxWidth: 360,
-    borderRadius: corner.popover,
+    borderRadius: corner.sheet,
+    borderWidth: 1,
+    borderColor: palette.hairline,
     backgroundColor: palette.card,
     boxShadow: lift.popover,
   },
   words: { padding: space.xl, gap: space.sm },
-  buttons: { flexDirection: "row" },
-  button: { flex: 1 },
-  divider: { width: 1, backgroundColor: palette.hairline },
+  // Long labels go one over the other.
+  buttons: { flexDirection: "row", flexWrap: "wrap-reverse", gap: space.sm, padding: space.lg, paddingTop: 0 },
+  button: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
 }));

@@ -6,18 +6,24 @@ import {
   Platform,
   Pressable,
   StyleSheet,
+  View,
   type StyleProp,
   type ViewStyle,
 } from "react-native";
+import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withSpring,
 } from "react-native-reanimated";
 
-import { usePalette } from "@/theme";
+import { corner, space, usePalette } from "@/theme";
+
+import { InTopBar } from "../Button";
 
 const IOS_DISMISSAL_MS = 350;
+const CLOSING_DRAG = 96;
+const SPRING = { duration: 280, dampingRatio: 1 };
 let settledAt = 0;
 
 /** iOS refuses to present or dismiss anything while a modal is still going away. */
@@ -43,6 +49,8 @@ interface Props {
   /** How far the panel rises as it appears. */
   rise: number;
   clear?: boolean;
+  /** The top of a sheet. It gets a grabber, and dragging it down closes the sheet. */
+  grip?: ReactNode;
   /** Drawn over the panel. */
   above?: ReactNode;
   children: ReactNode;
@@ -56,11 +64,12 @@ export function Overlay({
   panel,
   rise,
   clear,
+  grip,
   above,
   children,
 }: Props) {
   const { t } = useTranslation();
-  const { scrim } = usePalette();
+  const { grabber, scrim } = usePalette();
   const [presented, setPresented] = useState(Platform.OS !== "ios");
   useEffect(() => afterOverlays(() => setPresented(true)), []);
   useEffect(() => noteOverlayClosed, []);
@@ -68,11 +77,21 @@ export function Overlay({
   const arrival = useSharedValue(0);
   useEffect(() => {
     if (presented)
-      arrival.set(withSpring(1, { duration: 280, dampingRatio: 1 }));
+      arrival.set(withSpring(1, SPRING));
   }, [presented, arrival]);
+  const dragged = useSharedValue(0);
+  // It springs back even so, since closing may first ask about typed text.
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(8)
+    .onUpdate(({ translationY }) => dragged.set(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }, finished) => {
+      if (finished && translationY + velocityY / 10 > CLOSING_DRAG) onClose();
+      dragged.set(withSpring(0, SPRING));
+    });
   const fade = useAnimatedStyle(() => ({ opacity: arrival.get() }));
   const slide = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - arrival.get()) * rise }],
+    transform: [{ translateY: (1 - arrival.get()) * rise + dragged.get() }],
   }));
 
   return (
@@ -84,6 +103,8 @@ export function Overlay({
       aria-label={label}
       onRequestClose={onClose}
     >
+      {/* Android finds no gesture in a modal that lacks a root of its own. */}
+<GestureHandlerRootView><InTopBar value={false}>
       {!clear && (
         <Animated.View
           style={[StyleSheet.absoluteFill, { backgroundColor: scrim }, fade]}
@@ -95,6 +116,14 @@ export function Overlay({
           onAccessibilityEscape={onClose}
         >
           <Animated.View style={[styles.panel, panel, slide]}>
+            {grip && (
+              <GestureDetector gesture={drag}>
+                <View collapsable={false}>
+                  <View style={[styles.grabber, { backgroundColor: grabber }]} />
+                  {grip}
+                </View>
+              </GestureDetector>
+            )}
             {children}
           </Animated.View>
           <Pressable
@@ -106,11 +135,13 @@ export function Overlay({
         </Animated.View>
         {above}
       </KeyboardAvoidingView>
+</InTopBar></GestureHandlerRootView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
   window: { flex: 1 },
+  grabber: { width: 36, height: 5, marginTop: space.sm, alignSelf: "center", borderRadius: corner.round },
   panel: { zIndex: 1, flexShrink: 1 },
 });

@@ -41,14 +41,15 @@ export function ExplainerSheet({
       ]}
       panel={styles.panel}
       rise={300}
-      above={<MessageHost />}
-    >
-      <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.halo}>
+      grip={        <View style={styles.halo}>
           <View style={styles.disc}>
             <Icon glyph={icon} tone="onAccent" />
           </View>
         </View>
+}
+      above={<MessageHost />}
+    >
+      <ScrollView contentContainerStyle={styles.content}>
         <Text role="heading" aria-level={2} variant="subheading" center>
           {title}
         </Text>
@@ -74,9 +75,10 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
     boxShadow: lift.sheet,
   },
-  content: { padding: space.xl, paddingTop: space.xxl, gap: space.sm },
+  content: { padding: space.xl, paddingTop: space.sm, gap: space.sm },
   halo: {
     alignSelf: "center",
+    marginTop: space.xl,
     marginBottom: space.md,
     padding: space.lg,
     borderRadius: corner.round,

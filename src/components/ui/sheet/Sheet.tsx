@@ -38,14 +38,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
       layout={[styles.layout, { paddingTop: insets.top + space.xxl }]}
       panel={[styles.panel, { paddingBottom: insets.bottom }]}
       rise={300}
-      above={
-        <>
-          <MessageHost />
-          {use(AboveSheets)}
-        </>
-      }
-    >
-      <View style={styles.header}>
+      grip={      <View style={styles.header}>
         <Text
           role="heading"
           aria-level={2}
@@ -63,6 +56,14 @@ export function Sheet({ title, onClose, footer, children }: Props) {
           onPress={onClose}
         />
       </View>
+}
+      above={
+        <>
+          <MessageHost />
+          {use(AboveSheets)}
+        </>
+      }
+    >
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -91,7 +92,7 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: "row",
     alignItems: "center",
     padding: space.sm,
-    paddingTop: space.md,
+    paddingTop: 0,
     paddingLeft: space.sm + TOUCH_TARGET,
   },
   title: { flex: 1 },
