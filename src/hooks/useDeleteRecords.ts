@@ -24,7 +24,9 @@ export function useDeleteRecords(onAgreed?: () => unknown) {
       if (!agreed) return;
       await onAgreed?.();
       await Promise.all(records.map(({ id }) => deletion.deleteRecord(id)));
-      showMessage(t(isOne ? "record.delete.done" : "record.delete.severalDone"));
+      showMessage(
+        t(isOne ? "record.delete.done" : "record.delete.severalDone"),
+      );
     },
   );
   return remove;

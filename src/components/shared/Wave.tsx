@@ -30,13 +30,7 @@ interface StrandProps {
   swell: SharedValue<number>;
 }
 
-function Strand({
-  strand,
-  width,
-  height,
-  travel,
-  swell,
-}: StrandProps) {
+function Strand({ strand, width, height, travel, swell }: StrandProps) {
   const palette = usePalette();
   const animatedProps = useAnimatedProps(() => {
     const loud = swell.get();
@@ -49,7 +43,9 @@ function Strand({
       const bulge = Math.sin(Math.PI * along) ** 2 * loud * (height / 2 - 4);
       const y =
         middle +
-        strand.size * (SILENT_SIZE + bulge) * Math.sin(turns * (along - 0.5) - shift);
+        strand.size *
+          (SILENT_SIZE + bulge) *
+          Math.sin(turns * (along - 0.5) - shift);
       d += `${step ? "L" : "M"}${(along * width).toFixed(1)} ${y.toFixed(1)}`;
     }
     return { d };
@@ -83,7 +79,12 @@ export function Wave({ height, level }: Props) {
     const easing = Easing.out(Easing.quad);
     const duration = level > swell.get() ? 200 : 700;
     swell.set(withTiming(level, { duration, easing }));
-    travel.set(withTiming(travel.get() + 2 + 22 * level, { duration: SETTLE_MS, easing }));
+    travel.set(
+      withTiming(travel.get() + 2 + 22 * level, {
+        duration: SETTLE_MS,
+        easing,
+      }),
+    );
   }, [level, swell, travel]);
 
   return (

@@ -152,7 +152,12 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   label: { flexShrink: 1 },
-  plate: { position: "absolute", inset: 2, borderRadius: corner.round, boxShadow: lift.control },
+  plate: {
+    position: "absolute",
+    inset: 2,
+    borderRadius: corner.round,
+    boxShadow: lift.control,
+  },
   disc: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

@@ -46,7 +46,12 @@ export function Field({
   return (
     <View style={styles.field}>
       <View
-        style={[styles.box, compact && styles.pill, focused && styles.focused, !!error && styles.wrong]}
+        style={[
+          styles.box,
+          compact && styles.pill,
+          focused && styles.focused,
+          !!error && styles.wrong,
+        ]}
       >
         {leading}
         <View style={styles.column}>

@@ -12,7 +12,7 @@ export const CREDITS = {
   ],
   data: [
     { title: "Manrope", licence: "SIL Open Font License 1.1" },
-    { title: "Public Sans", licence: "SIL Open Font License 1.1" },
+    { title: "Inter", licence: "SIL Open Font License 1.1" },
     { title: "Lucide", licence: "ISC" },
     { title: "Unicode CLDR", licence: "Unicode License v3" },
     { title: "Adobe CMaps", licence: "BSD-3-Clause" },

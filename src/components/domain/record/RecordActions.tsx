@@ -14,7 +14,7 @@ import { useTranslation } from "react-i18next";
 import { goBack } from "@/components/shared";
 import { Menu, OptionSheet, TextSheet, type Glyph } from "@/components/ui";
 import { useAction, useDiary } from "@/hooks";
-import { useDeleteRecord } from "@/hooks/useDeleteRecord";
+import { useDeleteRecords } from "@/hooks/useDeleteRecords";
 import { useSpeechLanguages } from "@/hooks/useSpeechLanguages";
 import { shareRecord, type ShareFormat } from "@/services/library/sharing";
 import { plainTranscript, type RecordView } from "@/services/library/timeline";
@@ -46,7 +46,7 @@ export function RecordActions({
     const whole = view.isWhole ? view : await diary.timeline.view(record.id);
     if (whole) await copyText(plainTranscript(whole));
   });
-  const remove = useDeleteRecord(async () => {
+  const remove = useDeleteRecords(async () => {
     await beforeDelete();
     goBack();
   });
@@ -99,7 +99,7 @@ export function RecordActions({
             label: t("common.delete"),
             icon: Trash,
             tone: "danger",
-            onPress: () => remove(record),
+            onPress: () => remove([record]),
           },
         ]}
       />

@@ -26,7 +26,11 @@ export function RecordDock({ onType }: { onType: () => void }) {
           <LevelWave height={56} />
         </View>
       )}
-      <DockButton label={t("timeline.note.type")} icon={PenLine} onPress={onType} />
+      <DockButton
+        label={t("timeline.note.type")}
+        icon={PenLine}
+        onPress={onType}
+      />
       <RecordButton
         label={t(isLive ? "recorder.backToRecording" : "recorder.record")}
         icon={isLive ? AudioLines : Mic}

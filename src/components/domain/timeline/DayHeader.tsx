@@ -8,7 +8,13 @@ import { Icon, Tappable, Text } from "@/components/ui";
 import { useDiary, useFormat } from "@/hooks";
 import { space, TOUCH_TARGET } from "@/theme";
 
-export function DayHeader({ dayKey, disabled }: { dayKey: string; disabled: boolean }) {
+export function DayHeader({
+  dayKey,
+  disabled,
+}: {
+  dayKey: string;
+  disabled: boolean;
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   // "Today" must not outlive the day while the app waits in the background.

@@ -3,7 +3,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { RECORD_ICONS } from "@/components/shared";
-import { CheckMark, Hairline, Icon, ProgressBar, Tappable, Text } from "@/components/ui";
+import {
+  CheckMark,
+  Hairline,
+  Icon,
+  ProgressBar,
+  Tappable,
+  Text,
+} from "@/components/ui";
 import { useFormat } from "@/hooks";
 import { useDeleteRecords } from "@/hooks/useDeleteRecords";
 import { textStateOf, type TimelineEntry } from "@/services/library/timeline";
@@ -47,52 +54,69 @@ export function EntryRow({ entry, first, last, selected, onSelect }: Props) {
 
   const isSelecting = selected !== null;
   const select = isLive ? undefined : () => onSelect(entry);
-  const open = () => router.push(isLive ? "/recorder" : `/record/${entry.id}${opening}`);
+  const open = () =>
+    router.push(isLive ? "/recorder" : `/record/${entry.id}${opening}`);
 
-  const content = (<>
-        {isSelecting && <CheckMark on={selected} />}
-        <View style={styles.words}>
-          <Text variant="strong" numberOfLines={2}>
-            {entry.title}
+  const content = (
+    <>
+      {isSelecting && <CheckMark on={selected} />}
+      <View style={styles.words}>
+        <Text variant="strong" numberOfLines={2}>
+          {entry.title}
+        </Text>
+        {stateText ? (
+          <Text
+            variant="detail"
+            tone={state === "failed" ? "danger" : isLive ? "accent" : "faint"}
+            numberOfLines={3}
+          >
+            {stateText}
           </Text>
-          {stateText ? (
-            <Text
-              variant="detail"
-              tone={state === "failed" ? "danger" : isLive ? "accent" : "faint"}
-              numberOfLines={3}
-            >
-              {stateText}
-            </Text>
-          ) : (
-            <Text variant="detail" tone="soft" numberOfLines={2}>
-              {entry.firstWords?.replace(/\s+/g, " ")}
-            </Text>
-          )}
-          {entry.status === "transcribing" && (
-            <View style={styles.progress}>
-              <ProgressBar
-                value={entry.progress ?? 0}
-                label={stateText ?? ""}
-              />
-            </View>
-          )}
-          <View style={styles.facts}>
-            <Icon glyph={RECORD_ICONS[entry.type]} size={14} tone={isLive ? "accent" : "faint"} />
-            <Text variant="caption" tone="faint" style={styles.words}>
-              {facts.filter(Boolean).join(" · ")}
-            </Text>
+        ) : (
+          <Text variant="detail" tone="soft" numberOfLines={2}>
+            {entry.firstWords?.replace(/\s+/g, " ")}
+          </Text>
+        )}
+        {entry.status === "transcribing" && (
+          <View style={styles.progress}>
+            <ProgressBar value={entry.progress ?? 0} label={stateText ?? ""} />
           </View>
-        </View></>);
+        )}
+        <View style={styles.facts}>
+          <Icon
+            glyph={RECORD_ICONS[entry.type]}
+            size={14}
+            tone={isLive ? "accent" : "faint"}
+          />
+          <Text variant="caption" tone="faint" style={styles.words}>
+            {facts.filter(Boolean).join(" · ")}
+          </Text>
+        </View>
+      </View>
+    </>
+  );
 
   return (
     <View style={[styles.card, first && styles.first, last && styles.last]}>
       {!first && <Hairline />}
-      <SwipeToDelete id={entry.segmentId ?? entry.id} onDelete={isLive || isSelecting ? undefined : () => remove([entry])}>
+      <SwipeToDelete
+        id={entry.segmentId ?? entry.id}
+        onDelete={isLive || isSelecting ? undefined : () => remove([entry])}
+      >
         {(hasSlid) => (
           <Tappable
-            {...(isSelecting && { role: "checkbox", "aria-checked": selected, disabled: isLive })}
-            {...(!hasSlid && { onPress: isSelecting ? select : open, onLongPress: select })}
-            accessibilityActions={isLive ? [] : [{ name: "delete", label: t("common.delete") }]}
+            {...(isSelecting && {
+              role: "checkbox",
+              "aria-checked": selected,
+              disabled: isLive,
+            })}
+            {...(!hasSlid && {
+              onPress: isSelecting ? select : open,
+              onLongPress: select,
+            })}
+            accessibilityActions={
+              isLive ? [] : [{ name: "delete", label: t("common.delete") }]
+            }
             onAccessibilityAction={() => remove([entry])}
             style={styles.row}
           >
@@ -123,5 +147,10 @@ const useStyles = themedStyles((palette) => ({
   },
   words: { flex: 1, gap: 3 },
   progress: { paddingVertical: space.xs },
-  facts: { flexDirection: "row", alignItems: "center", gap: 6, marginTop: space.xs },
+  facts: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    marginTop: space.xs,
+  },
 }));

@@ -28,7 +28,12 @@ export function Shortcuts({ disabled }: { disabled?: boolean }) {
   return (
     <View role="navigation" style={styles.strip}>
       {SHORTCUTS.map(({ name, icon, route }) => (
-        <Tappable key={name} disabled={disabled} onPress={() => router.push(route)} style={styles.shortcut}>
+        <Tappable
+          key={name}
+          disabled={disabled}
+          onPress={() => router.push(route)}
+          style={styles.shortcut}
+        >
           <Icon glyph={icon} size={16} tone="soft" />
           <Text variant="caption" tone="soft">
             {t(`timeline.${name}`)}
@@ -39,7 +44,13 @@ export function Shortcuts({ disabled }: { disabled?: boolean }) {
   );
 }
 
-export function TimelineActions({ onPickDay, onSelect }: { onPickDay: () => void; /** Left out while there is nothing to select. */ onSelect?: () => void }) {
+export function TimelineActions({
+  onPickDay,
+  onSelect,
+}: {
+  onPickDay: () => void;
+  /** Left out while there is nothing to select. */ onSelect?: () => void;
+}) {
   const { t } = useTranslation();
   return (
     <>
@@ -59,7 +70,11 @@ export function TimelineActions({ onPickDay, onSelect }: { onPickDay: () => void
         icon={MenuLines}
         label={t("timeline.menu")}
         items={[
-          !!onSelect && { label: t("timeline.select.begin"), icon: CircleCheck, onPress: onSelect },
+          !!onSelect && {
+            label: t("timeline.select.begin"),
+            icon: CircleCheck,
+            onPress: onSelect,
+          },
           {
             label: t("words.title"),
             icon: BookA,

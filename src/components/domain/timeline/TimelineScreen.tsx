@@ -71,7 +71,10 @@ export function TimelineScreen() {
 
   // A new record must be in sight, whatever date was gone to.
   useEffect(() => {
-    const showLatest = () => setRange((range) => (range.upToDay ? { count: PAGE, upToDay: null } : range));
+    const showLatest = () =>
+      setRange((range) =>
+        range.upToDay ? { count: PAGE, upToDay: null } : range,
+      );
     recorder.events.on("stopped", showLatest);
     return () => recorder.events.off("stopped", showLatest);
   }, [recorder]);
@@ -83,7 +86,11 @@ export function TimelineScreen() {
 
   const renderItem = ({ item }: { item: Item }) =>
     "entry" in item ? (
-      <EntryRow {...item} selected={selected && selected.some(({ id }) => id === item.entry.id)} onSelect={selection.toggle} />
+      <EntryRow
+        {...item}
+        selected={selected && selected.some(({ id }) => id === item.entry.id)}
+        onSelect={selection.toggle}
+      />
     ) : (
       <DayHeader {...item} disabled={!!selected} />
     );
@@ -91,12 +98,23 @@ export function TimelineScreen() {
   const frame = selected
     ? {
         title: t("timeline.select.count", { number: selected.length }),
-        actions: <IconButton icon={X} label={t("common.cancel")} onPress={selection.end} />,
+        actions: (
+          <IconButton
+            icon={X}
+            label={t("common.cancel")}
+            onPress={selection.end}
+          />
+        ),
         dock: <SelectionDock selected={selected} onDone={selection.end} />,
       }
     : {
         title: t("common.appName"),
-        actions: <TimelineActions onPickDay={() => setSheet("day")} onSelect={items.length ? selection.begin : undefined} />,
+        actions: (
+          <TimelineActions
+            onPickDay={() => setSheet("day")}
+            onSelect={items.length ? selection.begin : undefined}
+          />
+        ),
         dock: <RecordDock onType={() => setSheet("note")} />,
       };
   const isNewDiary =
@@ -118,7 +136,7 @@ export function TimelineScreen() {
       ) : (
         <ListScreen
           {...frame}
- back={false}
+          back={false}
           key={upToDay}
           data={query.error ? [] : items}
           keyExtractor={keyOf}
@@ -165,7 +183,13 @@ export function TimelineScreen() {
         />
       )}
       {sheet === "note" && (
-        <TextSheet multiline title={t("timeline.note.title")} label={t("record.text")} onSave={addNote} onClose={() => setSheet(null)} />
+        <TextSheet
+          multiline
+          title={t("timeline.note.title")}
+          label={t("record.text")}
+          onSave={addNote}
+          onClose={() => setSheet(null)}
+        />
       )}
       {sheet === "day" && (
         <DayPicker

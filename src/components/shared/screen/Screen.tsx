@@ -44,14 +44,17 @@ function Frame({
   floating,
   testID,
   children,
-}: FrameProps & { children: (padding: Padding, onScroll: OnScroll) => ReactNode }) {
+}: FrameProps & {
+  children: (padding: Padding, onScroll: OnScroll) => ReactNode;
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const content = useRef<View>(null);
   const [dockHeight, setDockHeight] = useState(0);
   const [scrolled, setScrolled] = useState(false);
-  const onScroll: OnScroll = ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > space.xs);
+  const onScroll: OnScroll = ({ nativeEvent }) =>
+    setScrolled(nativeEvent.contentOffset.y > space.xs);
   const bottom = dock ? dockHeight : insets.bottom;
   return (
     <KeyboardAvoidingView
@@ -63,28 +66,38 @@ function Frame({
     >
       <View style={styles.page}>
         <BlurTargetView ref={content} role="main" style={styles.page}>
-          {children({
-            paddingTop: insets.top + TOP_BAR_HEIGHT + space.sm,
-            paddingBottom: bottom + space.xl + (floating ? TOUCH_TARGET : 0),
-            paddingHorizontal: space.lg + Math.max(0, width - COLUMN_WIDTH) / 2,
-          }, onScroll)}
+          {children(
+            {
+              paddingTop: insets.top + TOP_BAR_HEIGHT + space.sm,
+              paddingBottom: bottom + space.xl + (floating ? TOUCH_TARGET : 0),
+              paddingHorizontal:
+                space.lg + Math.max(0, width - COLUMN_WIDTH) / 2,
+            },
+            onScroll,
+          )}
         </BlurTargetView>
-          <TopBar title={title} back={back} actions={actions} content={content} scrolled={scrolled} />
-          {dock ? (
-            <View
-              style={styles.dock}
-              onLayout={({ nativeEvent }) =>
-                setDockHeight(nativeEvent.layout.height)
-              }
-            >
-              {dock}
-            </View>
-          ) : null}
-          {floating ? (
-            <View style={[styles.dock, { bottom: bottom + space.sm }]}>
-              {floating}
-            </View>
-          ) : null}
+        <TopBar
+          title={title}
+          back={back}
+          actions={actions}
+          content={content}
+          scrolled={scrolled}
+        />
+        {dock ? (
+          <View
+            style={styles.dock}
+            onLayout={({ nativeEvent }) =>
+              setDockHeight(nativeEvent.layout.height)
+            }
+          >
+            {dock}
+          </View>
+        ) : null}
+        {floating ? (
+          <View style={[styles.dock, { bottom: bottom + space.sm }]}>
+            {floating}
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -145,7 +158,10 @@ export function ListScreen<Item>({
           {...scrolling}
           maintainVisibleContentPosition={{ disabled: true }}
           {...list}
-          onScroll={(event) => { onScroll(event); list.onScroll?.(event); }}
+          onScroll={(event) => {
+            onScroll(event);
+            list.onScroll?.(event);
+          }}
           contentContainerStyle={padding}
         />
       )}

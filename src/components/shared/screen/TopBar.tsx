@@ -23,53 +23,60 @@ export interface TopBarProps {
   actions?: ReactNode;
 }
 
-export function TopBar({ title, back = goBack, actions, ...frost }: TopBarProps & FrostProps) {
+export function TopBar({
+  title,
+  back = goBack,
+  actions,
+  ...frost
+}: TopBarProps & FrostProps) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const [actionsWidth, setActionsWidth] = useState(0);
   return (
     <View role="banner" style={[styles.bar, { paddingTop: top }]}>
       <Frost {...frost} />
-      <InTopBar value><View style={styles.row}>
-        {back && (
-          <>
-            <IconButton
-              icon={ChevronLeft}
-              label={t("common.back")}
-              onPress={back}
-            />
-            {/* Centres the title, and gives way to a long one. */}
-            <View
-              style={[
-                styles.balance,
-                { width: Math.max(0, actionsWidth - TOUCH_TARGET) },
-              ]}
-            />
-          </>
-        )}
-        <View style={styles.title}>
-          {!!title && (
-            <Text
-              role="heading"
-              aria-level={1}
-              variant={back ? "title" : "heading"}
-              center={!!back}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
-            >
-              {title}
-            </Text>
+      <InTopBar value>
+        <View style={styles.row}>
+          {back && (
+            <>
+              <IconButton
+                icon={ChevronLeft}
+                label={t("common.back")}
+                onPress={back}
+              />
+              {/* Centres the title, and gives way to a long one. */}
+              <View
+                style={[
+                  styles.balance,
+                  { width: Math.max(0, actionsWidth - TOUCH_TARGET) },
+                ]}
+              />
+            </>
           )}
+          <View style={styles.title}>
+            {!!title && (
+              <Text
+                role="heading"
+                aria-level={1}
+                variant={back ? "title" : "heading"}
+                center={!!back}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.4}
+              >
+                {title}
+              </Text>
+            )}
+          </View>
+          <View
+            style={styles.actions}
+            onLayout={({ nativeEvent }) =>
+              setActionsWidth(nativeEvent.layout.width)
+            }
+          >
+            {actions}
+          </View>
         </View>
-        <View
-          style={styles.actions}
-          onLayout={({ nativeEvent }) =>
-            setActionsWidth(nativeEvent.layout.width)
-          }
-        >
-          {actions}
-        </View>
-      </View></InTopBar>
+      </InTopBar>
     </View>
   );
 }

@@ -72,6 +72,12 @@ const useStyles = themedStyles((palette) => ({
   },
   words: { padding: space.xl, gap: space.sm },
   // Long labels go one over the other.
-  buttons: { flexDirection: "row", flexWrap: "wrap-reverse", gap: space.sm, padding: space.lg, paddingTop: 0 },
+  buttons: {
+    flexDirection: "row",
+    flexWrap: "wrap-reverse",
+    gap: space.sm,
+    padding: space.lg,
+    paddingTop: 0,
+  },
   button: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
 }));

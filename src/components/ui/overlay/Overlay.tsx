@@ -10,7 +10,11 @@ import {
   type StyleProp,
   type ViewStyle,
 } from "react-native";
-import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
+import {
+  Gesture,
+  GestureDetector,
+  GestureHandlerRootView,
+} from "react-native-gesture-handler";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -76,8 +80,7 @@ export function Overlay({
 
   const arrival = useSharedValue(0);
   useEffect(() => {
-    if (presented)
-      arrival.set(withSpring(1, SPRING));
+    if (presented) arrival.set(withSpring(1, SPRING));
   }, [presented, arrival]);
   const dragged = useSharedValue(0);
   // It springs back even so, since closing may first ask about typed text.
@@ -104,44 +107,58 @@ export function Overlay({
       onRequestClose={onClose}
     >
       {/* Android finds no gesture in a modal that lacks a root of its own. */}
-<GestureHandlerRootView><InTopBar value={false}>
-      {!clear && (
-        <Animated.View
-          style={[StyleSheet.absoluteFill, { backgroundColor: scrim }, fade]}
-        />
-      )}
-      <KeyboardAvoidingView behavior="padding" style={styles.window}>
-        <Animated.View
-          style={[styles.window, layout]}
-          onAccessibilityEscape={onClose}
-        >
-          <Animated.View style={[styles.panel, panel, slide]}>
-            {grip && (
-              <GestureDetector gesture={drag}>
-                <View collapsable={false}>
-                  <View style={[styles.grabber, { backgroundColor: grabber }]} />
-                  {grip}
-                </View>
-              </GestureDetector>
-            )}
-            {children}
-          </Animated.View>
-          <Pressable
-            role="button"
-            aria-label={t("common.dismiss")}
-            onPress={onClose}
-            style={StyleSheet.absoluteFill}
-          />
-        </Animated.View>
-        {above}
-      </KeyboardAvoidingView>
-</InTopBar></GestureHandlerRootView>
+      <GestureHandlerRootView>
+        <InTopBar value={false}>
+          {!clear && (
+            <Animated.View
+              style={[
+                StyleSheet.absoluteFill,
+                { backgroundColor: scrim },
+                fade,
+              ]}
+            />
+          )}
+          <KeyboardAvoidingView behavior="padding" style={styles.window}>
+            <Animated.View
+              style={[styles.window, layout]}
+              onAccessibilityEscape={onClose}
+            >
+              <Animated.View style={[styles.panel, panel, slide]}>
+                {grip && (
+                  <GestureDetector gesture={drag}>
+                    <View collapsable={false}>
+                      <View
+                        style={[styles.grabber, { backgroundColor: grabber }]}
+                      />
+                      {grip}
+                    </View>
+                  </GestureDetector>
+                )}
+                {children}
+              </Animated.View>
+              <Pressable
+                role="button"
+                aria-label={t("common.dismiss")}
+                onPress={onClose}
+                style={StyleSheet.absoluteFill}
+              />
+            </Animated.View>
+            {above}
+          </KeyboardAvoidingView>
+        </InTopBar>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
   window: { flex: 1 },
-  grabber: { width: 36, height: 5, marginTop: space.sm, alignSelf: "center", borderRadius: corner.round },
+  grabber: {
+    width: 36,
+    height: 5,
+    marginTop: space.sm,
+    alignSelf: "center",
+    borderRadius: corner.round,
+  },
   panel: { zIndex: 1, flexShrink: 1 },
 });

@@ -41,12 +41,13 @@ export function ExplainerSheet({
       ]}
       panel={styles.panel}
       rise={300}
-      grip={        <View style={styles.halo}>
+      grip={
+        <View style={styles.halo}>
           <View style={styles.disc}>
             <Icon glyph={icon} tone="onAccent" />
           </View>
         </View>
-}
+      }
       above={<MessageHost />}
     >
       <ScrollView contentContainerStyle={styles.content}>

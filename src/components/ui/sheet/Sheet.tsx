@@ -38,25 +38,26 @@ export function Sheet({ title, onClose, footer, children }: Props) {
       layout={[styles.layout, { paddingTop: insets.top + space.xxl }]}
       panel={[styles.panel, { paddingBottom: insets.bottom }]}
       rise={300}
-      grip={      <View style={styles.header}>
-        <Text
-          role="heading"
-          aria-level={2}
-          variant="title"
-          center
-          style={styles.title}
-        >
-          {title}
-        </Text>
-        <IconButton
-          icon={X}
-          size={22}
-          tone="soft"
-          label={t("common.close")}
-          onPress={onClose}
-        />
-      </View>
-}
+      grip={
+        <View style={styles.header}>
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="title"
+            center
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          <IconButton
+            icon={X}
+            size={22}
+            tone="soft"
+            label={t("common.close")}
+            onPress={onClose}
+          />
+        </View>
+      }
       above={
         <>
           <MessageHost />
