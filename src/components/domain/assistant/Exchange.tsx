@@ -47,7 +47,7 @@ const useStyles = themedStyles((palette) => ({
     maxWidth: "85%",
     paddingHorizontal: space.lg,
     paddingVertical: space.md - 2,
-    borderRadius: corner.card * 2,
+    borderRadius: corner.card,
     backgroundColor: palette.accentWash,
   },
   answer: {
