@@ -1,10 +1,15 @@
+import { UNKNOWN_LANGUAGE } from "@/constants";
+
 /** SQL in which `old` is the line as it was and, after an edit, `new` is the line as it is. */
 interface Derived {
-  /** Run when the line's words change, and when it is deleted. */
+  /** Run when the line's words change, when the user changes its translation, and when it is deleted. */
   always?: string;
   edited?: string;
   deleted?: string;
 }
+
+/** Studied, asked for in a scene, or given a meaning by hand. */
+const IS_USERS_WORD = `(intervalDays > 0 OR scene IS NOT NULL OR meaningLang IS '${UNKNOWN_LANGUAGE}')`;
 
 /**
  * Everything that is made from a line's words, and what becomes of it when they change or go. The search index follows
@@ -13,7 +18,7 @@ interface Derived {
 const DERIVED_FROM_LINE: Record<string, Derived> = {
   translation: {
     edited: `UPDATE segments SET translatedText = NULL, translatedLang = NULL, translationState = NULL
-             WHERE seq = old.seq AND translationState IS NOT NULL AND new.translatedText IS old.translatedText`,
+             WHERE seq = old.seq AND translationState != 'corrected' AND new.translatedText IS old.translatedText`,
   },
   vector: { always: "DELETE FROM line_vectors WHERE seq = old.seq" },
   notes: {
@@ -28,20 +33,31 @@ const DERIVED_FROM_LINE: Record<string, Derived> = {
   words: {
     edited:
       "DELETE FROM words WHERE sourceSegmentId = old.id AND NOT instr(new.text, term)",
-    deleted:
-      "DELETE FROM words WHERE sourceSegmentId = old.id AND intervalDays = 0 AND NOT dismissed",
+    deleted: `DELETE FROM words WHERE sourceSegmentId = old.id AND NOT ${IS_USERS_WORD} AND NOT dismissed`,
   },
 };
 
-const statementsWhen = (change: "edited" | "deleted") =>
+const statementsWhen = (change?: "edited" | "deleted") =>
   Object.values(DERIVED_FROM_LINE)
-    .flatMap((derived) => [derived.always, derived[change]])
+    .flatMap((derived) => [derived.always, change && derived[change]])
     .filter(Boolean)
     .join(";\n");
 
+const OTHER_SOURCE = `
+SELECT recordId, segments.id FROM segments JOIN live_records ON live_records.id = recordId
+WHERE segments.lang = words.lang AND instr(text, term) AND recordId != old.id LIMIT 1`;
+
+/** When a record goes, a word that is also in another record moves there, and the user's own stay without a source. */
+const KEEP_WORDS = `UPDATE words SET (recordId, sourceSegmentId) = (${OTHER_SOURCE})
+WHERE recordId = old.id AND ((${IS_USERS_WORD} AND NOT dismissed) OR EXISTS (${OTHER_SOURCE}))`;
+
 /** Triggers, so that no writer can forget them. They belong to the connection, so changing them needs no migration. */
 export const FOLLOW_LINES = `
+CREATE TEMP TRIGGER IF NOT EXISTS record_deleted BEFORE DELETE ON main.records BEGIN ${KEEP_WORDS}; END;
 CREATE TEMP TRIGGER IF NOT EXISTS line_edited AFTER UPDATE OF text ON main.segments WHEN new.text != old.text
 BEGIN ${statementsWhen("edited")}; END;
+CREATE TEMP TRIGGER IF NOT EXISTS translation_corrected AFTER UPDATE OF translatedText ON main.segments
+WHEN new.translatedText IS NOT old.translatedText AND 'corrected' IN (old.translationState, new.translationState)
+BEGIN ${statementsWhen()}; END;
 CREATE TEMP TRIGGER IF NOT EXISTS line_deleted BEFORE DELETE ON main.segments
 BEGIN ${statementsWhen("deleted")}; END;`;

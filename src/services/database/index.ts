@@ -5,7 +5,12 @@ export * from "./paths";
 export { recordWrites } from "./records";
 export type * from "./schema";
 export * from "./search-order";
-export { segmentWrites, UNTRANSLATED, type LineTranslation } from "./segments";
+export {
+  COULD_BE_ENGLISH,
+  segmentWrites,
+  UNTRANSLATED,
+  type LineTranslation,
+} from "./segments";
 export * from "./speakers";
 export * from "./store";
 export type { Reader, Table } from "./table";

@@ -259,9 +259,9 @@ export const words = sqliteTable("words", {
   lang: text().notNull(),
   /** Empty until a model has given one. */
   meaning: text().notNull(),
-  /** The language in which the meaning was last asked for. */
+  /** The language in which the meaning was last asked for, or "und" where the user typed it. */
   meaningLang: text(),
-  /** The record in which it was first heard. The word is deleted with it. */
+  /** A record in which it was heard. derived.ts says which words outlive theirs. */
   recordId: text(),
   sourceSegmentId: text(),
   scene: text(),

@@ -17,6 +17,10 @@ export const UNTRANSLATED: LineTranslation = {
   translationState: null,
 };
 
+/** Waiting lines that Whisper could put into English, if it were asked. */
+export const COULD_BE_ENGLISH =
+  "translationState = 'needs_model' AND 'en' NOT IN (lang, translatedLang) AND NOT edited";
+
 type Heard = Pick<Segment, "startMs" | "endMs" | "text" | "lang" | "speakerId">;
 
 /** Every way in which a line is written. derived.ts says what follows when its words change or go. */
@@ -47,13 +51,30 @@ export const segmentWrites = {
     params: [to, voiceId, from],
   }),
 
-  /** Does nothing if the line was edited while it was being translated. */
+  /** Does nothing if the line or its translation was edited while it was being translated. */
   setTranslation: (
     { id, text }: Segment,
     { translatedText, translatedLang, translationState }: LineTranslation,
   ): Statement => ({
-    sql: "UPDATE segments SET translatedText = ?, translatedLang = ?, translationState = ? WHERE id = ? AND text = ?",
+    sql: "UPDATE segments SET translatedText = ?, translatedLang = ?, translationState = ? WHERE id = ? AND text = ? AND translationState IS NOT 'corrected'",
     params: [translatedText, translatedLang, translationState, id, text],
+  }),
+  /** The line counts as edited, so that a new transcript leaves both alone. An empty text takes the translation away. */
+  correctTranslation: (id: string, text: string, translatedLang: string) =>
+    segmentsTable.update(
+      id,
+      text
+        ? {
+            translatedText: text,
+            translatedLang,
+            translationState: "corrected",
+            edited: true,
+          }
+        : { ...UNTRANSLATED, translatedLang },
+    ),
+  askForEnglish: (recordId: string): Statement => ({
+    sql: `UPDATE segments SET translatedLang = 'en' WHERE recordId = ? AND ${COULD_BE_ENGLISH}`,
+    params: [recordId],
   }),
   forgetFailedTranslations: (recordId: string): Statement => ({
     sql: "UPDATE segments SET translationState = NULL WHERE recordId = ? AND translationState = 'failed'",
@@ -62,7 +83,8 @@ export const segmentWrites = {
   /** An interpreter's record keeps what was shown and spoken. */
   keepTranslationsInto: (lang: string): Statement => ({
     sql: `UPDATE segments SET translatedText = NULL, translatedLang = NULL, translationState = NULL
-          WHERE translatedLang != ? AND recordId NOT IN (SELECT id FROM records WHERE type IN ${typesWith("isInterpreted", true)})`,
+          WHERE translatedLang != ? AND translationState IS NOT 'corrected'
+            AND recordId NOT IN (SELECT id FROM records WHERE type IN ${typesWith("isInterpreted", true)})`,
     params: [lang],
   }),
 };

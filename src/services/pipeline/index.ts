@@ -1,4 +1,9 @@
 export * from "./core";
 export * from "./jobs";
-export { finishJob, queueAfterText, queueJobs } from "./queue/job-writes";
+export {
+  finishJob,
+  queueAfterText,
+  queueJobs,
+  queueUnlessQueued,
+} from "./queue/job-writes";
 export type * from "./extras";

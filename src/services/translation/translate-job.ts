@@ -1,103 +1,159 @@
-import type { TranslationState } from "@/models";
 import type { Statement } from "@/native";
-import { isForeign } from "@/utils";
-import type { Core, JobStep } from "@/services/pipeline";
+import { CONTEXT_LINES } from "@/services/ai/translator";
 import {
+  segmentsTable,
   segmentWrites,
   type DiaryRecord,
   type Segment,
 } from "@/services/database";
-import { CONTEXT_LINES } from "@/services/ai/translator";
+import type { Core, JobStep } from "@/services/pipeline";
 
-import { translateAudio, type AudioTranslationDeps } from "./audio-translation";
-import { asEarlierLine } from "./earlier-line";
+import type { AudioTranslationDeps } from "./audio-translation";
+import { goalOf, translateLine, type Means } from "./line-translation";
 
 const LINES_A_STEP = 200;
 const STEP_MS = 2000;
+/** While recording, a line that falls further behind than this waits for the end. */
+const LIVE_LINES = 4;
 
 export type TranslateDeps = Core & AudioTranslationDeps;
 
-/** The best that the installed models can do: translate text, or only speech into English. */
-type Reach = "text" | "audio" | "none";
-
-export async function reachOf({ ai, settings }: TranslateDeps) {
-  if (await ai.can("translate")) return "text";
-  const hearsEnglish =
-    settings.get().nativeLang === "en" && (await ai.can("chooseLanguage"));
-  return hearsEnglish ? "audio" : "none";
+interface Cursor {
+  /** How many of the record's lines, from its start, are done. */
+  done: number;
+  total: number;
 }
 
-/** A corrected line no longer says what its audio does. */
-const hasAudio = (record: DiaryRecord, line: Segment) =>
-  record.audioPath !== null && line.endMs > line.startMs && !line.edited;
+export const meansOf = async ({
+  ai,
+  settings,
+}: TranslateDeps): Promise<Means> => ({
+  nativeLang: settings.get().nativeLang,
+  hasTextModel: await ai.can("translate"),
+  hasWhisper: await ai.can("chooseLanguage"),
+});
 
-function goalOf(record: DiaryRecord, line: Segment, reach: Reach) {
-  if (reach === "text") return "checked";
-  return reach === "audio" && hasAudio(record, line) ? "rough" : "needs_model";
+export const newestLines = async ({ database }: Core, recordId: string) =>
+  (
+    await segmentsTable.select(
+      database,
+      `WHERE recordId = ? ORDER BY startMs DESC, seq DESC LIMIT ${LIVE_LINES}`,
+      [recordId],
+    )
+  ).reverse();
+
+const linesBefore = async ({ database }: Core, { id, recordId }: Segment) =>
+  (
+    await segmentsTable.select(
+      database,
+      `WHERE recordId = ? AND (startMs, seq) < (SELECT startMs, seq FROM segments WHERE id = ?)
+       ORDER BY startMs DESC, seq DESC LIMIT ${CONTEXT_LINES}`,
+      [recordId, id],
+    )
+  ).reverse();
+
+/** Translates the first of these lines that lacks it. Null if none does. */
+async function translateOneOf(
+  deps: TranslateDeps,
+  record: DiaryRecord,
+  lines: Segment[],
+  means: Means,
+) {
+  for (const line of lines) {
+    const goal = goalOf(record, line, means);
+    if (!goal || goal.translationState === "needs_model") continue;
+    const translation = await translateLine(
+      deps,
+      line,
+      goal,
+      await linesBefore(deps, line),
+    );
+    return [segmentWrites.setTranslation(line, translation)];
+  }
+  return null;
 }
 
-const WORTH: Record<TranslationState, number> = {
-  needs_model: 0,
-  rough: 1,
-  checked: 2,
-  failed: 2,
-  corrected: 3,
-};
+/** Goes on through the record for a step's time, and says how many lines are then done. */
+async function translateFrom(
+  deps: TranslateDeps,
+  record: DiaryRecord,
+  done: number,
+  means: Means,
+) {
+  const began = performance.now();
+  const first = Math.max(0, done - CONTEXT_LINES);
+  const lines = await deps.segments.of(record.id, first, LINES_A_STEP);
+  const writes: Statement[] = [];
+  let at = done - first;
+  for (
+    ;
+    at < lines.length &&
+    (!writes.length || performance.now() - began < STEP_MS);
+    at++
+  ) {
+    const line = lines[at];
+    const goal = goalOf(record, line, means);
+    if (!goal) continue;
+    const translation = await translateLine(
+      deps,
+      line,
+      goal,
+      lines.slice(Math.max(0, at - CONTEXT_LINES), at),
+    );
+    writes.push(segmentWrites.setTranslation(line, translation));
+    lines[at] = { ...line, ...translation };
+  }
+  return {
+    writes,
+    done: first + at,
+    isLast: at >= lines.length && lines.length < LINES_A_STEP,
+  };
+}
 
-const save = (
-  line: Segment,
-  text: string | null,
-  to: string | null,
-  state: TranslationState | null,
-) =>
-  segmentWrites.setTranslation(line, {
-    translatedText: text,
-    translatedLang: to,
-    translationState: state,
-  });
-
-/** Its cursor counts the lines that are done. Lines that no model can translate are marked, and never waited for. */
+/** Lines that no model can translate are marked, and never waited for. `linesInView` go before the rest. */
 export const translateStep =
-  (deps: TranslateDeps): JobStep<{ done: number; total: number }> =>
+  (
+    deps: TranslateDeps,
+    linesInView: (recordId: string) => Promise<Segment[]>,
+  ): JobStep<Cursor> =>
   async ({ record, cursor }) => {
-    const { segments, settings, ai } = deps;
-    const to = settings.get().nativeLang;
-    const reach = await reachOf(deps);
-    const began = performance.now();
-    const done = cursor?.done ?? 0;
-    const first = Math.max(0, done - CONTEXT_LINES);
-    const lines = await segments.of(record.id, first, LINES_A_STEP);
-
-    async function translate(line: Segment, before: Segment[]) {
-      // An interpreter session keeps what was shown and spoken, both ways.
-      if (record.type === "interpreter" && line.translatedText) return [];
-      if (!isForeign(line.lang, to))
-        return line.translationState ? save(line, null, null, null) : [];
-      const goal = goalOf(record, line, reach);
-      const state = line.translatedLang === to && line.translationState;
-      if (state && WORTH[state] >= WORTH[goal]) return [];
-      if (goal === "needs_model") return save(line, null, to, goal);
-      const context = before.map(asEarlierLine);
-      const text = await (goal === "rough"
-        ? translateAudio(deps, line)
-        : ai.translate(line.text, line.lang, to, context));
-      return save(line, text, to, text === null ? "failed" : goal);
+    const means = await meansOf(deps);
+    // One line a step, so that the next sentence never waits longer than that. The job starts afresh after the recording.
+    if (record.status === "recording") {
+      const writes = await translateOneOf(
+        deps,
+        record,
+        await newestLines(deps, record.id),
+        means,
+      );
+      return writes
+        ? { state: "more", writes, cursor: { done: 0, total: 0 }, progress: 0 }
+        : { state: "done" };
     }
 
-    const writes: Statement[] = [];
-    let at = done - first;
-    while (at < lines.length) {
-      const before = lines.slice(Math.max(0, at - CONTEXT_LINES), at);
-      writes.push(...[await translate(lines[at++], before)].flat());
-      if (performance.now() - began > STEP_MS) break;
-    }
-    if (at === lines.length && lines.length < LINES_A_STEP)
-      return { state: "done", writes, then: ["notes", "index", "words"] };
-    const total = cursor?.total ?? (await segments.count(record.id));
-    return {
-      state: "more",
+    const total = cursor?.total || (await deps.segments.count(record.id));
+    const more = (done: number, writes: Statement[]) => ({
+      state: "more" as const,
       writes,
-      cursor: { done: first + at, total },
-      progress: (first + at) / total,
-    };
+      cursor: { done, total },
+      progress: Math.min(1, done / total),
+    });
+    const urgent = await translateOneOf(
+      deps,
+      record,
+      await linesInView(record.id),
+      means,
+    );
+    if (urgent) return more(cursor?.done ?? 0, urgent);
+    deps.queue.stopHurrying(record.id);
+
+    const { writes, done, isLast } = await translateFrom(
+      deps,
+      record,
+      cursor?.done ?? 0,
+      means,
+    );
+    return isLast
+      ? { state: "done", writes, then: ["notes", "index", "words"] }
+      : more(done, writes);
   };

@@ -1,8 +1,18 @@
 import { installScriptedModel, openBeside } from "@/test-utils/scripted-model";
 import { openTestDiary, storeRecord } from "@/test-utils/test-diary";
 import { testModels } from "@/test-utils/test-models/test-models";
-import { silence, storeRecording } from "@/test-utils/test-speech/test-speech";
-import { recordsTable, segmentsTable } from "@/services/database";
+import { createScriptedMicrophone } from "@/test-utils/scripted-microphone";
+import { wordsOnDisk } from "@/test-utils/words-on-disk";
+import {
+  silence,
+  storeRecording,
+  synthesizedClip,
+} from "@/test-utils/test-speech/test-speech";
+import {
+  recordsTable,
+  segmentsTable,
+  segmentWrites,
+} from "@/services/database";
 
 const TRAIN = "El tren a Madrid sale a las 9 de la mañana.";
 const TRAIN_EN = "The train to Madrid leaves at 9 in the morning.";
@@ -171,7 +181,7 @@ test("a long record and a long line are translated whole", async () => {
   ]);
 });
 
-test("without a text model, English readers get Whisper's translation, labelled rough", async () => {
+test("without a text model, English readers get Whisper's translation, labelled rough, and others on request", async () => {
   const transcribe = jest.fn(async () => ({ text: TRAIN_EN, lang: "es" }));
   const diary = await openBeside(lender, {
     ...(await testModels("whisper-base")),
@@ -199,6 +209,14 @@ test("without a text model, English readers get Whisper's translation, labelled 
 
   await diary.settings.update({ nativeLang: "fr" });
   expect(await settled(diary, id)).toEqual([["needs_model", null]]);
+  expect(await diary.translation.canGiveEnglish(id)).toBe(true);
+  await diary.translation.intoEnglishForNow(id);
+  expect(await settled(diary, id)).toEqual([["rough", TRAIN_EN]]);
+
+  const inFrench = "Le train pour Madrid part à 9 heures du matin.";
+  installScriptedModel(diary, () => inFrench);
+  await diary.queue.queueMissing();
+  expect(await settled(diary, id)).toEqual([["checked", inFrench]]);
 });
 
 test("SmolLM2's nonsense, through the real engine, never reaches the screen", async () => {
@@ -217,4 +235,141 @@ test("SmolLM2's nonsense, through the real engine, never reaches the screen", as
     ["failed", null],
     ["failed", null],
   ]);
+});
+
+test("a record in the reader's language loads no model", async () => {
+  const diary = await openTestDiary();
+  const model = installScriptedModel(diary, faithful, "translator");
+  model.load = jest.fn();
+  await translated(diary, ["Good to know.", { text: "42", lang: "und" }]);
+  expect(model.load).not.toHaveBeenCalled();
+});
+
+test("the lines in view go first, even ahead of a newer record", async () => {
+  const diary = await openTestDiary();
+  const model = installScriptedModel(
+    diary,
+    ({ user }) => `Line ${/\d+$/.exec(user)}`,
+  );
+  const lines = (first) =>
+    Array.from({ length: 6 }, (_, at) => spanish(`Línea ${first + at}`));
+  const seen = await storeRecord(diary, lines(10), {
+    createdAt: "2026-01-01T00:00:00.000Z",
+  });
+  const newer = await storeRecord(diary, lines(20));
+  for (const { record } of [seen, newer])
+    await diary.queue.add(record.id, ["translate"]);
+  diary.translation.putFirst(seen.record.id, [
+    seen.segments[4].id,
+    seen.segments[3].id,
+  ]);
+  await diary.queue.run(["translate"]);
+  await diary.queue.idle();
+  const order = model.prompts.map(({ user }) => Number(/\d+$/.exec(user)));
+  expect(order.slice(0, 2)).toEqual([13, 14]);
+  expect(new Set(order).size).toBe(12);
+  expect(order).toHaveLength(12);
+});
+
+test("a corrected translation stays until the user empties it, and the model's words leave the disk", async () => {
+  const diary = await openBeside(lender);
+  installScriptedModel(diary, faithful, "translator");
+  const { id, segments } = await translated(diary, [spanish(TICKETS)]);
+  const own = [["corrected", "I've got everyone's tickets."]];
+  await diary.translation.correct(segments[0].id, ` ${own[0][1]}\n`);
+  expect(await settled(diary, id)).toEqual(own);
+  expect(wordsOnDisk(diary.folders.home, ["whole family"])).toEqual([]);
+
+  await diary.transcripts.editLine(segments[0].id, TRAIN);
+  await diary.settings.update({ nativeLang: "fr" });
+  await diary.settings.update({ nativeLang: "en" });
+  await diary.translation.retry(id);
+  expect(await settled(diary, id)).toEqual(own);
+
+  await diary.translation.correct(segments[0].id, "");
+  expect(await settled(diary, id)).toEqual([["checked", TRAIN_EN]]);
+});
+
+test("a correction that is saved while the model works on its line wins", async () => {
+  const diary = await openBeside(lender);
+  const { record, segments } = await storeRecord(diary, [spanish(TRAIN)]);
+  const [line] = segments;
+  await diary.translation.correct(line.id, "Madrid train at nine.");
+  await diary.commit([
+    segmentWrites.setTranslation(line, {
+      translatedText: TRAIN_EN,
+      translatedLang: "en",
+      translationState: "checked",
+    }),
+  ]);
+  expect(await settled(diary, record.id)).toEqual([
+    ["corrected", "Madrid train at nine."],
+  ]);
+});
+
+test("the user's own side of an interpreted talk is translated when a model arrives", async () => {
+  const diary = await openBeside(lender);
+  const { record } = await storeRecord(
+    diary,
+    [{ text: TRAIN_EN, translatedLang: "es", translationState: "needs_model" }],
+    { type: "interpreter" },
+  );
+  await diary.queue.run(["translate"]);
+  await diary.queue.add(record.id, ["translate"]);
+  expect(await settled(diary, record.id)).toEqual([["needs_model", null]]);
+  installScriptedModel(diary, () => TRAIN);
+  await diary.queue.queueMissing();
+  expect(await settled(diary, record.id)).toEqual([["checked", TRAIN]]);
+});
+
+describe("while recording", () => {
+  async function record(gibibytes) {
+    const microphone = createScriptedMicrophone();
+    const listeners = new Set();
+    const listen = (listener) => (listeners.add(listener), () => {});
+    const diary = await openTestDiary({
+      ...(await testModels("whisper-base")),
+      device: ({ system }) => ({
+        microphone,
+        system: { ...system, listen, memoryBytes: gibibytes * 2 ** 30 },
+      }),
+    });
+    installScriptedModel(
+      diary,
+      () => "I need to buy bread and milk for the children's breakfast.",
+      "translator",
+    );
+    await diary.settings.update({ spokenLangs: ["es"] });
+    await diary.queue.run(["transcribe", "translate"]);
+    const id = await diary.recorder.start();
+    async function say() {
+      const { samples } = synthesizedClip("spanish-2");
+      await microphone.speak(samples);
+      await microphone.speak(silence(8000));
+      await diary.queue.idle();
+      await diary.queue.wake("audio");
+      return (await settled(diary, id)).map(([state]) => state);
+    }
+    async function stop() {
+      await diary.recorder.stop();
+      return (await settled(diary, id)).map(([state]) => state);
+    }
+    const warn = () =>
+      listeners.forEach((listener) => listener("memory-warning"));
+    return { say, stop, warn };
+  }
+
+  test("a large phone translates each line, until memory runs short", async () => {
+    const { say, stop, warn } = await record(5.5);
+    expect(await say()).toEqual(["checked"]);
+    warn();
+    expect(await say()).toEqual(["checked", null]);
+    expect(await stop()).toEqual(["checked", "checked"]);
+  });
+
+  test("a small phone keeps its memory for the transcript", async () => {
+    const { say, stop } = await record(3.6);
+    expect(await say()).toEqual([null]);
+    expect(await stop()).toEqual(["checked"]);
+  });
 });

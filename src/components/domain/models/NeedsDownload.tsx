@@ -1,3 +1,5 @@
+import type { ReactNode } from "react";
+
 import { Card, Text } from "@/components/ui";
 import { useModelLibrary } from "@/hooks/useModelLibrary";
 import type { ModelFamily, ModelJob } from "@/models";
@@ -9,10 +11,12 @@ interface Props {
   family?: ModelFamily;
   /** What cannot be done without it. */
   reason: string;
+  /** Another way on, shown below the download. */
+  children?: ReactNode;
 }
 
 /** Offers the download of a missing model, and shows nothing once one is there. */
-export function NeedsDownload({ job, family, reason }: Props) {
+export function NeedsDownload({ job, family, reason, children }: Props) {
   const { data } = useModelLibrary();
   const options = data?.models.filter(
     (model) =>
@@ -30,6 +34,7 @@ export function NeedsDownload({ job, family, reason }: Props) {
     <Card>
       <Text variant="detail">{reason}</Text>
       {model && <DownloadControls model={model} />}
+      {children}
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import Copy from "lucide-react-native/icons/copy";
+import Languages from "lucide-react-native/icons/languages";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 import UserRound from "lucide-react-native/icons/user-round";
@@ -7,14 +8,16 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ActionBar, Button, IconButton, Menu } from "@/components/ui";
-import { useAction, useDiary } from "@/hooks";
+import { useAction, useDiary, useSettings } from "@/hooks";
 import type { DiaryRecord, Segment } from "@/services/database";
 import { removeLine } from "@/services/library/edits/edits";
 import { askToConfirm, copyText } from "@/stores";
+import { isForeign } from "@/utils";
 
 import { SpeakerSheet } from "../speakers/SpeakerSheet";
 
 import { EditLineSheet, whereWordsStay } from "./EditLineSheet";
+import { EditTranslationSheet } from "./EditTranslationSheet";
 
 interface Props {
   line: Segment;
@@ -28,7 +31,10 @@ interface Props {
 export function LineControls({ line, record, onPause, onClose }: Props) {
   const { t } = useTranslation();
   const diary = useDiary();
-  const [sheet, setSheet] = useState<"edit" | "speaker" | null>(null);
+  const { nativeLang } = useSettings();
+  const [sheet, setSheet] = useState<"edit" | "translation" | "speaker" | null>(
+    null,
+  );
   const closeSheet = () => setSheet(null);
   const { speakerId, translatedText } = line;
 
@@ -73,6 +79,11 @@ export function LineControls({ line, record, onPause, onClose }: Props) {
               icon: Copy,
               onPress: () => copyText(translatedText),
             },
+            (!!line.translatedLang || isForeign(line.lang, nativeLang)) && {
+              label: t("translation.edit"),
+              icon: Languages,
+              onPress: () => open("translation"),
+            },
             !!speakerId && {
               label: t("record.line.changeSpeaker"),
               icon: UserRound,
@@ -96,6 +107,9 @@ export function LineControls({ line, record, onPause, onClose }: Props) {
       </ActionBar>
       {sheet === "edit" && (
         <EditLineSheet line={line} record={record} onClose={closeSheet} />
+      )}
+      {sheet === "translation" && (
+        <EditTranslationSheet line={line} onClose={closeSheet} />
       )}
       {sheet === "speaker" && speakerId && (
         <SpeakerSheet

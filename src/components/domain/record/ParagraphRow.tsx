@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Chip, Text } from "@/components/ui";
@@ -9,6 +8,7 @@ import { corner, space, themedStyles, useScheme, voiceColors } from "@/theme";
 import { formatDuration } from "@/utils";
 
 import { Sentences, type LineChoice } from "./Sentences";
+import { TranslationRemark } from "./TranslationRemark";
 
 interface Props extends LineChoice {
   paragraph: Paragraph;
@@ -76,22 +76,13 @@ function Translation({
   lines,
   ...choice
 }: Pick<Paragraph, "lines"> & LineChoice) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const [{ translatedText, translationState }] = lines;
-  const remark =
-    translationState === "rough" || translationState === "failed"
-      ? t(`record.translation.${translationState}`)
-      : null;
-  if (!translatedText && !remark) return null;
+  if (!translatedText && translationState !== "failed") return null;
   return (
     <View style={styles.translation}>
       {!!translatedText && <Sentences translation lines={lines} {...choice} />}
-      {remark && (
-        <Text variant="caption" tone="faint">
-          {remark}
-        </Text>
-      )}
+      <TranslationRemark state={translationState} />
     </View>
   );
 }

@@ -53,6 +53,17 @@ export function RecordDetail({ view, opening, loadAll }: Props) {
   const [pastHeading, setPastHeading] = useState(false);
   const [chipLine, setChipLine] = useState<Segment | null>(null);
 
+  const translateFirst = useCallback(
+    ({ viewableItems }: { viewableItems: { item: ReadingRow }[] }) =>
+      diary.translation.putFirst(
+        record.id,
+        viewableItems.flatMap(({ item }) =>
+          item.kind === "paragraph" ? item.lines.map(({ id }) => id) : [],
+        ),
+      ),
+    [diary, record.id],
+  );
+
   useFocusEffect(useCallback(() => () => void playback.release(), [playback]));
 
   function chooseLine({ id }: Segment, play: boolean) {
@@ -149,6 +160,7 @@ export function RecordDetail({ view, opening, loadAll }: Props) {
         getItemType={kindOf}
         renderItem={renderRow}
         onLoad={cursor.onLoad}
+        onViewableItemsChanged={translateFirst}
         onEndReached={view.isWhole ? undefined : loadAll}
         onEndReachedThreshold={2}
         onScroll={({ nativeEvent }) =>

@@ -66,12 +66,23 @@ export function LiveText({ recordId }: { recordId: string }) {
         }}
       >
         {data.lines.map((line) => (
-          <Text
-            key={line.id}
-            tone={line === data.lines.at(-1) ? "ink" : "soft"}
-          >
-            {line.text}
-          </Text>
+          <View key={line.id} style={styles.line}>
+            <Text
+              tone={line === data.lines.at(-1) ? "ink" : "soft"}
+              accessibilityLanguage={line.lang}
+            >
+              {line.text}
+            </Text>
+            {!!line.translatedText && (
+              <Text
+                variant="detail"
+                tone="accent"
+                accessibilityLanguage={line.translatedLang!}
+              >
+                {line.translatedText}
+              </Text>
+            )}
+          </View>
         ))}
       </ScrollView>
     </Card>
@@ -81,5 +92,6 @@ export function LiveText({ recordId }: { recordId: string }) {
 const styles = StyleSheet.create({
   empty: { flex: 1, justifyContent: "center", paddingHorizontal: space.xl },
   card: { flex: 1, minHeight: 120, overflow: "hidden" },
+  line: { gap: 2 },
   lines: { padding: space.lg, gap: space.sm },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Loaded } from "@/components/shared";
-import { Button, Sheet, Text } from "@/components/ui";
+import { Button, Sheet, Text, TextSheet } from "@/components/ui";
 import { useAction, useDiary, useDiaryQuery } from "@/hooks";
 import { REVIEW_GRADES, type ReviewGrade } from "@/models";
 import { space } from "@/theme";
@@ -30,18 +30,46 @@ function Explanation({ word, onLeave }: { word: Word; onLeave: () => void }) {
 
 export function WordSheet({
   word,
+  canTranslate,
   onClose,
 }: {
   word: Word;
+  canTranslate: boolean;
   onClose: () => void;
 }) {
   const { t } = useTranslation();
   const { words } = useDiary();
   const [remove] = useAction(() => words.dismiss(word.id).then(onClose));
+  const [retry, retrying] = useAction(() => words.retryMeaning(word.id));
+  const [isTyping, setTyping] = useState(false);
+  if (isTyping)
+    return (
+      <TextSheet
+        allowEmpty
+        title={word.term}
+        label={t("words.meaning.label")}
+        initial={word.meaning}
+        onSave={(text) => words.typeMeaning(word.id, text)}
+        onClose={onClose}
+      />
+    );
   return (
     <Sheet title={word.term} onClose={onClose}>
       <Explanation word={word} onLeave={onClose} />
       <Drill word={word} />
+      {!word.meaning && canTranslate && (
+        <Button
+          kind="secondary"
+          label={t("words.meaning.find")}
+          busy={retrying}
+          onPress={retry}
+        />
+      )}
+      <Button
+        kind="secondary"
+        label={t("words.meaning.type")}
+        onPress={() => setTyping(true)}
+      />
       <Button kind="danger" label={t("words.remove")} onPress={remove} />
     </Sheet>
   );

@@ -1,13 +1,13 @@
 import BookA from "lucide-react-native/icons/book-a";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Dock, EmptyState, ListScreen, Loaded } from "@/components/shared";
 import { Button, Group, Row } from "@/components/ui";
-import { useDiaryQuery, useFormat } from "@/hooks";
+import { useDiary, useDiaryQuery, useFormat } from "@/hooks";
 import { space } from "@/theme";
-import type { Word } from "@/services/database";
+import { logged } from "@/utils";
 
 import { NeedsDownload } from "../models/NeedsDownload";
 
@@ -17,7 +17,9 @@ import { ReviewSheet, WordSheet } from "./WordSheets";
 export function WordsScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const [sheet, setSheet] = useState<Word | "scene" | "review" | null>(null);
+  const [sheet, setSheet] = useState<
+    { wordId: string } | "scene" | "review" | null
+  >(null);
   const close = () => setSheet(null);
   const query = useDiaryQuery(
     ["words"],
@@ -28,12 +30,18 @@ export function WordsScreen() {
       return {
         all,
         dueCount: all.filter(({ dueAt }) => dueAt <= now).length,
-        lacksMeanings:
-          all.some(({ meaning }) => !meaning) && !(await ai.can("translate")),
+        canTranslate: await ai.can("translate"),
       };
     },
   );
-  const { all = [], dueCount, lacksMeanings } = query.data ?? {};
+  const { all = [], dueCount, canTranslate = false } = query.data ?? {};
+  const lacksMeanings = !canTranslate && all.some(({ meaning }) => !meaning);
+  const opened =
+    typeof sheet === "object" && all.find(({ id }) => id === sheet?.wordId);
+  const { words } = useDiary();
+  useEffect(() => {
+    if (canTranslate) words.fillMeanings().catch(logged("word meanings"));
+  }, [canTranslate, words]);
 
   return (
     <>
@@ -47,7 +55,7 @@ export function WordsScreen() {
               title={item.term}
               value={format.language(item.lang)}
               subtitle={[item.meaning, item.scene].filter(Boolean).join(" · ")}
-              onPress={() => setSheet(item)}
+              onPress={() => setSheet({ wordId: item.id })}
             />
           </Group>
         )}
@@ -92,8 +100,8 @@ export function WordsScreen() {
       />
       {sheet === "scene" && <SceneSheet onClose={close} />}
       {sheet === "review" && <ReviewSheet onClose={close} />}
-      {sheet && typeof sheet === "object" && (
-        <WordSheet word={sheet} onClose={close} />
+      {opened && (
+        <WordSheet word={opened} canTranslate={canTranslate} onClose={close} />
       )}
     </>
   );

@@ -5,8 +5,9 @@ import { testModels } from "@/test-utils/test-models/test-models";
 import { wordsOnDisk } from "@/test-utils/words-on-disk";
 import { segmentsTable } from "@/services/database";
 
+import { saysTerm } from "./drill";
 import { wordsToLearn } from "./picking";
-import phrasebook from "./scenes/phrasebook.json";
+import phrasebook from "./scenes/everyday-scenes.json";
 
 const DAY_MS = 86_400_000;
 const terms = (words) => words.map(({ term }) => term).sort();
@@ -94,6 +95,70 @@ test("a word stays out once removed, and goes with its line's text or its record
   expect(wordsOnDisk(diary.folders.home, ["zanahori", "murci"])).toEqual([]);
 });
 
+test("studied words outlive their record, and a word that was heard elsewhere moves there", async () => {
+  const diary = await openTestDiary();
+  const first = await hear(diary, "El murciélago, la zanahoria y el mercado");
+  const second = await hear(diary, "Vamos al mercado");
+  const wordOf = async (asked) =>
+    (await diary.words.list()).find(({ term }) => term === asked);
+  await diary.words.review((await wordOf("zanahoria")).id, "good");
+  await diary.deletion.deleteRecord(first.record.id);
+  expect(terms(await diary.words.list())).toEqual(["mercado", "zanahoria"]);
+  expect(await wordOf("zanahoria")).toMatchObject({
+    reps: 1,
+    recordId: null,
+    sourceSegmentId: null,
+  });
+  expect((await wordOf("mercado")).sourceSegmentId).toBe(second.segments[0].id);
+  await diary.deletion.deleteRecord(second.record.id);
+  expect(wordsOnDisk(diary.folders.home, ["murci", "mercado"])).toEqual([]);
+});
+
+test("a missing meaning can be retried or typed, and meanings follow the native language", async () => {
+  const diary = await openTestDiary();
+  let known = {};
+  installScriptedModel(diary, ({ user }) => known[/\S+$/.exec(user)[0]] ?? "");
+  const { record } = await hear(diary, "La naranja y el mercado");
+  const meanings = async () =>
+    Object.fromEntries(
+      (await diary.words.list()).map(({ term, meaning }) => [term, meaning]),
+    );
+  const [naranja, mercado] = (await diary.words.list()).sort((a, b) =>
+    b.term.localeCompare(a.term),
+  );
+  await expect(diary.words.retryMeaning(naranja.id)).rejects.toThrow(
+    "No meaning",
+  );
+  known = { naranja: "orange" };
+  await diary.words.retryMeaning(naranja.id);
+  await diary.words.typeMeaning(mercado.id, "the Saturday market");
+  await diary.words.review(naranja.id, "good");
+  await diary.deletion.deleteRecord(record.id);
+  expect(await meanings()).toEqual({
+    naranja: "orange",
+    mercado: "the Saturday market",
+  });
+
+  await diary.settings.update({ nativeLang: "es" });
+  expect([await diary.words.list(), await diary.words.due()]).toEqual([[], []]);
+  known = { naranja: "Apfelsine", mercado: "Markt" };
+  await diary.settings.update({ nativeLang: "de" });
+  await diary.words.fillMeanings();
+  expect(await meanings()).toEqual({
+    naranja: "Apfelsine",
+    mercado: "the Saturday market",
+  });
+});
+
+test.each([
+  ["Medicamento.", "el medicamento", "es", true],
+  ["Addition", "l'addition", "fr", true],
+  ["El", "el medicamento", "es", false],
+  ["Llevar", "para llevar", "es", false],
+])("saying %s for %s is right in %s: %s", (heard, term, lang, isRight) => {
+  expect(saysTerm(heard, term, lang)).toBe(isRight);
+});
+
 test("reviews spread out, and a forgotten word comes back the same day", async () => {
   let now = Date.parse("2026-01-10T12:00:00Z");
   const diary = await openTestDiary({
@@ -156,10 +221,14 @@ describe("5 words for a scene", () => {
       "scuba diving",
       "repairing a bicycle",
       "playing football",
+      "at the tourist office",
     ])
       await expect(diary.words.learnScene(scene, "ja")).rejects.toThrow(
         "writing model",
       );
+    expect(
+      terms(await diary.words.learnScene("at the post office", "es")),
+    ).toContain("el sello");
     await expect(diary.words.learnScene(" ", "ja")).rejects.toThrow("Describe");
   });
 
@@ -172,10 +241,18 @@ describe("5 words for a scene", () => {
       buzo: "diver",
     };
     const diary = await openTestDiary();
+    const spanish = {
+      ...Object.fromEntries(
+        Object.entries(MEANINGS).map(([term, word]) => [word, term]),
+      ),
+      fins: "aletas",
+      sea: "海",
+      coral: "coral",
+    };
     installScriptedModel(diary, ({ user, grammar }) =>
       grammar
-        ? `aleta\naletas\n海\narrecife\nbotella\nburbuja\nbuzo\nola\n`
-        : MEANINGS[/\w+(?=\s*$)/.exec(user)[0]],
+        ? "fin, fins, sea, coral, reef, tank, bubble, diver"
+        : (spanish[/\w+$/.exec(user)[0]] ?? "buceo"),
     );
     const words = await diary.words.learnScene("scuba diving", "es");
     expect(

@@ -1,7 +1,6 @@
 import type { Statement } from "@/native";
 import { yieldThread, isForeign } from "@/utils";
 import type { Core, JobStep } from "@/services/pipeline";
-import type { LocalAI } from "@/services/ai/local-ai";
 import {
   wordsTable,
   type DiaryRecord,
@@ -10,12 +9,11 @@ import {
 
 import { samenessOf, WORD_LANGUAGES, wordsToLearn } from "./picking";
 import { draftWord } from "./draft-word";
+import { findMeaning, nextWithoutMeaning, type WordsDeps } from "./meanings";
 
 /** More would bury the review queue after one long recording. */
 const MOST_WORDS_A_RECORD = 10;
-const LINES_A_BREATH = 20;
-
-export type WordsDeps = Core & { ai: LocalAI };
+const LINES_A_YIELD = 20;
 
 interface Heard {
   term: string;
@@ -38,7 +36,7 @@ async function foreignWordsOf({ segments, settings }: Core, recordId: string) {
       if (!heard.has(key)) heard.set(key, { term, sameness, line, times: 0 });
       heard.get(key)!.times++;
     }
-    if (at % LINES_A_BREATH === LINES_A_BREATH - 1) await yieldThread();
+    if (at % LINES_A_YIELD === LINES_A_YIELD - 1) await yieldThread();
   }
   return [...heard.values()].sort(
     (a, b) => b.times - a.times || b.term.length - a.term.length,
@@ -84,40 +82,16 @@ async function collect(deps: Core, record: DiaryRecord): Promise<Statement[]> {
 export const wordsStep =
   (deps: WordsDeps): JobStep<number> =>
   async ({ record, cursor }) => {
-    const { database, settings, ai } = deps;
-    const to = settings.get().nativeLang;
     if (cursor === null) {
       const writes = await collect(deps, record);
       return { state: "more", cursor: 0, progress: 0, writes };
     }
-    const [word] = await database.query<{
-      id: string;
-      term: string;
-      lang: string;
-      line: string | null;
-    }>(
-      `SELECT words.id, term, words.lang, segments.text AS line FROM words LEFT JOIN segments ON segments.id = sourceSegmentId
-       WHERE words.recordId = ? AND meaningLang IS NOT ? AND NOT dismissed LIMIT 1`,
-      [record.id, to],
-    );
-    if (!word || !(await ai.can("translate"))) return { state: "done" };
-    const meaning = isForeign(word.lang, to)
-      ? await ai.translate(
-          word.term,
-          word.lang,
-          to,
-          word.line ? [{ text: word.line, lang: word.lang }] : [],
-        )
-      : null;
+    const word = await nextWithoutMeaning(deps, record.id);
+    if (!word || !(await deps.ai.can("translate"))) return { state: "done" };
     return {
       state: "more",
       cursor: cursor + 1,
       progress: Math.min(1, (cursor + 1) / MOST_WORDS_A_RECORD),
-      writes: [
-        wordsTable.update(word.id, {
-          meaning: meaning ?? undefined,
-          meaningLang: to,
-        }),
-      ],
+      writes: [await findMeaning(deps, word)],
     };
   };

@@ -50,6 +50,7 @@ export function createQueue(
   const stepsUnderWay = new Map<Promise<void>, string>();
   const wakes: Partial<Record<WaitReason, number>> = {};
   const holds = new Set<{ kinds: readonly JobKind[] }>();
+  let awaited: Pick<Job, "recordId" | "kind"> | undefined;
   let allowed: readonly JobKind[] = [];
   let stoppedBy: { error: unknown } | null = null;
 
@@ -110,6 +111,7 @@ export function createQueue(
       const job = await nextJob(
         database,
         lane.kinds.filter((kind) => mayRun(kind) && !deferred.includes(kind)),
+        awaited,
       );
       if (!job) continue;
       lane.poked = true;
@@ -182,6 +184,12 @@ export function createQueue(
     poke,
     hold,
     wake,
+    /** Puts a job that the user is waiting for before all others but a live recording's. */
+    hurry: (recordId: string, kind: JobKind) =>
+      void (awaited = { recordId, kind }),
+    stopHurrying(recordId: string) {
+      if (awaited?.recordId === recordId) awaited = undefined;
+    },
     handle<Cursor>(
       kind: JobKind,
       step: JobStep<Cursor>,

@@ -11,7 +11,7 @@ const ABOUT_TRANSLATING = /translat|ubersetz|tradu[cizjt]|[译譯訳]|번역/;
 const ABOUT_LANGUAGE =
   /interpret|dolmetsch|통역|\bmean|bedeut|hei(?:ss|ß)t|signifi|意[思味]|뜻/;
 const NOTE =
-  /(?:^|[.!?。！？] ?)(?:note|nota|hinweis|anmerkung|remarque|注意?|참고) ?[:：]/;
+  /(?:^|[(（]|[.!?。！？] ?)(?:note|nota|hinweis|anmerkung|remarque|注意?|참고) ?[:：]/;
 
 const namesOf = (lang: string) => [
   englishName(lang),
