@@ -10,5 +10,5 @@ export const JOB_KINDS = [
 ] as const;
 export type JobKind = (typeof JOB_KINDS)[number];
 
-/** `model`: a download. `audio`: more of a recording. `foreground`: leave to load a large model. */
-export type WaitReason = "model" | "audio" | "foreground";
+/** `model`: a download. `audio`: more of a recording. */
+export type WaitReason = "model" | "audio";

@@ -1,7 +1,3 @@
-import type { Background } from "./types";
+import { NEVER_SUSPENDED } from "./computer";
 
-/** Nothing suspends a process on a computer. */
-export const createNodeBackground = (): Background => ({
-  announce: async () => {},
-  onGrantedTime: () => {},
-});
+export const createNodeBackground = () => NEVER_SUSPENDED;

@@ -1,73 +1,68 @@
 import {
+  addExpirationListener,
   BackgroundTaskResult,
   registerTaskAsync,
   unregisterTaskAsync,
 } from "expo-background-task";
+import { BatteryState, getPowerStateAsync } from "expo-battery";
 import { defineTask } from "expo-task-manager";
 import { AppState, Platform } from "react-native";
-import notifee, { AndroidForegroundServiceType } from "react-native-notify-kit";
 
-import { DiaryAudio } from "@/modules/diary-audio";
+import { DiarySystem } from "@/modules/diary-system";
 
-import { inChannel } from "../notifier/phone";
-
-import type { Background, BackgroundActivity } from "./types";
+import { createAndroidService } from "./android-service";
+import { keepScreenOn } from "./screen";
+import type { Background, Power } from "./types";
 
 const TASK = "finish-queue";
 const SOONEST_MINUTES = 1;
-
-const SERVICE_TYPES = {
-  recording: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE,
-  // Android's name for, among other things, processing local files.
-  working: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_DATA_SYNC,
-};
+const LOW_BATTERY = 0.15;
 
 let provideWork: Background["onGrantedTime"];
-const work = new Promise<() => Promise<void>>((resolve) => {
-  provideWork = resolve;
-});
+const work = new Promise<Parameters<Background["onGrantedTime"]>[0]>(
+  (resolve) => (provideWork = resolve),
+);
 
 // iOS may launch the app for this task, so it is defined before the diary opens.
 defineTask(TASK, async () => {
-  const finishQueue = await work;
-  await finishQueue();
-  return BackgroundTaskResult.Success;
+  const expiry = new AbortController();
+  const listening = addExpirationListener(() => expiry.abort());
+  try {
+    const finishWork = await work;
+    await finishWork(expiry.signal);
+    return BackgroundTaskResult.Success;
+  } finally {
+    listening.remove();
+  }
 });
 
-/** One service lasts from the first second of a recording to the end of its jobs, since Android starts none from the background. */
-async function announceOnAndroid(activity: BackgroundActivity | null) {
-  if (!activity) return notifee.stopForegroundService();
-  await notifee.displayNotification({
-    id: "activity",
-    title: activity.title,
-    body: activity.body,
-    android: {
-      ...(await inChannel("activity")),
-      asForegroundService: true,
-      foregroundServiceTypes: [SERVICE_TYPES[activity.kind]],
-      ongoing: true,
-      autoCancel: false,
-      onlyAlertOnce: true,
-    },
-  });
-}
-
-/** A recording lives on its audio session. Jobs get half a minute at once, and more when the phone is idle. */
-async function announceOnIos(activity: BackgroundActivity | null) {
-  if (activity?.kind === "working")
-    await registerTaskAsync(TASK, { minimumInterval: SOONEST_MINUTES });
-  else if (AppState.currentState === "active") await unregisterTaskAsync(TASK);
+async function power(): Promise<Power> {
+  const { batteryLevel, batteryState } = await getPowerStateAsync();
+  if (batteryState !== BatteryState.UNPLUGGED) return "charging";
+  // An unknown level is -1.
+  return batteryLevel >= 0 && batteryLevel < LOW_BATTERY ? "low" : "battery";
 }
 
 export function createPhoneBackground(): Background {
-  const isAndroid = Platform.OS === "android";
-  // While this task is unsettled, React Native also keeps timers running in the background.
-  if (isAndroid) notifee.registerForegroundService(() => new Promise(() => {}));
+  const shared = { keepScreenOn, power, onGrantedTime: provideWork };
+  if (Platform.OS === "android")
+    return {
+      ...shared,
+      ...createAndroidService(),
+      platform: "android",
+      askForTime: async () => {},
+    };
   return {
-    onGrantedTime: provideWork,
-    async announce(activity) {
-      await DiaryAudio.stayAwake(activity !== null);
-      await (isAndroid ? announceOnAndroid : announceOnIos)(activity);
+    ...shared,
+    platform: "ios",
+    keepAlive: (activity) => DiarySystem.stayAwake(activity !== null),
+    onServiceLost: () => () => {},
+    async askForTime(wanted) {
+      if (wanted)
+        await registerTaskAsync(TASK, { minimumInterval: SOONEST_MINUTES });
+      // A launch in the background may be for this very task.
+      else if (AppState.currentState !== "background")
+        await unregisterTaskAsync(TASK);
     },
   };
 }

@@ -1,6 +1,8 @@
 import { fetch } from "expo/fetch";
 import { getNetworkStateAsync, NetworkStateType } from "expo-network";
 
+import { DiarySystem } from "@/modules/diary-system";
+
 import { createPhoneFiles } from "../files/phone";
 
 import { httpOverFetch } from "./over-fetch";
@@ -9,9 +11,10 @@ import type { Connection, Http } from "./types";
 async function connection(): Promise<Connection> {
   const { type, isConnected } = await getNetworkStateAsync();
   if (!isConnected) return "offline";
-  return type === NetworkStateType.WIFI || type === NetworkStateType.ETHERNET
-    ? "wifi"
-    : "metered";
+  const isWifi =
+    type === NetworkStateType.WIFI || type === NetworkStateType.ETHERNET;
+  // Another phone's hotspot is Wi-Fi too.
+  return isWifi && !(await DiarySystem.isMetered()) ? "wifi" : "metered";
 }
 
 // Otherwise the system keeps a copy of each exchange, with its place or its lines, in the app's cache.

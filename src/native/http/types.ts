@@ -1,4 +1,4 @@
-/** "metered" is any connection that is not Wi-Fi or a cable. */
+/** "metered" is mobile data, a hotspot, or a network that the user has asked to spare. */
 export type Connection = "wifi" | "metered" | "offline";
 
 export interface HttpRequest {

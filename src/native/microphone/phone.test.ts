@@ -93,3 +93,11 @@ it("a refused start leaves no listener behind", async () => {
   deliver(1);
   expect(events).toEqual([]);
 });
+
+it("a start that is refused once is tried again", async () => {
+  const { studio, events, open, deliver } = onPhone("ios");
+  studio.startRecording.mockRejectedValueOnce(new Error("Busy"));
+  await open();
+  deliver(1);
+  expect(events).toEqual([[1]]);
+});

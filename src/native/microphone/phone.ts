@@ -8,7 +8,7 @@ import { Platform } from "react-native";
 
 import { SAMPLE_RATE } from "@/constants";
 import { DiaryAudio } from "@/modules/diary-audio";
-import { asInt16, logged } from "@/utils";
+import { asInt16, logged, logFailure } from "@/utils";
 
 import type { Microphone, MicrophoneListener } from "./types";
 
@@ -29,6 +29,7 @@ const studio: Studio = AudioStudioModule;
 const isAndroid = Platform.OS === "android";
 // The last samples follow the answer to a stop: Android posts them later, and on iOS an answer overtakes waiting events.
 const LAST_SAMPLES_WAIT_MS = 50;
+const SECOND_TRY_MS = 300;
 
 const CONFIG: RecordingConfig = {
   sampleRate: SAMPLE_RATE,
@@ -66,6 +67,16 @@ const EVENTS: Record<string, "interrupted" | "available" | undefined> = {
   routeChanged: "available",
 };
 
+const sleep = (ms: number) => new Promise((done) => setTimeout(done, ms));
+
+/** iOS often refuses the first activation while Siri or another app is still letting go of the audio. */
+const start = () =>
+  studio.startRecording(CONFIG).catch(async (error: unknown) => {
+    logFailure("microphone start", error);
+    await sleep(SECOND_TRY_MS);
+    return studio.startRecording(CONFIG);
+  });
+
 export function createPhoneMicrophone(): Microphone {
   let subscriptions: { remove(): void }[] = [];
   let silencedAt = 0;
@@ -101,7 +112,7 @@ export function createPhoneMicrophone(): Microphone {
           },
         ),
       ];
-      await studio.startRecording(CONFIG).catch((error: unknown) => {
+      await start().catch((error: unknown) => {
         unsubscribe();
         throw error;
       });
@@ -123,7 +134,7 @@ export function createPhoneMicrophone(): Microphone {
     async close() {
       try {
         await studio.stopRecording();
-        await new Promise((done) => setTimeout(done, LAST_SAMPLES_WAIT_MS));
+        await sleep(LAST_SAMPLES_WAIT_MS);
       } finally {
         unsubscribe();
       }

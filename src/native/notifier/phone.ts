@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import notifee, {
   AndroidImportance,
   AuthorizationStatus,
@@ -32,15 +33,15 @@ export async function inChannel(
   };
 }
 
-const asNotification = async (notice: Notice) => ({
+const asNotification = async ({ quiet, ...notice }: Notice) => ({
   ...notice,
-  ios: AUDIBLE,
-  android: await inChannel("alerts"),
+  ios: quiet ? { interruptionLevel: "passive" as const } : AUDIBLE,
+  android: await inChannel(quiet ? "activity" : "alerts"),
 });
 
 export function createPhoneNotifier(): Notifier {
-  // A tap only opens the app, but the library insists on a handler.
-  notifee.onBackgroundEvent(async () => {});
+  // A tap only opens the app, but the library insists on a handler. Android's service has its own.
+  if (Platform.OS === "ios") notifee.onBackgroundEvent(async () => {});
   return {
     async requestPermission() {
       const { authorizationStatus } = await notifee.requestPermission();

@@ -3,6 +3,8 @@ export interface Notice {
   id: string;
   title: string;
   body: string;
+  /** It makes no sound, and does not light the screen. */
+  quiet?: boolean;
 }
 
 /** Local notifications. Without permission they do nothing. */

@@ -1,6 +1,7 @@
 import * as Speech from "expo-speech";
 import { Platform } from "react-native";
 
+import { DiaryAudio } from "@/modules/diary-audio";
 import { logged } from "@/utils";
 
 import { chooseVoice } from "./choose-voice";
@@ -31,6 +32,7 @@ export const createPhoneSpeechOutput = (): SpeechOutput => ({
   async speak(text, lang) {
     const voice = await voiceFor(lang);
     if (!voice) return;
+    if (Platform.OS === "ios") DiaryAudio.ignoreSilentSwitch();
     await new Promise<void>((end) =>
       Speech.speak(text.slice(0, Speech.maxSpeechInputLength), {
         voice: voice.identifier,

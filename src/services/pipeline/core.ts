@@ -3,23 +3,20 @@ import { createModelMemory } from "@/services/ai/memory/model-memory";
 import { openStore } from "@/services/database";
 
 import { createQueue } from "./queue/queue";
+import { createSchedule } from "./schedule/schedule";
 
-/** What every feature builds on: the stored diary, the queue, and the memory that the models share. */
+/** What every feature builds on: the stored diary, the queue, the memory that the models share, and the schedule of both. */
 export type Core = Awaited<ReturnType<typeof openCore>>;
 
 export async function openCore(device: Device) {
   const store = await openStore(device);
-  const { lifecycle, system } = store;
   const queue = createQueue(store, (): boolean => memory.isFull());
-  const memory = createModelMemory(system, () => void queue.wake("foreground"));
-
-  lifecycle.onClose(memory.releaseAll);
-  lifecycle.onClose(
-    system.listen((event) => {
-      if (event === "memory-warning") void memory.releaseLarge();
-      if (event === "foreground") queue.poke();
-    }),
-  );
-
-  return { ...store, queue, memory };
+  const memory = createModelMemory(store.system);
+  store.lifecycle.onClose(memory.releaseAll);
+  return {
+    ...store,
+    queue,
+    memory,
+    schedule: createSchedule(store, queue, memory),
+  };
 }

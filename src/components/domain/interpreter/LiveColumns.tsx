@@ -1,4 +1,3 @@
-import { useKeepAwake } from "expo-keep-awake";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -44,7 +43,6 @@ export function LiveColumns({
 }: {
   session: InterpreterSession;
 }) {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { nativeLang } = useSettings();
   const { data: turns = [] } = useDiaryQuery(
     ["turns", recordId],

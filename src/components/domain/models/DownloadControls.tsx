@@ -1,8 +1,7 @@
-import { useKeepAwake } from "expo-keep-awake";
 import Download from "lucide-react-native/icons/download";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button, ProgressBar, Text } from "@/components/ui";
 import { useAction, useDiary, useFormat } from "@/hooks";
@@ -35,12 +34,6 @@ export function CardFoot({
   );
 }
 
-// A locked phone suspends the download.
-function KeepAwake() {
-  useKeepAwake();
-  return null;
-}
-
 export function useStageText() {
   const { t } = useTranslation();
   const format = useFormat();
@@ -62,23 +55,6 @@ export function useStageText() {
       total: format.size(downloadBytes),
     });
   };
-}
-
-export function DownloadBar({
-  value,
-  label,
-  active,
-}: {
-  value: number;
-  label: string;
-  active: boolean;
-}) {
-  return (
-    <>
-      <ProgressBar value={value} label={label} />
-      {active && Platform.OS !== "web" && <KeepAwake />}
-    </>
-  );
 }
 
 /** The size, progress and one action of a model that is not ready. `children` are further buttons. */
@@ -103,11 +79,7 @@ export function DownloadControls({
   return (
     <View style={styles.controls}>
       {(running || model.stage === "paused") && (
-        <DownloadBar
-          value={model.progress}
-          label={model.title}
-          active={running && model.stage !== "waitingForWifi"}
-        />
+        <ProgressBar value={model.progress} label={model.title} />
       )}
       <CardFoot text={stageText(model)} warns={model.stage === "error"}>
         {children}

@@ -1,7 +1,15 @@
 import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
 
-import { Card, Group, Icon, Notice, Row, Text } from "@/components/ui";
+import {
+  Card,
+  Group,
+  Icon,
+  Notice,
+  ProgressBar,
+  Row,
+  Text,
+} from "@/components/ui";
 import { useFormat } from "@/hooks";
 import {
   bytesLeft,
@@ -9,7 +17,7 @@ import {
   type ModelStatus,
 } from "@/services/ai/models";
 
-import { DownloadBar, useStageText } from "../models/DownloadControls";
+import { useStageText } from "../models/DownloadControls";
 
 function Progress({ plan }: { plan: ModelStatus[] }) {
   const { t } = useTranslation();
@@ -26,11 +34,7 @@ function Progress({ plan }: { plan: ModelStatus[] }) {
           total: format.size(total),
         })}
       </Text>
-      <DownloadBar
-        value={done / total}
-        label={t("common.download")}
-        active={!waits}
-      />
+      <ProgressBar value={done / total} label={t("common.download")} />
       <Text variant="caption" tone="soft">
         {t("onboarding.models.goesOn")}
       </Text>

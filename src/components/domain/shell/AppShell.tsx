@@ -2,6 +2,7 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, type ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
 import { Appearance, Platform, useColorScheme } from "react-native";
@@ -35,6 +36,10 @@ export function Surroundings({ children }: { children: ReactNode }) {
     } else {
       // The keyboard and the system's own sheets follow this.
       Appearance.setColorScheme(theme === "system" ? "unspecified" : theme);
+      // It shows behind the keyboard, and between screens.
+      setBackgroundColorAsync(PALETTES[scheme].page).catch(
+        logged("window colour"),
+      );
     }
   }, [theme, scheme, language]);
 

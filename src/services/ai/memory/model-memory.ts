@@ -1,5 +1,6 @@
 import { Mutex } from "async-mutex";
 
+import { DiaryError } from "@/localization";
 import { isLargePhone } from "@/utils";
 import type { System } from "@/native";
 import type { Store } from "@/services/database";
@@ -13,30 +14,51 @@ export interface LoadableModel {
   size: "small" | "large" | "huge";
   load(): Promise<unknown>;
   release(): Promise<unknown>;
+  /** Ends the work that is under way, where that can take more than a few seconds. */
+  interrupt?(): unknown;
 }
 
 /** What the code around a model works with. */
 export type ModelDeps = Store & {
-  memory: ReturnType<typeof createModelMemory>;
+  memory: ModelMemory;
+  /** What downloads ask of the pipeline's schedule. */
+  schedule: {
+    need(need: "download" | "wifi"): () => void;
+    runDownload(
+      signal: AbortSignal,
+      work: (signal: AbortSignal) => Promise<void>,
+    ): Promise<void>;
+  };
 };
 
-/** Thrown instead of loading a large model while that could get a recording killed. */
-export class ModelsPausedError extends Error {}
+export type ModelMemory = ReturnType<typeof createModelMemory>;
 
+/** The large models that may work. */
+export type AllowedModels = "all" | "speech" | "none";
+
+/** Thrown in place of a large model's work, while that could get the app killed. Let it pass: the queue does the step again. */
+export class ModelsPausedError extends DiaryError {
+  constructor() {
+    super("recorder.wait.open");
+  }
+}
+
+const SPEECH_ENGINE = "speech";
 const ANY_LARGE = { engine: "", size: "large" } as const;
 
 /** Decides which models are in memory, and lets one caller at a time use each. */
-export function createModelMemory(system: System, onResume: () => void) {
+export function createModelMemory(system: System) {
   const loaded = new Map<string, LoadableModel>();
-  const turns = new Map<string, Mutex>();
-  let paused = false;
+  const locks = new Map<string, Mutex>();
+  let allowed: AllowedModels = "all";
+  let working: { model: LoadableModel; isInterrupted: boolean } | null = null;
   let sharing = 0;
 
-  // Large models share one turn, so that none is released while it works.
-  function turnOf({ engine, size }: Pick<LoadableModel, "engine" | "size">) {
+  // Large models share one lock, so that none is released while it works.
+  function lockOf({ engine, size }: Pick<LoadableModel, "engine" | "size">) {
     const name = size === "small" ? engine : "large";
-    if (!turns.has(name)) turns.set(name, new Mutex());
-    return turns.get(name)!;
+    if (!locks.has(name)) locks.set(name, new Mutex());
+    return locks.get(name)!;
   }
 
   function mustLeaveFor(
@@ -57,27 +79,47 @@ export function createModelMemory(system: System, onResume: () => void) {
 
   async function release(chosen: (model: LoadableModel) => boolean) {
     for (const model of [...loaded.values()].filter(chosen))
-      await turnOf(model).runExclusive(() => unload(model));
+      await lockOf(model).runExclusive(() => unload(model));
   }
 
   const releaseLarge = () =>
-    turnOf(ANY_LARGE).runExclusive(async () => {
+    lockOf(ANY_LARGE).runExclusive(async () => {
       for (const model of [...loaded.values()])
         if (model.size !== "small") await unload(model);
     });
 
+  const isRefused = ({ engine, size }: LoadableModel) =>
+    size !== "small" &&
+    allowed !== "all" &&
+    !(allowed === "speech" && engine === SPEECH_ENGINE);
+
+  async function load(model: LoadableModel) {
+    if (isRefused(model)) throw new ModelsPausedError();
+    if (loaded.get(model.engine)?.key === model.key) return;
+    for (const held of [...loaded.values()])
+      if (mustLeaveFor(model, held)) await unload(held);
+    await model.load();
+    loaded.set(model.engine, model);
+    // Loading takes seconds, in which the phone may have been locked.
+    if (isRefused(model)) throw new ModelsPausedError();
+  }
+
+  async function workUnlessInterrupted<Result>(
+    model: LoadableModel,
+    work: () => Promise<Result>,
+  ) {
+    const own = (working = { model, isInterrupted: false });
+    const result = await work().finally(() => (working = null));
+    if (own.isInterrupted) throw new ModelsPausedError();
+    return result;
+  }
+
   return {
     /** Runs `work` with the model loaded. `work` must not use the same engine, or a second large model. */
     use: <Result>(model: LoadableModel, work: () => Promise<Result>) =>
-      turnOf(model).runExclusive(async () => {
-        if (paused && model.size !== "small") throw new ModelsPausedError();
-        if (loaded.get(model.engine)?.key !== model.key) {
-          for (const held of [...loaded.values()])
-            if (mustLeaveFor(model, held)) await unload(held);
-          await model.load();
-          loaded.set(model.engine, model);
-        }
-        return work();
+      lockOf(model).runExclusive(async () => {
+        await load(model);
+        return model.interrupt ? workUnlessInterrupted(model, work) : work();
       }),
     /** Whether loading another large model would release one. */
     isFull: () =>
@@ -85,12 +127,13 @@ export function createModelMemory(system: System, onResume: () => void) {
     releaseLarge,
     unload: (engine: string) => release((model) => model.engine === engine),
     releaseAll: () => release(() => true),
-    /** While paused, no large model is in memory. */
-    async setPaused(pause: boolean) {
-      if (pause === paused) return;
-      paused = pause;
-      if (pause) await releaseLarge();
-      else onResume();
+    /** For the schedule. A model that is no longer allowed is interrupted, if it can be. */
+    allow(models: AllowedModels) {
+      allowed = models;
+      if (!working || working.isInterrupted || !isRefused(working.model))
+        return;
+      working.isInterrupted = true;
+      working.model.interrupt?.();
     },
     /** Lets two large models stay loaded on a small phone, until the returned function is called. */
     allowSharing() {

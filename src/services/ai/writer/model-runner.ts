@@ -53,6 +53,7 @@ export async function runModel(
         threads: system.engineThreads,
         gpu,
       }),
+    interrupt: () => engine.stop(),
     release() {
       lastPrompts.delete(memory);
       return engine.release();
@@ -61,36 +62,39 @@ export async function runModel(
 
   let lostGpu = false;
   let streamed = false;
-  const reply = await memory.use(loadable, async () => {
-    lostGpu = gpu && !system.inForeground();
-    if (lostGpu || signal?.aborted) return NO_REPLY;
-    lastPrompts.set(memory, Symbol());
-    const stop = () => void engine.stop();
-    const stopListening = system.listen((event) => {
-      if (!gpu || event !== "background") return;
-      lostGpu = true;
-      stop();
-    });
-    signal?.addEventListener("abort", stop);
-    try {
-      return await engine.complete(
-        prompt,
-        onText &&
-          ((text) => {
-            streamed = true;
-            onText(text);
-          }),
-      );
-    } catch (error) {
-      if (lostGpu) return NO_REPLY;
-      throw error;
-    } finally {
-      stopListening();
-      signal?.removeEventListener("abort", stop);
-    }
-  });
-  // Work that was cut off leaves Metal's context dead, and every later reply from it empty.
-  if (lostGpu) await memory.unload(loadable.engine);
+  const reply = await memory
+    .use(loadable, async () => {
+      lostGpu = gpu && !system.inForeground();
+      if (lostGpu || signal?.aborted) return NO_REPLY;
+      lastPrompts.set(memory, Symbol());
+      const stop = () => void engine.stop();
+      const stopListening = system.listen((event) => {
+        if (!gpu || event !== "background") return;
+        lostGpu = true;
+        stop();
+      });
+      signal?.addEventListener("abort", stop);
+      try {
+        return await engine.complete(
+          prompt,
+          onText &&
+            ((text) => {
+              streamed = true;
+              onText(text);
+            }),
+        );
+      } catch (error) {
+        if (lostGpu) return NO_REPLY;
+        throw error;
+      } finally {
+        stopListening();
+        signal?.removeEventListener("abort", stop);
+      }
+    })
+    .finally(
+      // Work that was cut off leaves Metal's context dead, and every later reply from it empty.
+      () => lostGpu && memory.unload(loadable.engine),
+    );
   return lostGpu && reply.cutOff && !streamed
     ? runModel(core, model, request)
     : reply;

@@ -34,13 +34,13 @@ export function createHealthHelper({
 }: Core) {
   const { notifier } = device;
   const health = forgiving(device.health);
-  const turn = new Mutex();
+  const lock = new Mutex();
   let timer: ReturnType<typeof setInterval> | undefined;
   const nudgesAreOn = () =>
     settings.get().healthHelper && settings.get().healthNudges;
 
   const nudgeIfDue = () =>
-    turn.runExclusive(async () => {
+    lock.runExclusive(async () => {
       if (!nudgesAreOn()) return;
       const now = system.now();
       const nudge = await dueNudge(
@@ -83,7 +83,7 @@ export function createHealthHelper({
   });
   lifecycle.onClose(() => {
     clearInterval(timer);
-    return turn.waitForUnlock();
+    return lock.waitForUnlock();
   });
 
   return {

@@ -61,11 +61,13 @@ export function createInterpreter(
     };
   }
 
-  /** Keeps both models loaded, and the queue's work off them, until the returned function is called. */
-  function reserveModels() {
+  /** Keeps both models loaded, the queue's work off them and the screen on, until the returned function is called. */
+  function reserveModels(needsScreen: boolean) {
+    const releaseScreen = needsScreen ? deps.schedule.need("screen") : null;
     const stopSharing = memory.allowSharing();
     const releaseQueue = queue.hold(jobsWith("lane", "models"));
     return () => {
+      releaseScreen?.();
       stopSharing();
       releaseQueue();
     };
@@ -133,7 +135,7 @@ export function createInterpreter(
       return anyoneSpoke;
     }
 
-    const releaseModels = reserveModels();
+    const releaseModels = reserveModels(!external);
     const recording = await recorder
       .startFollowed(record, external ? "fed" : "microphone", {
         hear: conversation.hear,

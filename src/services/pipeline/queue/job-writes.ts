@@ -40,6 +40,12 @@ export const finishJob = (recordId: string, kind: JobKind): Statement[] => [
   recordWrites.setStatus(recordId, "ready"),
 ];
 
+/** Takes back the count of a step that has begun. `job` is the row as it was before. */
+export const excuseStep = ({ id, unfinishedSteps }: Job): Statement => ({
+  sql: "UPDATE jobs SET unfinishedSteps = min(unfinishedSteps, ?) WHERE id = ?",
+  params: [unfinishedSteps, id],
+});
+
 export function failJob(job: Job, problem: Problem): Statement[] {
   const failed = jobsTable.update(job.id, {
     state: "failed",

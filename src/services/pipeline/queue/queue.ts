@@ -7,14 +7,10 @@ import { ModelsPausedError } from "@/services/ai/memory/model-memory";
 import { jobsTable, type Job, type Store } from "@/services/database";
 import { logFailure, logged, yieldThread } from "@/utils";
 
-import {
-  jobsWith,
-  type FindMissing,
-  type JobStep,
-  type StepOutcome,
-} from "../jobs";
+import { jobsWith, type FindMissing, type JobStep } from "../jobs";
 
 import {
+  excuseStep,
   failJob,
   queueJobs,
   queueUnlessQueued,
@@ -29,14 +25,16 @@ const WAKE_ALL =
   "UPDATE jobs SET state = 'pending', waitingFor = NULL WHERE state = 'waiting'";
 
 type QueueEvents = {
-  /** Whether any job is running. */
-  busy: boolean;
+  /** `hasWork` may have changed. */
+  work: undefined;
   step: { recordId: string; kind: JobKind; elapsedMs: number };
 };
 
+export type Queue = ReturnType<typeof createQueue>;
+
 /** The durable queue. Jobs are rows, worked off a step at a time. Any commit that writes one is noticed. */
 export function createQueue(
-  { database, commit, onCommit, records }: Store,
+  { database, commit, lifecycle, onCommit, records, system }: Store,
   memoryIsFull: () => boolean,
 ) {
   const events = mitt<QueueEvents>();
@@ -46,12 +44,18 @@ export function createQueue(
     kinds: jobsWith("lane", lane),
     running: null as Promise<void> | null,
     poked: false,
+    hasWork: false,
   }));
-  const stepsUnderWay = new Map<Promise<void>, string>();
+  const stepsUnderWay = new Map<Promise<void>, Job>();
   const wakes: Partial<Record<WaitReason, number>> = {};
   const holds = new Set<{ kinds: readonly JobKind[] }>();
   let awaited: Pick<Job, "recordId" | "kind"> | undefined;
   let allowed: readonly JobKind[] = [];
+  let isPaused = false;
+  /** Counts the moments after which the system may have suspended the app. */
+  let departures = 0;
+  let onStarted: () => void;
+  const started = new Promise<void>((resolve) => (onStarted = resolve));
   let stoppedBy: { error: unknown } | null = null;
 
   const mayRun = (kind: JobKind) =>
@@ -59,28 +63,21 @@ export function createQueue(
     steps.has(kind) &&
     ![...holds].some(({ kinds }) => kinds.includes(kind));
 
-  async function attempt(job: Job): Promise<StepOutcome<unknown>> {
-    const record = await records.require(job.recordId);
-    try {
-      return await steps.get(job.kind)!({ record, cursor: job.cursor });
-    } catch (error) {
-      if (error instanceof ModelsPausedError)
-        return { state: "waiting", waitingFor: "foreground" };
-      throw error;
-    }
-  }
-
   async function runStep(job: Job) {
     const { id, recordId, kind, unfinishedSteps } = job;
     const began = performance.now();
     const wakesBefore = { ...wakes };
+    const departuresBefore = departures;
     const update = (patch: Partial<Job>) =>
       commit([jobsTable.update(id, patch)], recordId);
     try {
       if (unfinishedSteps >= MOST_DEATHS)
         throw new DiaryError("diary.diedTwice");
-      await update({ unfinishedSteps: unfinishedSteps + 1 });
-      const outcome = await attempt(job);
+      // Out of sight the system ends apps as it likes, which says nothing about the job.
+      if (system.inForeground())
+        await update({ unfinishedSteps: unfinishedSteps + 1 });
+      const record = await records.require(recordId);
+      const outcome = await steps.get(kind)!({ record, cursor: job.cursor });
       const elapsedMs = Math.round(performance.now() - began);
       await commit(
         [requireJob(job), ...saveOutcome(job, outcome, elapsedMs)],
@@ -95,9 +92,21 @@ export function createQueue(
         await update({ state: "pending", waitingFor: null });
     } catch (error) {
       if (!(await jobsTable.get(database, id))) return;
-      logFailure(`job ${kind}`, error);
-      await commit(failJob(job, problemOf(error)), recordId);
+      // A suspension breaks decoders and the GPU, so such a step is done again.
+      const isExcused =
+        error instanceof ModelsPausedError || departures !== departuresBefore;
+      logFailure(`job ${kind}${isExcused ? " put off" : ""}`, error);
+      await commit(
+        isExcused ? [excuseStep(job)] : failJob(job, problemOf(error)),
+        recordId,
+      );
     }
+  }
+
+  function noteWork(lane: (typeof lanes)[number], hasWork: boolean) {
+    if (lane.hasWork === hasWork) return;
+    lane.hasWork = hasWork;
+    events.emit("work");
   }
 
   async function work(lane: (typeof lanes)[number]) {
@@ -113,11 +122,12 @@ export function createQueue(
         lane.kinds.filter((kind) => mayRun(kind) && !deferred.includes(kind)),
         awaited,
       );
-      if (!job) continue;
+      noteWork(lane, job !== undefined);
+      if (!job || isPaused) continue;
       lane.poked = true;
       if (!mayRun(job.kind)) continue;
       const step = runStep(job);
-      stepsUnderWay.set(step, job.recordId);
+      stepsUnderWay.set(step, job);
       await step.finally(() => stepsUnderWay.delete(step));
       await yieldThread();
     }
@@ -131,23 +141,35 @@ export function createQueue(
     for (const lane of lanes) {
       lane.poked = true;
       if (lane.running) continue;
-      const wasBusy = isBusy();
       lane.running = work(lane)
         .catch((error: unknown) => {
           // The database itself failed, as on a full disk. The next poke tries again.
           logFailure("queue", error);
           stoppedBy = { error };
           lane.poked = false;
+          noteWork(lane, false);
         })
         .finally(() => {
           lane.running = null;
           if (lane.poked) poke();
-          if (!isBusy()) events.emit("busy", false);
         });
-      if (!wasBusy) events.emit("busy", true);
     }
   }
   onCommit((tables) => tables.has("jobs") && poke());
+
+  /** A step that goes into the background no longer counts as a crash if it never ends. */
+  function excuseRunningSteps() {
+    departures++;
+    commit([...stepsUnderWay.values()].map(excuseStep)).catch(
+      logged("queue excuse"),
+    );
+  }
+  lifecycle.onClose(
+    system.listen((event) => {
+      if (event === "foreground") poke();
+      if (event === "background") excuseRunningSteps();
+    }),
+  );
 
   async function settle() {
     while (isBusy()) await Promise.all(lanes.map((lane) => lane.running));
@@ -181,6 +203,17 @@ export function createQueue(
 
   return {
     events,
+    /** Resolves once the queue has been told to run, and knows whether it has work. */
+    started,
+    /** Whether a job is running, or would be but for a pause. */
+    hasWork: () => lanes.some((lane) => lane.hasWork),
+    /** For the schedule. Running steps go on to their end, or to their next use of a large model. */
+    setPaused(pause: boolean) {
+      if (pause === isPaused) return;
+      isPaused = pause;
+      if (pause) excuseRunningSteps();
+      else poke();
+    },
     poke,
     hold,
     wake,
@@ -224,9 +257,9 @@ export function createQueue(
     jobsOf: (recordId: string) =>
       jobsTable.select(database, "WHERE recordId = ?", [recordId]),
     /** Starts working, on all kinds of job or only on some. */
-    run(kinds: readonly JobKind[] = JOB_KINDS) {
+    async run(kinds: readonly JobKind[] = JOB_KINDS) {
       allowed = kinds;
-      return commit([{ sql: WAKE_ALL }]);
+      await commit([{ sql: WAKE_ALL }]).finally(() => settle().then(onStarted));
     },
     /** Resolves when every job left is waiting, held or has failed. */
     async idle() {
@@ -239,7 +272,7 @@ export function createQueue(
     async stepsEnded(recordId: string) {
       await Promise.allSettled(
         [...stepsUnderWay]
-          .filter(([, id]) => id === recordId)
+          .filter(([, job]) => job.recordId === recordId)
           .map(([step]) => step),
       );
     },

@@ -45,7 +45,6 @@ async function setUp() {
     inFront: true,
     activity: null,
     notices: new Map(),
-    grantTime: null,
   };
   const diary = await openTestDiary({
     device: (real) => ({
@@ -60,8 +59,9 @@ async function setUp() {
         ),
       },
       background: {
-        announce: async (activity) => void (phone.activity = activity),
-        onGrantedTime: (work) => (phone.grantTime = work),
+        ...real.background,
+        platform: "android",
+        keepAlive: async (activity) => void (phone.activity = activity),
       },
       notifier: {
         ...real.notifier,
@@ -113,10 +113,11 @@ describe("under the lock screen", () => {
     });
     expect(isNumbered(await whole(id), 125 * RATE)).toBe(true);
     expect(await diary.records.gaps(id)).toEqual([]);
+    await jest.advanceTimersByTimeAsync(1000);
     expect(phone.activity).toBeNull();
   });
 
-  it("the service lasts from the recording to the end of its jobs, and iOS's granted time finishes the queue", async () => {
+  it("the service lasts from the recording to the end of its jobs", async () => {
     const { diary, recorder, microphone, phone, moveTo } = await setUp();
     const kinds = [];
     diary.queue.handle(
@@ -134,8 +135,9 @@ describe("under the lock screen", () => {
       settle().then(() => kinds.push(phone.activity?.kind)),
     );
     await recorder.stop();
-    await phone.grantTime();
-    await settle();
+    await diary.queue.run(["transcribe"]);
+    await diary.queue.idle();
+    await jest.advanceTimersByTimeAsync(1000);
     expect(kinds).toEqual(["working", "working"]);
     expect((await diary.records.get(id)).status).toBe("ready");
     expect(phone.activity).toBeNull();

@@ -12,7 +12,6 @@ import { isOutOfSpace, logged, logFailure } from "@/utils";
 
 import type { RecordAudio } from "../audio";
 
-import { createKeepAlive } from "./background";
 import { createCapture, type CaptureListener } from "./capture/capture";
 import { levelOf } from "./capture/level";
 import {
@@ -20,10 +19,12 @@ import {
   storageLevel,
   type LiveRecording,
 } from "./live-recording";
+import { createNotices } from "./notices";
 import { createRecovery } from "./recovery/recovery";
 import {
   canMove,
   IDLE,
+  microphoneUse,
   type RecorderPhase,
   type RecorderState,
 } from "./states";
@@ -69,11 +70,11 @@ export type Recorder = ReturnType<typeof createRecorder>;
 
 /** The only code that turns live sound into a record. Commands run in the order given, and one that makes no sense by then does nothing. */
 export function createRecorder(core: Core & { audio: RecordAudio }) {
-  const { device, files, lifecycle, queue, records } = core;
+  const { device, files, lifecycle, queue, records, schedule } = core;
   const events = mitt<RecorderEvents>();
   const commands = new Mutex();
   const capture = createCapture(core);
-  const keepAlive = createKeepAlive(core);
+  const notices = createNotices(core);
   const recovery = createRecovery(core, (id) => id === state.recordId);
   let state = IDLE;
   let running: Running | null = null;
@@ -88,7 +89,8 @@ export function createRecorder(core: Core & { audio: RecordAudio }) {
   function move(phase: RecorderPhase, patch?: Partial<RecorderState>) {
     if (!canMove(state.phase, phase)) return false;
     show({ phase, level: 0, ...patch });
-    keepAlive.follow(state);
+    schedule.setRecording(microphoneUse(state));
+    notices.follow(phase);
     return true;
   }
 
@@ -187,7 +189,7 @@ export function createRecorder(core: Core & { audio: RecordAudio }) {
   async function save(id: string, stopped: Stopped): Promise<Stopped> {
     const joinProblem = await recovery.finish(id).then(() => null, explain);
     const saved = { ...stopped, problem: stopped.problem ?? joinProblem };
-    if (saved.problem) keepAlive.notifyOfStop(saved.problem);
+    if (saved.problem) notices.notifyOfStop(saved.problem);
     events.emit("saved", saved);
     return saved;
   }
@@ -208,8 +210,7 @@ export function createRecorder(core: Core & { audio: RecordAudio }) {
       recordId: isKept ? id : null,
       problem: failure ? await explain(failure.error) : problem,
     };
-    saving = save(id, stopped);
-    void keepAlive.during(saving);
+    saving = save(id, stopped).finally(schedule.need("save"));
     running = null;
     move("idle", IDLE);
     events.emit("stopped", stopped);

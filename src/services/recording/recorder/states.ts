@@ -45,3 +45,11 @@ export const IDLE: RecorderState = {
   level: 0,
   storageIsLow: false,
 };
+
+/** What the schedule has to protect. */
+export function microphoneUse({ phase, source }: RecorderState) {
+  if (phase === "idle" || source === "fed") return "none";
+  return phase === "paused" || phase === "interrupted" || phase === "stalled"
+    ? "paused"
+    : "live";
+}

@@ -52,9 +52,8 @@ function pause(ms: number, signal: AbortSignal) {
 export function createDownloads({
   files,
   settings,
-  system,
+  schedule,
   onInstalled,
-
   lifecycle,
   network,
   shelf,
@@ -70,7 +69,7 @@ export function createDownloads({
     abort: AbortController;
     ended: Promise<unknown>;
   } | null = null;
-  let leftForeground = false;
+  let releaseNeed = () => {};
   let closed = false;
   let reportedAt = 0;
 
@@ -92,29 +91,32 @@ export function createDownloads({
     onProgress();
   }
 
+  /** The new need counts before the old one ends, or Android's service could stop between them. */
+  function need(what: "download" | "wifi" | null) {
+    const releaseLast = releaseNeed;
+    releaseNeed = what ? schedule.need(what) : () => {};
+    releaseLast();
+  }
+
   async function installPatiently(
     model: CatalogueModel,
     signal: AbortSignal,
     offered?: OfferedFiles,
   ) {
     for (;;) {
-      leftForeground = false;
+      need("download");
       try {
-        return await install(
-          { files, network, offered, signal, report },
-          model,
+        return await schedule.runDownload(signal, (own) =>
+          install({ files, network, offered, signal: own, report }, model),
         );
       } catch (error) {
         if (signal.aborted || !(error instanceof NetworkError)) throw error;
         const lostWifi =
           error.problem === "needsWifi" ||
           (await network.connection()) !== "wifi";
-        // The system cuts the connections of an app that it suspends, which is no fault to show.
-        if (!lostWifi && !leftForeground) throw error;
-        while (
-          !signal.aborted &&
-          ((await network.connection()) !== "wifi" || !system.inForeground())
-        ) {
+        if (!lostWifi) throw error;
+        need("wifi");
+        while (!signal.aborted && (await network.connection()) !== "wifi") {
           report("waitingForWifi");
           await pause(WIFI_CHECK_MS, signal);
         }
@@ -152,36 +154,33 @@ export function createDownloads({
   }
 
   const work = (offered?: OfferedFiles) =>
-    working.runExclusive(async () => {
-      while (!closed && wanted().length) {
-        const [id] = wanted();
-        const model = modelOf(id);
-        const abort = new AbortController();
-        const ended = Promise.resolve().then(
-          () => model && obtain(model, abort.signal, offered),
-        );
-        current = {
-          id,
-          abort,
-          ended,
-          activity: { stage: "checking", fraction: 0 },
-        };
-        const next = await ended;
-        current = null;
-        if (abort.signal.aborted) continue;
-        if (next) failures.delete(next);
-        await editWanted((ids) =>
-          ids.flatMap((other) => (other === id ? (next ?? []) : other)),
-        );
-      }
-    });
+    working
+      .runExclusive(async () => {
+        while (!closed && wanted().length) {
+          const [id] = wanted();
+          const model = modelOf(id);
+          const abort = new AbortController();
+          const ended = Promise.resolve().then(
+            () => model && obtain(model, abort.signal, offered),
+          );
+          current = {
+            id,
+            abort,
+            ended,
+            activity: { stage: "checking", fraction: 0 },
+          };
+          const next = await ended;
+          current = null;
+          if (abort.signal.aborted) continue;
+          if (next) failures.delete(next);
+          await editWanted((ids) =>
+            ids.flatMap((other) => (other === id ? (next ?? []) : other)),
+          );
+        }
+      })
+      .finally(() => working.isLocked() || need(null));
 
   lifecycle.onStart(() => void work().catch(logged("downloads work")));
-  lifecycle.onClose(
-    system.listen((event) => {
-      if (event === "background") leftForeground = true;
-    }),
-  );
   lifecycle.onClose(async () => {
     closed = true;
     current?.abort.abort();

@@ -21,24 +21,26 @@ const SILENCE_MS = 30_000;
 
 /** Answers the watch's requests, in the order in which they came. */
 export function createRequests(deps: TalkDeps) {
-  const { words } = deps;
-  const turn = new Mutex();
+  const { schedule, words } = deps;
+  const lock = new Mutex();
   let session: {
     id: string;
     talk: Talk;
+    /** Gives back the background time that the talk holds. */
+    release(): void;
     piece: number;
     answer: Answer;
   } | null = null;
   let silence: ReturnType<typeof setTimeout> | undefined;
 
   async function abandon() {
-    const talk = session?.talk;
+    const last = session;
     session = null;
     clearTimeout(silence);
-    await talk?.abandon();
+    await last?.talk.abandon().finally(last.release);
   }
 
-  const close = () => turn.runExclusive(abandon);
+  const close = () => lock.runExclusive(abandon);
 
   function sessionOf(id: string) {
     if (session?.id !== id) throw new DiaryError("watch.cutOff");
@@ -62,8 +64,18 @@ export function createRequests(deps: TalkDeps) {
     switch (request?.kind) {
       case "begin": {
         await abandon();
-        const talk = await beginTalk(deps, request.purpose, request.wordId);
-        session = { id: request.sessionId, talk, piece: -1, answer: {} };
+        const { purpose, sessionId: id, wordId } = request;
+        const translates = purpose === "interpret" || purpose === "call";
+        const release = schedule.need(
+          translates ? "watchTranslation" : "watchQuestion",
+        );
+        const talk = await beginTalk(deps, purpose, wordId).catch(
+          (error: unknown) => {
+            release();
+            throw error;
+          },
+        );
+        session = { id, talk, release, piece: -1, answer: {} };
         return {};
       }
       case "audio": {
@@ -78,9 +90,9 @@ export function createRequests(deps: TalkDeps) {
         return request.piece === own.piece ? own.answer : {};
       }
       case "end": {
-        const { talk } = sessionOf(request.sessionId);
+        const { talk, release } = sessionOf(request.sessionId);
         session = null;
-        return { lines: await talk.end() };
+        return { lines: await talk.end().finally(release) };
       }
       case "grade":
         await words.review(request.wordId, request.knew ? "good" : "again");
@@ -96,8 +108,9 @@ export function createRequests(deps: TalkDeps) {
     close,
     /** Never rejects: the watch shows the reply's `error`. */
     answer: (json: unknown) =>
-      turn.runExclusive(async () => {
+      lock.runExclusive(async () => {
         clearTimeout(silence);
+        schedule.renewTime();
         const answer = await handle(json).catch((error: unknown) => ({
           error: messageOf(error),
         }));

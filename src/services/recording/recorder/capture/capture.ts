@@ -21,6 +21,7 @@ export interface CaptureListener {
 export function createCapture({
   device: { microphone },
   lifecycle,
+  schedule,
   system,
 }: Core) {
   const lock = new Mutex();
@@ -69,6 +70,8 @@ export function createCapture({
           silentTicks = Math.max(silentTicks, SILENT_TICKS_TO_RESTART);
           return listener.lost?.("call");
         case "available":
+          // iOS wakes the app for this only for a moment, and often refuses the first try.
+          schedule.renewTime();
           return restart();
         case "ended":
           return listener.ended?.();

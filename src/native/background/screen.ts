@@ -1,0 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+
+export const keepScreenOn = (on: boolean) =>
+  on ? activateKeepAwakeAsync() : deactivateKeepAwake();
