@@ -46,6 +46,7 @@ export const TYPE_SCALE = {
   detail: face("Inter_400Regular", 14, 20),
   label: face("Inter_500Medium", 14, 20),
   action: face("Inter_600SemiBold", 14, 20),
+  footnote: face("Inter_400Regular", 13, 18),
   caption: face("Inter_500Medium", 12, 17),
 };
 

@@ -58,7 +58,7 @@ export function Section({ label, action, footnote, children }: SectionProps) {
       )}
       {children}
       {!!footnote && (
-        <Text variant="caption" tone="faint" style={styles.footnote}>
+        <Text variant="footnote" tone="faint" style={styles.footnote}>
           {footnote}
         </Text>
       )}

@@ -93,7 +93,7 @@ export function Field({
       {!!(error || hint) && (
         <Text
           role={error ? "alert" : undefined}
-          variant="caption"
+          variant="footnote"
           tone={error ? "danger" : "faint"}
           style={styles.hint}
         >

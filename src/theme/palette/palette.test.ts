@@ -44,6 +44,9 @@ test.each(["light", "dark"])(
       ...[0, 1, 2, 3, 4, 5]
         .map((index) => voiceColors(index, scheme))
         .map(({ ink, wash }) => [ink, wash]),
+      [palette.accentInk, palette.highlight],
+      [palette.softInk, palette.highlight],
+      [palette.dangerInk, palette.raised],
       [palette.softInk, palette.fill],
       [palette.onAccent, palette.accent],
       [palette.onInverted, palette.inverted],

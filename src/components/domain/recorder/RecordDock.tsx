@@ -4,15 +4,12 @@ import Import from "lucide-react-native/icons/import";
 import Mic from "lucide-react-native/icons/mic";
 import PenLine from "lucide-react-native/icons/pen-line";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Dock, DockButton } from "@/components/shared";
 import { RecordButton } from "@/components/shared/RecordButton";
 import { useRecordAction } from "@/hooks/useRecordAction";
 import { useRecorder } from "@/stores/recorder";
-import { space } from "@/theme";
-
-import { LevelWave } from "./LevelWave";
 
 /** The Timeline's dock. One tap starts a recording, or returns to the running one. */
 export function RecordDock({ onType }: { onType: () => void }) {
@@ -21,11 +18,6 @@ export function RecordDock({ onType }: { onType: () => void }) {
   const isLive = useRecorder(({ type }) => type === "voice");
   return (
     <Dock style={styles.row}>
-      {isLive && (
-        <View style={styles.behind}>
-          <LevelWave height={56} />
-        </View>
-      )}
       <DockButton
         label={t("timeline.note.type")}
         icon={PenLine}
@@ -48,5 +40,4 @@ export function RecordDock({ onType }: { onType: () => void }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
-  behind: { position: "absolute", top: space.lg, left: 0, right: 0 },
 });

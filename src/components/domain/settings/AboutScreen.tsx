@@ -1,4 +1,5 @@
 import Constants from "expo-constants";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { Image, StyleSheet, View } from "react-native";
 
@@ -8,25 +9,7 @@ import { CREDITS } from "@/constants/credits/credits";
 import { CATALOGUE } from "@/services/ai/models/catalogue/catalogue";
 import { corner, space } from "@/theme";
 
-function Credits({
-  label,
-  credits,
-  footnote,
-}: {
-  label: string;
-  credits: { title: string; licence: string }[];
-  footnote?: string;
-}) {
-  return (
-    <Section label={label} footnote={footnote}>
-      <Group>
-        {credits.map(({ title, licence }) => (
-          <Row key={title} title={title} subtitle={licence} />
-        ))}
-      </Group>
-    </Section>
-  );
-}
+import { Credits } from "./Credits";
 
 export function AboutScreen() {
   const { t } = useTranslation();
@@ -51,25 +34,25 @@ export function AboutScreen() {
           {t("settings.languages.modelMade")}
         </Text>
       </Card>
-      <Credits
+      <Section
         label={t("settings.about.engines")}
-        credits={CREDITS.engines}
         footnote={t("settings.about.espeak")}
-      />
-      <Credits label={t("models.title")} credits={CATALOGUE} />
-      <Credits label={t("settings.about.data")} credits={CREDITS.data} />
-      <Section label={t("settings.about.libraries")}>
-        <Card style={styles.libraries}>
-          {Object.entries(CREDITS.libraries).map(([licence, names]) => (
-            <View key={licence}>
-              <Text variant="action">{licence}</Text>
-              <Text variant="detail" tone="soft">
-                {names.join(", ")}
-              </Text>
-            </View>
-          ))}
-        </Card>
+      >
+        <Credits credits={CREDITS.engines} />
       </Section>
+      <Section label={t("models.title")}>
+        <Credits credits={CATALOGUE} />
+      </Section>
+      <Section label={t("settings.about.data")}>
+        <Credits credits={CREDITS.data} />
+      </Section>
+      <Group>
+        <Row
+          title={t("settings.about.libraries")}
+          value={String(CREDITS.libraries.length)}
+          onPress={() => router.push("/settings/libraries")}
+        />
+      </Group>
     </Screen>
   );
 }
@@ -82,5 +65,4 @@ const styles = StyleSheet.create({
     marginBottom: space.sm,
     borderRadius: corner.panel,
   },
-  libraries: { gap: space.lg },
 });

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Icon, Tappable, Text } from "@/components/ui";
 import { useDiary, useFormat } from "@/hooks";
@@ -21,15 +21,18 @@ export function DayHeader({
   const name = useSyncExternalStore(useDiary().system.listen, () =>
     format.day(dayKey),
   );
+  const day = (
+    <Text variant="title" style={styles.day}>
+      {name}
+    </Text>
+  );
+  if (disabled) return <View style={styles.header}>{day}</View>;
   return (
     <Tappable
-      disabled={disabled}
       onPress={() => router.push(`/recap/${dayKey}`)}
       style={styles.header}
     >
-      <Text variant="title" style={styles.day}>
-        {name}
-      </Text>
+      {day}
       <Text variant="action" tone="accent">
         {t("timeline.recap")}
       </Text>

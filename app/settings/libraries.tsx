@@ -1,0 +1,1 @@
+export { LibrariesScreen as default } from "@/components/domain/settings/LibrariesScreen";
