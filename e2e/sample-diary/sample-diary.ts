@@ -121,6 +121,13 @@ async function storeMeeting(diary: Diary) {
         atMs,
         sourceWords: "",
         sphere: "work",
+        segmentIds: null,
+        typed: false,
+        owner: null,
+        ownerSegmentId: kind === "todo" ? segmentId : null,
+        dueDay: null,
+        movedTo: null,
+        answeredUpdate: null,
       });
     }),
   ]);

@@ -51,3 +51,14 @@ export const RECORD_STATUSES = [
   "failed",
 ] as const;
 export type RecordStatus = (typeof RECORD_STATUSES)[number];
+
+/** What a record is called wherever it is named: its headline, until the user or a file gives it a title. */
+export const nameOfRecord = (record: {
+  title: string;
+  titleIsDefault: boolean | number;
+  headline: string | null;
+}) => (record.titleIsDefault && record.headline) || record.title;
+
+/** The same in SQL, on a row of `records`. */
+export const NAME_OF_RECORD =
+  "iif(titleIsDefault, ifnull(headline, title), title)";

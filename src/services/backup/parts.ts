@@ -3,7 +3,7 @@ import {
   chatTurnsTable,
   correctionsTable,
   gapsTable,
-  highlightsTable,
+  summaryLinesTable,
   markersTable,
   notesTable,
   peopleTable,
@@ -34,7 +34,7 @@ export const RECORD_PARTS = [
   part("markers", markersTable, OF_RECORD),
   part("gaps", gapsTable, OF_RECORD),
   part("notes", notesTable, OF_RECORD),
-  part("highlights", highlightsTable, OF_RECORD),
+  part("highlights", summaryLinesTable, OF_RECORD),
 ];
 
 /** In diary.json. They are restored before the records, which name them. */

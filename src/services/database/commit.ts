@@ -19,7 +19,7 @@ const TOPICS: Record<string, (keyof Change)[] | undefined> = {
   gaps: ["record"],
   jobs: ["record"],
   notes: ["record"],
-  highlights: ["record"],
+  summary_lines: ["record"],
   recaps: ["recap"],
   recap_records: ["recap"],
   recap_lines: ["recap"],

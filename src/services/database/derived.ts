@@ -11,6 +11,8 @@ interface Derived {
 /** Studied, asked for in a scene, or given a meaning by hand. */
 const IS_USERS_WORD = `(intervalDays > 0 OR scene IS NOT NULL OR meaningLang IS '${UNKNOWN_LANGUAGE}')`;
 
+const RESTS_ON_LINE = "(segmentId = old.id OR instr(segmentIds, old.id))";
+
 /**
  * Everything that is made from a line's words, and what becomes of it when they change or go. The search index follows
  * by its own triggers, and a row that only points at a line goes by its foreign key.
@@ -22,10 +24,20 @@ const DERIVED_FROM_LINE: Record<string, Derived> = {
   },
   vector: { always: "DELETE FROM line_vectors WHERE seq = old.seq" },
   notes: {
-    always: "DELETE FROM notes WHERE segmentId = old.id AND NOT touched",
+    always: `DELETE FROM notes WHERE recordId = old.recordId AND ${RESTS_ON_LINE} AND NOT touched;
+             UPDATE notes SET text = iif(ifnull(typed, 1), text, ''), owner = iif(ifnull(typed, 1), owner, NULL),
+               sourceWords = iif(sourceWords GLOB '*[^0-9 ]*', '', sourceWords)
+             WHERE recordId = old.recordId AND ${RESTS_ON_LINE}`,
   },
-  highlights: { always: "DELETE FROM highlights WHERE segmentId = old.id" },
-  recap: { always: "DELETE FROM recap_lines WHERE segmentId = old.id" },
+  summary: {
+    always: `DELETE FROM summary_lines WHERE recordId = old.recordId AND ${RESTS_ON_LINE};
+             UPDATE records SET headline = NULL WHERE id = old.recordId AND headline IS NOT NULL`,
+  },
+  recap: {
+    always: `DELETE FROM recap_lines WHERE segmentId = old.id;
+             DELETE FROM recap_lines WHERE dayKey IN (SELECT dayKey FROM recap_records WHERE recordId = old.recordId)
+               AND instr(segmentIds, old.id)`,
+  },
   answers: {
     always: `UPDATE chat_turns SET text = '', basis = 'quotes'
              WHERE basis = 'written' AND id IN (SELECT turnId FROM chat_quotes WHERE segmentId = old.id)`,
@@ -51,6 +63,17 @@ WHERE segments.lang = words.lang AND instr(text, term) AND recordId != old.id LI
 const KEEP_WORDS = `UPDATE words SET (recordId, sourceSegmentId) = (${OTHER_SOURCE})
 WHERE recordId = old.id AND ((${IS_USERS_WORD} AND NOT dismissed) OR EXISTS (${OTHER_SOURCE}))`;
 
+/** Written text names the speakers, so it is made again when one is renamed, and a name that was taken back goes at once. */
+const AFTER_RENAMING = `
+DELETE FROM notes WHERE recordId = old.recordId AND origin = 'written' AND NOT touched AND NOT old.labelIsDefault
+  AND instr(text, old.label);
+DELETE FROM summary_lines WHERE recordId = old.recordId AND origin = 'written' AND instr(text, old.label)
+  AND NOT old.labelIsDefault;
+DELETE FROM recap_lines WHERE section = 'overview' AND instr(text, old.label) AND NOT old.labelIsDefault
+  AND dayKey IN (SELECT dayKey FROM recap_records WHERE recordId = old.recordId);
+UPDATE records SET summaryState = NULL, headline = iif(instr(headline, old.label), NULL, headline)
+WHERE id = old.recordId AND summaryState IN ('written', 'failed')`;
+
 /** Triggers, so that no writer can forget them. They belong to the connection, so changing them needs no migration. */
 export const FOLLOW_LINES = `
 CREATE TEMP TRIGGER IF NOT EXISTS record_deleted BEFORE DELETE ON main.records BEGIN ${KEEP_WORDS}; END;
@@ -60,4 +83,7 @@ CREATE TEMP TRIGGER IF NOT EXISTS translation_corrected AFTER UPDATE OF translat
 WHEN new.translatedText IS NOT old.translatedText AND 'corrected' IN (old.translationState, new.translationState)
 BEGIN ${statementsWhen()}; END;
 CREATE TEMP TRIGGER IF NOT EXISTS line_deleted BEFORE DELETE ON main.segments
-BEGIN ${statementsWhen("deleted")}; END;`;
+BEGIN ${statementsWhen("deleted")}; END;
+CREATE TEMP TRIGGER IF NOT EXISTS speaker_renamed AFTER UPDATE OF label ON main.speakers
+WHEN new.label != old.label AND (new.isMe != old.isMe OR NOT (new.labelIsDefault AND old.labelIsDefault))
+BEGIN ${AFTER_RENAMING}; END;`;

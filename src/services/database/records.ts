@@ -30,6 +30,7 @@ export const recordWrites = {
   refile: setter<
     "type" | "title" | "titleIsDefault" | "createdAt" | "dayKey"
   >(),
+  setSummary: setter<"headline" | "summaryState" | "summaryLang">(),
   setProblem: (id: string, problem: Problem | null) =>
     recordsTable.update(id, { problem }),
   /** Only `endRecording` takes a record out of "recording". */
@@ -100,6 +101,9 @@ export function createRecords(
         id: system.newId(),
         durationMs: null,
         audioPath: null,
+        headline: null,
+        summaryState: "none",
+        summaryLang: null,
         sourcePath: null,
         sourceHash: null,
         sourceLang: null,

@@ -16,7 +16,9 @@ import {
   type DayWeather,
   type HealthFigures,
   type SegmentAnchor,
-  type Sphere,
+  type SummaryRole,
+  type SummaryState,
+  type WorkOrLife,
   type TranslationState,
   type WaitReason,
 } from "@/models";
@@ -45,6 +47,12 @@ export const records = sqliteTable("records", {
   type: text({ enum: RECORD_TYPES }).notNull(),
   title: text().notNull(),
   titleIsDefault: flag(),
+  /** A few generated words that name the record while its title is a default one. */
+  headline: text(),
+  /** Null while the record waits for its summary to be made in the background. */
+  summaryState: text().$type<SummaryState>(),
+  /** The reader's language when the summary was made. */
+  summaryLang: text(),
   createdAt: text().notNull(),
   /** The local date at which the record began. Never recomputed. */
   dayKey: text().notNull(),
@@ -189,24 +197,43 @@ export const notes = sqliteTable("notes", {
   text: text().notNull(),
   /** Null on a line that the user added, or kept although its source is gone. */
   segmentId: text(),
+  /** All the lines that it rests on, when there are several. */
+  segmentIds: json<string[]>(),
   done: flag(),
+  /** A to-do's owner: a name that was said, or else whoever speaks the line `ownerSegmentId`. */
+  owner: text(),
+  ownerSegmentId: text(),
+  /** The day that was said, and the later one that the user accepted. */
+  dueDay: text(),
+  movedTo: text(),
+  /** The line of a later record whose news of this to-do the user last took or declined. */
+  answeredUpdate: text(),
   /** `chosen` is the speaker's own words, `written` the writer's and `added` the user's. */
   origin: text({ enum: ["chosen", "written", "added"] }).notNull(),
-  /** The user ticked, edited, added or removed it, so it outlives regeneration. A removed line has no text. */
+  /** The user ticked, edited, added or removed it, so it outlives regeneration. */
   touched: flag(),
+  /**
+   * The user typed or removed its words, which then never change. Others follow their line, and are empty until they
+   * are made again. Null in an export of version 1, where every touched note counts as typed.
+   */
+  typed: integer({ mode: "boolean" }),
   rank: integer().notNull(),
-  /** The time and the word stems of its source, by which it finds that again in a new transcript. */
+  /** The time of its source and short hashes of its words, by which it finds that again in a new transcript. */
   atMs: integer(),
   sourceWords: text().notNull(),
-  sphere: text().$type<Sphere>(),
+  sphere: text().$type<WorkOrLife>(),
 });
 
-/** A record's most telling sentences, kept for the recap even when the record is too short for notes. */
-export const highlights = sqliteTable("highlights", {
+/** What a record's summary holds besides its notes. The user cannot edit these. */
+export const summaryLines = sqliteTable("summary_lines", {
   recordId: text().notNull(),
+  /** Null on the sentences that version 1 kept, which count as quotes. */
+  role: text().$type<SummaryRole>(),
   segmentId: text().notNull(),
+  segmentIds: json<string[]>(),
+  origin: text({ enum: ["chosen", "written"] }),
   text: text().notNull(),
-  sphere: text().$type<Sphere>().notNull(),
+  sphere: text().$type<WorkOrLife>().notNull(),
   rank: integer().notNull(),
 });
 
@@ -214,20 +241,24 @@ export const recaps = sqliteTable("recaps", {
   dayKey: id(),
   generatedAt: text().notNull(),
   recordCount: integer().notNull(),
+  /** A hash of the notes that it was made from. */
+  basis: text(),
+  overviewState: text().$type<SummaryState>(),
   weatherJson: json<DayWeather>(),
   healthJson: json<HealthFigures>(),
 });
 
 export const recapRecords = sqliteTable("recap_records", {
-  recordId: id(),
+  recordId: text().notNull(),
   dayKey: text().notNull(),
 });
 
-/** A recap's sentences. Its names, places and words are read from their own rows. */
+/** A recap's opening sentences. Version 1 also kept its sections here, which are now read from the records. */
 export const recapLines = sqliteTable("recap_lines", {
   dayKey: text().notNull(),
-  section: text().$type<"said" | Sphere>().notNull(),
+  section: text().$type<"overview" | "said" | WorkOrLife>().notNull(),
   segmentId: text().notNull(),
+  segmentIds: json<string[]>(),
   kind: text({ enum: NOTE_KINDS }),
   text: text().notNull(),
 });
@@ -293,6 +324,7 @@ export type Marker = typeof markers.$inferSelect;
 export type Gap = typeof gaps.$inferSelect;
 export type Job = typeof jobs.$inferSelect;
 export type StoredNote = typeof notes.$inferSelect;
+export type SummaryLine = typeof summaryLines.$inferSelect;
 export type StoredRecap = typeof recaps.$inferSelect;
 export type RecapSentence = typeof recapLines.$inferSelect;
 export type StoredTurn = typeof chatTurns.$inferSelect;

@@ -1,4 +1,4 @@
-import type { NoteKind, Sphere } from "@/models";
+import type { NoteKind, WorkOrLife } from "@/models";
 import type { Passage } from "@/services/ai/writer";
 import type { Segment } from "@/services/database";
 
@@ -21,7 +21,7 @@ export interface FoundNote extends Passage {
   answer?: string;
 }
 
-export type WeighedNote = FoundNote & { sphere: Sphere };
+export type WeighedNote = FoundNote & { sphere: WorkOrLife };
 
 export const WORTH_SHOWING = 3;
 /** Stands between two sentences of one note. */

@@ -1,4 +1,4 @@
-import { NOTE_KINDS, type NoteKind, type Sphere } from "@/models";
+import { NOTE_KINDS, type NoteKind, type WorkOrLife } from "@/models";
 import { dot, poolVectors } from "@/utils";
 import type { Embeddings } from "@/services/ai/embeddings";
 import { contentWords, shareAmong } from "@/services/ai/writer";
@@ -176,7 +176,7 @@ export async function mergeNotes(
   );
 
   // A line leans the way of its record, unless it is clearly about something else.
-  function sphereOf({ vector }: Candidate): Sphere {
+  function sphereOf({ vector }: Candidate): WorkOrLife {
     const lean =
       vector && gist ? probe("work", vector) + 0.6 * probe("work", gist) : 0;
     return lean + (isMeeting(extent) ? 1 : -0.2) > 0 ? "work" : "life";

@@ -1,7 +1,7 @@
 import type { Statement } from "@/native";
 import type { Core, JobStep } from "@/services/pipeline";
 import {
-  highlightsTable,
+  summaryLinesTable,
   notesTable,
   segmentsTable,
   speakersOf,
@@ -120,6 +120,13 @@ async function saveNotes(
         id: system.newId(),
         done: false,
         touched: false,
+        typed: false,
+        segmentIds: null,
+        owner: null,
+        ownerSegmentId: null,
+        dueDay: null,
+        movedTo: null,
+        answeredUpdate: null,
         origin: written ? "written" : "chosen",
         atMs: startOf.get(segmentId)!,
         sourceWords: sourceWords.join(" "),
@@ -130,14 +137,21 @@ async function saveNotes(
       sql: "DELETE FROM notes WHERE recordId = ? AND NOT touched",
       params: [recordId],
     },
-    { sql: "DELETE FROM highlights WHERE recordId = ?", params: [recordId] },
+    { sql: "DELETE FROM summary_lines WHERE recordId = ?", params: [recordId] },
     ...relinks,
     ...withoutHeld(fresh, held).map((note) => notesTable.insert(note)),
-    ...highlights
-      .filter(hasSource)
-      .map(({ segmentId, text, sphere }, rank) =>
-        highlightsTable.insert({ recordId, segmentId, text, sphere, rank }),
-      ),
+    ...highlights.filter(hasSource).map(({ segmentId, text, sphere }, rank) =>
+      summaryLinesTable.insert({
+        role: "quote",
+        segmentIds: null,
+        origin: "chosen",
+        recordId,
+        segmentId,
+        text,
+        sphere,
+        rank,
+      }),
+    ),
   ];
 }
 

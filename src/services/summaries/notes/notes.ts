@@ -1,6 +1,6 @@
 import { isLargePhone } from "@/utils";
 import { DiaryError } from "@/localization";
-import { NOTE_KINDS, type NoteKind } from "@/models";
+import { NAME_OF_RECORD, NOTE_KINDS, type NoteKind } from "@/models";
 import { notesTable, type StoredNote } from "@/services/database";
 
 import { notesStep, type NotesDeps } from "./notes-job";
@@ -36,7 +36,7 @@ export function createNotes(deps: NotesDeps) {
   ): Promise<SourcedNote[]> {
     const rows = await database.query<SourcedNote>(
       `SELECT notes.id, notes.recordId, kind, notes.text, segmentId, done, origin, speakers.label AS speaker,
-         iif(audioPath IS NULL, NULL, startMs) AS startMs, title AS recordTitle, dayKey
+         iif(audioPath IS NULL, NULL, startMs) AS startMs, ${NAME_OF_RECORD} AS recordTitle, dayKey
        FROM notes JOIN live_records records ON records.id = notes.recordId
          LEFT JOIN segments ON segments.id = segmentId LEFT JOIN speakers ON speakers.id = speakerId
        WHERE notes.text != ''  AND ${where}
@@ -79,9 +79,10 @@ export function createNotes(deps: NotesDeps) {
     /** The open or the ticked to-dos of all records, the newest record first. */
     todos: (done = false) => list("kind = 'todo' AND done = ?", [Number(done)]),
     setDone: (id: string, done: boolean) => touch(id, { done }),
-    edit: async (id: string, text: string) => touch(id, { text: typed(text) }),
+    edit: async (id: string, text: string) =>
+      touch(id, { text: typed(text), typed: true }),
     /** The row stays, without its text, so that regeneration does not bring the line back. */
-    remove: (id: string) => touch(id, { text: "" }),
+    remove: (id: string) => touch(id, { text: "", typed: true }),
     async add(
       recordId: string,
       kind: NoteKind,
@@ -97,6 +98,13 @@ export function createNotes(deps: NotesDeps) {
         done: false,
         origin: "added",
         touched: true,
+        typed: true,
+        segmentIds: null,
+        owner: null,
+        ownerSegmentId: null,
+        dueDay: null,
+        movedTo: null,
+        answeredUpdate: null,
         rank: ADDED_RANK,
         atMs: null,
         sourceWords: "",

@@ -89,7 +89,7 @@ test("nothing of a deleted record or Person stays in the recap", async () => {
     (await diary.people.list()).find(({ name }) => name === "Priya").id,
   );
   const rows = await Promise.all(
-    ["recaps", "recap_lines", "recap_records", "notes", "highlights"].map(
+    ["recaps", "recap_lines", "recap_records", "notes", "summary_lines"].map(
       (table) => diary.database.query(`SELECT * FROM ${table}`),
     ),
   );

@@ -88,6 +88,8 @@ export function createRecaps(deps: Core & RecapExtras) {
           dayKey,
           generatedAt,
           recordCount,
+          basis: null,
+          overviewState: null,
           weatherJson,
           healthJson,
         }),

@@ -1,4 +1,4 @@
-import type { NoteKind, Sphere } from "@/models";
+import type { NoteKind, WorkOrLife } from "@/models";
 import type { Reader, RecapSentence } from "@/services/database";
 
 const MOST_SAID = 5;
@@ -10,7 +10,7 @@ interface Offer {
   /** Null for a highlight. */
   kind: NoteKind | null;
   text: string;
-  sphere: Sphere;
+  sphere: WorkOrLife;
   /** Its place in the day. */
   order: number;
 }
@@ -22,9 +22,9 @@ FROM (
   SELECT recordId, segmentId, kind, text, sphere, rank FROM notes
   WHERE recordId IN (SELECT value FROM json_each(?1)) AND text != ''
   UNION ALL
-  SELECT recordId, segmentId, NULL, text, sphere, rank FROM highlights
+  SELECT recordId, segmentId, NULL, text, sphere, rank FROM summary_lines
   WHERE recordId IN (SELECT value FROM json_each(?1))
-    AND NOT EXISTS (SELECT 1 FROM notes WHERE notes.segmentId = highlights.segmentId AND touched)
+    AND NOT EXISTS (SELECT 1 FROM notes WHERE notes.segmentId = summary_lines.segmentId AND touched)
 ) AS offers
 JOIN segments ON segments.id = segmentId JOIN records ON records.id = offers.recordId
 ORDER BY createdAt, offers.recordId, rank, kind`;
@@ -80,7 +80,7 @@ export async function selectSentences(
     .slice(0, MOST_SAID);
 
   const taken = [...said];
-  function linesOf(sphere: Sphere): Offer[] {
+  function linesOf(sphere: WorkOrLife): Offer[] {
     const lists = byRecord
       .map((own) => bestFirst(own.filter((offer) => offer.sphere === sphere)))
       .filter(({ length }) => length);
@@ -104,6 +104,7 @@ export async function selectSentences(
         dayKey,
         section,
         segmentId,
+        segmentIds: null,
         kind: kind === "key_point" ? null : kind,
         text,
       })),
