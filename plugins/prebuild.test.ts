@@ -7,7 +7,9 @@ import plist from "@expo/plist";
 import { AndroidConfig } from "expo/config-plugins";
 
 import { expo } from "@/app.json";
+import eas from "@/eas.json";
 import { INTERFACE_LANGUAGE_CODES } from "@/constants";
+import { xcodeFault } from "@/scripts/setup/xcode";
 import { SHIPPED_PACKAGES } from "@/scripts/shipped-packages";
 import { temporaryFolder } from "@/test-utils/test-diary";
 
@@ -222,7 +224,10 @@ test("Android has the widget and the shortcut, and no other app can start their 
   const exported = activity.filter(
     ({ $ }) => $["android:exported"] !== "false",
   );
-  expect(exported.map(({ $ }) => $["android:name"])).toEqual([".MainActivity"]);
+  expect(exported.map(({ $ }) => $["android:name"])).toEqual([
+    ".MainActivity",
+    "app.voicediary.companions.PrivacyActivity",
+  ]);
   expect(exported[0]["meta-data"][0].$["android:resource"]).toBe(
     "@xml/record_shortcut",
   );
@@ -236,6 +241,40 @@ test("Android has the widget and the shortcut, and no other app can start their 
       `class ${name.split(".").at(-1)} `,
     );
   }
+});
+
+test("Health Connect's privacy link leads to the health screen on every Android", () => {
+  const [application] = manifest.application;
+  const opener = application.activity.filter((activity) =>
+    JSON.stringify(activity).includes("SHOW_PERMISSIONS_RATIONALE"),
+  );
+  const [name] = opener.map(({ $ }) => $["android:name"]);
+  expect(opener).toHaveLength(1);
+  expect(application["activity-alias"][0].$["android:targetActivity"]).toBe(
+    name,
+  );
+  expect(read(`${ANDROID}/java/${name.replaceAll(".", "/")}.kt`)).toContain(
+    `"${expo.scheme}://settings/health"`,
+  );
+  // Android wants an alias after its activity.
+  expect(read(`${ANDROID}/AndroidManifest.xml`)).toMatch(
+    /PrivacyActivity[^]*<activity-alias/,
+  );
+});
+
+test.each([
+  ["Xcode 26.4\nBuild version 17E192", null],
+  ["Xcode 26.10.1", null],
+  ["Xcode 27.0", expect.stringContaining("crash at launch")],
+  ["Xcode 26.3", expect.stringContaining("not supported")],
+  ["", expect.stringContaining("not found")],
+])("the iOS build checks %j", (version, fault) =>
+  expect(xcodeFault(version)).toEqual(fault),
+);
+
+test("EAS builds with an Xcode that the app can launch from", () => {
+  const [, version] = /xcode-(.+)/.exec(eas.build.base.ios.image);
+  expect(xcodeFault(`Xcode ${version}`)).toBeNull();
 });
 
 test.each(["ios", "android"])(

@@ -1,4 +1,4 @@
-// The watch app, the widgets, the Siri phrase and the launcher shortcut. Their sources are in targets/.
+// The watch app, the widgets, the Siri phrase, the launcher shortcut and Health Connect's privacy link. Their sources are in targets/.
 const fs = require("node:fs");
 const path = require("node:path");
 
@@ -89,7 +89,11 @@ function withApple(config) {
 async function writeAndroidFiles(main) {
   const sources = path.join(main, "java", ...PACKAGE.split("."));
   fs.cpSync(target("android/res"), path.join(main, "res"), { recursive: true });
-  for (const name of ["RecordActivity.kt", "RecordWidget.kt"])
+  for (const name of [
+    "PrivacyActivity.kt",
+    "RecordActivity.kt",
+    "RecordWidget.kt",
+  ])
     fs.cpSync(target("android", name), path.join(sources, name));
   for (const [language, texts] of nativeTexts(["launch"])) {
     const folder =
@@ -121,9 +125,47 @@ function put(parent, tag, child) {
   parent[tag] = [...(parent[tag] ?? []).filter(isOther), child];
 }
 
+/** Up to Android 13 the link goes to the activity, and from 14 on to an alias of it. */
+function declarePrivacyLink(application) {
+  const name = `${PACKAGE}.PrivacyActivity`;
+  const filter = (action, category) => ({
+    "intent-filter": [
+      {
+        action: [element({ name: action })],
+        category: category ? [element({ name: category })] : [],
+      },
+    ],
+  });
+  put(
+    application,
+    "activity",
+    element(
+      { name, exported: "true", theme: "@android:style/Theme.NoDisplay" },
+      filter("androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE"),
+    ),
+  );
+  put(
+    application,
+    "activity-alias",
+    element(
+      {
+        name: "ViewPermissionUsageActivity",
+        exported: "true",
+        targetActivity: name,
+        permission: "android.permission.START_VIEW_PERMISSION_USAGE",
+      },
+      filter(
+        "android.intent.action.VIEW_PERMISSION_USAGE",
+        "android.intent.category.HEALTH_PERMISSIONS",
+      ),
+    ),
+  );
+}
+
 function declareAndroidParts(manifest) {
   const application =
     AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
+  declarePrivacyLink(application);
   put(
     application,
     "activity",

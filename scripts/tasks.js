@@ -8,6 +8,7 @@ const { bundled } = require("./setup/bundle");
 const { applyPatches } = require("./setup/dependencies");
 const { ROOT, run, say, tool } = require("./setup/shell");
 const { ensureWebBuild } = require("./setup/web-build");
+const { requireXcode } = require("./setup/xcode");
 
 const node = (...args) => run(process.execPath, args);
 
@@ -34,6 +35,7 @@ async function diary(args) {
 
 // The vendors' install scripts fetch the engines' phone binaries.
 function runOnPhone(platform, args) {
+  if (platform === "ios") requireXcode();
   const sherpa = "node_modules/@siteed/sherpa-onnx.rn";
   node("node_modules/llama.rn/install/download-native-artifacts.js");
   node(`${sherpa}/install.js`);
