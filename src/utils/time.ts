@@ -1,5 +1,7 @@
 import { SAMPLE_RATE } from "@/constants";
 
+import { knownTimeZone } from "./time-zone/time-zone";
+
 export const samplesToMs = (samples: number) =>
   Math.round((samples * 1000) / SAMPLE_RATE);
 export const msToSamples = (ms: number) =>
@@ -21,7 +23,7 @@ export function dayKeyOf(instant: Date, timeZone: string): string {
   let format = dayFormats.get(timeZone);
   if (!format) {
     format = new Intl.DateTimeFormat("en-US", {
-      timeZone,
+      timeZone: knownTimeZone(timeZone),
       year: "numeric",
       month: "2-digit",
       day: "2-digit",
@@ -31,3 +33,5 @@ export function dayKeyOf(instant: Date, timeZone: string): string {
   const [month, day, year] = format.format(instant).split("/");
   return `${year}-${month}-${day}`;
 }
+
+export { knownTimeZone };

@@ -3,6 +3,8 @@ import { totalMemory } from "expo-device";
 import { getCalendars, getLocales } from "expo-localization";
 import { AppState, Platform } from "react-native";
 
+import { knownTimeZone } from "@/utils";
+
 import type { System } from "./types";
 
 export const createPhoneSystem = (): System => ({
@@ -11,7 +13,7 @@ export const createPhoneSystem = (): System => ({
   // iPhones have two fast cores, and most Android phones four.
   engineThreads: Platform.OS === "ios" ? 2 : 4,
   now: () => new Date(),
-  timeZone: () => getCalendars()[0].timeZone ?? "UTC",
+  timeZone: () => knownTimeZone(getCalendars()[0].timeZone),
   locales: () => getLocales().map((locale) => locale.languageTag),
   newId: randomUUID,
   inForeground: () => AppState.currentState !== "background",

@@ -1,7 +1,7 @@
 import { CHUNK_SAMPLES } from "@/constants";
 import { DiaryError } from "@/localization";
 import type { Files } from "@/native";
-import { asInt16, bytesOf } from "@/utils";
+import { asInt16, bytesOf, logged } from "@/utils";
 import { WAV_HEADER_BYTES, wavHeader } from "@/utils/wav";
 
 import { chunkFile, chunkFolder, joinedFile } from "./audio-files";
@@ -87,11 +87,14 @@ export function createRawAudio(files: Files) {
       // A torn write may have left half a sample, which the first new one completes.
       const bytes = bytesOf(samples).subarray(from % 2);
       growing.delete(recordId);
-      for (const { index, at, length } of chunkParts(from, from + bytes.length))
-        await files.append(
-          chunkFile(recordId, index),
-          bytes.subarray(at - from, at - from + length),
-        );
+      for (const part of chunkParts(from, from + bytes.length)) {
+        const file = chunkFile(recordId, part.index);
+        const start = part.at - from;
+        await files.append(file, bytes.subarray(start, start + part.length));
+        // So that a power cut costs at most the chunk under way.
+        if (part.offset + part.length === CHUNK_BYTES)
+          await files.flush(file).catch(logged("flush chunk"));
+      }
       growing.set(recordId, from + bytes.length);
     },
 
