@@ -19,6 +19,8 @@ export interface Settings {
   lastExportAt: string | null;
   /** Something was deleted, and the database file has not been rewritten since. */
   scrubDue: boolean;
+  /** What befell the database, until the user has restored or dismissed the notice. */
+  rescuedFrom: "damage" | "loss" | null;
   places: boolean;
   weather: boolean;
   webLookups: boolean;

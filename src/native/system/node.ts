@@ -19,7 +19,10 @@ export const createNodeSystem = (): System => ({
     Number(process.env.VOICE_DIARY_THREADS) ||
     Math.min(4, os.availableParallelism()),
   now: () => new Date(),
-  timeZone: () => knownTimeZone(Intl.DateTimeFormat().resolvedOptions().timeZone ?? zoneOfFile()),
+  timeZone: () =>
+    knownTimeZone(
+      Intl.DateTimeFormat().resolvedOptions().timeZone ?? zoneOfFile(),
+    ),
   locales: () => [Intl.DateTimeFormat().resolvedOptions().locale],
   newId: randomUUID,
   inForeground: () => true,

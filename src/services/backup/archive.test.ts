@@ -157,7 +157,9 @@ test("every table and column is exported, or is known to be rebuilt or to belong
     "heard_voices",
     "jobs",
     "line_vectors",
+    "record_seals",
     "records",
+    "schema_copy",
     "settings",
     "syncStates",
   ]);

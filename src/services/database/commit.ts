@@ -26,6 +26,7 @@ const TOPICS: Record<string, (keyof Change)[] | undefined> = {
   chat_turns: ["chat"],
   chat_quotes: ["chat"],
   words: ["words"],
+  record_seals: [],
   syncStates: [],
 } satisfies Record<TableName, (keyof Change)[]>;
 

@@ -25,6 +25,10 @@ export const recordWrites = {
   hide: (id: string, deleted = true) => recordsTable.update(id, { deleted }),
   endRecording: setter<"status" | "durationMs">(),
   setFiles: setter<"audioPath" | "durationMs" | "sourcePath">(),
+  markAudioRemoved: (id: string) =>
+    recordsTable.update(id, { audioRemoved: true }),
+  /** Gives a damaged record every value of its exported copy. */
+  replace: (record: DiaryRecord) => recordsTable.update(record.id, record),
   setPlace: setter<"lat" | "lon" | "placeLabel">(),
   setLanguage: setter<"sourceLang" | "forcedLang">(),
   refile: setter<
@@ -112,6 +116,8 @@ export function createRecords(
         placeLabel: null,
         lat: null,
         lon: null,
+        audioRemoved: null,
+        rescued: null,
         deleted: false,
         titleIsDefault: !given.title,
         ...given,

@@ -73,6 +73,10 @@ export const records = sqliteTable("records", {
   placeLabel: text(),
   lat: real(),
   lon: real(),
+  /** The user deleted the audio. `audioPath` is emptied once the files are gone. */
+  audioRemoved: integer({ mode: "boolean" }),
+  /** After damage to the database: its row was made anew from what was `found`, or its rows are `partial`. A restore mends both. */
+  rescued: text({ enum: ["found", "partial"] }),
   /** True only while its files are being removed. */
   deleted: flag(),
   /** Set by SQLite when the row is stored. An import's `createdAt` can be years earlier. */
@@ -305,6 +309,12 @@ export const words = sqliteTable("words", {
   sameness: text().notNull(),
   /** The user took it out of the book. The row keeps it from coming back. */
   dismissed: flag(),
+});
+
+/** A record that nothing has written since it was exported, and the hash of its record.json. Any difference from that is damage. */
+export const recordSeals = sqliteTable("record_seals", {
+  recordId: id(),
+  sha256: text(),
 });
 
 export const syncStates = sqliteTable("syncStates", {

@@ -20,6 +20,7 @@ function defaultSettings(locales: string[]): Settings {
     wantedModels: [],
     lastExportAt: null,
     scrubDue: false,
+    rescuedFrom: null,
     places: false,
     weather: false,
     webLookups: false,

@@ -12,12 +12,13 @@ import { WORDS } from "./001/words";
 import { LINE_DAYS } from "./002/line-days";
 import { MARKER_LABELS } from "./002/marker-labels";
 import { OWNERSHIP } from "./002/ownership";
+import { RESCUE } from "./002/rescue";
 import { SUMMARIES } from "./002/summaries";
 
 /** Entry N takes a database from version N to N + 1. A released entry never changes. */
 export const MIGRATIONS = [
   [RECORDS, SPEECH, NOTES, SEARCH, ASSISTANT, WORDS, ONLINE].join(""),
-  [OWNERSHIP, LINE_DAYS, MARKER_LABELS, SUMMARIES].join(""),
+  [OWNERSHIP, RESCUE, LINE_DAYS, MARKER_LABELS, SUMMARIES].join(""),
 ];
 
 // secure_delete zeroes freed pages, so that deleted words leave the file.

@@ -45,7 +45,20 @@ export function createDeletion({
     await files.remove(EXPORT_FOLDER);
     await erase(marked.map(({ id }) => recordWrites.remove(id)));
   }
+
+  async function purgeAudio() {
+    const marked = await database.query<{ id: string }>(
+      "SELECT id FROM records WHERE audioRemoved AND audioPath IS NOT NULL",
+    );
+    for (const { id } of marked) {
+      await queue.stepsEnded(id);
+      await audio.remove(id);
+      await files.remove(recordScratch(id));
+      await commit([recordWrites.setFiles(id, { audioPath: null })], id);
+    }
+  }
   lifecycle.onStart(() => turn.runExclusive(purge));
+  lifecycle.onStart(() => turn.runExclusive(purgeAudio));
 
   return {
     /** The record leaves every screen at once; the promise resolves when nothing of it is left. */
@@ -58,6 +71,25 @@ export function createDeletion({
       // On a full disk the mark has no room until the files are gone.
       await mark().catch(() => removeFiles(recordId).then(mark));
       await turn.runExclusive(purge);
+    },
+    /** Deletes a record's audio for good, and keeps all else. */
+    async deleteAudio(recordId: string) {
+      const { status, audioPath } = await records.require(recordId);
+      if (status !== "ready") throw new DiaryError("archive.audioNeeded");
+      if (!audioPath) return;
+      await turn.runExclusive(async () => {
+        await commit(
+          [
+            recordWrites.markAudioRemoved(recordId),
+            {
+              sql: "DELETE FROM jobs WHERE recordId = ? AND kind = 'compress'",
+              params: [recordId],
+            },
+          ],
+          recordId,
+        );
+        await purgeAudio();
+      });
     },
     /** Runs `work` while no record is removed, except by the `purge` that it is given. */
     holdBack: <Result>(work: (purge: () => Promise<void>) => Promise<Result>) =>

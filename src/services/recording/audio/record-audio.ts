@@ -5,7 +5,12 @@ import { logged, msToSamples, samplesToMs, yieldThread } from "@/utils";
 import type { Core } from "@/services/pipeline";
 import { recordScratch, recordWrites } from "@/services/database";
 
-import { compressedFile, joinedFile, peaksFile } from "./audio-files";
+import {
+  chunkFolder,
+  compressedFile,
+  joinedFile,
+  peaksFile,
+} from "./audio-files";
 import { createCompressedAudio } from "./compressed-audio";
 import { compressionStep } from "./compression/compression";
 import { createImporting } from "./importing";
@@ -35,6 +40,8 @@ export interface RecordAudio {
   waveform(recordId: string, bars: number): Promise<number[]>;
   /** Keeps the record's `audioPath` as it is for a player, until the returned function is called. */
   hold(recordId: string): () => void;
+  /** Removes the audio's files, in every form. */
+  remove(recordId: string): Promise<void>;
   /** Drops what memory holds of a record. After it, nothing here writes to the folder of one marked as deleted. */
   forget(recordId: string): Promise<void>;
 }
@@ -62,6 +69,7 @@ export function createRecordAudio(core: Core): RecordAudio {
   async function compressedLength(recordId: string) {
     if (raw.isGrowing(recordId)) return null;
     const record = await records.get(recordId);
+    if (record?.audioRemoved) return 0;
     return record?.audioPath === compressedFile(recordId)
       ? msToSamples(record.durationMs ?? 0)
       : null;
@@ -180,6 +188,17 @@ export function createRecordAudio(core: Core): RecordAudio {
         if (holds.delete(hold)) void queue.wake("audio");
       };
     },
+    remove: (recordId) =>
+      inTurn(recordId, async () => {
+        compressed.forget();
+        for (const fileOf of [
+          chunkFolder,
+          joinedFile,
+          compressedFile,
+          peaksFile,
+        ])
+          await files.remove(fileOf(recordId));
+      }),
     forget: (recordId) =>
       inTurn(recordId, async () => {
         raw.forget(recordId);

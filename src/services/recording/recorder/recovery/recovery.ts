@@ -111,7 +111,7 @@ export function createRecovery(
     const errors: unknown[] = [];
     const interrupted = await recordsTable.select(
       database,
-      `WHERE status = 'recording' OR audioPath IS NULL AND type IN ${typesWith("source", "microphone")}`,
+      `WHERE status = 'recording' OR audioPath IS NULL AND audioRemoved IS NOT 1 AND type IN ${typesWith("source", "microphone")}`,
     );
     for (const { id } of interrupted)
       if (!isLive(id) && !audio.isGrowing(id))
