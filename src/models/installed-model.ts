@@ -14,7 +14,7 @@ export type ModelFamily<Job extends ModelJob = ModelJob> = Families[Job];
 
 /**
  * A model whose files have passed their check. `files` maps roles to `Files` paths:
- * - whisper: encoder, decoder, tokens (each token's bytes in hex)
+ * - whisper: graph; or, as release 0.1 prepared it, encoder, decoder, tokens (each token's bytes in hex)
  * - qwen3-asr: convFrontend, encoder, decoder, tokenizer (a folder)
  * - ppocr: detector, reader, dictionary and, if installed, koreanReader, koreanDictionary
  * - every other family: model

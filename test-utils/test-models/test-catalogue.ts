@@ -4,6 +4,7 @@ import {
   pins,
   type CatalogueModel,
 } from "@/services/ai/models/catalogue/catalogue-model";
+import { whisperPreparation } from "@/services/ai/models/whisper/whisper";
 import { WHISPER_SMALL_MODEL } from "@/services/ai/models/catalogue/speech-models";
 import { Q8_0 } from "@/services/ai/models/gguf/encodings";
 import { llamaPreparation } from "@/services/ai/models/gguf/llama";
@@ -42,24 +43,12 @@ export const TEST_CATALOGUE: CatalogueModel[] = [
       ],
     ),
     prepared: {
-      ...WHISPER_SMALL_MODEL.prepared!,
-      outputs: pins(
-        [
-          "encoder.onnx",
-          29_045_988,
-          "d75b753938b512611416bb1022257c7e169c764d9d04b1d83c7acd8990ccfc07",
-        ],
-        [
-          "decoder.onnx",
-          103_158_836,
-          "83c662b386c6447794aab3482ae624110c810a82629b08e5cdaa2d2bca3e658d",
-        ],
-        [
-          "tokens.txt",
-          1_224_290,
-          "70fb3fbbe072cb80c3dd9026a37a1d5d4f4dbe078ffd2dd8e959c7e6d41eeea0",
-        ],
-      ),
+      load: () => whisperPreparation([1032, 1372, 1445, 1460]),
+      outputs: pins([
+        "whisper.onnx",
+        134_625_932,
+        "25db7f4979840b2320faa08b323c8ed4106335206b0d6cf0659091bdd14af890",
+      ]),
     },
   },
   {

@@ -14,27 +14,36 @@ export function scoredUnits(text: string, lang: string): string[] {
     : plain.split(/\s+/).filter(Boolean);
 }
 
-/** The edit distance between what was said and what was written, and how many units were said. */
-export function wordErrors(said: string, written: string, lang: string) {
-  const a = scoredUnits(said, lang);
-  const b = scoredUnits(written, lang);
-  let above = Array.from({ length: b.length + 1 }, (_, index) => index);
-  a.forEach((unit, row) => {
-    const costs = [row + 1];
-    b.forEach((other, column) =>
-      costs.push(
+/** The fewest edits from `a` to `b`, and the places of the units that those edits leave paired. */
+export function align(a: string[], b: string[]) {
+  const costs = [Array.from({ length: b.length + 1 }, (_, index) => index)];
+  const paired = (row: number, column: number) =>
+    costs[row][column] + Number(a[row] !== b[column]);
+  a.forEach((_, row) => {
+    const next = [row + 1];
+    b.forEach((_, column) =>
+      next.push(
         Math.min(
-          above[column] + Number(unit !== other),
-          above[column + 1] + 1,
-          costs[column] + 1,
+          paired(row, column),
+          costs[row][column + 1] + 1,
+          next[column] + 1,
         ),
       ),
     );
-    above = costs;
+    costs.push(next);
   });
-  return {
-    errors: above[b.length],
-    units: a.length,
-    rate: above[b.length] / a.length,
-  };
+  const pairs: { inA: number; inB: number }[] = [];
+  for (let row = a.length, column = b.length; row && column;)
+    if (costs[row][column] === costs[row - 1][column] + 1) row--;
+    else if (costs[row][column] === paired(row - 1, column - 1))
+      pairs.push({ inA: --row, inB: --column });
+    else column--;
+  return { errors: costs[a.length][b.length], pairs };
+}
+
+/** The edit distance between what was said and what was written, and how many units were said. */
+export function wordErrors(said: string, written: string, lang: string) {
+  const units = scoredUnits(said, lang);
+  const { errors } = align(units, scoredUnits(written, lang));
+  return { errors, units: units.length, rate: errors / units.length };
 }

@@ -5,6 +5,7 @@ import { Worker } from "node:worker_threads";
 import { Mutex } from "async-mutex";
 
 import type { Recognition } from "../speech-engine/types";
+import type { GraphInputs, GraphOutputs } from "../speech-engine/whisper-graph";
 
 interface Audio {
   samples: Float32Array;
@@ -14,34 +15,42 @@ interface Audio {
 export interface Calls {
   loadRecognizer(config: object): void;
   recognize(audio: Audio, config: object | null): Recognition;
+  loadGraph(file: string, threads: number): Promise<void>;
+  runGraph(inputs: GraphInputs): Promise<GraphOutputs>;
+  releaseGraph(): Promise<void>;
   loadEmbedder(config: { model: string; numThreads: number }): void;
   embed(audio: Audio): Float32Array;
 }
 
 export type ModelThread = ReturnType<typeof startModelThread>;
 
-/** One model on a thread of its own, as on a phone. The Node binding would hold the JavaScript thread for up to a second. */
+/** One model on a thread of its own, as on a phone. The Node bindings would hold the JavaScript thread for seconds. */
 export function startModelThread() {
-  // Loaded here too, or Node would unload the library with its last worker.
+  // Loaded here too, or Node would unload the libraries with their last worker.
   require("sherpa-onnx-node");
+  require("onnxruntime-node");
   const worker = new Worker(path.join(__dirname, "worker.js"), {
     execArgv: [],
   });
-  const turn = new Mutex();
+  const mutex = new Mutex();
+  const call = <Name extends keyof Calls>(
+    name: Name,
+    ...args: Parameters<Calls[Name]>
+  ): Promise<Awaited<ReturnType<Calls[Name]>>> =>
+    mutex.runExclusive(async () => {
+      worker.ref();
+      worker.postMessage([name, ...args]);
+      const [{ value, error }] = await once(worker, "message");
+      worker.unref();
+      if (error) throw error;
+      return value;
+    });
   return {
-    call: <Name extends keyof Calls>(
-      name: Name,
-      ...args: Parameters<Calls[Name]>
-    ) =>
-      turn.runExclusive(async () => {
-        worker.ref();
-        worker.postMessage([name, ...args]);
-        const [{ value, error }] = await once(worker, "message");
-        worker.unref();
-        if (error) throw error;
-        return value as ReturnType<Calls[Name]>;
-      }),
+    call,
     /** Frees the model's memory at once. */
-    close: () => turn.runExclusive(() => worker.terminate()),
+    async close() {
+      await call("releaseGraph");
+      await worker.terminate();
+    },
   };
 }

@@ -11,6 +11,8 @@ const {
 let recognizer;
 /** @type {SpeakerEmbeddingExtractor} */
 let embedder;
+/** @type {import("onnxruntime-node").InferenceSession} */
+let session;
 
 /** @type {import("./node").Calls} */
 const calls = {
@@ -23,6 +25,27 @@ const calls = {
     const { text, lang } = recognizer.getResult(stream);
     return { text, lang };
   },
+  async loadGraph(file, threads) {
+    session = await require("onnxruntime-node").InferenceSession.create(file, {
+      intraOpNumThreads: threads,
+      logSeverityLevel: 3,
+    });
+  },
+  async runGraph(inputs) {
+    const { Tensor } = require("onnxruntime-node");
+    const outputs = await session.run(
+      Object.fromEntries(
+        Object.entries(inputs).map(([name, { data, dims }]) => [
+          name,
+          new Tensor(data, dims),
+        ]),
+      ),
+    );
+    return Object.fromEntries(
+      Object.entries(outputs).map(([name, { data }]) => [name, { data }]),
+    );
+  },
+  releaseGraph: async () => session?.release(),
   loadEmbedder: (config) =>
     void (embedder = new SpeakerEmbeddingExtractor(config)),
   embed(audio) {
@@ -32,9 +55,9 @@ const calls = {
   },
 };
 
-parentPort?.on("message", ([name, ...args]) => {
+parentPort?.on("message", async ([name, ...args]) => {
   try {
-    parentPort?.postMessage({ value: Reflect.get(calls, name)(...args) });
+    parentPort?.postMessage({ value: await Reflect.get(calls, name)(...args) });
   } catch (error) {
     parentPort?.postMessage({ error });
   }

@@ -10,6 +10,7 @@ import {
   type Prompting,
   type SpeechEngine,
 } from "./types";
+import { runWhisperGraph } from "./whisper-graph";
 
 const FAMILIES: Record<
   SpeechFamily,
@@ -59,9 +60,21 @@ export function createNodeSpeechEngine(folders: NodeFolders): SpeechEngine {
     async load(model, threads) {
       await release();
       loaded = { thread: startModelThread(), model, threads };
-      await loaded.thread.call(
-        "loadRecognizer",
-        configOf(model, threads, UNPROMPTED),
+      const { graph } = model.files;
+      await (graph
+        ? loaded.thread.call("loadGraph", nodePath(folders, graph), threads)
+        : loaded.thread.call(
+            "loadRecognizer",
+            configOf(model, threads, UNPROMPTED),
+          ));
+    },
+    async runWhisper(samples, request) {
+      if (!loaded) throw new Error("No speech model is loaded");
+      const { thread } = loaded;
+      return runWhisperGraph(
+        (inputs) => thread.call("runGraph", inputs),
+        samples,
+        request,
       );
     },
     async recognize(samples, prompting) {

@@ -17,6 +17,17 @@ const mockBinding = {
     release: answering("release"),
     recognizeFromSamples: answering("recognize", { text: "4869", lang: "en" }),
   },
+  OnnxInference: {
+    createSession: answering("createSession", {
+      release: answering("releaseSession"),
+      run: answering("run", {
+        spellings: { data: Uint8Array.of(255, 255, 72, 105, 255, 255) },
+        frames: { data: Float32Array.of(0, 2, 9) },
+        costs: { data: Float32Array.of(1, 0.5, 0) },
+        languageChances: { data: Float32Array.of(1) },
+      }),
+    }),
+  },
   SpeakerId: {
     init: answering("init"),
     processSamples: answering("process"),
@@ -31,7 +42,27 @@ jest.mock("../files/phone", () => ({ phonePath: (path) => `/phone/${path}` }));
 
 beforeEach(() => void (calls.length = 0));
 
-it("starts Whisper once for each language, and releases it in between", async () => {
+it("runs our Whisper graph in one session, whatever the language", async () => {
+  const engine = createPhoneSpeechEngine();
+  await engine.load({ family: "whisper", files: { graph: "models/w/g" } }, 2);
+  const { tokens } = await engine.runWhisper(Float32Array.of(0.5), {
+    languageOdds: Float32Array.of(1),
+    translates: false,
+    mostTokens: 9,
+  });
+  await engine.release();
+  expect(tokens).toEqual([
+    { bytes: Uint8Array.of(72, 105), sample: 640, cost: 0.5 },
+    { bytes: new Uint8Array(0), sample: 2880, cost: 0 },
+  ]);
+  expect(calls).toMatchObject([
+    ["createSession", { modelPath: "/phone/models/w/g", numThreads: 2 }],
+    ["run", { mostTokens: { type: "float32", dims: [1] } }],
+    ["releaseSession"],
+  ]);
+});
+
+it("starts a Whisper of three files once for each language, and releases it in between", async () => {
   const engine = createPhoneSpeechEngine();
   await engine.load(
     {

@@ -6,6 +6,7 @@ import type { SpeechFamily, SpeechModel } from "@/models";
 import { phonePath } from "../files/phone";
 
 import { QWEN_LIMITS, type Prompting, type SpeechEngine } from "./types";
+import { runWhisperGraph } from "./whisper-graph";
 
 export const loadSherpa = () =>
   require("@siteed/sherpa-onnx.rn") as typeof Sherpa;
@@ -41,8 +42,11 @@ const FAMILY_CONFIGS = {
 export function createPhoneSpeechEngine(): SpeechEngine {
   let chosen: { model: SpeechModel; threads: number } | null = null;
   let startedWith: Prompting | null = null;
+  let session: Sherpa.OnnxSession | null = null;
 
   async function stop() {
+    await session?.release();
+    session = null;
     if (!startedWith) return;
     startedWith = null;
     await loadSherpa().ASR.release();
@@ -73,6 +77,15 @@ export function createPhoneSpeechEngine(): SpeechEngine {
     async load(model, threads) {
       await stop();
       chosen = { model, threads };
+      if (model.files.graph)
+        session = await loadSherpa().OnnxInference.createSession({
+          modelPath: phonePath(model.files.graph),
+          numThreads: threads,
+        });
+    },
+    async runWhisper(samples, request) {
+      if (!session) throw new Error("No speech model is loaded");
+      return runWhisperGraph(session.run.bind(session), samples, request);
     },
     async recognize(samples, prompting) {
       await start(prompting);

@@ -1,6 +1,6 @@
 import type { SpeechModel } from "@/models";
 
-/** What Whisper is told. Qwen3-ASR can be told nothing. */
+/** What sherpa-onnx's Whisper is told. Its Qwen3-ASR is told nothing. */
 export interface Prompting {
   /** Empty to detect it. */
   language: string;
@@ -14,15 +14,45 @@ export interface Recognition {
   lang: string;
 }
 
-/** sherpa-onnx's recognizer. It holds one model. */
+export interface WhisperRequest {
+  /** For each of `SPEECH_LANGUAGES`, what its chance is multiplied by before the best is chosen. Zero rules it out. */
+  languageOdds: Float32Array;
+  translates: boolean;
+  mostTokens: number;
+}
+
+export interface WhisperToken {
+  /** A character may be split between two tokens. The token that ends the text has no bytes. */
+  bytes: Uint8Array;
+  /** The sample that Whisper attended to most as it wrote this. */
+  sample: number;
+  /** Minus the logarithm of the token's chance. */
+  cost: number;
+}
+
+export interface WhisperResult {
+  tokens: WhisperToken[];
+  /** For each of `SPEECH_LANGUAGES`, by the sound alone. */
+  languageChances: Float32Array;
+}
+
+/** Holds one speech model. Samples are 16 kHz, from -1 to 1. */
 export interface SpeechEngine {
   load(model: SpeechModel, threads: number): Promise<void>;
-  /** At most 29 s of 16 kHz samples from -1 to 1. The engine adds no padding. */
+  /** For a model with a `graph`: at most 20.5 s. */
+  runWhisper(
+    samples: Float32Array,
+    request: WhisperRequest,
+  ): Promise<WhisperResult>;
+  /** For any other, through sherpa-onnx's recognizer: at most 29 s, to which it adds no padding. */
   recognize(samples: Float32Array, prompting: Prompting): Promise<Recognition>;
   release(): Promise<void>;
 }
 
 export const UNPROMPTED: Prompting = { language: "", task: "transcribe" };
+
+/** Fills up a token's row of bytes. No UTF-8 text holds it. */
+export const SPELLING_FILLER = 0xff;
 
 /** The default of 128 new tokens cuts off 20 s of quick speech. */
 export const QWEN_LIMITS = { maxNewTokens: 256, maxTotalLen: 768 };

@@ -64,6 +64,21 @@ it("shows lines while the recording goes on, and hears each sentence once", asyn
   expect([done.lines.length, recognizer.calls]).toEqual([3, 3]);
 });
 
+it("ends a line where the recording was paused", async () => {
+  const { diary, speak } = await open({ say: () => "and then," });
+  const { samples } = synthesizedClip("low-3");
+  const id = await diary.recorder.start();
+  await speak(samples.subarray(0, 32_000));
+  await diary.recorder.pause();
+  await diary.recorder.resume();
+  await speak(samples.subarray(32_000));
+  await diary.recorder.stop();
+  const { lines } = await transcriptOf(diary, id);
+  expect(lines).toHaveLength(2);
+  expect(lines[0].endMs).toBeLessThanOrEqual(2000);
+  expect(lines[1].startMs).toBeGreaterThanOrEqual(2000);
+});
+
 it("waits for the model, then transcribes", async () => {
   const waiting = await openTestDiary();
   await waiting.queue.run(["transcribe"]);

@@ -39,7 +39,7 @@ export type Shelf = ReturnType<typeof createShelf>;
 export function createShelf(
   files: Files,
   newId: () => string,
-  pinsOf: (id: string) => Pin[] | undefined,
+  pinsOf: (id: string, checked: Pin[]) => Pin[] | undefined,
 ) {
   const turn = new Mutex();
   let receipts: Map<string, Receipt> | null = null;
@@ -64,7 +64,7 @@ export function createShelf(
     const folder = modelFolder(id);
     const receipt = await readJson<Receipt>(files, `${folder}/${RECEIPT_FILE}`);
     let hashedAgain = false;
-    const pins = pinsOf(id) ?? receipt.checked;
+    const pins = pinsOf(id, receipt.checked) ?? receipt.checked;
     for (const pin of pins) {
       const path = `${folder}/${pin.name}`;
       const last = receipt.checked.find(

@@ -35,6 +35,26 @@ function offer(contents) {
   return createNodeFiles({ home, models: temporaryFolder() });
 }
 
+test("a model that an earlier release prepared otherwise stays in use, with no download", async () => {
+  const { diary, models } = await openLibrary();
+  await models.download(["prepared"]);
+  const old = MADE_UP_CATALOGUE.find(({ id }) => id === "prepared");
+  const outputs = [{ name: "newer.bin", bytes: 1, sha256: "0" }];
+  async function installedWith(formerOutputs) {
+    const prepared = { ...old.prepared, outputs, formerOutputs };
+    const catalogue = [{ ...old, roles: { model: "newer.bin" }, prepared }];
+    const later = await openTestDiary({
+      models: diary.folders.models,
+      options: { catalogue },
+    });
+    return later.models.installed("meaning");
+  }
+  expect((await installedWith(old.prepared.outputs)).files.model).toMatch(
+    "made.bin",
+  );
+  expect(await installedWith(undefined)).toBeNull();
+});
+
 test("acceptance check 12: a record waits for the model, and is transcribed after its download", async () => {
   const { model, reply } = await hostedTestModel("whisper-base");
   const host = await startLocalServer(reply);

@@ -11,7 +11,7 @@ import type { ModelDeps } from "../memory/model-memory";
 import { CATALOGUE, SPEECH_DETECTOR } from "./catalogue/catalogue";
 import {
   forPhones,
-  loadedFiles,
+  expectedFiles,
   totalBytes,
   type CatalogueModel,
   type ModelDescription,
@@ -46,11 +46,11 @@ export function createModelLibrary(
   const modelOf = (id?: string) => catalogue.find((model) => model.id === id);
   const fits = (id: string) =>
     !modelOf(id)?.needsLargePhone || isLargePhone(system);
-  const shelf = createShelf(files, system.newId, (id) => {
+  const shelf = createShelf(files, system.newId, (id, checked) => {
     const model = modelOf(id);
     return id === SPEECH_DETECTOR.id
       ? [SPEECH_DETECTOR.file]
-      : model && loadedFiles(model);
+      : model && expectedFiles(model, checked);
   });
   const downloads = createDownloads({
     ...deps,

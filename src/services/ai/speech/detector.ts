@@ -1,8 +1,10 @@
 import { FRAME_LEAD, FRAME_SAMPLES } from "@/native/voice-engine/types";
+import { msToSamples } from "@/utils";
 
 import type { ModelLibrary } from "../models";
 import type { ModelDeps } from "../memory/model-memory";
 
+import { findRuns, isDoubtful, pausesBetween } from "./runs";
 import { gainFor, toFloats } from "./signal";
 
 export type SpeechDeps = ModelDeps & { models: ModelLibrary };
@@ -12,6 +14,9 @@ const LANE_FRAMES = 96;
 const WARM_UP_FRAMES = 32;
 export const WARM_UP_SAMPLES = FRAME_LEAD + WARM_UP_FRAMES * FRAME_SAMPLES;
 export const MOST_DETECTOR_GAIN = 60;
+/** Pauses of these lengths can hide a sentence. */
+const HIDING = { least: msToSamples(2000), most: msToSamples(8000) };
+const ECHO_SAMPLES = 6 * FRAME_SAMPLES;
 
 export function createDetector({
   device: { voiceEngine },
@@ -32,8 +37,7 @@ export function createDetector({
     );
   }
 
-  /** The chance of speech in each frame from `from` on. What lies before it only warms the detector up. */
-  async function chancesOf(
+  async function chancesInLanes(
     samples: Int16Array,
     from = 0,
   ): Promise<Float32Array> {
@@ -62,6 +66,25 @@ export function createDetector({
       all.set(lane.subarray(WARM_UP_FRAMES), index * laneFrames),
     );
     return all.subarray(0, frames);
+  }
+
+  /** The chance of speech in each frame from `from` on. What lies before it only warms the detector up. */
+  async function chancesOf(samples: Int16Array, from = 0) {
+    const chances = await chancesInLanes(samples, from);
+    // A quiet sentence between two loud ones shares every lane with one of them, so their pause is heard alone.
+    for (const { start, end } of pausesBetween(findRuns(chances))) {
+      if (end - start < HIDING.least || end - start > HIDING.most) continue;
+      const first = start + ECHO_SAMPLES;
+      const alone = samples.subarray(from + first, from + end - ECHO_SAMPLES);
+      const again = await chancesInLanes(alone);
+      for (const run of findRuns(again))
+        if (!isDoubtful(again, [run]))
+          chances.set(
+            again.subarray(run.start / FRAME_SAMPLES, run.end / FRAME_SAMPLES),
+            (first + run.start) / FRAME_SAMPLES,
+          );
+    }
+    return chances;
   }
 
   return { detect, chancesOf };

@@ -1,10 +1,7 @@
 export type { SpeechDeps } from "./detector";
-export * from "./lines/lines";
-export * from "./listener";
-export { isStockPhrase } from "./recognizer/guards";
-export { joinTexts } from "./recognizer/recognizer";
+export { BLOCK_SAMPLES, LEAD_IN_SAMPLES, type Heard } from "./listener";
 export * from "./recognizer/spoken-language";
+export type { Sentence } from "./sentences/sentences";
 export * from "./speech-ai";
-export * from "./turns/voice";
 export * from "./utterances/utterances";
 export { joinSamples } from "./signal";

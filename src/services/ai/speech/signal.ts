@@ -15,6 +15,17 @@ export const extentOf = (spans: Span[]): Span => ({
   end: spans.at(-1)!.end,
 });
 
+export const shifted = <Timed extends Span>(
+  span: Timed,
+  by: number,
+): Timed => ({
+  ...span,
+  start: span.start + by,
+  end: span.end + by,
+});
+export const overlapOf = (a: Span, b: Span) =>
+  Math.max(0, Math.min(a.end, b.end) - Math.max(a.start, b.start));
+
 const FULL_SCALE = 32_768;
 const WANTED_PEAK = 0.5;
 const PEAK_STRIDE = 5;

@@ -2,7 +2,12 @@ import { msToSamples, poolVectors } from "@/utils";
 
 import { createDetector, type SpeechDeps } from "./detector";
 import { embedVoice, VOICE_SAMPLES } from "./embedder";
-import { recognize, type RecognizerOptions } from "./recognizer/recognizer";
+import { createListener, type Heard } from "./listener";
+import {
+  recognize,
+  type RecognizerOptions,
+  type Transcription,
+} from "./recognizer/recognizer";
 import { findRuns } from "./runs";
 import { joinSamples } from "./signal";
 
@@ -11,7 +16,12 @@ export interface SpeechAI {
   transcribe(
     samples: Int16Array,
     options?: RecognizerOptions,
-  ): Promise<{ text: string; lang: string }>;
+  ): Promise<Transcription>;
+  /**
+   * Finds the speech and the voices in a block of audio, which follows `leadIn` samples that were heard before.
+   * Unless `isLast`, speech that may go on is left for the next block.
+   */
+  listen(samples: Int16Array, leadIn: number, isLast: boolean): Promise<Heard>;
   /** One unit vector for the voice in `samples`, pooled over 2 s windows of its speech. Null without the model, or without speech. */
   embed(
     samples: Int16Array,
@@ -24,6 +34,7 @@ export function createSpeechAI(deps: SpeechDeps): SpeechAI {
   const detector = createDetector(deps);
   return {
     transcribe: (samples, options) => recognize(deps, samples, options),
+    listen: createListener(deps),
     async embed(samples) {
       const model = await deps.models.installed("voices");
       if (!model) return null;

@@ -1,7 +1,7 @@
 import { openTestDiary, storeRecord } from "@/test-utils/test-diary";
-import { voiceFrom } from "@/services/ai/speech";
+import { voiceFrom } from "@/utils/voice";
 
-import { openCast } from "./diarization";
+import { openDiarization } from "./diarization";
 import { voicesOf } from "./heard-voices";
 
 /** One person's turns are alike enough to be one speaker, and each unlike enough to be a voice of its own. */
@@ -15,10 +15,10 @@ it("holds a bounded number of voices, and still finds someone who comes late", a
   const diary = await openTestDiary();
   const { record } = await storeRecord(diary, []);
   for (let step = 0; step < 15; step++) {
-    const cast = await openCast(diary, record.id);
+    const diarization = await openDiarization(diary, record.id);
     for (let turn = step * 10; turn < step * 10 + 10; turn++)
-      cast.add(turnOf(step < 14 ? 0 : 1, turn), "en", null);
-    await diary.commit(cast.assign("test"));
+      diarization.add(turnOf(step < 14 ? 0 : 1, turn), "en", null);
+    await diary.commit(diarization.assign("test"));
   }
   const voices = await voicesOf(diary, record.id);
   expect(voices.length).toBeLessThan(60);

@@ -1,7 +1,7 @@
 import type { Statement } from "@/native";
 import { toUnitLength } from "@/utils";
 import type { Core } from "@/services/pipeline";
-import { joinVoices, type Voice } from "@/services/ai/speech";
+import { joinVoices, type Voice } from "@/utils/voice";
 import {
   draftSpeaker,
   segmentWrites,
@@ -17,7 +17,7 @@ import { makeRoom, nearestVoice, saveVoice, voicesOf } from "./heard-voices";
 const SURELY_SAME = 0.58;
 
 /** A record's voices and speakers, for one step: `add` its turns, then `assign`. */
-export async function openCast(core: Core, recordId: string) {
+export async function openDiarization(core: Core, recordId: string) {
   const { database, system } = core;
   const voices = await voicesOf(core, recordId);
   const speakers = await speakersOf(database, recordId);

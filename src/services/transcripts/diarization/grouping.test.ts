@@ -1,5 +1,5 @@
 import { toUnitLength } from "@/utils";
-import { voiceFrom } from "@/services/ai/speech";
+import { voiceFrom } from "@/utils/voice";
 
 import { groupVoices } from "./grouping";
 

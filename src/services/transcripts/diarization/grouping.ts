@@ -1,5 +1,5 @@
 import { dot } from "@/utils";
-import type { Voice } from "@/services/ai/speech";
+import type { Voice } from "@/utils/voice";
 
 /** Two groups are one person when their moments are this alike on average… */
 const SAME_LIKENESS = 0.47;

@@ -1,6 +1,6 @@
 import type { Statement } from "@/native";
 import type { Core } from "@/services/pipeline";
-import { joinVoices, likeness, type Voice } from "@/services/ai/speech";
+import { joinVoices, likeness, type Voice } from "@/utils/voice";
 import { heardVoicesTable, type HeardVoice } from "@/services/database";
 
 /** This bound keeps each step's work the same, however long the record. */
@@ -29,11 +29,11 @@ export const saveVoice = (voice: HeardVoice) =>
   );
 
 /** The one of `voices` that is most like `voice`, if it is at least `needed` alike. */
-export function nearestVoice(
-  voices: HeardVoice[],
+export function nearestVoice<Known extends Voice>(
+  voices: Known[],
   voice: Voice,
   needed = -Infinity,
-): HeardVoice | undefined {
+): Known | undefined {
   const scores = voices.map((known) => likeness(known, voice));
   const best = Math.max(...scores);
   return best >= needed ? voices[scores.indexOf(best)] : undefined;

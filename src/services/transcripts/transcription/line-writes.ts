@@ -8,12 +8,12 @@ import {
   type Segment,
 } from "@/services/database";
 
-import { openCast } from "../diarization/diarization";
+import { openDiarization } from "../diarization/diarization";
 import { linkLine } from "../diarization/heard-voices";
 
-import type { Line, SpokenTurn } from "./spoken-turns";
+import type { HeardLine, HeardTurn } from "./heard-turns";
 
-type Times = Pick<Line, "startMs" | "endMs">;
+type Times = Pick<HeardLine, "startMs" | "endMs">;
 
 const LONGEST_LINE_MS = 60_000;
 
@@ -33,7 +33,7 @@ const mostOverlapping = (lines: Segment[], times: Times) =>
 export async function lineWrites(
   core: Core,
   recordId: string,
-  block: Times & { turns: SpokenTurn[]; voiceModel: string | null },
+  block: Times & { turns: HeardTurn[]; voiceModel: string | null },
 ): Promise<Statement[]> {
   const { database, segments, system } = core;
   const nearby = await segmentsTable.select(
@@ -47,30 +47,39 @@ export async function lineWrites(
   );
   if (!block.turns.length && !unclaimed.size) return [];
 
-  const cast = await openCast(core, recordId);
-  const voices = block.turns.map(({ voice, lang, lines }) => {
-    const former = mostOverlapping(nearby, {
-      startMs: lines[0].startMs,
-      endMs: lines.at(-1)!.endMs,
-    });
-    return voice && cast.add(voice, lang, former?.speakerId ?? null);
-  });
+  const diarization = await openDiarization(core, recordId);
+  // The longest turns come first, so that each brief one has sure voices to choose between.
+  const longestFirst = [...block.turns].sort(
+    (a, b) => (b.voice?.seconds ?? 0) - (a.voice?.seconds ?? 0),
+  );
+  const voices = new Map(
+    longestFirst.map((turn) => {
+      const { voice, lang, lines } = turn;
+      const former = mostOverlapping(nearby, {
+        startMs: lines[0].startMs,
+        endMs: lines.at(-1)!.endMs,
+      });
+      const formerly = former?.speakerId ?? null;
+      return [turn, voice && diarization.add(voice, lang, formerly)];
+    }),
+  );
   // Without a voices model, everything is one speaker's.
-  const only = cast.speakers[0] ?? draftSpeaker(system, { recordId });
+  const only = diarization.speakers[0] ?? draftSpeaker(system, { recordId });
   const writes = block.voiceModel
-    ? cast.assign(block.voiceModel)
+    ? diarization.assign(block.voiceModel)
     : [speakerWrites.add(only)];
 
-  block.turns.forEach(({ lines }, index) => {
-    const voice = voices[index];
-    for (const line of lines) {
+  block.turns.forEach((turn) => {
+    const voice = voices.get(turn);
+    for (const line of turn.lines) {
       const kept = edited.reduce(
         (sum, other) => sum + Math.max(0, overlap(other, line)),
         0,
       );
       if (kept > (line.endMs - line.startMs) / 2) continue;
       const former = mostOverlapping(nearby, line)?.speakerId;
-      const keepsSpeaker = former && (!voice || cast.confirmed.has(former));
+      const keepsSpeaker =
+        former && (!voice || diarization.confirmed.has(former));
       const speakerId = keepsSpeaker ? former : (voice?.speakerId ?? only.id);
       const old = mostOverlapping([...unclaimed], line);
       const segment = old ?? segments.draft({ recordId, ...line, speakerId });

@@ -7,26 +7,20 @@ import {
   type StepOutcome,
 } from "@/services/pipeline";
 import type { LocalAI } from "@/services/ai/local-ai";
-import {
-  BLOCK_SAMPLES,
-  createListener,
-  LEAD_IN_SAMPLES,
-  type SpeechDeps,
-} from "@/services/ai/speech";
-import { recordWrites, type DiaryRecord } from "@/services/database";
+import { BLOCK_SAMPLES, LEAD_IN_SAMPLES } from "@/services/ai/speech";
+import { gapsTable, recordWrites, type DiaryRecord } from "@/services/database";
 
 import type { Speakers } from "../speakers";
 import { forgetVoices } from "../diarization/heard-voices";
 
 import { lineWrites } from "./line-writes";
-import { recognizeTurns } from "./spoken-turns";
+import { recognizeTurns } from "./heard-turns";
 
-export type TranscriptionDeps = Core &
-  SpeechDeps & {
-    audio: RecordAudio;
-    ai: LocalAI;
-    speakers: Speakers;
-  };
+export type TranscriptionDeps = Core & {
+  audio: RecordAudio;
+  ai: LocalAI;
+  speakers: Speakers;
+};
 
 interface Cursor {
   /** Where the job began, if the lines before it came from elsewhere. */
@@ -38,7 +32,8 @@ interface Cursor {
   /** Lines or voices changed since the speakers were last identified. */
   unidentified: boolean;
   ended: boolean;
-  lastLang: string | null;
+  /** The languages spoken so far, the latest first. */
+  usualLangs: string[];
   voiceModel: string | null;
 }
 
@@ -47,7 +42,7 @@ const START: Cursor = {
   heardTo: 0,
   unidentified: false,
   ended: false,
-  lastLang: null,
+  usualLangs: [],
   voiceModel: null,
 };
 
@@ -65,10 +60,23 @@ export const transcribeFrom = (recordId: string, sample: number) =>
 /** While recording, less new audio than this is not worth another listen. */
 const LEAST_NEW_SAMPLES = msToSamples(2000);
 
+/** What was said on the two sides of a pause or a call is never one sentence. */
+async function samplesToNextGap(
+  { database }: Core,
+  recordId: string,
+  at: number,
+) {
+  const gaps = await gapsTable.select(database, "WHERE recordId = ?", [
+    recordId,
+  ]);
+  return Math.min(
+    ...gaps.map(({ atMs }) => msToSamples(atMs) - at).filter((to) => to > 0),
+  );
+}
+
 /** The `transcribe` job. Each step takes up to 30 s of audio, as far as its last pause. */
 export function transcriptionStep(deps: TranscriptionDeps): JobStep<Cursor> {
   const { audio, speakers } = deps;
-  const listen = createListener(deps);
 
   async function transcribeBlock(
     record: DiaryRecord,
@@ -77,16 +85,18 @@ export function transcriptionStep(deps: TranscriptionDeps): JobStep<Cursor> {
   ): Promise<StepOutcome<Cursor>> {
     const { at } = cursor;
     const leadIn = Math.min(at, LEAD_IN_SAMPLES);
-    const read = await audio.read(
-      record.id,
-      at - leadIn,
-      leadIn + BLOCK_SAMPLES,
-    );
+    const toGap = await samplesToNextGap(deps, record.id, at);
+    const wanted = Math.min(BLOCK_SAMPLES, toGap);
+    const read = await audio.read(record.id, at - leadIn, leadIn + wanted);
     const samples = read.subarray(leadIn);
     const ended =
       record.status !== "recording" &&
-      (samples.length < BLOCK_SAMPLES || at + samples.length >= length);
-    const heard = await listen(read, leadIn, ended);
+      (samples.length < wanted || at + samples.length >= length);
+    const heard = await deps.ai.listen(
+      read,
+      leadIn,
+      ended || samples.length === toGap,
+    );
     const { voiceModel } = heard;
     // A voices model came or changed meanwhile. Voices from two models cannot be compared, so start again.
     if (
@@ -101,10 +111,9 @@ export function transcriptionStep(deps: TranscriptionDeps): JobStep<Cursor> {
         writes: [forgetVoices(record.id)],
       };
 
-    const turns = await recognizeTurns(deps, record, heard, {
-      samples,
+    const { turns, usualLangs } = await recognizeTurns(deps, record, heard, {
       offset: at,
-      lastLang: cursor.lastLang,
+      usualLangs: cursor.usualLangs,
     });
     const writes = await lineWrites(deps, record.id, {
       turns,
@@ -121,7 +130,7 @@ export function transcriptionStep(deps: TranscriptionDeps): JobStep<Cursor> {
         heardTo: at + samples.length,
         unidentified: writes.length > 0,
         ended,
-        lastLang: turns.findLast(({ lang }) => lang)?.lang ?? cursor.lastLang,
+        usualLangs,
         voiceModel: voiceModel ?? cursor.voiceModel,
       },
     };
@@ -130,7 +139,7 @@ export function transcriptionStep(deps: TranscriptionDeps): JobStep<Cursor> {
   return async ({ record, cursor: saved }) => {
     if (!saved) await deps.commit([forgetVoices(record.id)]);
     if (saved?.unidentified) await speakers.identify(record.id);
-    const cursor = { ...(saved ?? START), unidentified: false };
+    const cursor = { ...START, ...saved, unidentified: false };
     if (cursor.ended)
       return {
         state: "done",

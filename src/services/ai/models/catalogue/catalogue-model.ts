@@ -32,7 +32,12 @@ export interface CatalogueModel extends ModelDescription {
   nextInLine?: string;
   downloads: HostedFile[];
   /** Where the downloads are only raw material. What is made from them is pinned too. */
-  prepared?: { outputs: Pin[]; load(): Preparation };
+  prepared?: {
+    outputs: Pin[];
+    /** What an earlier release made. It stays in use, since making the new files takes the download again. */
+    formerOutputs?: Pin[];
+    load(): Preparation;
+  };
 }
 
 type PinRow = [name: string, bytes: number, sha256: string];
@@ -56,6 +61,14 @@ export const hosted = (
 /** The files that the engine loads. */
 export const loadedFiles = (model: CatalogueModel): Pin[] =>
   model.prepared?.outputs ?? model.downloads;
+
+/** The files to expect of an installed model, whose receipt lists those that were `checked`. */
+export function expectedFiles(model: CatalogueModel, checked: Pin[]): Pin[] {
+  const former = model.prepared?.formerOutputs;
+  return former?.some(({ sha256 }) => sha256 === checked[0]?.sha256)
+    ? former
+    : loadedFiles(model);
+}
 
 export const totalBytes = (files: { bytes: number }[]) =>
   files.reduce((sum, { bytes }) => sum + bytes, 0);

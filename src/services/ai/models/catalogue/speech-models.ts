@@ -6,11 +6,7 @@ export const WHISPER_SMALL_MODEL: CatalogueModel = {
   family: "whisper",
   title: "Whisper small",
   licence: "Apache-2.0",
-  roles: {
-    encoder: "encoder.onnx",
-    decoder: "decoder.onnx",
-    tokens: "tokens.txt",
-  },
+  roles: { graph: "whisper.onnx" },
   downloads: hosted(
     "openai/whisper-small",
     "973afd24965f72e36ca33b3055d56a652f456b4d",
@@ -38,8 +34,16 @@ export const WHISPER_SMALL_MODEL: CatalogueModel = {
     ],
   ),
   prepared: {
-    load: () => require("../whisper/whisper").prepareWhisper,
-    outputs: pins(
+    load: () =>
+      require("../whisper/whisper").whisperPreparation([
+        1077, 1235, 1386, 1473,
+      ]),
+    outputs: pins([
+      "whisper.onnx",
+      336_052_116,
+      "dbf4f4c1e396548225688ae25413358aee4457245798c04e264caec80d3ee7fe",
+    ]),
+    formerOutputs: pins(
       [
         "encoder.onnx",
         112_433_729,

@@ -185,6 +185,16 @@ describe("with Qwen3-ASR", () => {
     expect(asked[0]).toMatchObject({ language: "", seconds: 2 });
   });
 
+  it("keeps only what lies between its prompt and its end", async () => {
+    const { hear } = await withEngine(
+      [
+        "language English<asr_text>Call me at six.<|endoftext|>The sea is wide.",
+      ],
+      { families: ["qwen3-asr"] },
+    );
+    expect((await hear(2)).text).toBe("Call me at six.");
+  });
+
   it("leaves given languages and translation to Whisper", async () => {
     const both = await withEngine(["Hello."], {
       families: ["qwen3-asr", "whisper"],

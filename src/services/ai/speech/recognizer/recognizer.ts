@@ -1,21 +1,16 @@
-import {
-  INTERFACE_LANGUAGE_CODES,
-  SAMPLE_RATE,
-  UNKNOWN_LANGUAGE,
-} from "@/constants";
+import { UNKNOWN_LANGUAGE } from "@/constants";
 import { SPEECH_LANGUAGES } from "@/constants/speech-languages";
 import { DiaryError } from "@/localization";
-import type { SpeechModel } from "@/models";
-import type { Prompting, Recognition } from "@/native";
 import { baseLanguage, msToSamples } from "@/utils";
-import { inReadersScript, languageOfText } from "@/services/text";
+import { inReadersScript } from "@/services/text";
 
 import type { SpeechDeps } from "../detector";
-import { syllablesIn } from "../lines/syllables";
-import { quietestPoint } from "../signal";
+import { sentencesOf, textOf, type Sentence } from "../sentences/sentences";
+import { lengthOf, type Span } from "../signal";
 
-import { recognizeOnce } from "./engine";
-import { seemsCutShort, withoutLoops } from "./guards";
+import { bestOf, readOnce } from "./engine";
+import { hearWords } from "./hearing";
+import { readInBestLanguage } from "./language-choice";
 import { spokenLanguage } from "./spoken-language";
 
 export interface RecognizerOptions {
@@ -23,20 +18,23 @@ export interface RecognizerOptions {
   langs?: string[];
   /** The language to assume where the speech is too short to tell. */
   likelyLang?: string;
+  /** The other languages that have been spoken in the same record. */
+  usualLangs?: string[];
+  /** Where the detector found speech. What cannot be made out of it becomes a sentence with no text. */
+  runs?: Span[];
   /** Asks for Whisper's translation. */
   toEnglish?: boolean;
 }
 
-const SHORTEST = msToSamples(100);
-const LONGEST = msToSamples(24_000);
-const WORTH_HALVING = msToSamples(2500);
-/** On less speech than this, Whisper's guess of a rare language is more often wrong than right. */
-const TOO_SHORT_TO_TELL = msToSamples(2500);
-const COMMON_LANGUAGES = INTERFACE_LANGUAGE_CODES.map(baseLanguage);
-const UNSPACED_END = /[\u3000-\u9fff\uff00-\uffef]$/;
+export interface Transcription {
+  text: string;
+  lang: string;
+  /** The same text with its times, where `runs` were given. */
+  sentences?: Sentence[];
+}
 
-export const joinTexts = (a: string, b: string) =>
-  UNSPACED_END.test(a) ? a + b : `${a} ${b}`.trim();
+const SHORTEST = msToSamples(100);
+const NOTHING = { text: "", lang: UNKNOWN_LANGUAGE };
 
 /** The speech model for the job, or null while there is none. */
 async function speechModelFor(
@@ -50,84 +48,7 @@ async function speechModelFor(
   return whisper ?? (toEnglish ? null : models.installed("speech"));
 }
 
-/** Recognizes a window. One that loops or stops early is heard again in halves. */
-async function recognizeWhole(
-  deps: SpeechDeps,
-  model: SpeechModel,
-  samples: Int16Array,
-  prompting: Prompting,
-  mayRetry = true,
-): Promise<Recognition> {
-  async function inHalves(retry: boolean) {
-    const quarter = samples.length >> 2;
-    const cut = quietestPoint(samples, { start: quarter, end: 3 * quarter });
-    const a = await recognizeWhole(
-      deps,
-      model,
-      samples.subarray(0, cut),
-      prompting,
-      retry,
-    );
-    const b = await recognizeWhole(
-      deps,
-      model,
-      samples.subarray(cut),
-      prompting,
-      retry,
-    );
-    return {
-      text: joinTexts(a.text, b.text),
-      lang: (a.text.length >= b.text.length ? a : b).lang,
-    };
-  }
-  if (samples.length > LONGEST) return inHalves(mayRetry);
-
-  const seconds = samples.length / SAMPLE_RATE;
-  const { text: raw, lang } = await recognizeOnce(
-    deps,
-    model,
-    samples,
-    prompting,
-  );
-  const text = withoutLoops(raw, seconds);
-  const looped = text !== raw;
-  if (
-    !mayRetry ||
-    samples.length < WORTH_HALVING ||
-    !(looped || seemsCutShort(text, seconds))
-  )
-    return { text, lang };
-  const again = await inHalves(false);
-  return (looped && again.text) ||
-    syllablesIn(again.text) > 1.5 * syllablesIn(text)
-    ? again
-    : { text, lang };
-}
-
-/** The language to tell Whisper after it chose one that cannot be right, or null if its choice stands. */
-function correctedLanguage(
-  { text, lang }: Recognition,
-  length: number,
-  langs: string[],
-  likely?: string,
-) {
-  if (!lang || !text) return null;
-  if (!langs.length)
-    return likely &&
-      likely !== lang &&
-      length < TOO_SHORT_TO_TELL &&
-      !COMMON_LANGUAGES.includes(lang)
-      ? likely
-      : null;
-  if (langs.includes(lang)) return null;
-  return (
-    [languageOfText(text, langs), likely].find(
-      (choice) => choice && langs.includes(choice),
-    ) ?? langs[0]
-  );
-}
-
-const toldLanguages = (tags: string[]) =>
+const knownLanguages = (tags: string[]) =>
   [...new Set(tags.map(baseLanguage))].filter((lang) =>
     SPEECH_LANGUAGES.includes(lang),
   );
@@ -136,28 +57,57 @@ export async function recognize(
   deps: SpeechDeps,
   samples: Int16Array,
   options: RecognizerOptions = {},
-): Promise<{ text: string; lang: string }> {
+): Promise<Transcription> {
+  const { likelyLang = "", usualLangs = [], toEnglish = false } = options;
   const model = await speechModelFor(deps, options);
   if (!model)
     throw new DiaryError(
-      options.toEnglish ? "speech.needsWhisper" : "speech.needsModel",
+      toEnglish ? "speech.needsWhisper" : "speech.needsModel",
     );
-  if (samples.length < SHORTEST) return { text: "", lang: UNKNOWN_LANGUAGE };
+  if (samples.length < SHORTEST) return NOTHING;
 
-  const langs = toldLanguages(options.langs ?? []);
-  const [likely] = toldLanguages([options.likelyLang ?? ""]);
-  const task = options.toEnglish ? "translate" : "transcribe";
-  const hear = (language: string) =>
-    recognizeWhole(deps, model, samples, { language, task });
-  const first = await hear(langs.length === 1 ? langs[0] : "");
-  const corrected = correctedLanguage(first, samples.length, langs, likely);
-  const heard = corrected ? await hear(corrected) : first;
+  const allowed = knownLanguages(options.langs ?? []);
+  const usual = knownLanguages([likelyLang, ...usualLangs]);
+  const speech = {
+    samples,
+    runs: options.runs ?? [{ start: 0, end: samples.length }],
+  };
+  const read = (part: Int16Array) =>
+    readInBestLanguage(
+      (odds) => readOnce(deps, model, part, { odds, translates: toEnglish }),
+      { allowed, usual },
+      part.length,
+    );
+  const words = await hearWords(
+    { read, isAccountable: Boolean(options.runs) },
+    speech,
+  );
+  if (!words.length) return NOTHING;
+  if (toEnglish) return { text: textOf(words), lang: "en" };
 
-  if (!heard.text) return { text: "", lang: UNKNOWN_LANGUAGE };
-  if (options.toEnglish) return { text: heard.text, lang: "en" };
-  const lang = spokenLanguage(heard.text, heard.lang || likely, langs);
+  function inItsLanguage(text: string, heardAs: string) {
+    if (!text) return NOTHING;
+    const lang = spokenLanguage(text, heardAs || usual[0], allowed);
+    const { nativeLang } = deps.settings.get();
+    return { text: inReadersScript(text, lang, nativeLang), lang };
+  }
+  const mostSpoken = bestOf([...new Set(words.map((w) => w.lang))], (lang) =>
+    words.reduce(
+      (sum, word) =>
+        sum + (word.text && word.lang === lang ? lengthOf(word) : 0),
+      0,
+    ),
+  )!;
+  const whole = inItsLanguage(textOf(words), mostSpoken);
+  if (!options.runs) return whole;
   return {
-    text: inReadersScript(heard.text, lang, deps.settings.get().nativeLang),
-    lang,
+    ...whole,
+    sentences: sentencesOf(speech, words).map((sentence) => ({
+      ...sentence,
+      ...inItsLanguage(
+        sentence.text,
+        sentence.lang === mostSpoken ? whole.lang : sentence.lang,
+      ),
+    })),
   };
 }

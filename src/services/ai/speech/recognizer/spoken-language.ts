@@ -1,7 +1,7 @@
 import { UNKNOWN_LANGUAGE } from "@/constants";
 import { languageOfText, languageScores } from "@/services/text";
 
-import { syllablesIn } from "../lines/syllables";
+import { syllablesIn } from "../sentences/syllables";
 
 /** Text overrules a hint when another language fits it better by this much. Long text needs less of a lead. */
 const LEAD = { short: 0.15, long: 0.05 };

@@ -1,4 +1,4 @@
-import { dot } from "@/utils";
+import { dot } from "./vector";
 
 /** What has been heard of one voice. */
 export interface Voice {
@@ -33,6 +33,13 @@ export const joinVoices = (a: Voice, b: Voice): Voice => ({
   sum: a.sum.map((value, index) => value + b.sum[index]),
   weight: a.weight + b.weight,
   seconds: a.seconds + b.seconds,
+});
+
+/** The same voice, as if only a share of it had been heard. */
+export const shareOfVoice = (voice: Voice, share: number): Voice => ({
+  sum: voice.sum.map((value) => value * share),
+  weight: voice.weight * share,
+  seconds: voice.seconds * share,
 });
 
 /** The cosine to expect between 2 s of one voice and 2 s of the other, however long each was heard: about 0.6 for one person. */

@@ -1,13 +1,13 @@
 import fc from "fast-check";
 
-import { timedLines } from "./lines";
+import { estimateSentences } from "./estimate";
 
 const spans = (...seconds) =>
   seconds.map(([start, end]) => ({ start: start * 16_000, end: end * 16_000 }));
 const starts = (lines) => lines.map(({ start }) => start / 16_000);
 
 it("begins a sentence after the pause that fits it, not after a breath", () => {
-  const lines = timedLines(
+  const lines = estimateSentences(
     "Good morning. Today we will talk about the budget, and then about the new office.",
     spans([1, 2], [2.4, 4.5], [4.7, 7]),
   );
@@ -19,7 +19,7 @@ it("begins a sentence after the pause that fits it, not after a breath", () => {
 });
 
 it("keeps sentences in one line where no pause could time them", () => {
-  expect(timedLines("Yes. I know.", spans([0, 1.5]))).toHaveLength(1);
+  expect(estimateSentences("Yes. I know.", spans([0, 1.5]))).toHaveLength(1);
 });
 
 it("loses no text, and keeps lines in order inside the speech", () => {
@@ -43,7 +43,7 @@ it("loses no text, and keeps lines in order inside the speech", () => {
           start: (at += 3000),
           end: (at += size),
         }));
-        const lines = timedLines(sentences.join(""), runs);
+        const lines = estimateSentences(sentences.join(""), runs);
         expect(
           lines
             .map(({ text }) => text)

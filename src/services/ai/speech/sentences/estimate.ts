@@ -7,7 +7,7 @@ import { extentOf, lengthOf, totalLength, type Span } from "../signal";
 
 import { syllablesIn } from "./syllables";
 
-type TimedLine = Span & { text: string };
+type TimedText = Span & { text: string };
 
 /** How far the pace of speech may put a sentence's end from where its syllables predict. */
 const LEAST_DRIFT = msToSamples(500);
@@ -59,7 +59,7 @@ function surestBorder(sentences: string[], runs: Span[]) {
   return best;
 }
 
-function place(sentences: string[], runs: Span[]): TimedLine[] {
+function place(sentences: string[], runs: Span[]): TimedText[] {
   const { start, end } = extentOf(runs);
   const border = surestBorder(sentences, runs);
   if (!border) return [{ start, end, text: sentences.join("").trim() }];
@@ -77,8 +77,8 @@ function place(sentences: string[], runs: Span[]): TimedLine[] {
 }
 
 /**
- * Parts a window's text into sentences, each with its time. The engines give no times, so a sentence
+ * Parts a window's text into sentences, each with its time. Where the engine gives no times, a sentence
  * begins after the pause that its syllables point to. Those with no pause between them share a line.
  */
-export const timedLines = (text: string, runs: Span[]): TimedLine[] =>
+export const estimateSentences = (text: string, runs: Span[]): TimedText[] =>
   text.trim() ? place(splitSentences(text), runs) : [];
