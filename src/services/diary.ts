@@ -5,6 +5,7 @@ import { createArchive } from "./backup";
 import { createAssistant } from "./recall/assistant";
 import { createRecordAudio } from "./recording/audio";
 import { openCore, type Core } from "./pipeline";
+import type { RescueOptions } from "./database";
 import { createDeletion } from "./library/deletion";
 import { createHealthHelper } from "./extras/health";
 import { createImports } from "./imports";
@@ -37,6 +38,7 @@ import { createPhotoAI } from "./ai/photo/photo-ai";
 
 export type DiaryOptions = ModelOptions &
   NetworkOptions &
+  RescueOptions &
   OnlineOptions & { ai?: Partial<LocalAI> };
 
 export type Diary = Awaited<ReturnType<typeof openDiary>>;
@@ -72,7 +74,7 @@ function createLocalAI(
 }
 
 export async function openDiary(device: Device, options: DiaryOptions = {}) {
-  const { parts } = assemble({ ...(await openCore(device)), options })
+  const { parts } = assemble({ ...(await openCore(device, options)), options })
     .with("network", createNetwork)
     .with("models", createModelLibrary)
     .with("audio", createRecordAudio)
@@ -100,6 +102,7 @@ export async function openDiary(device: Device, options: DiaryOptions = {}) {
 
   const { lifecycle, models, queue } = parts;
   lifecycle.onStart(queue.queueMissing);
+  parts.rescue.onRescued(queue.queueMissing);
   models.onChange(() => {
     void queue.wake("model");
     // What fails here is caught up with at the next start.

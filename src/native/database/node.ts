@@ -11,15 +11,24 @@ export function createNodeDatabase(folders: NodeFolders): Database {
   // Jest's resolver does not know node:sqlite.
   const { DatabaseSync, constants } = process.getBuiltinModule("node:sqlite");
   mkdirSync(folders.home, { recursive: true, mode: 0o700 });
-  const connection = new DatabaseSync(nodePath(folders, DATABASE_FILE));
-  // SQL from the browser must not reach files outside the diary. A plain VACUUM attaches "".
-  connection.setAuthorizer((action, name) =>
-    (action === constants.SQLITE_ATTACH && name !== "") ||
-    (action === constants.SQLITE_PRAGMA &&
-      /_store_directory$/i.test(name ?? ""))
-      ? constants.SQLITE_DENY
-      : constants.SQLITE_OK,
-  );
+  let attaching = "";
+
+  function connect() {
+    // A rescue needs `writable_schema`, which the defensive mode ignores.
+    const opened = new DatabaseSync(nodePath(folders, DATABASE_FILE), {
+      defensive: false,
+    });
+    // SQL from the browser must not reach files outside the diary. A plain VACUUM attaches "".
+    opened.setAuthorizer((action, name) =>
+      (action === constants.SQLITE_ATTACH && name !== attaching) ||
+      (action === constants.SQLITE_PRAGMA &&
+        /_store_directory$/i.test(name ?? ""))
+        ? constants.SQLITE_DENY
+        : constants.SQLITE_OK,
+    );
+    return opened;
+  }
+  let connection = connect();
   const prepared = new Map<string, StatementSync>();
 
   function prepare(sql: string) {
@@ -46,6 +55,21 @@ export function createNodeDatabase(folders: NodeFolders): Database {
       }
     },
     script: async (sql) => connection.exec(sql),
-    close: async () => connection.close(),
+    async attach(path, name) {
+      const quoted = (text: string) => `'${text.replaceAll("'", "''")}'`;
+      attaching = nodePath(folders, path);
+      try {
+        connection.exec(`ATTACH ${quoted(attaching)} AS ${quoted(name)}`);
+      } finally {
+        attaching = "";
+      }
+    },
+    async close() {
+      prepared.clear();
+      if (connection.isOpen) connection.close();
+    },
+    async open() {
+      if (!connection.isOpen) connection = connect();
+    },
   };
 }

@@ -1,7 +1,7 @@
 import { Mutex } from "async-mutex";
 import { openDatabaseSync, type SQLiteStatement } from "expo-sqlite";
 
-import { phoneUri } from "../files/phone";
+import { phonePath, phoneUri } from "../files/phone";
 
 import {
   DATABASE_FILE,
@@ -12,11 +12,14 @@ import {
 
 export function createPhoneDatabase(): Database {
   // Closing with the default would finalize FTS5's own statements a second time.
-  const connection = openDatabaseSync(
-    DATABASE_FILE,
-    { finalizeUnusedStatementsBeforeClosing: false },
-    phoneUri(""),
-  );
+  const connect = () =>
+    openDatabaseSync(
+      DATABASE_FILE,
+      { finalizeUnusedStatementsBeforeClosing: false },
+      phoneUri(""),
+    );
+  let connection = connect();
+  let isOpen = true;
   // expo-sqlite would let a query run inside another caller's open transaction.
   const turn = new Mutex();
 
@@ -52,6 +55,19 @@ export function createPhoneDatabase(): Database {
         }
       }),
     script: (sql) => turn.runExclusive(() => connection.execAsync(sql)),
-    close: () => turn.runExclusive(() => connection.closeAsync()),
+    attach: (path, name) =>
+      turn.runExclusive(async () => {
+        await connection.runAsync("ATTACH ? AS ?", [phonePath(path), name]);
+      }),
+    close: () =>
+      turn.runExclusive(async () => {
+        if (isOpen) await connection.closeAsync();
+        isOpen = false;
+      }),
+    open: () =>
+      turn.runExclusive(() => {
+        if (!isOpen) connection = connect();
+        isOpen = true;
+      }),
   };
 }

@@ -86,6 +86,7 @@ export function createNodeFiles(folders: NodeFolders): Files {
       );
       return hash.digest("hex");
     },
+    sha256Of: async (bytes) => createHash("sha256").update(bytes).digest("hex"),
     async freeBytes(folder: string = "") {
       await fs.mkdir(at(folder), { recursive: true, mode: 0o700 });
       const { bavail, bsize } = await fs.statfs(at(folder));

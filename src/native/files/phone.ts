@@ -82,6 +82,17 @@ export function createPhoneFiles(): Files {
         (isDirectory ? new Directory(phoneUri(path)) : fileAt(path)).delete();
     },
     sha256: async (path) => DiaryFiles.sha256(phonePath(path)),
+    async sha256Of(bytes) {
+      const { CryptoDigestAlgorithm, digest } =
+        require("expo-crypto") as typeof import("expo-crypto");
+      const hash = await digest(
+        CryptoDigestAlgorithm.SHA256,
+        bytes as BufferSource,
+      );
+      return Array.from(new Uint8Array(hash), (byte) =>
+        byte.toString(16).padStart(2, "0"),
+      ).join("");
+    },
     freeBytes: () => DiaryFiles.freeBytes(),
   };
 }

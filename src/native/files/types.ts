@@ -21,6 +21,8 @@ export interface Files {
   remove(path: string): Promise<void>;
   /** Lower-case hex, read in parts. */
   sha256(path: string): Promise<string>;
+  /** The same for bytes in memory. */
+  sha256Of(bytes: Uint8Array): Promise<string>;
   /** On a computer, the models may be on another disk than the diary. */
   freeBytes(folder?: "models"): Promise<number>;
 }

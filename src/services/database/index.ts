@@ -1,7 +1,11 @@
 export type { Change } from "./changes";
 export { daysIn } from "./line-days";
 export * from "./markers";
+export { linksOf, removeRowsOf } from "./described";
+export * from "./origin";
 export * from "./paths";
+export type { RescueOptions } from "./rescue/rescue";
+export { sealWrites } from "./seals";
 export { recordWrites } from "./records";
 export type * from "./schema";
 export * from "./search-order";

@@ -11,5 +11,15 @@ export const SCRATCH_FOLDER = "scratch";
 export const recordScratch = (recordId: string) =>
   `${SCRATCH_FOLDER}/${recordId}`;
 
+/** Where a record's copy waits for the share sheet. Any edit removes it. */
+export const sharedCopyFolder = (recordId: string) =>
+  `${recordScratch(recordId)}/shared`;
+
 /** Where an export waits to be saved. It holds every record's words, so any delete removes it. */
 export const EXPORT_FOLDER = `${SCRATCH_FOLDER}/export`;
+
+/** Where a damaged database is kept, as it was found. */
+export const DAMAGED_FOLDER = "damaged";
+
+/** Holds the room that deleting needs on a full disk. */
+export const RESERVE_FILE = "reserve";

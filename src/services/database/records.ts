@@ -2,7 +2,7 @@ import { UNKNOWN_LANGUAGE } from "@/constants";
 import { DiaryError, i18n, type Problem } from "@/localization";
 import { RECORD_TYPES, type RecordStatus, type RecordType } from "@/models";
 import type { Statement, System } from "@/native";
-import { dayKeyOf } from "@/utils";
+import { dayKeyOf, knownTimeZone } from "@/utils";
 
 import type { Commit } from "./commit";
 import type { DiaryRecord } from "./schema";
@@ -60,11 +60,41 @@ export const recordWrites = {
     })),
 };
 
-export function createRecords(
-  database: Reader,
-  commit: Commit,
+/** A record that is not stored yet, filed under its local day. */
+export function draftRecord(
   system: System,
-) {
+  given: Given<DiaryRecord, "type" | "status">,
+): DiaryRecord {
+  const began = given.createdAt ? new Date(given.createdAt) : system.now();
+  const timeZone = knownTimeZone(given.timeZone ?? system.timeZone());
+  return {
+    id: system.newId(),
+    durationMs: null,
+    audioPath: null,
+    headline: null,
+    summaryState: "none",
+    summaryLang: null,
+    sourcePath: null,
+    sourceHash: null,
+    sourceLang: null,
+    forcedLang: null,
+    problem: null,
+    placeLabel: null,
+    lat: null,
+    lon: null,
+    audioRemoved: null,
+    rescued: null,
+    deleted: false,
+    titleIsDefault: !given.title,
+    ...given,
+    title: given.title || defaultTitle(given.type),
+    createdAt: began.toISOString(),
+    dayKey: dayKeyOf(began, timeZone),
+    timeZone,
+  };
+}
+
+export function createRecords(database: Reader, erase: Commit, system: System) {
   const get = (id: string) => recordsTable.get(database, id);
   const inTimeOrder = "WHERE recordId = ? ORDER BY atMs";
 
@@ -91,41 +121,13 @@ export function createRecords(
     async rename(id: string, typed: string) {
       const title = typed.trim();
       if (!title) throw new DiaryError("diary.emptyTitle");
-      await commit(
+      await erase(
         [recordWrites.refile(id, { title, titleIsDefault: false })],
         id,
       );
     },
 
-    /** A record that is not stored yet, filed under its local day. */
-    draft(given: Given<DiaryRecord, "type" | "status">): DiaryRecord {
-      const began = given.createdAt ? new Date(given.createdAt) : system.now();
-      const timeZone = given.timeZone ?? system.timeZone();
-      return {
-        id: system.newId(),
-        durationMs: null,
-        audioPath: null,
-        headline: null,
-        summaryState: "none",
-        summaryLang: null,
-        sourcePath: null,
-        sourceHash: null,
-        sourceLang: null,
-        forcedLang: null,
-        problem: null,
-        placeLabel: null,
-        lat: null,
-        lon: null,
-        audioRemoved: null,
-        rescued: null,
-        deleted: false,
-        titleIsDefault: !given.title,
-        ...given,
-        title: given.title || defaultTitle(given.type),
-        createdAt: began.toISOString(),
-        dayKey: dayKeyOf(began, timeZone),
-        timeZone,
-      };
-    },
+    draft: (given: Given<DiaryRecord, "type" | "status">) =>
+      draftRecord(system, given),
   };
 }

@@ -1,11 +1,20 @@
 import { Mutex } from "async-mutex";
 
 import { DATABASE_FILE, type Device } from "@/native";
-import { logFailure } from "@/utils";
+import { logFailure, logged } from "@/utils";
 
 import type { Commit } from "./commit";
 import type { Lifecycle } from "./lifecycle";
+import { SCRATCH_FOLDER, sharedCopyFolder } from "./paths";
+import type { Reserve } from "./reserve";
 import type { DiarySettings } from "./settings";
+
+interface ScrubberDeps {
+  commit: Commit;
+  settings: DiarySettings;
+  lifecycle: Lifecycle;
+  reserve: Reserve;
+}
 
 /** Up to this size, rewriting the database is over before anyone misses it. */
 const QUICK_BYTES = 20_000_000;
@@ -15,30 +24,48 @@ const MERGE_SEARCH_INDEX =
   "INSERT INTO search_text (search_text) VALUES ('optimize')";
 
 /**
- * Gives a `commit` for writes that remove words, which also takes them out of the files' bytes.
+ * Gives `erase`, a `commit` for writes that remove words, which also takes them out of the files' bytes.
  * `secure_delete` zeroes a deleted row, but not the copies that SQLite left behind when it moved the row
  * between pages. Only rewriting the file removes those.
  */
 export function createScrubber(
   { database, files, system }: Device,
-  commit: Commit,
-  settings: DiarySettings,
-  lifecycle: Lifecycle,
-): Commit {
+  { commit, settings, lifecycle, reserve }: ScrubberDeps,
+) {
   const turn = new Mutex();
-  const emptyLog = () => database.script("PRAGMA wal_checkpoint(TRUNCATE)");
+
+  /** Returns whether it could: another process may be reading the log. */
+  async function emptyLog() {
+    const [{ busy }] = await database.query<{ busy: number }>(
+      "PRAGMA wal_checkpoint(TRUNCATE)",
+    );
+    return !busy;
+  }
 
   async function scrub() {
     if (!settings.get().scrubDue) return;
     try {
-      await database.script(`${MERGE_SEARCH_INDEX}; VACUUM`);
-      await emptyLog();
-      await settings.update({ scrubDue: false });
+      await reserve.spendOn(async () => {
+        // A rewrite that fails must not keep the room that it took.
+        await database
+          .script(`${MERGE_SEARCH_INDEX}; VACUUM`)
+          .finally(emptyLog);
+        if (await emptyLog()) await settings.update({ scrubDue: false });
+      });
     } catch (error) {
       logFailure("scrub", error);
       // No room for the copy. It stays due, and the delete has worked all the same.
     }
   }
+
+  /** A copy made for sharing has the words as they were. */
+  async function removeSharedCopies() {
+    for (const { name, isFolder } of await files.list(SCRATCH_FOLDER))
+      if (isFolder) await files.remove(sharedCopyFolder(name));
+  }
+
+  const isQuick = async () =>
+    ((await files.size(DATABASE_FILE)) ?? 0) < QUICK_BYTES;
 
   lifecycle.onStart(() =>
     lifecycle.onClose(
@@ -47,17 +74,28 @@ export function createScrubber(
       ),
     ),
   );
+  lifecycle.onClose(() => turn.waitForUnlock());
 
-  // A large diary is rewritten when the app is next left.
-  return (writes, recordId) =>
+  const erase: Commit = (writes, recordId) =>
     turn.runExclusive(async () => {
-      await settings.update({ scrubDue: true });
-      await commit(writes, recordId);
-      await emptyLog();
-      if (
-        !lifecycle.hasStarted() ||
-        ((await files.size(DATABASE_FILE)) ?? 0) < QUICK_BYTES
-      )
-        await scrub();
+      await removeSharedCopies();
+      await reserve.spendOn(async () => {
+        await settings.update({ scrubDue: true });
+        await commit(writes, recordId);
+      });
+      await emptyLog().catch(logged("empty log"));
+      // A large diary is rewritten when the app is next left.
+      if (!lifecycle.hasStarted() || (await isQuick())) await scrub();
     });
+
+  return {
+    erase,
+    /** Finishes a rewrite that a kill or a full disk left due. On a phone, a long one would hold up a recording. */
+    finishErasing: () =>
+      turn.runExclusive(async () => {
+        if (!settings.get().scrubDue) return;
+        if (system.isComputer || (await isQuick())) await scrub();
+        else await emptyLog();
+      }),
+  };
 }

@@ -1,6 +1,6 @@
 import { closestLanguage, i18n } from "@/localization";
 import type { Settings } from "@/models";
-import type { Device } from "@/native";
+import type { Device, Statement } from "@/native";
 
 import type { Changes } from "./changes";
 
@@ -37,6 +37,12 @@ function defaultSettings(locales: string[]): Settings {
   };
 }
 
+export const settingWrites = (patch: Partial<Settings>): Statement[] =>
+  Object.entries(patch).map(([name, value]) => ({
+    sql: "INSERT OR REPLACE INTO settings VALUES (?, ?)",
+    params: [name, JSON.stringify(value)],
+  }));
+
 export type DiarySettings = Awaited<ReturnType<typeof openSettings>>;
 
 export async function openSettings(
@@ -56,12 +62,7 @@ export async function openSettings(
   };
 
   const save = (patch: Partial<Settings>) =>
-    database.write(
-      Object.entries(patch).map(([name, value]) => ({
-        sql: "INSERT OR REPLACE INTO settings VALUES (?, ?)",
-        params: [name, JSON.stringify(value)],
-      })),
-    );
+    database.write(settingWrites(patch));
 
   // Stored titles and translations are in these languages, so they must not drift with the device's.
   if (!saved.has("uiLang"))

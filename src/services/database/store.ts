@@ -1,14 +1,15 @@
 import type { Device } from "@/native";
+import { logFailure } from "@/utils";
 
 import { createChanges } from "./changes";
 import { createCommit } from "./commit";
-import { FOLLOW_LINES } from "./derived";
 import { createLifecycle } from "./lifecycle";
 import { fillSentDays } from "./line-days";
 import { keepLog } from "./log-file/log-file";
-import { migrate } from "./migrations/migrations";
 import { SCRATCH_FOLDER } from "./paths";
 import { createRecords, recordWrites } from "./records";
+import { openWithRescue, type RescueOptions } from "./rescue/rescue";
+import { createReserve } from "./reserve";
 import { createScrubber } from "./scrubber";
 import { createSegments } from "./segments";
 import { openSettings } from "./settings";
@@ -18,23 +19,47 @@ import type { Reader } from "./table";
 /** The stored diary: its rows, files and settings. */
 export type Store = Awaited<ReturnType<typeof openStore>>;
 
-export async function openStore(device: Device) {
-  const { database, files, system } = device;
-  await migrate(database);
-  await database.script(FOLLOW_LINES);
+export async function openStore(device: Device, options: RescueOptions = {}) {
+  const { files, system } = device;
+  const reserve = createReserve(files);
+  const logFile = keepLog(files);
+  const { connection: database, rescue } = await openWithRescue(
+    device,
+    reserve,
+    options,
+  ).catch(async (error: unknown) => {
+    logFailure("open diary", error);
+    await logFile.close();
+    throw error;
+  });
   const changes = createChanges();
   const lifecycle = createLifecycle();
+  lifecycle.onClose(logFile.close);
+  lifecycle.onClose(() => database.close());
   const { commit, onCommit } = createCommit(database, changes);
-  const settings = await openSettings(device, changes);
+  const settings = await openSettings({ ...device, database }, changes);
+  const { erase, finishErasing } = createScrubber(
+    { ...device, database },
+    { commit, settings, lifecycle, reserve },
+  );
 
   /** Writes default titles and speaker labels in the interface language. */
   const renameDefaults = () =>
     commit([...recordWrites.defaultTitles(), speakerWrites.defaultLabels()]);
   settings.follow("uiLang", renameDefaults);
 
-  const logFile = keepLog(files);
-  lifecycle.onClose(logFile.close);
-  lifecycle.onClose(() => database.close());
+  rescue.onRescued(async () => {
+    await settings.update({ ...settings.get(), rescuedFrom: "damage" });
+    for (const topic of [
+      "records",
+      "people",
+      "words",
+      "recap",
+      "chat",
+    ] as const)
+      changes.emit(topic);
+  });
+
   lifecycle.onStart(() => files.remove(SCRATCH_FOLDER));
   await fillSentDays(database, commit);
 
@@ -48,8 +73,11 @@ export async function openStore(device: Device) {
     settings,
     commit,
     onCommit,
-    erase: createScrubber(device, commit, settings, lifecycle),
-    records: createRecords(database, commit, system),
+    erase,
+    finishErasing,
+    rescue,
+    reserve,
+    records: createRecords(database, erase, system),
     segments: createSegments(database, system),
     renameDefaults,
     fillSentDays: () => fillSentDays(database, commit),

@@ -4,7 +4,10 @@ import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { Database, SqlValue, Statement } from "@/native";
 
 /** All that a feature may do with the connection. Its writes go through `commit`. */
-export type Reader = Pick<Database, "query">;
+export type Reader = Pick<Database, "query"> & {
+  /** Looks for damage after a row made no sense, and says whether it repaired any. */
+  repair?(): Promise<boolean>;
+};
 
 export interface Table<Row> {
   name: string;
@@ -51,14 +54,23 @@ export function tableOf<
     ) as SqlValue;
   }
 
-  async function select(database: Reader, rest = "", params: SqlValue[] = []) {
+  async function select(
+    database: Reader,
+    rest = "",
+    params: SqlValue[] = [],
+  ): Promise<Row[]> {
     const rows = await database.query<Record<string, unknown>>(
       `${selectAll} ${rest}`,
       params,
     );
-    for (const row of rows)
-      for (const [key, column] of coded)
-        if (row[key] !== null) row[key] = column.mapFromDriverValue(row[key]);
+    try {
+      for (const row of rows)
+        for (const [key, column] of coded)
+          if (row[key] !== null) row[key] = column.mapFromDriverValue(row[key]);
+    } catch (error) {
+      if (await database.repair?.()) return select(database, rest, params);
+      throw error;
+    }
     return rows as Row[];
   }
 

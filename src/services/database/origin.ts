@@ -1,0 +1,41 @@
+import { strFromU8, strToU8 } from "fflate";
+
+import type { Files } from "@/native";
+import { logged } from "@/utils";
+
+import { recordFolder } from "./paths";
+import type { DiaryRecord } from "./schema";
+
+type Origin = Partial<Pick<DiaryRecord, "createdAt" | "timeZone">>;
+
+const ORIGIN_FILE = "origin.json";
+const originFile = (recordId: string) =>
+  `${recordFolder(recordId)}/${ORIGIN_FILE}`;
+
+/** Lets a recording keep its day and time even if the database is lost. */
+export const writeOrigin = (
+  files: Files,
+  { id, createdAt, timeZone }: DiaryRecord,
+) =>
+  files.write(originFile(id), strToU8(JSON.stringify({ createdAt, timeZone })));
+
+async function statedOrigin(files: Files, recordId: string): Promise<Origin> {
+  const text = strFromU8(await files.read(originFile(recordId)));
+  const { createdAt, timeZone } = JSON.parse(text) as Origin;
+  return { createdAt: new Date(createdAt!).toISOString(), timeZone };
+}
+
+/** When a record with no row was made: as its folder says, or else when one of its files was written. */
+export async function readOrigin(
+  files: Files,
+  recordId: string,
+): Promise<Origin> {
+  const folder = recordFolder(recordId);
+  const names = (await files.list(folder)).map(({ name }) => name);
+  const stated =
+    names.includes(ORIGIN_FILE) &&
+    (await statedOrigin(files, recordId).catch(logged("read origin", null)));
+  if (stated) return stated;
+  const written = names[0] && (await files.modifiedAt(`${folder}/${names[0]}`));
+  return written ? { createdAt: new Date(written).toISOString() } : {};
+}

@@ -1,0 +1,42 @@
+import { DiaryError } from "@/localization";
+import type { Files } from "@/native";
+import { isOutOfSpace, logged, messageOf } from "@/utils";
+
+import { RESERVE_FILE } from "./paths";
+
+const RESERVE_BYTES = 4_000_000;
+
+/** SQLite calls some failures to grow a file I/O errors. */
+export const isDiskFull = async (files: Files, error: unknown) =>
+  isOutOfSpace(error) ||
+  (/I\/O error|unable to open/i.test(messageOf(error)) &&
+    (await files.freeBytes()) < RESERVE_BYTES);
+
+export type Reserve = ReturnType<typeof createReserve>;
+
+/** Deleting has to write before it frees anything, so an empty file holds room for that. */
+export function createReserve(files: Files) {
+  async function fill() {
+    if ((await files.size(RESERVE_FILE)) === RESERVE_BYTES) return;
+    if ((await files.freeBytes()) > 2 * RESERVE_BYTES)
+      await files.write(RESERVE_FILE, new Uint8Array(RESERVE_BYTES));
+  }
+
+  return {
+    /** Takes the room, if the disk can spare it. */
+    keep: () => fill().catch(logged("reserve")),
+    /** Runs `work`, and once more with the reserve's room if the disk was full. */
+    async spendOn<Result>(work: () => Promise<Result>): Promise<Result> {
+      try {
+        return await work();
+      } catch (error) {
+        if (!(await isDiskFull(files, error))) throw error;
+      }
+      await files.remove(RESERVE_FILE);
+      return work().catch(async (cause: unknown) => {
+        if (!(await isDiskFull(files, cause))) throw cause;
+        throw new DiaryError("archive.diskFull", {}, { cause });
+      });
+    },
+  };
+}
