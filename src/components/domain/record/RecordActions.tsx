@@ -8,6 +8,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Share from "lucide-react-native/icons/share";
 import Trash from "lucide-react-native/icons/trash";
+import VolumeX from "lucide-react-native/icons/volume-x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -18,7 +19,7 @@ import { useDeleteRecords } from "@/hooks/useDeleteRecords";
 import { useSpeechLanguages } from "@/hooks/useSpeechLanguages";
 import { shareRecord, type ShareFormat } from "@/services/library/sharing";
 import { plainTranscript, type RecordView } from "@/services/library/timeline";
-import { copyText } from "@/stores";
+import { askToConfirm, copyText, showMessage } from "@/stores";
 import type { DiaryRecord } from "@/services/database";
 
 import { RenameSheet } from "./RecordHeading";
@@ -49,6 +50,18 @@ export function RecordActions({
   const remove = useDeleteRecords(async () => {
     await beforeDelete();
     goBack();
+  });
+  const [removeAudio] = useAction(async () => {
+    const agreed = await askToConfirm({
+      title: t("record.deleteAudio.title"),
+      message: t("record.deleteAudio.message"),
+      action: t("common.delete"),
+      destroys: true,
+    });
+    if (!agreed) return;
+    await beforeDelete();
+    await diary.deletion.deleteAudio(record.id);
+    showMessage(t("record.deleteAudio.done"));
   });
   const [transcribeAgain] = useAction((lang: string) =>
     diary.transcripts.again(record.id, lang === DETECT ? null : lang),
@@ -95,6 +108,13 @@ export function RecordActions({
             icon: RefreshCw,
             onPress: () => setSheet("again"),
           },
+          hasAudio &&
+            hasText &&
+            record.status === "ready" && {
+              label: t("record.deleteAudio.action"),
+              icon: VolumeX,
+              onPress: removeAudio,
+            },
           {
             label: t("common.delete"),
             icon: Trash,

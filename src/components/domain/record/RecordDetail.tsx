@@ -66,17 +66,15 @@ export function RecordDetail({ view, opening, loadAll }: Props) {
 
   useFocusEffect(useCallback(() => () => void playback.release(), [playback]));
 
-  function chooseLine({ id }: Segment, play: boolean) {
+  function choose(id: string, playFromMs: number | null) {
     cursor.choose(id);
-    if (play) cursor.goTo(id);
-  }
-
-  function chooseMarker({ id, atMs }: Marker) {
-    cursor.choose(id);
-    if (!record.audioPath) return;
+    if (playFromMs === null || !record.audioPath) return;
     loadAll();
-    void playback.playFrom(atMs);
+    void playback.playFrom(playFromMs);
   }
+  const chooseLine = ({ id, startMs }: Segment, play: boolean) =>
+    choose(id, play ? startMs : null);
+  const chooseMarker = ({ id, atMs }: Marker) => choose(id, atMs);
 
   // With audio, a note plays in place. Without, its source comes into view.
   function openSource(segmentId: string) {

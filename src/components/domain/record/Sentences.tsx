@@ -69,5 +69,5 @@ export function Sentences({
 
 const useStyles = themedStyles((palette) => ({
   current: { color: palette.accentInk },
-  chosen: { backgroundColor: palette.accentWash },
+  chosen: { backgroundColor: palette.highlight },
 }));
