@@ -1,12 +1,14 @@
-import { execFile } from "node:child_process";
+import { execFile, spawn } from "node:child_process";
 import fs from "node:fs/promises";
 import path from "node:path";
 
 import { SAMPLE_RATE } from "@/constants";
-import { asInt16 } from "@/utils";
+import { asInt16, bytesOf, samplesToMs } from "@/utils";
+import { wavHeader } from "@/utils/wav";
 
 import { nodePath, type NodeFolders } from "../files/node";
 
+import { createDownmix } from "./downmix";
 import {
   COMPRESSED_BITS_PER_SECOND,
   mediaFault,
@@ -16,7 +18,14 @@ import {
 // No playlist, concat or script format is here: those make ffmpeg open other files.
 const CONTAINERS =
   "aac,ac3,aiff,amr,ape,asf,au,avi,caf,eac3,flac,flv,matroska,mov,mp3,mpeg,mpegts,ogg,w64,wav,wv";
-const AS_PCM = `-map 0:a:0 -ac 1 -ar ${SAMPLE_RATE} -c:a pcm_s16le`.split(" ");
+const asPcm = (track: number, channels: number) =>
+  `-map 0:a:${track} -ac ${channels} -ar ${SAMPLE_RATE} -f s16le pipe:1`.split(
+    " ",
+  );
+/** A call recorder writes no packets while nobody speaks. */
+const HOLES_AS_SILENCE = ["-af", "aresample=async=1:first_pts=0"];
+const QUIETLY = ["-nostdin", "-y", "-v", "error"];
+const LOG_LENGTH = 4000;
 const AS_AAC =
   `-c:a aac -aac_coder fast -b:a ${COMPRESSED_BITS_PER_SECOND} -movflags +faststart -f ipod`.split(
     " ",
@@ -26,7 +35,9 @@ const CUT_SHORT = /moov atom not found|partial file|ended prematurely/i;
 interface Probed {
   streams: {
     codec_type?: string;
+    channels?: number;
     duration?: string;
+    tags?: { DURATION?: string };
     disposition?: { attached_pic?: number };
   }[];
   format: { duration?: string; tags?: Record<string, string> };
@@ -57,8 +68,42 @@ const run = (tool: "ffmpeg" | "ffprobe", args: string[]) =>
     );
   });
 
-const ffmpeg = (args: string[]) =>
-  run("ffmpeg", ["-nostdin", "-y", "-v", "error", ...args]);
+const ffmpeg = (args: string[]) => run("ffmpeg", [...QUIETLY, ...args]);
+
+/** Gives `take` whole frames as they are decoded. A failure of the decoder is returned, since what came before it counts. */
+async function streamFrames(
+  args: string[],
+  frameBytes: number,
+  take: (samples: Int16Array) => Promise<unknown>,
+) {
+  const child = spawn("ffmpeg", [...QUIETLY, ...args]);
+  let log = "";
+  child.stderr.on("data", (text) => (log = (log + text).slice(-LOG_LENGTH)));
+  const ended = new Promise<unknown>((resolve) => {
+    child.on("error", ({ code }: NodeJS.ErrnoException) => resolve(code));
+    child.on("close", resolve);
+  });
+  try {
+    let rest = Buffer.alloc(0);
+    for await (const chunk of child.stdout) {
+      const bytes = Buffer.concat([rest, chunk as Buffer]);
+      const whole = bytes.length - (bytes.length % frameBytes);
+      rest = bytes.subarray(whole);
+      await take(asInt16(bytes.subarray(0, whole)));
+    }
+  } catch (error) {
+    child.kill("SIGKILL");
+    throw error;
+  }
+  const code = await ended;
+  if (code !== 0 && typeof code !== "number")
+    throw failure("ffmpeg", code, log);
+  return code || CUT_SHORT.test(log) ? failure("ffmpeg", code, log) : null;
+}
+
+/** "00:01:02.5" */
+const secondsOf = (time?: string) =>
+  time?.split(":").reduce((seconds, part) => seconds * 60 + Number(part), 0);
 
 export function createNodeAudioCodec(folders: NodeFolders): AudioCodec {
   const input = (file: string) => [
@@ -66,16 +111,10 @@ export function createNodeAudioCodec(folders: NodeFolders): AudioCodec {
     ...["-i", `file:${nodePath(folders, file)}`],
   ];
 
-  async function convert(from: string, options: string[], to: string) {
-    const target = nodePath(folders, to);
+  async function preparedPath(file: string) {
+    const target = nodePath(folders, file);
     await fs.mkdir(path.dirname(target), { recursive: true, mode: 0o700 });
-    const { log } = await ffmpeg([
-      ...input(from),
-      ...options,
-      ...["-map_metadata", "-1", "-bitexact", `file:${target}`],
-    ]);
-    // Some versions end with status 0 after a failed write.
-    if (/No space left/.test(log)) throw failure("ffmpeg", 1, log);
+    return target;
   }
 
   return {
@@ -85,8 +124,12 @@ export function createNodeAudioCodec(folders: NodeFolders): AudioCodec {
         ...input(file),
       ]);
       const { streams, format } = JSON.parse(String(output)) as Probed;
-      const sound = streams.find(({ codec_type }) => codec_type === "audio");
-      const seconds = Number(sound?.duration ?? format.duration);
+      const sounds = streams.filter(({ codec_type }) => codec_type === "audio");
+      const seconds = Number(
+        sounds[0]?.duration ??
+          secondsOf(sounds[0]?.tags?.DURATION) ??
+          format.duration,
+      );
       const made = new Date(
         format.tags?.["com.apple.quicktime.creationdate"] ??
           format.tags?.creation_time ??
@@ -97,7 +140,7 @@ export function createNodeAudioCodec(folders: NodeFolders): AudioCodec {
           Number.isNaN(seconds) || log.includes("Estimating duration")
             ? null
             : Math.round(seconds * 1000),
-        hasSound: sound !== undefined,
+        channelsByTrack: sounds.map(({ channels = 1 }) => channels),
         hasVideo: streams.some(
           ({ codec_type, disposition }) =>
             codec_type === "video" && !disposition?.attached_pic,
@@ -105,20 +148,59 @@ export function createNodeAudioCodec(folders: NodeFolders): AudioCodec {
         createdAt: made.getTime() > 0 ? made.toISOString() : null,
       };
     },
-    decode: (file, wavPath) => convert(file, [...AS_PCM, "-f", "wav"], wavPath),
+    async decode(file, wavPath, { channelsByTrack }) {
+      const wav = await fs.open(await preparedPath(wavPath), "w");
+      const decoded = { tracks: 0, firstTrackMs: 0, isCut: false };
+      let sampleCount = 0;
+      let firstFault: Error | null = null;
+      try {
+        await wav.writeFile(wavHeader(0));
+        for (const [track, stated] of channelsByTrack.entries()) {
+          const channels = stated > 1 ? 2 : 1;
+          const downmix = createDownmix();
+          const before = sampleCount;
+          const fault = await streamFrames(
+            [...input(file), ...HOLES_AS_SILENCE, ...asPcm(track, channels)],
+            2 * channels,
+            (samples) => {
+              const mono = channels === 2 ? downmix(samples) : samples;
+              sampleCount += mono.length;
+              return wav.writeFile(bytesOf(mono));
+            },
+          );
+          firstFault ??= fault;
+          if (sampleCount === before) continue;
+          if (!decoded.tracks++)
+            decoded.firstTrackMs = samplesToMs(sampleCount);
+          decoded.isCut ||= fault !== null;
+        }
+        if (!sampleCount && firstFault) throw firstFault;
+        await wav.write(wavHeader(sampleCount), { position: 0 });
+      } finally {
+        await wav.close();
+      }
+      return decoded;
+    },
     async decodeRange(file, startMs, lengthMs) {
       const { output } = await ffmpeg([
         // Seeking to zero would skip the frame that the first one builds on.
         ...(startMs ? ["-ss", `${startMs}ms`] : []),
         ...input(file),
-        ...["-t", `${lengthMs}ms`, ...AS_PCM, "-f", "s16le", "pipe:1"],
+        ...["-t", `${lengthMs}ms`, ...asPcm(0, 1)],
       ]);
       return asInt16(output);
     },
     async encode(wavPath, m4aPath) {
-      await convert(wavPath, AS_AAC, m4aPath);
+      const target = await preparedPath(m4aPath);
+      const { log } = await ffmpeg([
+        ...input(wavPath),
+        ...AS_AAC,
+        ...["-map_metadata", "-1", "-bitexact", `file:${target}`],
+      ]);
+      // Some versions end with status 0 after a failed write.
+      if (/No space left/.test(log)) throw failure("ffmpeg", 1, log);
       // It is about to be the only copy.
-      const file = await fs.open(nodePath(folders, m4aPath), "r+");
+      const file = await fs.open(target, "r+");
       await file.sync().finally(() => file.close());
     },
   };

@@ -1,13 +1,16 @@
 import { streamAudioData } from "@siteed/audio-studio";
 import { File } from "expo-file-system";
+import { Platform } from "react-native";
 
 import { SAMPLE_RATE } from "@/constants";
 import { DiaryAudio } from "@/modules/diary-audio";
-import { bytesOf, messageOf, msToSamples } from "@/utils";
+import { bytesOf, messageOf, msToSamples, samplesToMs } from "@/utils";
+import { createResampler } from "@/utils/resampler";
 import { wavHeader } from "@/utils/wav";
 
 import { phonePath, phoneUri } from "../files/phone";
 
+import { createDownmix } from "./downmix";
 import {
   COMPRESSED_BITS_PER_SECOND,
   mediaFault,
@@ -24,29 +27,36 @@ function toInt16(floats: Float32Array): Int16Array {
   return samples;
 }
 
-/** The decoder waits for each block to be taken, so memory stays flat. */
+/** Android's decoder changes the rate with no filter, so there the sound comes as it is, in blocks that are quick to resample. */
+const DECODING =
+  Platform.OS === "android"
+    ? { chunkDurationMs: 1000 }
+    : { chunkDurationMs: 4000, targetSampleRate: SAMPLE_RATE };
+
+/** The decoder waits for each block to be taken, so memory stays flat. It reads only the first sound track. */
 async function stream(
   path: string,
-  range: { startTimeMs?: number; endTimeMs?: number },
+  options: { channels: number; startTimeMs?: number; endTimeMs?: number },
   take: (samples: Int16Array) => void,
 ) {
   // The library would report our own errors, such as a full disk, as the file's.
   let ownError: unknown;
+  const downmix = createDownmix();
+  const resample = createResampler();
   await streamAudioData(
     {
-      ...range,
+      ...DECODING,
+      ...options,
       fileUri: phoneUri(path),
-      targetSampleRate: SAMPLE_RATE,
-      channels: 1,
       // Only clamps to ±1.
       normalizeAudio: true,
-      chunkDurationMs: 4000,
       maxBufferedChunks: 2,
     },
     {
-      onChunk({ samples }) {
+      onChunk({ samples, channels, sampleRate }) {
         try {
-          take(toInt16(samples));
+          const block = toInt16(samples);
+          take(resample(channels === 2 ? downmix(block) : block, sampleRate));
         } catch (error) {
           throw (ownError = error);
         }
@@ -75,17 +85,24 @@ export const createPhoneAudioCodec = (): AudioCodec => ({
       createdAt: createdAtMs > 0 ? new Date(createdAtMs).toISOString() : null,
     };
   },
-  async decode(path, wavPath) {
+  async decode(path, wavPath, { channelsByTrack }) {
+    // Asked for two of six channels, Android's decoder would drop the centre, where the speech is. Asked for one, it averages them all.
+    const channels = channelsByTrack[0] === 2 ? 2 : 1;
     const wav = emptyFile(wavPath).open();
     try {
       let sampleCount = 0;
       wav.writeBytes(wavHeader(0));
-      await stream(path, {}, (samples) => {
+      let isCut = false;
+      await stream(path, { channels }, (samples) => {
         if (samples.length) wav.writeBytes(bytesOf(samples));
         sampleCount += samples.length;
+      }).catch((error: { code?: string }) => {
+        if (!sampleCount || error.code !== "MEDIA_UNREADABLE") throw error;
+        isCut = true;
       });
       wav.offset = 0;
       wav.writeBytes(wavHeader(sampleCount));
+      return { tracks: 1, firstTrackMs: samplesToMs(sampleCount), isCut };
     } finally {
       wav.close();
     }
@@ -94,7 +111,7 @@ export const createPhoneAudioCodec = (): AudioCodec => ({
     const range = new Int16Array(msToSamples(lengthMs));
     let filled = 0;
     const times = { startTimeMs: startMs, endTimeMs: startMs + lengthMs };
-    await stream(path, times, (samples) => {
+    await stream(path, { channels: 1, ...times }, (samples) => {
       const wanted = samples.subarray(0, range.length - filled);
       range.set(wanted, filled);
       filled += wanted.length;

@@ -1,13 +1,16 @@
 import { Mutex } from "async-mutex";
 import { createStore } from "zustand/vanilla";
 
-import { i18n } from "@/localization";
+import { DiaryError, problemOf, type Problem } from "@/localization";
 import type { Offer } from "@/native";
-import { logged, messageOf } from "@/utils";
+import { logged } from "@/utils";
 import type { Core } from "@/services/pipeline";
 import { SCRATCH_FOLDER } from "@/services/database";
 
 import type { Added, IncomingFile } from "./imports";
+import { readTextChat } from "./readers/chat/text-chat";
+import { splitLines } from "./readers/text/decode";
+import { addNote } from "./typed-note";
 
 /** One thing that was picked or shared. With no record and no error, it is still being copied. */
 export interface Arrival {
@@ -16,24 +19,26 @@ export interface Arrival {
   name: string | null;
   recordId?: string;
   isRepeat?: boolean;
+  isUpdate?: boolean;
   /** Why it could not be copied in. */
-  errorText?: string;
+  problem?: Problem;
 }
 
 const NEARLY_FULL_BYTES = 200_000_000;
 
 /** Takes in what the pickers and the share sheet hand over, and keeps the results for the Import screen. */
 export function createArrivals(
-  { device, files, system, lifecycle }: Core,
+  core: Core,
   addFile: (file: IncomingFile) => Promise<Added>,
 ) {
+  const { device, files, system, lifecycle } = core;
   /** The latest batch first. */
   const results = createStore<Arrival[]>(() => []);
   const sharing = new Mutex();
   const change = (next: (all: Arrival[]) => Arrival[]) =>
     results.setState(next, true);
 
-  /** Text may turn out to be a chat. */
+  /** Text becomes a note, unless it turns out to be a chat. */
   async function add(offer: Offer): Promise<Added> {
     const path = `${SCRATCH_FOLDER}/${system.newId()}`;
     try {
@@ -41,23 +46,24 @@ export function createArrivals(
         await offer.copyTo(path, files);
         return await addFile({ path, name: offer.name });
       }
+      if (!(await readTextChat(await splitLines(offer.text), system)))
+        return { record: await addNote(core, offer.text), isRepeat: false };
       // The byte order mark settles the encoding.
       await files.write(path, new TextEncoder().encode(`\ufeff${offer.text}`));
       return await addFile({ path, name: "text.txt" });
     } catch (error) {
       const isFull = (await files.freeBytes()) < NEARLY_FULL_BYTES;
       await files.remove(path);
-      throw new Error(
-        isFull
-          ? i18n.t("imports.noRoom")
-          : i18n.t("imports.notCopied", { cause: messageOf(error) }),
-      );
+      if (error instanceof DiaryError) throw error;
+      throw isFull
+        ? new DiaryError("imports.noRoom")
+        : new DiaryError("imports.notCopied", { cause: problemOf(error) });
     }
   }
 
-  const report = ({ record, isRepeat }: Added) => ({
+  const report = ({ record, ...outcome }: Added) => ({
     recordId: record.id,
-    isRepeat,
+    ...outcome,
   });
 
   /** One that fails does not stop the others. */
@@ -69,7 +75,7 @@ export function createArrivals(
     change((all) => [...batch, ...all]);
     for (const [index, offer] of offers.entries()) {
       const result = await add(offer).then(report, (error: unknown) => ({
-        errorText: messageOf(error),
+        problem: problemOf(error),
       }));
       change((all) =>
         all.map((arrival) =>
@@ -109,7 +115,7 @@ export function createArrivals(
     /** Forgets all results but those still being copied. */
     clearResults: () =>
       change((all) =>
-        all.filter(({ recordId, errorText }) => !recordId && !errorText),
+        all.filter(({ recordId, problem }) => !recordId && !problem),
       ),
   };
 }

@@ -19,6 +19,8 @@ const SIGNATURES: [RegExp, FileKind, mediaExtension?: string][] = [
   [/^(RIFF|RF64|BW64)....WAVE/s, "audio", "wav"],
   [/^FORM....AIF[FC]/s, "audio", "aiff"],
   [/^fLaC/, "audio", "flac"],
+  // iOS opens Opus only under its own extension.
+  [/^OggS\0.{22,280}OpusHead/s, "audio", "opus"],
   [/^OggS\0/, "audio", "ogg"],
   [/^#!AMR/, "audio", "amr"],
   [/^caff\0/, "audio", "caf"],

@@ -21,32 +21,42 @@ export const asTitle = (text: string) =>
     .slice(0, LONGEST_TITLE)
     .join("");
 
-const DATE = /(?<!\d)(20\d\d)([-_.]?)(\d\d)\2(\d\d)/.source;
-const TIME = /\D{0,5}?(\d\d?)[-_.h]?(\d\d)[-_.m]?(\d\d)(?:\s?([ap])m\b)?/
-  .source;
-const STAMPS = [
-  new RegExp(DATE + TIME, "i"),
-  // Samsung's call recordings: "Call Ana_240105_143000.m4a".
-  /_(\d\d)()(\d\d)(\d\d)_(\d\d)(\d\d)(\d\d)\./,
-  // WhatsApp's attachments give only the day.
-  new RegExp(`${DATE}-WA\\d`),
-];
+const YEAR_FIRST = String.raw`(?<!\d)(?<year>20\d\d)[-_.年]?(?<month>\d\d)[-_.月]?(?<day>\d\d)日?`;
+/** With dots or a day above 12, since otherwise the month might come first. */
+const DAY_FIRST = String.raw`(?<![\d.])(?=\d\d?\.|1[3-9]|[23]\d)(?<day>\d\d?)[-_.](?<month>\d\d?)[-_.](?<year>20\d\d)`;
+const HALF = String.raw`(?:\s?(?<half>[ap])m(?![a-z]))?`;
+const WITH_SECONDS = String.raw`\D{0,5}?(?<hour>\d\d?)[-_.:h]?(?<minute>\d\d)[-_.:m]?(?<second>\d\d)`;
+/** Four digits alone are a time only when they are tied to the date. */
+const WITHOUT_SECONDS = String.raw`(?:\D{1,5}?(?=\d\d?[-_.:h]\d\d)|[-_T])(?<hour>\d\d?)[-_.:h]?(?<minute>\d\d)(?!\d)`;
 
-/** The wall-clock time that a recorder or camera wrote into the name. A date alone may be its subject, and is not taken. */
+const STAMPS = [
+  ...[YEAR_FIRST, DAY_FIRST].flatMap((date) => [
+    date + WITH_SECONDS + HALF,
+    date + WITHOUT_SECONDS + HALF,
+    // A date at the start files it. Further on, it may be its subject.
+    `^${date}(?!\\d)`,
+  ]),
+  // Samsung's call recordings: "Call Ana_240105_143000.m4a".
+  String.raw`_(?<year>\d\d)(?<month>\d\d)(?<day>\d\d)_(?<hour>\d\d)(?<minute>\d\d)(?<second>\d\d)\.`,
+  // WhatsApp's attachments give only the day.
+  `${YEAR_FIRST}-WA\\d`,
+].map((pattern) => new RegExp(pattern, "i"));
+
+/** The wall-clock time that a recorder, a camera or a person wrote into the name. A day alone gives its noon. */
 export function timeFromName(name: string): number | null {
   for (const stamp of STAMPS) {
-    const [
-      ,
+    const found = stamp.exec(name)?.groups;
+    if (!found) continue;
+    const {
       year,
-      ,
       month,
       day,
       hour = "12",
       minute = "0",
       second = "0",
       half,
-    ] = stamp.exec(name) ?? [];
-    if (!year || +hour > 23 || +minute > 59 || +second > 59) continue;
+    } = found;
+    if (+hour > 23 || +minute > 59 || +second > 59) continue;
     const midnight = calendarDay(2000 + (+year % 100), +month, +day);
     const hours = half ? (+hour % 12) + (/p/i.test(half) ? 12 : 0) : +hour;
     if (midnight !== null) return midnight + timeOfDay(hours, +minute, +second);

@@ -221,7 +221,13 @@ test("shared items are taken in at launch and on return, and one that cannot be 
 
   expect(diary.imports.results.getState()).toMatchObject([
     { name: null, isRepeat: false },
-    { name: "gone.pdf", errorText: "Couldn't copy it: Permission denied" },
+    {
+      name: "gone.pdf",
+      problem: {
+        code: "imports.notCopied",
+        params: { cause: { text: "Permission denied" } },
+      },
+    },
     { name: "Notes.txt", isRepeat: false },
   ]);
   expect(

@@ -2,6 +2,7 @@ import { Mutex } from "async-mutex";
 
 import { DiaryError } from "@/localization";
 import type { RecordType } from "@/models";
+import { logged } from "@/utils";
 import { queueJobs } from "@/services/pipeline";
 import {
   recordFolder,
@@ -11,6 +12,8 @@ import {
 } from "@/services/database";
 
 import { createArrivals } from "./arrivals";
+import { changeDay } from "./change-day";
+import { addNewerExport, findSameChat } from "./chat-updates";
 import {
   extensionOf,
   HEAD_BYTES,
@@ -39,6 +42,8 @@ export interface IncomingFile {
 export interface Added {
   record: DiaryRecord;
   isRepeat: boolean;
+  /** The file is a newer export of the record's chat. */
+  isUpdate?: boolean;
 }
 
 /** Until the file has been read. Any other kind starts as a document. */
@@ -54,14 +59,13 @@ export function createImports(deps: ReadDeps) {
   const turn = new Mutex();
   queue.handle("read", createReadStep(deps));
 
-  function timeOf({ name, madeAt }: IncomingFile, type: RecordType) {
+  function timeOf({ name, madeAt }: IncomingFile) {
     if (madeAt !== undefined) {
       if (Number.isNaN(Date.parse(madeAt)))
         throw new DiaryError("imports.badTime", { time: madeAt });
       return madeAt;
     }
-    // A chat's or a document's name tells when it was exported, not when it was written.
-    const shown = type === "document" ? null : timeFromName(name);
+    const shown = timeFromName(name);
     const time = shown === null ? null : wallClock(system.timeZone())(shown);
     return time && isLikelyTime(time, system.now())
       ? time.toISOString()
@@ -75,26 +79,42 @@ export function createImports(deps: ReadDeps) {
       type,
       status: "queued",
       title: titleFromName(file.name),
-      createdAt: timeOf(file, type),
+      createdAt: timeOf(file),
       sourceHash,
     });
     const folder = recordFolder(record.id);
     record.sourcePath = `${folder}/source.${mediaExtension(head) ?? (extensionOf(file.name) || "bin")}`;
     const cursor = firstCursor(file.madeAt !== undefined);
-    await files.move(file.path, record.sourcePath);
+    // The row comes first, so that a kill leaves no file that nothing knows of.
+    await commit([recordWrites.add(record)], record.id);
     try {
-      await commit(
-        [recordWrites.add(record), ...queueJobs(record.id, ["read"], cursor)],
-        record.id,
-      );
+      await files.move(file.path, record.sourcePath);
+      await commit(queueJobs(record.id, ["read"], cursor), record.id);
     } catch (error) {
-      await files.move(record.sourcePath, file.path);
-      await files.remove(folder);
+      await discard(record.id).catch(logged("imports discard"));
       throw error;
     }
-
     return record;
   }
+
+  async function discard(recordId: string) {
+    await files.remove(recordFolder(recordId));
+    await deps.erase([recordWrites.remove(recordId)]);
+  }
+
+  /** An import that a kill cut off is read if its file had been moved in, and else forgotten. */
+  async function finishInterrupted() {
+    const interrupted = await recordsTable.select(
+      database,
+      `WHERE status = 'queued' AND sourcePath IS NOT NULL AND audioPath IS NULL
+         AND id NOT IN (SELECT recordId FROM jobs) AND NOT EXISTS (SELECT 1 FROM segments WHERE recordId = records.id)`,
+    );
+    for (const { id, sourcePath } of interrupted)
+      if ((await files.size(sourcePath!)) !== null)
+        await commit(queueJobs(id, ["read"], firstCursor(false)), id);
+      else if (!(await files.list(recordFolder(id))).length) await discard(id);
+  }
+  deps.lifecycle.onStart(() => turn.runExclusive(finishInterrupted));
 
   /** Moves a file into a new `queued` record, or returns the record that already holds it. */
   async function addFile(file: IncomingFile): Promise<Added> {
@@ -105,17 +125,31 @@ export function createImports(deps: ReadDeps) {
         "WHERE sourceHash = ?",
         [sourceHash],
       );
-      if (!known)
+      const same = known
+        ? { record: known, hasNews: false }
+        : await findSameChat(deps, {
+            ...file,
+            title: titleFromName(file.name),
+          });
+      if (!same)
         return { record: await create(file, sourceHash), isRepeat: false };
-      await files.remove(file.path);
-      if (known.status === "failed") await queue.retry(known.id);
-      return { record: await records.require(known.id), isRepeat: true };
+      const { record, hasNews } = same;
+      if (hasNews) await addNewerExport(deps, record, file);
+      else await files.remove(file.path);
+      if (record.status === "failed") await queue.retry(record.id);
+      return {
+        record: await records.require(record.id),
+        isRepeat: !hasNews,
+        isUpdate: hasNews,
+      };
     });
   }
 
   return {
     addFile,
     addNote: (text: string) => addNote(deps, text),
+    changeDay: (recordId: string, dayKey: string) =>
+      changeDay(deps, recordId, dayKey),
     ...createArrivals(deps, addFile),
   };
 }

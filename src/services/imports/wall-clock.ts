@@ -1,6 +1,6 @@
 import { tzOffset } from "@date-fns/tz";
 
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
 
 /** A day's midnight as if in UTC, or null when the calendar has no such day. Months count from 1. */

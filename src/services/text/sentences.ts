@@ -1,6 +1,10 @@
+import { UNSPACED } from "./characters";
+
 /** Full-width stops need no space after them; the others do, which spares "3.5" and "example.com". */
-const SENTENCE_END =
-  /[。！？]+[」』）”’]*\s*|[.!?…؟।]{1,8}(?: ?»|["'”“’«)\]]){0,4}\s+|[!?]{1,8}(?=[\u3040-\u9fff])|\n\s*/g;
+const SENTENCE_END = new RegExp(
+  String.raw`[。！？]+[」』）”’]*\s*|[.!?…؟।]{1,8}(?: ?»|["'”“’«)\]]){0,4}\s+|[!?]{1,8}(?=[${UNSPACED}])|\n\s*`,
+  "g",
+);
 
 const SHORT_FORM =
   /(?:^|[\s("¿¡])(?:[A-HJ-Za-z]|(?:[A-Za-z]\.)+[A-Za-z]|Mrs?|Ms|Dra?|Prof|Sra?|Srta|St|Jr|Mme|Mlle|Sig|Dott|Hr|Fr|Nr|Av|vs|bzw|ca|ggf|approx|ej)$/;

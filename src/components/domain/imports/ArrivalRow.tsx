@@ -9,7 +9,7 @@ import { useDiaryQuery, useFormat } from "@/hooks";
 import type { Diary } from "@/services";
 import type { Arrival } from "@/services/imports";
 import { textStateOf } from "@/services/library/timeline";
-import { errorTextOf } from "@/localization";
+import { describeProblem, errorTextOf } from "@/localization";
 
 async function load({ records, queue }: Diary, id: string) {
   const [record, jobs] = await Promise.all([records.get(id), queue.jobsOf(id)]);
@@ -21,7 +21,7 @@ async function load({ records, queue }: Diary, id: string) {
 export function ArrivalRow({ arrival }: { arrival: Arrival }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { recordId = "", isRepeat, errorText } = arrival;
+  const { recordId = "", isRepeat, isUpdate, problem } = arrival;
   const { data } = useDiaryQuery(
     ["arrival", recordId],
     [`record:${recordId}`],
@@ -32,13 +32,13 @@ export function ArrivalRow({ arrival }: { arrival: Arrival }) {
   );
   const name = arrival.name ?? t("imports.textLabel");
 
-  if (errorText)
+  if (problem)
     return (
       <Row
         icon={TriangleAlert}
         tone="danger"
         title={name}
-        subtitle={errorText}
+        subtitle={describeProblem(problem)}
       />
     );
   if (data === null)
@@ -71,7 +71,13 @@ export function ArrivalRow({ arrival }: { arrival: Arrival }) {
   // An import is filed under the day it was made, which the user would otherwise have to guess.
   const status = state
     ? t(`record.state.${state}`)
-    : t(isRepeat ? "imports.repeat" : "imports.ready");
+    : t(
+        isRepeat
+          ? "imports.repeat"
+          : isUpdate
+            ? "imports.updated"
+            : "imports.ready",
+      );
   return (
     <Row
       icon={RECORD_ICONS[record.type]}
@@ -79,7 +85,8 @@ export function ArrivalRow({ arrival }: { arrival: Arrival }) {
       subtitle={[
         state && isRepeat && t("imports.repeat"),
         status,
-        format.day(record.dayKey),
+        !isUpdate && format.day(record.dayKey),
+        !state && errorTextOf(record),
       ]
         .filter(Boolean)
         .join(" · ")}

@@ -1,4 +1,5 @@
 import type { PhotoEngine, Picture } from "@/native";
+import { CJK, HANGUL, oneOf } from "@/services/text/characters";
 import { asFloat32 } from "@/utils";
 
 import { cutOut, type Area } from "./pixels";
@@ -18,8 +19,8 @@ export interface Reading {
 }
 
 export const SURE = 0.9;
-export const CJK = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7a3]/;
-export const HANGUL = /[\uac00-\ud7a3]/;
+export const HAS_CJK = oneOf(CJK);
+export const HAS_HANGUL = oneOf(HANGUL);
 
 const LINE_HEIGHT = 48;
 const NARROWEST_LINE = 16;
@@ -86,7 +87,8 @@ async function readWith(
   const { length } = first.text;
   const taller = {
     ...area,
-    height: area.height * (CJK.test(first.text) ? 1 : LATIN_SECOND_LOOK_HEIGHT),
+    height:
+      area.height * (HAS_CJK.test(first.text) ? 1 : LATIN_SECOND_LOOK_HEIGHT),
   };
   const second = await look(
     readers,
@@ -112,7 +114,7 @@ export async function readLine(
   )
     return usual;
   const korean = await readWith(readers, "koreanReader", picture, area);
-  return HANGUL.test(korean.text) && weightOf(korean) > weightOf(usual)
+  return HAS_HANGUL.test(korean.text) && weightOf(korean) > weightOf(usual)
     ? korean
     : usual;
 }

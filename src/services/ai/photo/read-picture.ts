@@ -1,13 +1,14 @@
 import { sizeWithin, type Picture } from "@/native";
 import { languageScores } from "@/services/text";
+import { CJK } from "@/services/text/characters";
 import { paragraphsOf } from "@/services/text/layout/paragraphs";
 import { inReadingOrder, type Run } from "@/services/text/layout/reading-order";
 
 import { MAP_SHRINK } from "./graphs";
 import { cutOut, resized, type Area } from "./pixels";
 import {
-  CJK,
-  HANGUL,
+  HAS_CJK,
+  HAS_HANGUL,
   readLine,
   SURE,
   weightOf,
@@ -26,6 +27,7 @@ const CLEAR = 0.95;
 const PLAINLY_UPRIGHT = 0.985;
 const LEAST_CONFIDENCE = 0.75;
 const LEAST_MEAN_CONFIDENCE = 0.85;
+const WHOLE_WORD = new RegExp(`\\p{L}{4}|[${CJK}]{2}`, "u");
 
 const totalWeight = (readings: Reading[]) =>
   readings.reduce((sum, reading) => sum + weightOf(reading), 0);
@@ -82,7 +84,7 @@ async function readAlike(readers: Readers, picture: Picture, areas: Area[]) {
     : await readAll(readers, picture, tried.map(flipped), true);
   const isUpsideDown = totalWeight(turned) > 1.02 * totalWeight(asFound);
   const first = isUpsideDown ? turned : asFound;
-  const hasKorean = first.some(({ text }) => HANGUL.test(text));
+  const hasKorean = first.some(({ text }) => HAS_HANGUL.test(text));
   return [
     ...first,
     ...(await readAll(
@@ -130,8 +132,7 @@ function trusted(readings: Reading[]): Reading[] {
   )
     return readings.filter(({ confidence }) => confidence >= LEAST_CONFIDENCE);
   const hasWords = readings.some(
-    ({ text, confidence }) =>
-      confidence >= CLEAR && /\p{L}{4}|[\u3040-\ud7a3]{2}/u.test(text),
+    ({ text, confidence }) => confidence >= CLEAR && WHOLE_WORD.test(text),
   );
   return hasWords
     ? readings.filter(({ confidence }) => confidence >= SURE)
@@ -140,7 +141,7 @@ function trusted(readings: Reading[]): Reading[] {
 
 function isInSupportedLanguage(text: string) {
   if (
-    CJK.test(text) ||
+    HAS_CJK.test(text) ||
     (text.match(/\p{L}{3,}/gu)?.length ?? 0) < LEAST_WORDS_TO_JUDGE
   )
     return true;

@@ -2,7 +2,9 @@ import { RECORD_ABILITIES } from "@/models";
 import type { RecordAudio } from "@/services/recording/audio";
 import type { Core, JobStep, StepOutcome } from "@/services/pipeline";
 import { recordWrites, type DiaryRecord } from "@/services/database";
+import { joinNotices, notice } from "@/localization/import-notices";
 
+import { holdsNewerExport, onlyNewMessages } from "../chat-updates";
 import {
   MOST_BYTES,
   MOST_LINES,
@@ -10,7 +12,7 @@ import {
   UnreadableFile,
 } from "../limits";
 import { openSource, type ReaderDeps } from "../readers/open-source";
-import { LINES_IN_PART, type Line, type Source } from "../readers/source";
+import { LINES_IN_PART, type SourceLine, type Source } from "../readers/source";
 
 import { refile } from "./refile";
 import { mainLanguage, NO_LINES, storeLines, type Tally } from "./store-lines";
@@ -21,6 +23,7 @@ export interface ReadCursor {
   nextPart: number;
   tally: Tally;
   unreadPages?: number[];
+  hasUnreadCharacters?: boolean;
 }
 
 export const firstCursor = (keepsTime: boolean): ReadCursor => ({
@@ -86,17 +89,19 @@ export function createReadStep(deps: ReadDeps): JobStep<ReadCursor> {
     record: DiaryRecord,
     cursor: ReadCursor,
   ): Promise<Outcome> {
+    const isUpdate = holdsNewerExport(record);
     if (open?.recordId !== record.id) {
       await close();
+      const whole = await openSource(deps, record, cursor.keepsTime);
       open = {
         recordId: record.id,
-        source: await openSource(deps, record, cursor.keepsTime),
+        source: isUpdate ? await onlyNewMessages(deps, record, whole) : whole,
       };
     }
     const { source } = open;
     const began = performance.now();
     let { nextPart, unreadPages = [] } = cursor;
-    let lines: Line[] = [];
+    let lines: SourceLine[] = [];
     let needsModel: boolean = false;
     while (nextPart < source.partCount) {
       const part = await source.part(nextPart);
@@ -118,29 +123,43 @@ export function createReadStep(deps: ReadDeps): JobStep<ReadCursor> {
     );
     if (tally.lines > 2 * MOST_LINES)
       throw new UnreadableFile("tooMuchText", MOST_LINES);
-    if (cursor.nextPart === 0)
+    if (cursor.nextPart === 0 && !isUpdate)
       writes.push(await refile(deps, record.id, source, cursor.keepsTime));
-    writes.push(
-      recordWrites.setLanguage(record.id, { sourceLang: mainLanguage(tally) }),
-    );
+    if (!isUpdate)
+      writes.push(
+        recordWrites.setLanguage(record.id, {
+          sourceLang: mainLanguage(tally),
+        }),
+      );
+    const hasUnreadCharacters =
+      cursor.hasUnreadCharacters ||
+      lines.some(({ text }) => text.includes("\ufffd"));
     if (nextPart < source.partCount) {
       const rest = {
         writes,
-        cursor: { ...cursor, nextPart, tally, unreadPages },
+        cursor: {
+          ...cursor,
+          nextPart,
+          tally,
+          unreadPages,
+          hasUnreadCharacters,
+        },
         progress: nextPart / source.partCount,
       };
       return needsModel
         ? { state: "waiting", waitingFor: "model", ...rest }
         : { state: "more", ...rest };
     }
-    if (!tally.lines) throw new UnreadableFile(source.whenEmpty ?? "noText");
+    if (!tally.lines && !isUpdate)
+      throw new UnreadableFile(source.whenEmpty ?? "noText");
+    const notices = [...(source.notices ?? [])];
+    if (hasUnreadCharacters) notices.push(notice("characters"));
     if (unreadPages.length)
-      writes.push(
-        recordWrites.setProblem(record.id, {
-          code: "imports.unreadPages",
-          params: { pages: asRanges(unreadPages) },
-        }),
-      );
+      notices.push({
+        code: "imports.unreadPages",
+        params: { pages: asRanges(unreadPages) },
+      });
+    writes.push(recordWrites.setProblem(record.id, joinNotices(notices)));
     return { state: "done", writes };
   }
 

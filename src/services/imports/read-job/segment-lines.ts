@@ -1,14 +1,16 @@
 import { splitSentences } from "@/services/text";
 import { eachPaced } from "@/utils";
 
-import type { Line } from "../readers/source";
+import type { SourceLine } from "../readers/source";
 
 /** About what a long turn of speech holds, which is what translation and search are made for. */
 const LONGEST_PARAGRAPH = 500;
-const LONGEST_MESSAGE = 4000;
+/** A message is one thought, and the rest of a cut row would lose its columns. */
+const LONGEST_MESSAGE_OR_ROW = 4000;
 
+const OTHER_LINE_ENDS = /\r\n?|[\v\f\x1c-\x1f\x85\u2028\u2029]/g;
 const UNPRINTABLE =
-  /[\0-\x08\x0b-\x1f\x7f\u00ad\u200b\ufeff\ue000-\uf8ff]|[\udb80-\udbff][\udc00-\udfff]/g;
+  /[\0-\x08\x0e-\x1b\x7f\u00ad\u200b\ufeff\ue000-\uf8ff]|[\udb80-\udbff][\udc00-\udfff]/g;
 
 function* pieces(text: string, most: number): Generator<string> {
   for (let start = 0; start < text.length;) {
@@ -27,13 +29,18 @@ function* pieces(text: string, most: number): Generator<string> {
 }
 
 /** The lines as segments hold them: printable, and with long paragraphs cut between sentences. */
-export async function segmentLines(lines: Line[]): Promise<Line[]> {
-  const cut: Line[] = [];
+export async function segmentLines(lines: SourceLine[]): Promise<SourceLine[]> {
+  const cut: SourceLine[] = [];
   await eachPaced(lines, (line) => {
-    const text = line.text.replace(UNPRINTABLE, "").normalize("NFC");
+    const text = line.text
+      .replace(OTHER_LINE_ENDS, "\n")
+      .replace(UNPRINTABLE, "")
+      .normalize("NFC");
     for (const piece of pieces(
       text,
-      line.sender ? LONGEST_MESSAGE : LONGEST_PARAGRAPH,
+      line.sender || text.includes("| ")
+        ? LONGEST_MESSAGE_OR_ROW
+        : LONGEST_PARAGRAPH,
     ))
       if (piece.trim()) cut.push({ ...line, text: piece.trim() });
   });

@@ -12,7 +12,7 @@ import {
   type DiaryRecord,
 } from "@/services/database";
 
-import type { Line } from "../readers/source";
+import type { SourceLine } from "../readers/source";
 
 import { languagesOfLines, type Surroundings } from "./line-languages";
 import { segmentLines } from "./segment-lines";
@@ -33,7 +33,7 @@ export const mainLanguage = ({ charactersByLang }: Tally) =>
 export async function storeLines(
   { database, segments, settings, system }: Core,
   { id: recordId, timeZone }: DiaryRecord,
-  read: Line[],
+  read: SourceLine[],
   before: Tally,
 ): Promise<{ writes: Statement[]; tally: Tally }> {
   const { nativeLang } = settings.get();

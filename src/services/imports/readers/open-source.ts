@@ -14,7 +14,7 @@ import type { PhotoDeps } from "./photo";
 import { openPhoto } from "./photo";
 import { readZipFile } from "./archive/zip-file";
 import { openPdf } from "./pdf/pdf";
-import { sourceOf, type ImportedFile, type Source } from "./source";
+import { type ImportedFile, type Source } from "./source";
 import { readRtf } from "./text/rtf";
 import { readTextFile } from "./text/text-file";
 
@@ -34,6 +34,45 @@ async function refusalOfCompoundFile({ files, path, extension }: ImportedFile) {
   )
     return "oldOffice";
   return /^(doc|xls|ppt)[xm]$/.test(extension) ? "locked" : "unsupported";
+}
+
+const readWhole = (file: ImportedFile, kind: "zip" | "rtf" | "text") =>
+  parsing(async () => {
+    if (kind === "zip") return readZipFile(file);
+    const content = await file.files.read(file.path);
+    return kind === "rtf"
+      ? readRtf(content)
+      : readTextFile(content, file.extension, file.system);
+  });
+
+/** The files in which chats come. */
+const MAY_BE_CHAT = /^(txt|zip|json|html?|bin|)$/;
+
+/** A file's messages with its times read in `timeZone`, or null when it is no chat. */
+export async function openChat(
+  { files, system }: Core,
+  { path, name }: { path: string; name: string },
+  timeZone: string,
+): Promise<Source | null> {
+  const extension = extensionOf(name);
+  const bytes = await files.size(path);
+  const kind = kindOfFile(await files.read(path, 0, HEAD_BYTES), name);
+  if (kind !== "zip" && kind !== "text") return null;
+  if (!bytes || bytes > MOST_BYTES[kind] || !MAY_BE_CHAT.test(extension))
+    return null;
+  await provideWebGlobals();
+  const inZone = { ...system, timeZone: () => timeZone };
+  try {
+    const source = await readWhole(
+      { files, system: inZone, path, bytes, extension },
+      kind,
+    );
+    return source.type === "chat" ? source : null;
+  } catch (error) {
+    // The file's own record will name the cause.
+    if (error instanceof UnreadableFile) return null;
+    throw error;
+  }
 }
 
 /** Opens any file but audio and video with the reader that its content calls for. */
@@ -57,11 +96,5 @@ export async function openSource(
 
   if (kind === "picture") return openPhoto(deps, record, file, keepsTime);
   if (kind === "pdf") return openPdf(deps, file);
-  return parsing(async () => {
-    if (kind === "zip") return readZipFile(file);
-    const content = await files.read(path);
-    return kind === "rtf"
-      ? sourceOf(await readRtf(content), { type: "document" })
-      : readTextFile(content, file.extension, system);
-  });
+  return readWhole(file, kind);
 }

@@ -124,10 +124,15 @@ export function createRecordAudio(core: Core): RecordAudio {
   async function decodeInto(recordId: string, sourcePath: string) {
     const decoded = `${recordScratch(recordId)}/audio.wav`;
     try {
-      await importing.decode(sourcePath, decoded);
+      const notice = await importing.decode(sourcePath, decoded);
       await inTurn(recordId, async () => {
         await records.require(recordId);
         await files.move(decoded, joinedFile(recordId));
+        if (notice)
+          await core.commit(
+            [recordWrites.setProblem(recordId, notice)],
+            recordId,
+          );
         await storeJoined(recordId, await raw.length(recordId));
       });
     } finally {

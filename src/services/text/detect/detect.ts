@@ -3,6 +3,8 @@ import type { eld } from "eld";
 import { INTERFACE_LANGUAGE_CODES, UNKNOWN_LANGUAGE } from "@/constants";
 import { baseLanguage } from "@/utils";
 
+import { HAN, HANGUL, KANA, oneOf } from "../characters";
+
 import { unpackedNgrams } from "./ngram-table";
 
 /** A few words fit many languages. The app's own are likelier than their rarer neighbours by this much score. */
@@ -10,9 +12,10 @@ const FAMILIAR_BONUS = 0.04;
 const FAMILIAR = new Set(INTERFACE_LANGUAGE_CODES.map(baseLanguage));
 const SAMPLE_LENGTH = 1000;
 
-const KANA = /[\u3041-\u3096\u30a1-\u30fa\uff66-\uff9d]/g;
-const HANGUL = /[\uac00-\ud7a3\u3131-\u318e]/g;
-const HAN = /[\u3400-\u9fff\uf900-\ufaff]/g;
+const SCRIPTS = [KANA, HANGUL, HAN].map((script) => oneOf(script, "g"));
+/** Hebrew and Arabic are mostly written without them, and so are the detector's examples. */
+const VOWEL_MARKS =
+  /[\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u0652\u0670]/g;
 const OTHER_WORD = /[a-z\u00c0-\u1fff]+/gi;
 const ADDRESS = /https?:\/\/\S+|\S+@\S+/g;
 
@@ -47,10 +50,11 @@ const count = (text: string, pattern: RegExp) =>
 
 /** How well the text fits each language, from 0 to 1. Languages that it cannot be are left out. */
 export function languageScores(text: string): Record<string, number> {
-  const sample = text.slice(0, SAMPLE_LENGTH).replace(ADDRESS, " ");
-  const [kana, hangul, han] = [KANA, HANGUL, HAN].map((script) =>
-    count(sample, script),
-  );
+  const sample = text
+    .slice(0, SAMPLE_LENGTH)
+    .replace(ADDRESS, " ")
+    .replace(VOWEL_MARKS, "");
+  const [kana, hangul, han] = SCRIPTS.map((script) => count(sample, script));
   const otherWords = count(sample, OTHER_WORD);
   // These scripts settle it, even around a borrowed name such as "iPhone".
   if (kana + hangul + han > otherWords) {

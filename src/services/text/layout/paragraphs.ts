@@ -1,6 +1,11 @@
+import { oneOf, UNSPACED } from "../characters";
+
 import { heightOf, isProse, widthOf, type Run } from "./reading-order";
 
-const UNSPACED = /[\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]/;
+/** With their full-width punctuation. */
+const NO_SPACE_NEEDED = oneOf(
+  `${UNSPACED}\\u3000-\\u303f\\u30fb\\uff00-\\uffef`,
+);
 const SENTENCE_END = /[.!?:。！？：]["”’」』)]*$/;
 const LIST_ITEM = /^([•◦▪●■‣·*–-]\s|[•●■・]|\(?\d{1,3}[.)]\s|\d{1,2}[、．])/;
 
@@ -15,7 +20,7 @@ function runsOn(line: Run, next: Run, before?: Run) {
   const isMidSentence = !SENTENCE_END.test(line.text);
   const startsSmall = /^\p{Ll}/u.test(next.text);
   if (step < 0)
-    return isMidSentence && (startsSmall || UNSPACED.test(next.text[0]));
+    return isMidSentence && (startsSmall || NO_SPACE_NEEDED.test(next.text[0]));
   if (step > 2.2 * size) return false;
   if (isMidSentence && startsSmall) return true;
   // Short lines of like length are a list, a table or a poem.
@@ -34,8 +39,8 @@ function joined(text: string, next: string) {
     return text.slice(0, -1) + next;
   const isTight =
     /\S-$/.test(text.slice(-2)) ||
-    UNSPACED.test(text.at(-1)!) ||
-    UNSPACED.test(next[0]);
+    NO_SPACE_NEEDED.test(text.at(-1)!) ||
+    NO_SPACE_NEEDED.test(next[0]);
   return text + (isTight ? "" : " ") + next;
 }
 

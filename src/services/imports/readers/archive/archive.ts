@@ -5,6 +5,7 @@ import { zipEntries, type ZipEntry } from "../../zip";
 import {
   MOST_ARCHIVE_ENTRIES,
   MOST_BYTES,
+  MOST_DIRECTORY_BYTES,
   MOST_UNPACKED_BYTES,
   requireBytesWithin,
   UnreadableFile,
@@ -12,19 +13,26 @@ import {
 import { startParsing, type MarkupHandler } from "../markup/markup";
 import type { ImportedFile } from "../source";
 
+/** An entry that is ready to be read takes 9 kB, so of pictures and attachments only the names are kept. */
+const MAY_BE_READ = /\.(xml|rels|txt|json|html)$/i;
+
 export type Archive = Awaited<ReturnType<typeof openArchive>>;
 
 /** Only the entries that are asked for are read, so a chat with gigabytes of attachments opens quickly. */
 export async function openArchive({ files, path, bytes }: ImportedFile) {
   const entries = new Map<string, ZipEntry>();
-  let count = 0;
+  const names: string[] = [];
   let unpacked = 0;
-  const read = (offset: number, length: number) =>
-    files.read(path, offset, length);
+  const tooMany = () =>
+    new UnreadableFile("tooManyFiles", MOST_ARCHIVE_ENTRIES);
+  async function read(offset: number, length: number) {
+    if (length > MOST_DIRECTORY_BYTES) throw tooMany();
+    return files.read(path, offset, length);
+  }
   for await (const entry of zipEntries({ size: bytes, read })) {
-    if (++count > MOST_ARCHIVE_ENTRIES)
-      throw new UnreadableFile("tooManyFiles", MOST_ARCHIVE_ENTRIES);
-    entries.set(entry.name.replace(/\\/g, "/").replace(/^\//, ""), entry);
+    const name = entry.name.replace(/\\/g, "/").replace(/^\//, "");
+    if (names.push(name) > MOST_ARCHIVE_ENTRIES) throw tooMany();
+    if (MAY_BE_READ.test(name)) entries.set(name, entry);
     await pace();
   }
 
@@ -42,8 +50,8 @@ export async function openArchive({ files, path, bytes }: ImportedFile) {
   }
 
   return {
-    names: [...entries.keys()],
-    has: (name: string) => entries.has(name),
+    names,
+    has: (name: string) => entries.has(name) || names.includes(name),
     async bytesOf(name: string) {
       const chunks: Uint8Array[] = [];
       await unpack(entries.get(name)!, MOST_BYTES.text, async (chunk) => {

@@ -1,10 +1,10 @@
-import { DATE, TIME } from "./stamps";
+import { ANY_DIGIT, DATE, TIME } from "./stamps";
 
 export interface Opening {
   /** Missing where the layout has a line for each day. */
   date?: string;
   time: string;
-  /** Missing in the app's own notices, such as "Ana joined". */
+  /** Missing in the app's own notices, such as "Ana joined", and in a dated line that someone typed. */
   sender?: string;
   text: string;
 }
@@ -21,11 +21,12 @@ export interface Layout {
   unquote?(text: string): string;
 }
 
-const line = (pattern: string) => new RegExp(`^${pattern}$`, "is");
+const line = (pattern: string) =>
+  new RegExp(`^${pattern.replaceAll("\\d", ANY_DIGIT)}$`, "is");
 
 const WEEKDAY = String.raw`(?:[a-zà-ü-]{2,13}\.?|.요일|.曜日|星期.|[週周].|[(（][^)）]{1,9}[)）])`;
 const DAY = String.raw`(?:${WEEKDAY},?\s)?(${DATE}),?\s?${WEEKDAY}?`;
-const THEN = String.raw`,?\s(?:(?:at|à|às|um|alle|a\slas?|kl\.?|klo|om)\s)?`;
+const THEN = String.raw`[,،]?\s(?:(?:at|à|às|um|alle|a\slas?|kl\.?|klo|om)\s)?`;
 
 const WHATSAPP_DATE = String.raw`${DATE}|\d{1,2}[./]\d{1,2}\.?`;
 const WHATSAPP_ANDROID = line(
@@ -34,7 +35,7 @@ const WHATSAPP_ANDROID = line(
 const WHATSAPP_IOS = line(
   String.raw`\[(${WHATSAPP_DATE})${THEN}(${TIME})\]\s(.*)`,
 );
-const WHATSAPP_WEB = line(String.raw`\[(${TIME}),\s(${DATE})\]\s(.*)`);
+const WHATSAPP_WEB = line(String.raw`\[(${TIME})[,،]\s(${DATE})\]\s(.*)`);
 const LONGEST_NAME = 80;
 
 function whatsAppBody(body: string, senders: Set<string>) {
@@ -71,13 +72,15 @@ const lineApp: Layout = {
   heading:
     /^\[LINE\]\s?(?:Chat history (?:with|in) (.+)|(.+?)(?:との|の)トーク.*|[與与]?(.+)的聊天.*|(.+?)\s?님?[과와의]+ 대화.*|(.+))$/,
   unquote: (text) =>
-    /^".*\n.*"$/s.test(text) ? text.slice(1, -1).replace(/""/g, '"') : text,
+    text.includes("\n") && /^".*"$/s.test(text)
+      ? text.slice(1, -1).replace(/""/g, '"')
+      : text,
 };
 
 const KAKAO_HEADING =
   /^(?:(.+?)\s?(?:님과 )?카카오톡 대화|KakaoTalk Chats with (.+))$/;
 const KAKAO_PHONE = line(
-  String.raw`(${DATE})${THEN}(${TIME})(?:,\s(.{1,${LONGEST_NAME}}?)\s:(?:\s(.*))?|[,:]\s.*|\s*)`,
+  String.raw`(${DATE})${THEN}(${TIME})(?:,\s(.{1,${LONGEST_NAME}}?)\s:(?:\s(.*))?|[,:]\s(.*)|\s*)`,
 );
 const KAKAO_COMPUTER = line(
   String.raw`\[(.{1,${LONGEST_NAME}}?)\]\s\[(${TIME})\](?:\s(.*))?`,
@@ -85,8 +88,9 @@ const KAKAO_COMPUTER = line(
 
 const kakaoPhone: Layout = {
   opening(text) {
-    const [, date, time, sender, message = ""] = KAKAO_PHONE.exec(text) ?? [];
-    return time ? { date, time, sender, text: message } : null;
+    const [, date, time, sender, message, remark = ""] =
+      KAKAO_PHONE.exec(text) ?? [];
+    return time ? { date, time, sender, text: message ?? remark } : null;
   },
   day: line(String.raw`(?=.*(?:요일|day))${DAY}\s*`),
   heading: KAKAO_HEADING,

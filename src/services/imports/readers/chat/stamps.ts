@@ -34,6 +34,15 @@ const FIRST_HOURS = DAY_PARTS.map(
 
 export const TIME = String.raw`(?:${DAY_PART}\s?)?\d{1,2}(?:[:.：]|\s?h\s?)\d\d(?:[:.]\d\d)?(?:\s?${DAY_PART})?`;
 
+/** Stamps in Arabic, Persian, Hindi and Bengali have their own digits. */
+export const ANY_DIGIT = "[0-9٠-٩۰-۹०-९০-৯]";
+
+export const withPlainDigits = (stamp: string) =>
+  stamp.replace(/[٠-٩۰-۹०-९০-৯]/g, (digit) => {
+    const code = digit.charCodeAt(0);
+    return String((code > 0x900 ? code - 6 : code) % 16);
+  });
+
 const TIME_PARTS = /^(\D*)(\d+)\D+(\d\d)(?:[:.](\d\d))?(.*)$/;
 
 /** Milliseconds since midnight, for text that matches `TIME`. Null when no clock shows that. */
@@ -53,6 +62,8 @@ const ORDERS = ["dmy", "mdy", "ymd"] as const;
 type Order = (typeof ORDERS)[number];
 
 const BUDDHIST_ERA = 543;
+/** An earlier one belongs to another calendar. */
+const EARLIEST_YEAR = 1900;
 
 function readDate(text: string, order: Order, today: number): number | null {
   const numbers = text.match(/\d+/g)!;
@@ -68,7 +79,7 @@ function readDate(text: string, order: Order, today: number): number | null {
   const [y, m, d] = ["y", "m", "d"].map((part) => numbers[order.indexOf(part)]);
   if (y.length % 2 || d.length > 2) return null;
   const year = y.length === 2 ? 2000 + +y : +y > 2400 ? +y - BUDDHIST_ERA : +y;
-  return calendarDay(year, +m, +d);
+  return year < EARLIEST_YEAR ? null : calendarDay(year, +m, +d);
 }
 
 export function orderOfLocale(locale = "en"): Order {
@@ -84,14 +95,14 @@ const count = <Item>(items: Item[], test: (item: Item, i: number) => boolean) =>
 const WIDEST_LIKELY_SPREAD = 5;
 
 /**
- * Reads a chat's distinct dates, given in the chat's order. Whether 01/02/24 starts with the day, the month
+ * Returns the reader of a chat's dates, given its distinct ones in order. Whether 01/02/24 starts with the day, the month
  * or the year is settled by all of them together, and by the phone's locale only where they leave it open.
  */
 export function settleDates(
   dates: string[],
   now: Date,
   locale?: string,
-): Map<string, number | null> {
+): (date: string) => number | null {
   const today = now.getTime() + DAY_MS;
   let readings = ORDERS.map((order) => {
     const days = dates.map((date) => readDate(date, order, today));
@@ -109,7 +120,7 @@ export function settleDates(
   keepLeast(({ valid }) => count(valid, (day) => day > today));
   keepLeast(({ valid }) => count(valid, (day, i) => day < valid[i - 1]));
   // No country writes the month first with dots.
-  keepLeast(({ order }) => +(order === "mdy" && dates[0].includes(".")));
+  keepLeast(({ order }) => +(order === "mdy" && /\./.test(dates[0] ?? "")));
   if (dates.length > 2)
     keepLeast(
       ({ valid }) => Math.abs((valid.at(-1) ?? 0) - (valid[0] ?? 0)),
@@ -117,5 +128,7 @@ export function settleDates(
     );
   const usual = orderOfLocale(locale);
   keepLeast(({ order }) => +(order !== usual));
-  return new Map(dates.map((date, i) => [date, readings[0].days[i]]));
+  const [{ order, days }] = readings;
+  const known = new Map(dates.map((date, i) => [date, days[i]]));
+  return (date) => known.get(date) ?? readDate(date, order, today);
 }

@@ -1,5 +1,6 @@
 import type { System } from "@/native";
 import { eachPaced } from "@/utils";
+import { notice } from "@/localization/import-notices";
 
 import { UnreadableFile } from "../../limits";
 import { wallClock } from "../../wall-clock";
@@ -16,6 +17,14 @@ interface Message {
   date_unixtime?: string;
   text?: string | (string | { text: string })[];
   sticker_emoji?: string;
+  /** An attachment's path, or Telegram's word that it was not exported. */
+  file?: string;
+  photo?: string;
+  poll?: { question?: string; answers?: { text?: string }[] };
+  contact_information?: Record<string, unknown>;
+  location_information?: Record<string, unknown>;
+  place_name?: string;
+  address?: string;
 }
 
 interface Export {
@@ -23,6 +32,7 @@ interface Export {
   messages?: Message[];
   /** An export of the whole account. */
   chats?: { list: Export[] };
+  left_chats?: { list: Export[] };
 }
 
 const HEAD_LENGTH = 4000;
@@ -47,6 +57,35 @@ export const isTelegramPage = (text: string) =>
 const isoOf = (time: Date) =>
   Number.isNaN(time.getTime()) ? undefined : time.toISOString();
 
+const attachmentNotices = (number: number) =>
+  number ? [notice("attachments", { number })] : [];
+
+function wordsOf(message: Message) {
+  const {
+    text = "",
+    poll,
+    contact_information,
+    location_information,
+  } = message;
+  return [
+    [text]
+      .flat()
+      .map((part) => (typeof part === "string" ? part : part?.text))
+      .join(""),
+    message.sticker_emoji,
+    poll?.question,
+    ...(poll?.answers ?? []).map((answer) => answer.text),
+    Object.values(contact_information ?? {})
+      .filter(Boolean)
+      .join(" "),
+    message.place_name,
+    message.address,
+    Object.values(location_information ?? {}).join(", "),
+  ]
+    .filter(Boolean)
+    .join("\n");
+}
+
 function parseExport(json: string): Export {
   try {
     return JSON.parse(json) as Export;
@@ -59,28 +98,31 @@ export async function readTelegramJson(
   json: string,
   system: System,
 ): Promise<Source> {
-  const { name, messages, chats } = parseExport(json);
+  const whole = parseExport(json);
   const instant = wallClock(system.timeZone());
   const { lines, add } = collectLines();
-  const all =
-    messages ?? chats?.list.flatMap((chat) => chat.messages ?? []) ?? [];
+  const all = [
+    whole,
+    ...(whole.chats?.list ?? []),
+    ...(whole.left_chats?.list ?? []),
+  ].flatMap((chat) => chat.messages ?? []);
+  let attachments = 0;
   await eachPaced(all, (message) => {
     if (message.type === "service") return;
-    const text = [message.text ?? ""]
-      .flat()
-      .map((part) => (typeof part === "string" ? part : part.text));
+    if ((message.file ?? message.photo) && !message.sticker_emoji)
+      attachments++;
     const shown = Date.parse(`${message.date}Z`);
     const sent = message.date_unixtime
       ? new Date(+message.date_unixtime * 1000)
       : Number.isNaN(shown)
         ? null
         : instant(shown);
-    add(text.join("") || (message.sticker_emoji ?? ""), {
+    add(wordsOf(message), {
       sender: message.from ?? message.from_id,
       sentAt: sent ? isoOf(sent) : undefined,
     });
   });
-  return chatSource(lines, name);
+  return chatSource(lines, whole.name, attachmentNotices(attachments));
 }
 
 const PAGE_TIME =
@@ -97,6 +139,7 @@ export async function readTelegramPage(
   let title = "";
   let sender = "";
   let text = "";
+  let attachments = 0;
   let sentAt: string | undefined;
   const within = (name: string) => classes.includes(name);
   const inSendersName = () => within("from_name") && !within("forwarded body");
@@ -104,6 +147,7 @@ export async function readTelegramPage(
   await parseHtml(html, {
     open(name, { class: kind = "", title: stamp = "" }) {
       classes.push(kind);
+      if (kind.startsWith("media_wrap")) attachments++;
       if (name === "br") text += "\n";
       if (kind === "from_name" && inSendersName()) sender = "";
       const [, day, month, year, time, zone] = PAGE_TIME.exec(stamp) ?? [];
@@ -123,5 +167,5 @@ export async function readTelegramPage(
       text = "";
     },
   });
-  return chatSource(lines, title);
+  return chatSource(lines, title, attachmentNotices(attachments));
 }

@@ -1,5 +1,7 @@
 import { pace } from "@/utils";
 
+import { MOST_NESTING, UnreadableFile } from "../../limits";
+
 export type Attributes = Record<string, string | undefined>;
 
 /** Names come without their namespace prefix, which differs from one program to the next. */
@@ -26,12 +28,19 @@ export async function startParsing(
   language: "xml" | "html",
 ) {
   const { Parser } = await import("htmlparser2");
+  let depth = 0;
   const parser = new Parser(
     {
-      onopentag: (name, attributes) =>
-        handler.open?.(localName(name), attributes),
+      onopentag(name, attributes) {
+        // Each element costs the parser as much as it is deep.
+        if (++depth > MOST_NESTING) throw new UnreadableFile("damaged");
+        handler.open?.(localName(name), attributes);
+      },
       ontext: handler.text,
-      onclosetag: (name) => handler.close?.(localName(name)),
+      onclosetag(name) {
+        depth--;
+        handler.close?.(localName(name));
+      },
     },
     { xmlMode: language === "xml" },
   );

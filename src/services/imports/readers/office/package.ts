@@ -7,14 +7,15 @@ import { prefixed, type Attributes } from "../markup/markup";
 export const OFFICE_TEXT = {
   hasLetters: true,
   roles: rolesOf({
-    paragraph: "p",
+    paragraph: "p cm",
     row: "tr",
     cell: "tc",
-    letters: "t",
+    letters: "t text",
     space: "tab ptab",
     break: "br cr",
-    // A second copy for older programs, moved or struck-out text, reading aids, tab stops and slide numbers.
-    hidden: "Fallback moveFrom del rt tabs tabLst fld",
+    // A second copy for older programs, what a revision removed, reading aids, tab stops and slide numbers.
+    hidden:
+      "Fallback moveFrom del pPrChange rPrChange tcPrChange trPrChange rt tabs tabLst fld",
   }),
 };
 

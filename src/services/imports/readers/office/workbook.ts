@@ -1,11 +1,20 @@
+import { requireCharactersWithin } from "../../limits";
 import type { Archive } from "../archive/archive";
+import { flow } from "../markup/flow";
 import type { MarkupHandler } from "../markup/markup";
-import { collectLines, rowText, type ImportedFile, type Line } from "../source";
+import {
+  collectLines,
+  dropEmptyMargin,
+  rowText,
+  type ImportedFile,
+  type SourceLine,
+} from "../source";
 
 import { readCellFormats } from "./cell-formats";
-import { listedParts, relationsOf } from "./package";
+import { listedParts, OFFICE_TEXT, relationsOf } from "./package";
 
-const MOST_EMPTY_CELLS_KEPT = 20;
+/** What a string costs in memory besides its characters, counted as characters. */
+const STRING_OVERHEAD = 8;
 
 /** "_x000D_" is how a workbook writes a character that XML cannot hold. */
 const unescaped = (text: string) =>
@@ -31,7 +40,8 @@ function values(
       also.open?.(name, attributes);
     },
     text(text) {
-      if (inValue) value += text;
+      if (inValue) requireCharactersWithin((value += text).length);
+      else also.text?.(text);
     },
     close(name) {
       inValue = false;
@@ -48,16 +58,35 @@ function values(
 /** 0 for "A7", 27 for "AB7". */
 function columnOf(reference: string) {
   let column = 0;
-  for (let i = 0; reference.charCodeAt(i) > 64; i++)
+  for (let i = 0; i < 3 && reference.charCodeAt(i) > 64; i++)
     column = column * 26 + reference.charCodeAt(i) - 64;
   return column - 1;
+}
+
+/** The comments on a sheet's cells, and its text boxes. */
+async function readMargins(
+  archive: Archive,
+  sheet: string,
+  add: (text: string) => void,
+) {
+  let cell = "";
+  for (const { type, path } of await relationsOf(archive, sheet))
+    if (type === "drawing") await archive.parse(path, flow(OFFICE_TEXT, add));
+    else if (type === "comments")
+      await archive.parse(
+        path,
+        values("comment", (text) => add(`${cell}: ${text}`), {
+          open: (_, { ref }) => (cell = ref ?? cell),
+        }),
+      );
 }
 
 export async function readWorkbook(
   archive: Archive,
   main: string,
   { system }: ImportedFile,
-): Promise<Line[]> {
+  hiddenSheets: string[],
+): Promise<SourceLine[]> {
   const relations = await relationsOf(archive, main);
   const pathOf = (type: string) =>
     relations.find((relation) => relation.type === type)?.path ?? "";
@@ -72,9 +101,13 @@ export async function readWorkbook(
     countsFrom1904,
   });
   const strings: string[] = [];
+  let held = 0;
   await archive.parse(
     pathOf("sharedStrings"),
-    values("si", (text) => strings.push(text)),
+    values("si", (text) => {
+      requireCharactersWithin((held += text.length + STRING_OVERHEAD));
+      strings.push(text);
+    }),
   );
 
   const { lines, add } = collectLines();
@@ -84,11 +117,18 @@ export async function readWorkbook(
     "sheet",
   )) {
     const anchor = { kind: "sheet", name: attributes.name ?? "" } as const;
+    if (/hidden/i.test(attributes.state ?? "")) {
+      hiddenSheets.push(anchor.name);
+      continue;
+    }
+    const firstLine = lines.length;
     let cells: string[] = [];
+    let rowLength = 0;
+    let formula = "";
+    let isInFormula = false;
     let type = "n";
     let style = 0;
     let column = -1;
-    let lastFilled = -1;
 
     function shown(value: string) {
       if (type === "s") return strings[+value] ?? "";
@@ -98,33 +138,42 @@ export async function readWorkbook(
         : value;
     }
     function addCell(value: string) {
-      if (!value) return;
-      for (
-        let gap = Math.min(column - lastFilled - 1, MOST_EMPTY_CELLS_KEPT);
-        gap > 0;
-        gap--
-      )
-        cells.push("");
-      cells.push(shown(value));
-      lastFilled = column;
+      // A formula has no value until a spreadsheet program has opened the file.
+      const text = value
+        ? shown(value)
+        : type === "n" && formula && `=${formula}`;
+      if (!text) return;
+      requireCharactersWithin((rowLength += text.length + STRING_OVERHEAD));
+      while (cells.length < column) cells.push("");
+      cells.push(text);
     }
 
     await archive.parse(
       path,
       values("c", addCell, {
         open(name, { t = "n", s = "0", r }) {
+          isInFormula = name === "f";
           if (name !== "c") return;
+          formula = "";
           type = t;
           style = +s;
           column = r ? columnOf(r) : column + 1;
         },
+        text(text) {
+          if (isInFormula) requireCharactersWithin((formula += text).length);
+        },
         close(name) {
+          isInFormula = false;
           if (name !== "row") return;
           add(rowText(cells), { anchor });
-          [cells, column, lastFilled] = [[], -1, -1];
+          cells = [];
+          rowLength = 0;
+          column = -1;
         },
       }),
     );
+    dropEmptyMargin(lines.slice(firstLine));
+    await readMargins(archive, path, (text) => add(text, { anchor }));
   }
   return lines;
 }

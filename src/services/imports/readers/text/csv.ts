@@ -1,6 +1,11 @@
 import { eachPaced, pace } from "@/utils";
 
-import { collectLines, rowText, type Line } from "../source";
+import {
+  collectLines,
+  dropEmptyMargin,
+  rowText,
+  type SourceLine,
+} from "../source";
 
 const SEPARATORS = [",", ";", "\t", "|"];
 const SAMPLE_ROWS = 60;
@@ -8,13 +13,40 @@ const CHUNK_LENGTH = 50_000;
 /** Excel's own way of naming the separator. */
 const SEPARATOR_LINE = /^"?sep=(.)"?\r?\n/;
 
-export async function readCsv(content: string): Promise<Line[]> {
+/** "12,50", "1.200,00 €" or "$1,200.00". */
+const AMOUNT =
+  /^\s?[-+(]?[^\s\d,]{0,3}\s?\d{1,3}(?:[.\s']?\d{3}){0,5}(?:,\d{1,2}|(?:,\d{3}){1,5}(?:\.\d+)?)\s?[^\s\d,]{0,3}\s?$/;
+
+/** One column of amounts has commas that separate nothing. */
+function isColumnOfAmounts(sample: string) {
+  const rows = sample.split("\n", SAMPLE_ROWS);
+  return rows.every((row) => !row.includes(",") || AMOUNT.test(row));
+}
+
+/** Quotes a cell that only starts with a quote, as in `"small" one`, where the parser would run on into the next rows. */
+function withSoundQuotes(text: string, delimiter: string) {
+  const mark = delimiter.replace(/\W/, "\\$&");
+  const quotedOrStray = new RegExp(
+    `(^|[\\n${mark}]) *(?:("[^"]*(?:""[^"]*)*") *(?=[\\n${mark}]|$)|("[^\\n${mark}]*))`,
+    "g",
+  );
+  return text.replace(
+    quotedOrStray,
+    (_, before: string, quoted?: string, stray = "") =>
+      before + (quoted ?? `"${stray.replaceAll('"', '""')}"`),
+  );
+}
+
+export async function readCsv(content: string): Promise<SourceLine[]> {
   const { default: Papa } = await import("papaparse");
   const text = content.replace(SEPARATOR_LINE, "").replace(/\r\n?/g, "\n");
 
+  const sample = text.slice(0, CHUNK_LENGTH);
+
   // The library's own guess is thrown by a title above the header, and by decimal commas.
   function fitOf(delimiter: string) {
-    const { data, errors } = Papa.parse<string[]>(text.slice(0, CHUNK_LENGTH), {
+    if (delimiter === "," && isColumnOfAmounts(sample)) return -Infinity;
+    const { data } = Papa.parse<string[]>(withSoundQuotes(sample, delimiter), {
       delimiter,
       preview: SAMPLE_ROWS,
       skipEmptyLines: true,
@@ -23,7 +55,9 @@ export async function readCsv(content: string): Promise<Line[]> {
     const agreeing = widths.map(
       (width) => widths.filter((other) => other === width).length,
     );
-    return Math.max(0, ...agreeing) - errors.length;
+    // Under a wrong separator, the true one stands between quotes inside a cell.
+    const isWrong = data.flat().some((cell) => /"[,;\t]"/.test(cell));
+    return Math.max(0, ...agreeing) / (isWrong ? 2 : 1);
   }
   // Of separators that fit equally, the comma is the likeliest to be part of the text.
   const delimiter =
@@ -34,7 +68,7 @@ export async function readCsv(content: string): Promise<Line[]> {
 
   const { lines, add } = collectLines();
   await new Promise<void>((resolve, reject) =>
-    Papa.parse<string[]>(text, {
+    Papa.parse<string[]>(withSoundQuotes(text, delimiter), {
       delimiter,
       newline: "\n",
       chunkSize: CHUNK_LENGTH,
@@ -50,5 +84,6 @@ export async function readCsv(content: string): Promise<Line[]> {
       complete: () => resolve(),
     }),
   );
+  dropEmptyMargin(lines);
   return lines;
 }

@@ -1,62 +1,86 @@
-import { pace } from "@/utils";
+import { notice } from "@/localization/import-notices";
 
-import { flow, rolesOf } from "../markup/flow";
-import { parseHtml } from "../markup/markup";
-import { collectLines, type Line } from "../source";
+import { columnCount, flow, rolesOf } from "../markup/flow";
+import { listNumber } from "../markup/list-number";
+import { parseHtml, type Attributes } from "../markup/markup";
+import { collectLines, raised, sourceOf, STRUCK, type Source } from "../source";
 
 const HTML = {
   endsAtInnerBlock: true,
   roles: rolesOf({
     paragraph:
-      "main p div h1 h2 h3 h4 h5 h6 li dt dd pre blockquote caption figcaption section article header footer",
+      "whole-page main title p div h1 h2 h3 h4 h5 h6 li dt dd pre blockquote caption figcaption section article header footer " +
+      "nav aside address center summary details legend option textarea hr",
     row: "tr",
     cell: "td th",
     break: "br",
-    hidden: "title script style template svg rt",
+    space: "button label input img",
+    hidden: "script style template svg rt",
   }),
 };
+const STRIKES = /^(del|s|strike)$/;
+const SHOWS_MEDIA = /^(img|video|audio|object|embed)$/;
 
-export async function readHtml(html: string): Promise<Line[]> {
-  const { lines, add } = collectLines();
-  await parseHtml(`<main>${html}</main>`, flow(HTML, add));
-  return lines;
+/** A cell that spans rows is written only in the first, so the rows below must leave its columns empty. */
+function followSpans(skipColumns: (count: number) => void) {
+  let row = 0;
+  let column = 0;
+  const coveredUntil = new Map<number, number>();
+  const skipCovered = () => {
+    for (; (coveredUntil.get(column) ?? 0) > row; column++) skipColumns(1);
+  };
+  return (name: string, { colspan, rowspan }: Attributes) => {
+    if (name === "tr") {
+      row++;
+      column = 0;
+    } else if (name === "td" || name === "th") {
+      const width = columnCount(colspan);
+      if (Number(rowspan) > 1)
+        for (let at = column; at < column + width; at++)
+          coveredUntil.set(at, row + Number(rowspan));
+      column += width;
+      skipColumns(width - 1);
+    } else return;
+    skipCovered();
+  };
 }
 
-const CHUNK_LENGTH = 8000;
-const FENCE = /^\s*(```|~~~)/;
-const LINK_DEFINITION = /^ {0,3}\[[^\]^]+\]:\s/;
-
-export async function readMarkdown(rows: string[]): Promise<Line[]> {
-  const { Marked } = await import("marked");
-  const escape = (text: string) =>
-    text.replace(/&/g, "&amp;").replace(/</g, "&lt;");
-  const markdown = new Marked({
-    renderer: {
-      code: ({ text }) => `<p>${escape(text).replace(/\n/g, "<br>")}</p>`,
-      checkbox: ({ checked }) => (checked ? "☑ " : "☐ "),
-      image: ({ text }) => escape(text),
+export async function readHtml(html: string): Promise<Source> {
+  const { lines, add } = collectLines();
+  const tables: ReturnType<typeof followSpans>[] = [];
+  const lists: { next: number | null; style?: string }[] = [];
+  let hasMedia = false;
+  let isRaised = false;
+  const page = flow(HTML, add, {
+    open(name, attributes) {
+      const { start = "1", type, value, alt } = attributes;
+      const list = lists.at(-1);
+      if (name === "table") tables.push(followSpans(page.skipColumns));
+      else if (name === "ol") lists.push({ next: +start || 0, style: type });
+      else if (name === "ul") lists.push({ next: null });
+      else if (name === "li" && list && list.next !== null) {
+        const number = Number(value) || list.next;
+        page.number(`${listNumber(number, list.style)}.`);
+        list.next = number + 1;
+      } else if (name === "sup") isRaised = true;
+      else if (STRIKES.test(name)) page.insert(STRUCK);
+      else if (SHOWS_MEDIA.test(name)) hasMedia = true;
+      else tables.at(-1)?.(name, attributes);
+      if (name === "img" && alt) page.insert(`${alt} `);
+    },
+    close(name) {
+      if (name === "table") tables.pop();
+      else if (name === "ol" || name === "ul") lists.pop();
+      else if (name === "sup") isRaised = false;
+      else if (STRIKES.test(name)) page.insert(STRUCK);
     },
   });
-  const links = rows
-    .filter((row) => LINK_DEFINITION.test(row))
-    .join("\n")
-    .slice(0, CHUNK_LENGTH);
-  // The parser cannot pause, so it is given a few blocks at a time.
-  let html = "";
-  let chunk = "";
-  let isFenced = false;
-  for (const [index, row] of rows.entries()) {
-    chunk += `${row}\n`;
-    if (FENCE.test(row)) isFenced = !isFenced;
-    const next = rows[index + 1];
-    const isBorder = !row && !isFenced && /^\S/.test(next ?? "");
-    if (next !== undefined && !(isBorder && chunk.length > CHUNK_LENGTH))
-      continue;
-    html += markdown.parse(`${chunk}\n${isFenced ? "" : links}`, {
-      async: false,
-    });
-    chunk = "";
-    await pace();
-  }
-  return readHtml(html);
+  await parseHtml(`<whole-page>${html}</whole-page>`, {
+    ...page,
+    text: (text) => page.text?.(isRaised ? raised(text) : text),
+  });
+  return sourceOf(lines, {
+    type: "document",
+    notices: hasMedia ? [notice("pictures")] : [],
+  });
 }

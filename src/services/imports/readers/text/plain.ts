@@ -1,6 +1,6 @@
 import { eachPaced } from "@/utils";
 
-import { collectLines, type Line } from "../source";
+import { collectLines, type SourceLine } from "../source";
 
 const SHORTEST_WRAPPED_LINE = 50;
 const LONGEST_WRAPPED_LINE = 100;
@@ -12,7 +12,7 @@ const wrapsInto = (line: string, next: string) =>
   /[\p{L},]$/u.test(line) &&
   /^\p{Ll}/u.test(next);
 
-export async function readPlainText(rows: string[]): Promise<Line[]> {
+export async function readPlainText(rows: string[]): Promise<SourceLine[]> {
   const { lines, add } = collectLines();
   let paragraph = "";
   let previous = "";

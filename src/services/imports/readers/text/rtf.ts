@@ -1,11 +1,23 @@
 import { pace } from "@/utils";
+import { notice } from "@/localization/import-notices";
 
-import { UnreadableFile } from "../../limits";
-import { collectLines, rowText, type Line } from "../source";
+import {
+  MOST_NESTING,
+  requireCharactersWithin,
+  UnreadableFile,
+} from "../../limits";
+import {
+  collectLines,
+  rowText,
+  sourceOf,
+  STRUCK,
+  type Source,
+} from "../source";
 
 const TOKEN =
   /\\([a-zA-Z]+)(-?\d+)? ?|\\'([\da-fA-F]{2})|\\([^])|([{}])|[\r\n\0]+|([^\\{}\r\n\0]{1,4000})/y;
 const TOKENS_BETWEEN_PAUSES = 1000;
+const MOST_HELD_BYTES = 4000;
 
 const HIDDEN_GROUPS = new Set(
   "colortbl stylesheet info pict objdata fldinst listtable listoverridetable revtbl filetbl shprslt nonshppict sp xe tc".split(
@@ -20,6 +32,8 @@ const ASIDES = /^(footnote|shptxt|header[lrf]?|footer[lrf]?)$/;
 const CHARACTERS = new Map(
   Object.entries({
     line: "\n",
+    column: " ",
+    qmspace: " ",
     tab: " ",
     emdash: "—",
     endash: "–",
@@ -67,6 +81,8 @@ const encodingOf = (page: number) =>
 
 interface Group {
   isHidden: boolean;
+  isDeleted?: boolean;
+  isStruck?: boolean;
   inFontTable: boolean;
   font?: number;
   /** How many characters stand in for each \u, for older readers. */
@@ -77,11 +93,14 @@ interface Group {
 const noText = (): Group["out"] => ({ text: "", cells: [], inTable: false });
 
 /** The RTF libraries all need Node's streams or a browser's document, which a phone lacks. */
-export async function readRtf(file: Uint8Array): Promise<Line[]> {
+export async function readRtf(file: Uint8Array): Promise<Source> {
   const { TextDecoder, isomorphicDecode } =
     await import("@exodus/bytes/encoding.js");
   const source: string = isomorphicDecode(file);
-  const { lines, add } = collectLines();
+  const collector = collectLines();
+  const add = (text: string) =>
+    collector.add(text.replaceAll(STRUCK + STRUCK, ""));
+  let hasPictures = false;
   const fontPages = new Map<number | undefined, number>();
   const outer: Group[] = [];
   let group: Group = {
@@ -97,7 +116,10 @@ export async function readRtf(file: Uint8Array): Promise<Line[]> {
   let bytes: number[] = [];
 
   function write(text: string) {
-    if (!group.isHidden && !group.inFontTable) group.out.text += text;
+    const { isHidden, isDeleted, inFontTable, isStruck, out } = group;
+    if (isHidden || isDeleted || inFontTable) return;
+    out.text += isStruck ? STRUCK + text + STRUCK : text;
+    requireCharactersWithin(out.text.length);
   }
   function decodeBytes() {
     if (!bytes.length) return;
@@ -116,6 +138,8 @@ export async function readRtf(file: Uint8Array): Promise<Line[]> {
     const rest = text.slice(skipped);
     if (!bytes.length && !/[^\0-\x7f]/.test(rest)) write(rest);
     else for (let i = 0; i < rest.length; i++) bytes.push(rest.charCodeAt(i));
+    // After a space no character is half read.
+    if (bytes.length > MOST_HELD_BYTES && bytes.at(-1) === 0x20) decodeBytes();
   }
   function endParagraph({ out } = group) {
     if (out.inTable) return write(" ");
@@ -128,6 +152,7 @@ export async function readRtf(file: Uint8Array): Promise<Line[]> {
     if (HIDDEN_GROUPS.has(word) || (isOptional && !SHOWN_GROUPS.has(word)))
       group.isHidden = true;
     isOptional = word === "*";
+    hasPictures ||= word === "pict" || word === "NeXTGraphic";
     if (word === "bin") TOKEN.lastIndex += Math.max(0, value);
     else if (word === "uc") group.standIns = value;
     else if (word === "u") {
@@ -138,15 +163,18 @@ export async function readRtf(file: Uint8Array): Promise<Line[]> {
     else if (word === "deff") defaultFont = value;
     else if (word === "fonttbl") group.inFontTable = true;
     else if (word === "f") group.font = value;
-    else if (word === "plain") group.font = undefined;
+    else if (word === "plain")
+      group = { ...group, font: undefined, isDeleted: false, isStruck: false };
     else if (word === "fcharset" && CHARSET_PAGES[value])
       fontPages.set(group.font, CHARSET_PAGES[value]);
-    else if (word === "deleted") group.isHidden = value !== 0;
+    else if (word === "deleted") group.isDeleted = value !== 0;
+    else if (/^striked?$/.test(word)) group.isStruck = value !== 0;
     else if (word === "intbl" || word === "pard")
       out.inTable = word === "intbl";
-    else if (word === "cell")
-      [out.cells, out.text] = [[...out.cells, out.text], ""];
-    else if (word === "row") add(rowText(out.cells.splice(0)));
+    else if (word === "cell") {
+      out.cells.push(out.text);
+      out.text = "";
+    } else if (word === "row") add(rowText(out.cells.splice(0)));
     else if (/^(par|sect|page|[\r\n])$/.test(word)) endParagraph();
     else if (ASIDES.test(word)) group.out = noText();
     else write(CHARACTERS.get(word) ?? "");
@@ -165,16 +193,21 @@ export async function readRtf(file: Uint8Array): Promise<Line[]> {
       decodeBytes();
       toSkip = 0;
       if (brace === "{") {
-        outer.push(group);
+        if (outer.push(group) > MOST_NESTING)
+          throw new UnreadableFile("damaged");
         group = { ...group };
       } else if (brace === "}") {
         const { out } = group;
         group = outer.pop()!;
         if (out !== group.out || !outer.length)
           add(rowText([...out.cells, out.text]));
-        if (!outer.length) return lines;
+        if (!outer.length) break;
       } else obey(word ?? symbol, +value);
     }
     at = TOKEN.lastIndex;
   }
+  return sourceOf(collector.lines, {
+    type: "document",
+    notices: hasPictures ? [notice("pictures")] : [],
+  });
 }

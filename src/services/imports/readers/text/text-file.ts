@@ -7,16 +7,18 @@ import {
   readTelegramPage,
 } from "../chat/telegram";
 import { readTextChat } from "../chat/text-chat";
-import { sourceOf, type Line, type Source } from "../source";
+import { sourceOf, type SourceLine, type Source } from "../source";
 
 import { readCsv } from "./csv";
 import { decodeText, splitLines } from "./decode";
-import { readHtml, readMarkdown } from "./html";
+import { readHtml } from "./html";
+import { readMarkdown } from "./markdown";
 import { readPlainText } from "./plain";
 
 const WEB_PAGE = /^\s*(<\?xml[^>]*>\s*)?<(!doctype html|html)[\s>]/i;
 
-const documentOf = (lines: Line[]) => sourceOf(lines, { type: "document" });
+const documentOf = (lines: SourceLine[]) =>
+  sourceOf(lines, { type: "document" });
 
 /** Reads a chat export, table, web page, Markdown or plain text. */
 export async function readTextFile(
@@ -24,11 +26,11 @@ export async function readTextFile(
   extension: string,
   system: System,
 ): Promise<Source> {
-  const text = await decodeText(bytes);
+  const text = await decodeText(bytes, system.locales());
   if (isTelegramJson(text)) return readTelegramJson(text, system);
   if (isTelegramPage(text)) return readTelegramPage(text, system);
   if (/^html?$/.test(extension) || WEB_PAGE.test(text.slice(0, 200)))
-    return documentOf(await readHtml(text));
+    return readHtml(text);
   if (/^[ct]sv$/.test(extension)) return documentOf(await readCsv(text));
   const rows = await splitLines(text);
   if (/^(md|markdown)$/.test(extension))

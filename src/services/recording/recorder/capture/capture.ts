@@ -3,8 +3,7 @@ import { Mutex } from "async-mutex";
 import type { MicrophoneEvent } from "@/native";
 import type { Core } from "@/services/pipeline";
 import { logged } from "@/utils";
-
-import { createResampler } from "../resampler";
+import { createResampler } from "@/utils/resampler";
 
 const TICK_MS = 1000;
 // Ticks are counted, not timed: a busy or suspended app misses them along with its samples.
