@@ -1,4 +1,5 @@
 import AudioLines from "lucide-react-native/icons/audio-lines";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Captions from "lucide-react-native/icons/captions";
 import Copy from "lucide-react-native/icons/copy";
 import FileText from "lucide-react-native/icons/file-text";
@@ -17,10 +18,13 @@ import { Menu, OptionSheet, TextSheet, type Glyph } from "@/components/ui";
 import { useAction, useDiary } from "@/hooks";
 import { useDeleteRecords } from "@/hooks/useDeleteRecords";
 import { useSpeechLanguages } from "@/hooks/useSpeechLanguages";
+import { canChangeDay } from "@/services/imports/change-day";
 import { shareRecord, type ShareFormat } from "@/services/library/sharing";
 import { plainTranscript, type RecordView } from "@/services/library/timeline";
 import { askToConfirm, copyText, showMessage } from "@/stores";
 import type { DiaryRecord } from "@/services/database";
+
+import { ChangeDaySheet } from "../imports/ChangeDaySheet";
 
 import { RenameSheet } from "./RecordHeading";
 
@@ -38,7 +42,9 @@ export function RecordActions({
   const { record } = view;
   const hasText = view.segments.length > 0;
   const hasAudio = record.audioPath !== null;
-  const [sheet, setSheet] = useState<"rename" | "place" | "again" | null>(null);
+  const [sheet, setSheet] = useState<
+    "rename" | "day" | "place" | "again" | null
+  >(null);
   const close = () => setSheet(null);
   const [share] = useAction((format: ShareFormat) =>
     shareRecord(diary, record.id, format),
@@ -98,6 +104,11 @@ export function RecordActions({
             icon: Pencil,
             onPress: () => setSheet("rename"),
           },
+          canChangeDay(record) && {
+            label: t("imports.changeDay"),
+            icon: CalendarDays,
+            onPress: () => setSheet("day"),
+          },
           {
             label: t("record.setPlace"),
             icon: MapPin,
@@ -124,6 +135,7 @@ export function RecordActions({
         ]}
       />
       {sheet === "rename" && <RenameSheet record={record} onClose={close} />}
+      {sheet === "day" && <ChangeDaySheet record={record} onClose={close} />}
       {sheet === "place" && (
         <TextSheet
           allowEmpty

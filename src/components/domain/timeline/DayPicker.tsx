@@ -23,13 +23,14 @@ const MONDAY = 2;
 const keyOf = (date: Date) => lightFormat(date, "yyyy-MM-dd");
 
 interface Props {
+  title?: string;
   day: string | null;
   onChoose: (dayKey: string) => void;
   onClose: () => void;
 }
 
 /** A calendar that dots the days with records, which the system's date picker cannot. */
-export function DayPicker({ day, onChoose, onClose }: Props) {
+export function DayPicker({ title, day, onChoose, onClose }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
@@ -88,7 +89,7 @@ export function DayPicker({ day, onChoose, onClose }: Props) {
   }
 
   return (
-    <Sheet title={t("timeline.jump.title")} onClose={onClose}>
+    <Sheet title={title ?? t("timeline.jump.title")} onClose={onClose}>
       <View style={styles.months}>
         {stepper(ChevronsLeft, t("timeline.jump.previousYear"), -12)}
         {stepper(ChevronLeft, t("timeline.jump.previousMonth"), -1)}
