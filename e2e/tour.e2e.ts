@@ -1,6 +1,6 @@
 import { globSync } from "node:fs";
 
-import { MESSAGES } from "@/localization";
+import { i18n, MESSAGES } from "@/localization";
 
 import { openApp } from "./harness";
 import { layoutFaults, visit } from "./sample-diary/layout-faults";
@@ -12,11 +12,34 @@ const ROUTES = globSync("**/[!_+]*.tsx", { cwd: "app" })
   // Onboarding comes last, since the Timeline is out of reach once it shows.
   .sort((a, b) => Number(a === "/onboarding") - Number(b === "/onboarding"));
 
-// With TOUR_PICTURES=FOLDER, every screen is also saved at both widths and in both schemes.
+// With TOUR_PICTURES=FOLDER, every screen is also saved in both schemes.
 const PICTURES = process.env.TOUR_PICTURES;
-const LOOKS = [360, 430].flatMap((width) =>
-  ["light", "dark"].map((colorScheme) => ({ width, colorScheme })),
-);
+
+/** What can be opened over a stop, as the controls to tap: a role, and a text's key or the name itself. */
+const OVER_STOPS = {
+  timeline: {
+    note: [["button", "timeline.note.type"]],
+    calendar: [["button", "timeline.jump.title"]],
+  },
+  "record-memo": {
+    menu: [["button", "common.more"]],
+    edit: [
+      ["link", /^It should come back/],
+      ["button", "common.edit"],
+    ],
+    delete: [
+      ["button", "common.more"],
+      ["menuitem", "record.deleteAudio.action"],
+    ],
+  },
+  "record-meeting": {
+    speaker: [
+      ["tab", "record.transcript"],
+      ["button", /^Lucía$/],
+    ],
+  },
+  "settings-about": { licence: [["button", /^Silero VAD/]] },
+};
 
 function stopsOf(route, sample) {
   if (route === "/record/[id]")
@@ -58,6 +81,35 @@ describe.each([
     });
     const faults = [];
 
+    const tap = (role, name) =>
+      page
+        .getByRole(role, {
+          name:
+            typeof name === "string" ? i18n.t(name, { lng: language }) : name,
+          exact: true,
+        })
+        .first()
+        .click();
+
+    async function inspect(name) {
+      await loading.first().waitFor({ state: "hidden" });
+      const found = [
+        ...(await app.accessFaults()),
+        ...(await layoutFaults(page)),
+        ...app.errors.splice(0),
+      ];
+      faults.push(...found.map((fault) => `${name}: ${fault}`));
+      if (!PICTURES) return;
+      for (const scheme of [
+        colorScheme === "dark" ? "light" : "dark",
+        colorScheme,
+      ]) {
+        await page.emulateMedia({ colorScheme: scheme });
+        await page.waitForTimeout(200);
+        await app.screenshot(`${PICTURES}/${language}-${scheme}/${name}`);
+      }
+    }
+
     for (const [name, address] of ROUTES.flatMap((route) =>
       stopsOf(route, app.seeded),
     )) {
@@ -66,21 +118,13 @@ describe.each([
       if (name === "search") await page.locator("input").fill("farm");
       if (name === "search") await page.getByRole("link").first().waitFor();
       await page.getByRole("heading").first().waitFor();
-      await loading.first().waitFor({ state: "hidden" });
-      const found = [
-        ...(await app.accessFaults()),
-        ...(await layoutFaults(page)),
-        ...app.errors.splice(0),
-      ];
-      faults.push(...found.map((fault) => `${name}: ${fault}`));
-      if (!PICTURES) continue;
-      for (const look of [...LOOKS, { width: 360, colorScheme }]) {
-        await page.setViewportSize({ width: look.width, height: 780 });
-        await page.emulateMedia({ colorScheme: look.colorScheme });
-        await page.waitForTimeout(200);
-        await app.screenshot(
-          `${PICTURES}/${language}-${look.width}-${look.colorScheme}/${name}`,
-        );
+      await inspect(name);
+      for (const [over, taps] of Object.entries(OVER_STOPS[name] ?? {})) {
+        for (const [role, control] of taps) await tap(role, control);
+        await page.getByRole("dialog").waitFor();
+        await inspect(`${name}-${over}`);
+        await page.keyboard.press("Escape");
+        await page.getByRole("dialog").waitFor({ state: "detached" });
       }
     }
     expect(faults).toEqual([]);

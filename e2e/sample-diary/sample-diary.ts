@@ -75,6 +75,16 @@ const MEETING = [
   { speaker: "Tom", text: "And I’ll book the photographer for next week." },
 ];
 
+const MEMO = [
+  "The river was completely still this morning, and I finally know how the talk should end.",
+  "It should come back to the story about the bakery.",
+  "People remember that one, and it says the whole thing without a single slide.",
+  "I only need to cut the middle part, which has always been too long anyway.",
+  "Ten minutes would do.",
+  "The other thing is the van.",
+  "It needs new tyres before we drive north.",
+];
+
 const MEETING_NOTES: [NoteKind, string, number][] = [
   ["key_point", "The asparagus supplier has raised prices.", 1],
   ["decision", "Switch to the local farm.", 3],
@@ -165,18 +175,12 @@ const UNTIMED = { startMs: 0, endMs: 0 };
 /** A few days of an invented diary, with a record of each kind and in each state that a screen shows. */
 export async function storeSampleDiary(diary: Diary) {
   const meeting = await storeMeeting(diary);
-  await storeRecord(
+  const memo = await storeRecord(
     diary,
-    [
-      "The river was completely still this morning, and I finally know how the talk should end.",
-    ],
-    {
-      title: "Morning walk",
-      type: "watch_voice",
-      durationMs: 194_000,
-      createdAt: at(0, 7, 42),
-    },
+    MEMO.map((text) => ({ text, speaker: "Me" })),
+    { title: "Morning walk", type: "watch_voice", createdAt: at(0, 7, 42) },
   );
+  await giveAudio(diary, memo.record.id, 40);
   const chat = await storeRecord(
     diary,
     [
@@ -267,5 +271,5 @@ export async function storeSampleDiary(diary: Diary) {
   await diary.queue.idle();
   await diary.recaps.generate(meeting.record.dayKey);
   await diary.assistant.ask("Who sends the menu to the printer?");
-  return { meeting, chat, document, photo, waiting, failed };
+  return { meeting, memo, chat, document, photo, waiting, failed };
 }
