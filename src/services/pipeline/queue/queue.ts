@@ -259,7 +259,9 @@ export function createQueue(
     /** Starts working, on all kinds of job or only on some. */
     async run(kinds: readonly JobKind[] = JOB_KINDS) {
       allowed = kinds;
-      await commit([{ sql: WAKE_ALL }]).finally(() => settle().then(onStarted));
+      await commit([{ sql: WAKE_ALL }]).finally(
+        () => void settle().then(onStarted),
+      );
     },
     /** Resolves when every job left is waiting, held or has failed. */
     async idle() {
