@@ -164,6 +164,6 @@ const useStyles = themedStyles((palette) => ({
     outlineStyle: "solid",
   },
   underLabel: { marginTop: -14, paddingTop: 16, paddingBottom: space.sm },
-  multiline: { maxHeight: 180, textAlignVertical: "top" },
+  multiline: { maxHeight: 180, lineHeight: 22, textAlignVertical: "top" },
   hint: { paddingHorizontal: space.xs },
 }));

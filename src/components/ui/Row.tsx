@@ -47,6 +47,8 @@ export function Row({
       {value}
     </Text>
   );
+  // A switch stands beside the title, so that a long explanation has the row's whole width.
+  const marksTitle = props.role === "switch" && !!subtitle;
   const content = (
     <>
       {icon && (
@@ -55,11 +57,12 @@ export function Row({
         </View>
       )}
       <View style={styles.words}>
-        <View style={styles.headline}>
+        <View style={[styles.headline, marksTitle && styles.oneLine]}>
           <Text variant="item" tone={tone} style={styles.shrinks}>
             {title}
           </Text>
           {!subtitle && valueText}
+          {marksTitle && mark}
         </View>
         {!!subtitle && (
           <Text variant="detail" tone="soft">
@@ -70,7 +73,7 @@ export function Row({
       {!!subtitle && valueText && (
         <View style={styles.besideWords}>{valueText}</View>
       )}
-      {mark === undefined ? chevron : mark}
+      {mark === undefined ? chevron : !marksTitle && mark}
     </>
   );
   return (
@@ -155,5 +158,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: space.md,
   },
+  oneLine: { flexWrap: "nowrap", marginBottom: space.xs },
   shrinks: { flexShrink: 1 },
 });

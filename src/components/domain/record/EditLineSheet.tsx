@@ -48,7 +48,7 @@ export function EditLineSheet({ line, record, onClose }: Props) {
       onSave={save}
       onClose={onClose}
     >
-      <Text variant="caption" tone="faint">
+      <Text variant="footnote" tone="faint">
         {t("record.line.emptyDeletes")} {whereWordsStay(record)}
       </Text>
     </TextSheet>

@@ -31,10 +31,12 @@ export function ParagraphRow({
   const styles = useStyles();
   const format = useFormat();
   const scheme = useScheme();
-  const [{ anchor, sentAt, startMs, endMs }] = lines;
+  const [{ anchor, sentAt, sentDay, startMs, endMs }] = lines;
 
   function whereabouts() {
     if (anchor) return anchorLabel(anchor);
+    if (sentAt && sentDay === record.dayKey)
+      return format.time(sentAt, record.timeZone);
     if (sentAt) return format.dateTime(sentAt, record.timeZone);
     return endMs > 0 ? formatDuration(startMs) : null;
   }
