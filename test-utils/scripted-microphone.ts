@@ -30,10 +30,14 @@ export function createScriptedMicrophone() {
     isOpen: () => listener !== null,
 
     /** Delivers 100 ms at a time, as fast as it is taken. Resolves to how many samples were: none while closed, stalled or in a call. */
-    async speak(samples: Int16Array, sampleRate = SAMPLE_RATE) {
+    async speak(
+      samples: Int16Array,
+      sampleRate = SAMPLE_RATE,
+      blockLength = sampleRate / 10,
+    ) {
       let at = 0;
       while (at < samples.length && listener && flowing) {
-        const block = samples.slice(at, at + sampleRate / 10);
+        const block = samples.slice(at, at + blockLength);
         at += block.length;
         await listener({ type: "samples", samples: block, sampleRate });
       }

@@ -7,6 +7,16 @@ import { knownTimeZone } from "@/utils";
 
 import type { System } from "./types";
 
+type DiarySystemModule = typeof import("@/modules/diary-system");
+
+// React Native warns only on iOS. Our own module is not there to be loaded in a browser.
+const onMemoryWarning = (listener: () => void) =>
+  Platform.OS === "android"
+    ? (
+        require("@/modules/diary-system") as DiarySystemModule
+      ).DiarySystem.addListener("onLowMemory", listener)
+    : AppState.addEventListener("memoryWarning", listener);
+
 export const createPhoneSystem = (): System => ({
   isComputer: Platform.OS === "web",
   memoryBytes: totalMemory ?? 0,
@@ -23,9 +33,7 @@ export const createPhoneSystem = (): System => ({
         if (state === "active") listener("foreground");
         if (state === "background") listener("background");
       }),
-      AppState.addEventListener("memoryWarning", () =>
-        listener("memory-warning"),
-      ),
+      onMemoryWarning(() => listener("memory-warning")),
     ];
     // The browser has no memory warning to subscribe to.
     return () =>
