@@ -2,6 +2,7 @@ import type { AudioCodec } from "./audio-codec/types";
 import type { Background } from "./background/types";
 import type { BundledAssets } from "./bundled-assets/types";
 import type { Database } from "./database/types";
+import type { Diagnostics } from "./diagnostics/types";
 import type { Embedder } from "./embedder/types";
 import type { Files } from "./files/types";
 import type { Health } from "./health/types";
@@ -26,6 +27,7 @@ export interface Device {
   background: Background;
   bundledAssets: BundledAssets;
   database: Database;
+  diagnostics: Diagnostics;
   embedder: Embedder;
   files: Files;
   health: Health;

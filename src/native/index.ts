@@ -3,6 +3,7 @@ export * from "./audio-codec/types";
 export * from "./background/types";
 export * from "./bundled-assets/types";
 export * from "./database/types";
+export * from "./diagnostics/types";
 export * from "./embedder/types";
 export * from "./files/types";
 export * from "./health/types";

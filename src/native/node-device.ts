@@ -5,6 +5,7 @@ import { createNodeAudioCodec } from "./audio-codec/node";
 import { createNodeBackground } from "./background/node";
 import { createNodeBundledAssets } from "./bundled-assets/node";
 import { createNodeDatabase } from "./database/node";
+import { createNodeDiagnostics } from "./diagnostics/node";
 import { createNodeEmbedder } from "./embedder/node";
 import { createNodeFiles, type NodeFolders } from "./files/node";
 import { createNodeHealth } from "./health/node";
@@ -31,6 +32,7 @@ export const createNodeDevice = (folders: NodeFolders): Device => ({
   background: createNodeBackground(),
   bundledAssets: createNodeBundledAssets(folders),
   database: createNodeDatabase(folders),
+  diagnostics: createNodeDiagnostics(),
   embedder: createNodeEmbedder(folders),
   files: createNodeFiles(folders),
   health: createNodeHealth(),

@@ -3,6 +3,7 @@ import { createPhoneAudioCodec } from "./audio-codec/phone";
 import { createPhoneBackground } from "./background/phone";
 import { createPhoneBundledAssets } from "./bundled-assets/phone";
 import { createPhoneDatabase } from "./database/phone";
+import { createPhoneDiagnostics } from "./diagnostics/phone";
 import { createPhoneEmbedder } from "./embedder/phone";
 import { createPhoneFiles } from "./files/phone";
 import { createPhoneHealth } from "./health/phone";
@@ -28,6 +29,7 @@ export const openDevice = async (): Promise<Device> => ({
   background: createPhoneBackground(),
   bundledAssets: createPhoneBundledAssets(),
   database: createPhoneDatabase(),
+  diagnostics: createPhoneDiagnostics(),
   embedder: createPhoneEmbedder(),
   health: createPhoneHealth(),
   http: createPhoneHttp(),

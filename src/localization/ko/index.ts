@@ -1,5 +1,6 @@
 export { default as archive } from "./archive.json";
 export { default as assistant } from "./assistant.json";
+export { default as check } from "./check.json";
 export { default as common } from "./common.json";
 export { default as diary } from "./diary.json";
 export { default as health } from "./health.json";

@@ -1,6 +1,6 @@
 import { streamAudioData } from "@siteed/audio-studio";
 import { File } from "expo-file-system";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 
 import { SAMPLE_RATE } from "@/constants";
 import { DiaryAudio } from "@/modules/diary-audio";
@@ -16,6 +16,8 @@ import {
   mediaFault,
   type AudioCodec,
 } from "./types";
+
+const MOST_REST_MS = 1000;
 
 function unreadable(error: unknown): never {
   throw mediaFault("MEDIA_UNREADABLE", messageOf(error));
@@ -41,6 +43,7 @@ async function stream(
 ) {
   // The library would report our own errors, such as a full disk, as the file's.
   let ownError: unknown;
+  let restedAt = Date.now();
   const downmix = createDownmix();
   const resample = createResampler();
   await streamAudioData(
@@ -53,13 +56,22 @@ async function stream(
       maxBufferedChunks: 2,
     },
     {
-      onChunk({ samples, channels, sampleRate }) {
+      async onChunk({ samples, channels, sampleRate }) {
         try {
           const block = toInt16(samples);
           take(resample(channels === 2 ? downmix(block) : block, sampleRate));
         } catch (error) {
           throw (ownError = error);
         }
+        // In the background, iOS kills an app that uses most of a core for a minute.
+        if (Platform.OS === "ios" && AppState.currentState === "background")
+          await new Promise((done) =>
+            setTimeout(
+              done,
+              Math.min(3 * (Date.now() - restedAt), MOST_REST_MS),
+            ),
+          );
+        restedAt = Date.now();
       },
     },
   ).catch((error: unknown) => {

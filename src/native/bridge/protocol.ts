@@ -9,6 +9,7 @@ export const BRIDGED = [
   "audioCodec",
   "bundledAssets",
   "database",
+  "diagnostics",
   "embedder",
   "files",
   "http",

@@ -13,6 +13,9 @@ const LOCATIONS: Record<BundledAsset, () => string> = {
     ),
   pdfCharacterMaps: () =>
     path.join(__dirname, "../../../assets/pdf/character-maps.bin"),
+  speechSample: () =>
+    path.join(__dirname, "../../../assets/samples/speech.bin"),
+  signSample: () => path.join(__dirname, "../../../assets/samples/sign.bin"),
 };
 
 export const createNodeBundledAssets = (

@@ -1,4 +1,5 @@
-export type BundledAsset = "speechDetector" | "pdfCharacterMaps";
+export type BundledAsset =
+  "speechDetector" | "pdfCharacterMaps" | "speechSample" | "signSample";
 
 /** Files that ship inside the app. */
 export interface BundledAssets {

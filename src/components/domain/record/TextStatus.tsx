@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import Clock from "lucide-react-native/icons/clock";
 import Mic from "lucide-react-native/icons/mic";
 import VolumeX from "lucide-react-native/icons/volume-x";
+import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -48,6 +49,19 @@ export function FailureNotice({
   );
 }
 
+/** Says beforehand that the work will wait, since it waits only while nobody looks. */
+function LeavingHint() {
+  const { t } = useTranslation();
+  const { schedule } = useDiary();
+  const wait = useSyncExternalStore(schedule.listen, schedule.waitOnLeaving);
+  if (wait !== "openOrCharge") return null;
+  return (
+    <Text variant="caption" tone="faint">
+      {t("recorder.wait.ifYouLeave")} {t("recorder.wait.openOrCharge")}
+    </Text>
+  );
+}
+
 export function JobProgress({
   label,
   job,
@@ -71,6 +85,7 @@ export function JobProgress({
         </Text>
       </Wrap>
       <ProgressBar value={job?.progress ?? 0} label={label} />
+      <LeavingHint />
       {skeleton && <Skeleton />}
     </Card>
   );

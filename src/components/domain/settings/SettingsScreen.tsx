@@ -6,6 +6,7 @@ import HeartPulse from "lucide-react-native/icons/heart-pulse";
 import Info from "lucide-react-native/icons/info";
 import Languages from "lucide-react-native/icons/languages";
 import MapPin from "lucide-react-native/icons/map-pin";
+import Stethoscope from "lucide-react-native/icons/stethoscope";
 import SunMoon from "lucide-react-native/icons/sun-moon";
 import Users from "lucide-react-native/icons/users";
 import Watch from "lucide-react-native/icons/watch";
@@ -125,6 +126,11 @@ export function SettingsScreen() {
       <Advice />
 
       <Group>
+        <Row
+          icon={Stethoscope}
+          title={t("check.title")}
+          onPress={() => router.push("/settings/check")}
+        />
         <Row
           icon={Info}
           title={t("settings.about.title")}

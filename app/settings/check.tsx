@@ -1,0 +1,1 @@
+export { DeviceCheckScreen as default } from "@/components/domain/device-check/DeviceCheckScreen";
