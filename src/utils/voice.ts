@@ -4,8 +4,8 @@ import { dot } from "./vector";
 export interface Voice {
   /** Its unit embeddings, summed by how much each tells. */
   sum: Float32Array;
-  /** What to divide `sum` by, to get the mean embedding of 2 s of it. */
-  weight: number;
+  /** Its seconds, of which those of brief speech count less. `sum` over this is the mean embedding of 2 s of it. */
+  clearSeconds: number;
   seconds: number;
 }
 
@@ -24,24 +24,24 @@ export function voiceFrom(
   const clear = clarity(embedded) / clarity(FULL_SECONDS);
   return {
     sum: embedding.map((value) => value * seconds * clear),
-    weight: seconds * clear * clear,
+    clearSeconds: seconds * clear * clear,
     seconds,
   };
 }
 
 export const joinVoices = (a: Voice, b: Voice): Voice => ({
   sum: a.sum.map((value, index) => value + b.sum[index]),
-  weight: a.weight + b.weight,
+  clearSeconds: a.clearSeconds + b.clearSeconds,
   seconds: a.seconds + b.seconds,
 });
 
 /** The same voice, as if only a share of it had been heard. */
 export const shareOfVoice = (voice: Voice, share: number): Voice => ({
   sum: voice.sum.map((value) => value * share),
-  weight: voice.weight * share,
+  clearSeconds: voice.clearSeconds * share,
   seconds: voice.seconds * share,
 });
 
 /** The cosine to expect between 2 s of one voice and 2 s of the other, however long each was heard: about 0.6 for one person. */
 export const likeness = (a: Voice, b: Voice) =>
-  dot(a.sum, b.sum) / (a.weight * b.weight);
+  dot(a.sum, b.sum) / (a.clearSeconds * b.clearSeconds);

@@ -22,14 +22,16 @@ import { part, type Row, type Rows } from "./rows";
 const OF_RECORD = "WHERE recordId = ? ORDER BY rowid";
 const ALL = "ORDER BY rowid";
 
+export const VOICES = part(
+  "voiceprints",
+  voiceprintsTable,
+  "WHERE speakerId IN (SELECT id FROM speakers WHERE recordId = ?) ORDER BY rowid",
+);
+
 /** What record.json holds besides the record, in an order in which it can be inserted. */
 export const RECORD_PARTS = [
   part("speakers", speakersTable, OF_RECORD),
-  part(
-    "voiceprints",
-    voiceprintsTable,
-    "WHERE speakerId IN (SELECT id FROM speakers WHERE recordId = ?) ORDER BY rowid",
-  ),
+  VOICES,
   part("segments", segmentsTable, "WHERE recordId = ? ORDER BY startMs, seq"),
   part("markers", markersTable, OF_RECORD),
   part("gaps", gapsTable, OF_RECORD),
@@ -42,6 +44,11 @@ export const PEOPLE = part("people", peopleTable, ALL);
 
 /** The rest of diary.json, restored after the records. */
 export const DIARY_PARTS = [
+  // Those whose record is gone. Version 1 has none.
+  {
+    ...part("voiceprints", voiceprintsTable, `WHERE speakerId IS NULL ${ALL}`),
+    mayBeMissing: true,
+  },
   part("corrections", correctionsTable, ALL),
   part("words", wordsTable, ALL),
   part("chatTurns", chatTurnsTable, ALL),

@@ -20,9 +20,15 @@ import {
   type Manifest,
   type OnProgress,
 } from "./format";
-import { DIARY_PARTS, fittingRows, PEOPLE, RECORD_PARTS } from "./parts";
+import {
+  DIARY_PARTS,
+  fittingRows,
+  PEOPLE,
+  RECORD_PARTS,
+  VOICES,
+} from "./parts";
 import { parseRecordFile } from "./record-file";
-import { partsSchema } from "./rows";
+import { partsSchema, type Row } from "./rows";
 import { requireSpace } from "./space";
 import {
   altered,
@@ -68,6 +74,20 @@ async function mergePeople({ database }: Core, people: Person[]) {
   return { known, added };
 }
 
+function linkPeople(rows: Row[], people: Map<unknown, Person>) {
+  for (const row of rows) {
+    const person = people.get(row.personId);
+    if (person) Object.assign(row, { personId: person.id, label: person.name });
+  }
+}
+
+/** A voice outlives its record, so it may still be here. */
+const voiceWrite = (row: Row) =>
+  VOICES.table.insert(
+    row,
+    "ON CONFLICT (id) DO UPDATE SET speakerId = excluded.speakerId",
+  );
+
 /** Stores a record marked as deleted, so that it shows nowhere and a kill leaves nothing behind. */
 async function stageRecord(
   { commit, files }: Core,
@@ -82,10 +102,7 @@ async function stageRecord(
   );
   if (!content) throw altered(name);
   const { record, rows, jobs } = content;
-  for (const row of [...rows.speakers, ...rows.voiceprints]) {
-    const person = people.get(row.personId);
-    if (person) Object.assign(row, { personId: person.id, label: person.name });
-  }
+  linkPeople([...rows.speakers, ...rows.voiceprints], people);
   // Unfinished and failed jobs start again.
   const status =
     record.status === "ready" || record.status === "recording"
@@ -98,8 +115,8 @@ async function stageRecord(
       problem: status === "ready" ? record.problem : null,
       deleted: true,
     }),
-    ...RECORD_PARTS.flatMap(({ key, table }) =>
-      rows[key].map((row) => table.insert(row)),
+    ...RECORD_PARTS.filter((part) => part !== VOICES).flatMap(
+      ({ key, table }) => rows[key].map((row) => table.insert(row)),
     ),
     ...queueJobs(id, [...jobs, ...newJobs]),
   ]).catch((error: unknown) =>
@@ -110,7 +127,7 @@ async function stageRecord(
   const from = unpacked(`${id}/${FILES_FOLDER}`);
   for (const { path } of await filesUnder(files, from))
     await files.move(`${from}/${path}`, `${recordFolder(id)}/${path}`);
-  return rows.segments.length;
+  return { lines: rows.segments.length, voices: rows.voiceprints };
 }
 
 async function storeUnpacked(
@@ -139,10 +156,14 @@ async function storeUnpacked(
     rows.people as unknown as Person[],
   );
   await commit(added.map((person) => peopleTable.insert(person)));
+  linkPeople(rows.voiceprints, known);
   let segments = 0;
+  const voices: Row[] = [];
   try {
     for (const [index, listed] of wanted.entries()) {
-      segments += await stageRecord(deps, listed, known, newJobs);
+      const staged = await stageRecord(deps, listed, known, newJobs);
+      segments += staged.lines;
+      voices.push(...staged.voices);
       onProgress?.(
         UNPACKING_SHARE + ((1 - UNPACKING_SHARE) * index) / wanted.length,
       );
@@ -151,6 +172,7 @@ async function storeUnpacked(
     const fitting = await fittingRows(database, rows);
     await commit([
       ...wanted.map(({ id }) => recordWrites.hide(id, false)),
+      ...voices.map(voiceWrite),
       ...DIARY_PARTS.flatMap(({ key, table }) =>
         fitting[key].map((row) => table.insert(row, "ON CONFLICT DO NOTHING")),
       ),

@@ -12,6 +12,7 @@ export interface Part {
   table: Table<Row>;
   /** Which rows, in which order. For a record's part, its one parameter is the record's id. */
   selection: string;
+  mayBeMissing?: boolean;
 }
 
 export const part = <Stored>(
@@ -70,6 +71,9 @@ export const rowSchema = ({ columns }: Pick<Table<Row>, "columns">) =>
 export const partsSchema = (parts: Part[]) =>
   z.object(
     Object.fromEntries(
-      parts.map(({ key, table }) => [key, z.array(rowSchema(table))]),
+      parts.map(({ key, table, mayBeMissing }) => {
+        const rows = z.array(rowSchema(table));
+        return [key, mayBeMissing ? rows.default([]) : rows];
+      }),
     ),
   );

@@ -101,6 +101,8 @@ export const segments = sqliteTable("segments", {
   translationState: text().$type<TranslationState>(),
   /** The user changed the text. */
   edited: flag(),
+  /** The user gave the line to its speaker, so a new transcript leaves it there. */
+  speakerIsChosen: integer({ mode: "boolean" }),
   /** When a chat message was sent. */
   sentAt: text(),
   /** That day, in the record's zone. Any other line counts on its record's day: the view `line_days` has both. */
@@ -135,7 +137,8 @@ export const people = sqliteTable("people", {
 export const voiceprints = sqliteTable("voiceprints", {
   id: id(),
   personId: text(),
-  speakerId: text().notNull(),
+  /** Null once that speaker is deleted or merged into another. */
+  speakerId: text(),
   /** As heard; cut at 4 kHz as in a call; and without the bass as well. */
   band: text({ enum: ["wide", "telephone", "landline"] }).notNull(),
   embedding: vector().notNull(),
@@ -148,7 +151,7 @@ export const heardVoices = sqliteTable("heard_voices", {
   recordId: text().notNull(),
   speakerId: text(),
   sum: vector().notNull(),
-  weight: real().notNull(),
+  clearSeconds: real().notNull(),
   seconds: real().notNull(),
   /** The language that it last spoke at some length. */
   lang: text(),

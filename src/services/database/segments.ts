@@ -21,7 +21,10 @@ export const UNTRANSLATED: LineTranslation = {
 export const COULD_BE_ENGLISH =
   "translationState = 'needs_model' AND 'en' NOT IN (lang, translatedLang) AND NOT edited";
 
-type Heard = Pick<Segment, "startMs" | "endMs" | "text" | "lang" | "speakerId">;
+type Heard = Pick<
+  Segment,
+  "startMs" | "endMs" | "text" | "lang" | "speakerId" | "speakerIsChosen"
+>;
 
 /** Every way in which a line is written. derived.ts says what follows when its words change or go. */
 export const segmentWrites = {
@@ -30,6 +33,11 @@ export const segmentWrites = {
   /** The user's own words, which a new transcript leaves alone. */
   edit: (id: string, text: string, lang: string) =>
     segmentsTable.update(id, { text, lang, edited: true }),
+  /** Does nothing if the line has changed since it was read. */
+  correctName: ({ id, text }: Segment, corrected: string): Statement => ({
+    sql: "UPDATE segments SET text = ? WHERE id = ? AND text = ?",
+    params: [corrected, id, text],
+  }),
   /** What a new transcript has in the line's place. */
   hearAgain: (old: Segment, heard: Heard) =>
     segmentsTable.update(
@@ -38,16 +46,17 @@ export const segmentWrites = {
       "NOT edited",
     ),
 
+  /** The user's choice. */
   setSpeaker: (id: string, speakerId: string) =>
-    segmentsTable.update(id, { speakerId }),
+    segmentsTable.update(id, { speakerId, speakerIsChosen: true }),
   moveSpeaker: (from: string, to: string): Statement => ({
     sql: "UPDATE segments SET speakerId = ? WHERE speakerId = ?",
     params: [to, from],
   }),
-  /** Moves the lines of one heard voice, unless the user has confirmed their speaker. */
+  /** Moves the lines of one heard voice, unless the user has chosen or confirmed their speaker. */
   moveVoice: (voiceId: string, from: string, to: string): Statement => ({
     sql: `UPDATE segments SET speakerId = ?1 WHERE id IN (SELECT segmentId FROM heard_lines WHERE voiceId = ?2)
-            AND speakerId = ?3 AND NOT EXISTS (SELECT 1 FROM speakers WHERE id = ?3 AND confirmed)`,
+            AND speakerId = ?3 AND speakerIsChosen IS NOT 1 AND NOT EXISTS (SELECT 1 FROM speakers WHERE id = ?3 AND confirmed)`,
     params: [to, voiceId, from],
   }),
 
@@ -116,6 +125,7 @@ export const createSegments = (database: Reader, system: System) => ({
     lang: UNKNOWN_LANGUAGE,
     ...UNTRANSLATED,
     edited: false,
+    speakerIsChosen: null,
     sentAt: null,
     sentDay: null,
     anchor: null,

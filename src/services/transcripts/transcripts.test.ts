@@ -241,6 +241,29 @@ describe("editing a line", () => {
     await diary.transcripts.forgetCorrection("Shawn");
     expect((await next()).text).toBe("Ask Shawn.");
   });
+
+  it("previews a corrected name in earlier records, and changes only the lines that were chosen", async () => {
+    const { diary } = await open();
+    const said = ["Ask Shawn.", "Shawnee is far.", "Shawn Lee called."];
+    const { record, segments } = await storeRecord(diary, said);
+    await storeRecord(diary, [{ text: "Dear Shawn", startMs: 0, endMs: 0 }]);
+    const correction = { heard: "Shawn", meant: "Seán" };
+    const preview = await diary.transcripts.previewCorrection(correction);
+    expect(preview.map(({ corrected }) => corrected)).toEqual([
+      "Ask Seán.",
+      "Seán Lee called.",
+    ]);
+    expect(textsOf(await diary.segments.of(record.id))).toEqual(said);
+
+    await diary.transcripts.rememberCorrection(correction, [segments[0].id]);
+    expect(textsOf(await diary.segments.of(record.id))).toEqual([
+      "Ask Seán.",
+      ...said.slice(1),
+    ]);
+    expect(await diary.queue.jobsOf(record.id)).toContainEqual(
+      expect.objectContaining({ kind: "notes" }),
+    );
+  });
 });
 
 withVoices("speakers", () => {
@@ -274,6 +297,23 @@ withVoices("speakers", () => {
     expect(await diary.database.query("SELECT * FROM heard_voices")).toEqual(
       [],
     );
+  });
+
+  it("keep a line that the user gave to another, through transcribing again", async () => {
+    const { diary } = await open(await testModels("voices"));
+    const talk = joinClips(
+      [0, 1, 0].map((voice) => ({ samples: turn(voice, 0) })),
+    );
+    const { record, lines } = await transcribed(diary, talk.samples);
+    const other = lines.find((line) => line.speakerId !== lines[0].speakerId);
+    await diary.speakers.moveLine(lines.at(-1).id, other.speakerId);
+    const speakerIds = async () =>
+      (await transcriptOf(diary, record.id)).lines.map((l) => l.speakerId);
+    const chosen = await speakerIds();
+    for (let time = 0; time < 2; time++) {
+      await diary.transcripts.again(record.id, null);
+      expect(await speakerIds()).toEqual(chosen);
+    }
   });
 
   it("stay merged when the user merged them during the recording", async () => {

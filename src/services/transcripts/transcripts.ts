@@ -4,13 +4,13 @@ import { baseLanguage } from "@/utils";
 import { queueAfterText } from "@/services/pipeline";
 import { spokenLanguage } from "@/services/ai/speech";
 import {
-  correctionsTable,
   recordWrites,
   segmentWrites,
   type Correction,
 } from "@/services/database";
 
-import { correctedName } from "./corrections/corrections";
+import { createCorrections } from "./corrections/corrections";
+import { correctedName } from "./corrections/names";
 import {
   transcriptionStep,
   type TranscriptionDeps,
@@ -18,7 +18,7 @@ import {
 
 /** Turns a record's audio into lines, and keeps the user's corrections to them. */
 export function createTranscripts(deps: TranscriptionDeps) {
-  const { ai, commit, database, erase, records, segments, queue } = deps;
+  const { ai, erase, records, segments, queue } = deps;
   queue.handle("transcribe", transcriptionStep(deps));
 
   return {
@@ -47,7 +47,7 @@ export function createTranscripts(deps: TranscriptionDeps) {
       );
     },
 
-    /** Saves the user's text. Returns a name that it seems to correct, to offer for later records. */
+    /** Saves the user's text. Returns a name that it seems to correct, to offer for other records. */
     async editLine(
       segmentId: string,
       typed: string,
@@ -67,32 +67,9 @@ export function createTranscripts(deps: TranscriptionDeps) {
         line.recordId,
       );
       const wasSpoken = line.endMs > line.startMs;
-      return wasSpoken ? correctedName(line.text, text) : null;
+      return wasSpoken ? correctedName(line.text, text, line.lang) : null;
     },
 
-    /** From now on, new transcripts say `meant` wherever the recognizer writes `heard`. */
-    async rememberCorrection({ heard, meant }: Correction): Promise<void> {
-      if (!heard.trim() || !meant.trim())
-        throw new DiaryError("speech.emptyLine");
-      await commit([
-        // Changing a name back undoes the earlier correction.
-        {
-          sql: "DELETE FROM corrections WHERE heard IN (?, ?)",
-          params: [heard, meant],
-        },
-        {
-          sql: "UPDATE corrections SET meant = ? WHERE meant = ?",
-          params: [meant, heard],
-        },
-        correctionsTable.insert({ heard, meant }),
-      ]);
-    },
-    corrections: () =>
-      correctionsTable.select(database, "ORDER BY meant, heard"),
-    async forgetCorrection(heard: string): Promise<void> {
-      await erase([
-        { sql: "DELETE FROM corrections WHERE heard = ?", params: [heard] },
-      ]);
-    },
+    ...createCorrections(deps),
   };
 }

@@ -17,7 +17,7 @@ const STRAY = {
 
 interface Group {
   members: number[];
-  weight: number;
+  clearSeconds: number;
   seconds: number;
   /** The speaker whom the user confirmed, if any. */
   pin: string | null;
@@ -33,16 +33,16 @@ export function groupVoices(
   for (let a = 0; a < voices.length; a++)
     for (let b = a; b < voices.length; b++)
       products[a][b] = products[b][a] = dot(voices[a].sum, voices[b].sum);
-  const groups: Group[] = voices.map(({ weight, seconds }, index) => ({
+  const groups: Group[] = voices.map(({ clearSeconds, seconds }, index) => ({
     members: [index],
-    weight,
+    clearSeconds,
     seconds,
     pin: pins[index] ?? null,
   }));
   let left = voices.map((_, index) => index);
 
   const likeness = (a: number, b: number) =>
-    products[a][b] / (groups[a].weight * groups[b].weight);
+    products[a][b] / (groups[a].clearSeconds * groups[b].clearSeconds);
   const pooled = (a: number, b: number) =>
     products[a][b] / Math.sqrt(products[a][a] * products[b][b]);
 
@@ -53,7 +53,7 @@ export function groupVoices(
     products[a][a] = own;
     groups[a] = {
       members: [...groups[a].members, ...groups[b].members],
-      weight: groups[a].weight + groups[b].weight,
+      clearSeconds: groups[a].clearSeconds + groups[b].clearSeconds,
       seconds: groups[a].seconds + groups[b].seconds,
       pin: groups[a].pin ?? groups[b].pin,
     };

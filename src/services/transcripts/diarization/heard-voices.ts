@@ -25,7 +25,7 @@ export const saveVoice = (voice: HeardVoice) =>
   heardVoicesTable.insert(
     voice,
     `ON CONFLICT (id) DO UPDATE SET speakerId = excluded.speakerId, sum = excluded.sum,
-       weight = excluded.weight, seconds = excluded.seconds, lang = excluded.lang`,
+       clearSeconds = excluded.clearSeconds, seconds = excluded.seconds, lang = excluded.lang`,
   );
 
 /** The one of `voices` that is most like `voice`, if it is at least `needed` alike. */

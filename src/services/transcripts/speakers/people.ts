@@ -3,6 +3,7 @@ import type { Core } from "@/services/pipeline";
 import { peopleTable, speakerWrites, type Person } from "@/services/database";
 
 import { cleanName, personNamed } from "./names";
+import { OWNERS_VOICE } from "./owner";
 
 export interface PersonSummary extends Person {
   recordCount: number;
@@ -26,12 +27,14 @@ export function createPeople({ database, commit, erase }: Core) {
          GROUP BY people.id ORDER BY lastDayKey DESC, name`,
       ),
 
+    named: (typed: string) => personNamed(database, cleanName(typed)),
+
     async rename(id: string, typed: string) {
       const name = cleanName(typed);
       const namesake = await personNamed(database, name);
       if (namesake && namesake.id !== id)
         throw new DiaryError("people.nameTaken", { name: namesake.name });
-      await commit([
+      await erase([
         peopleTable.update(id, { name }),
         speakerWrites.movePerson(id, { id, name }),
       ]);
@@ -51,6 +54,12 @@ export function createPeople({ database, commit, erase }: Core) {
         peopleTable.remove(gone.id),
       ]);
     },
+
+    /** Whether "This is me" has taught the owner's voice. */
+    knowsOwner: async () =>
+      (await database.query(`SELECT 1 ${OWNERS_VOICE} LIMIT 1`)).length > 0,
+    /** Lines stay as they are. The next conversation asks who the owner is. */
+    forgetOwner: () => erase([{ sql: `DELETE ${OWNERS_VOICE}` }]),
 
     /** Forgets the name and the voice. Their lines stay, as "Other person". */
     remove: (id: string) =>

@@ -1,3 +1,4 @@
+import { exportedBytes, restoreBytes } from "@/test-utils/diary-contents";
 import { openTestDiary } from "@/test-utils/test-diary";
 import { toUnitLength } from "@/utils";
 import {
@@ -112,6 +113,51 @@ test("a named voice matches at 0.75 and not below, once in a record, and only wi
     "Me",
   ]);
   expect(await voiceprintsTable.select(diary.database)).toHaveLength(1);
+});
+
+test("a conversation asks which one is you, and the answer corrects the earlier ones too", async () => {
+  const diary = await open();
+  const asked = async ({ id }) =>
+    (await diary.speakers.ownerChoices(id)).map(({ speaker }) => speaker.id);
+  const alone = await heard(diary, [BEN]);
+  const radio = await heard(diary, [ANNA, CARA]);
+  const doctor = await heard(diary, [CARA, BEN]);
+  const shop = await heard(diary, [ANNA, BEN]);
+  expect(await asked(alone)).toEqual([]);
+  expect(await asked(doctor)).toEqual(doctor.ids);
+
+  await diary.speakers.noneIsMe(radio.id);
+  expect(await asked(radio)).toEqual([]);
+  expect(await radio.labels()).toEqual(["Other person", "Other person 2"]);
+
+  await diary.speakers.thisIsMe(shop.ids[1]);
+  expect(await asked(doctor)).toEqual([]);
+  expect(await doctor.labels()).toEqual(["Other person", "Me"]);
+
+  await diary.people.forgetOwner();
+  expect(await asked(await heard(diary, [ANNA, BEN]))).toHaveLength(2);
+});
+
+test("a named voice and the owner's outlive a merge, their record, and a move to another phone", async () => {
+  const diary = await open();
+  const { id, ids } = await heard(diary, [ANNA, BEN, CARA]);
+  await diary.speakers.thisIsMe(ids[2]);
+  await diary.speakers.name(ids[1], "Ben");
+  const before = await exportedBytes(diary);
+  await diary.speakers.merge(ids[1], ids[0]);
+  await diary.deletion.deleteRecord(id);
+
+  const next = await open();
+  await next.speakers.name((await heard(next, [ANNA])).ids[0], "BEN");
+  await restoreBytes(next, await exportedBytes(diary));
+  expect(await labelsOf(diary, [BEN, CARA])).toEqual(["Ben", "Me"]);
+  expect(await labelsOf(next, [BEN, CARA])).toEqual(["BEN", "Me"]);
+
+  expect(await restoreBytes(diary, before)).toMatchObject({ records: 1 });
+  expect(await voiceprintsTable.select(diary.database)).toMatchObject([
+    { speakerId: ids[2] },
+    { speakerId: ids[1] },
+  ]);
 });
 
 test("naming again replaces what was learned, and a name is one Person whatever its case", async () => {

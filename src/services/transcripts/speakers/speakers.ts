@@ -18,6 +18,7 @@ import {
 
 import { identifySpeakers } from "./identify";
 import { cleanName, personNamed } from "./names";
+import { ownerChoices, recordsWithGuessedOwner } from "./owner";
 import { voiceprintsOf, type VoiceprintDeps } from "./voiceprints";
 
 export type Speakers = ReturnType<typeof createSpeakers>;
@@ -26,7 +27,7 @@ export type Speakers = ReturnType<typeof createSpeakers>;
 export function createSpeakers(deps: VoiceprintDeps) {
   const { database, commit, records, system } = deps;
   // Naming reads, embeds and then writes; two at once could make the same Person twice.
-  const turn = new Mutex();
+  const naming = new Mutex();
 
   async function identify(recordId: string) {
     const record = await records.get(recordId);
@@ -55,13 +56,13 @@ export function createSpeakers(deps: VoiceprintDeps) {
 
   async function absorb(kept: Speaker, gone: Speaker): Promise<Statement[]> {
     const voices = [kept, gone].filter(({ voiceEmbedding }) => voiceEmbedding);
-    const weights = await Promise.all(
+    const shares = await Promise.all(
       voices.map(async (voice) => 1 + (await spokenMs(voice))),
     );
     const voiceEmbedding = voices.length
       ? poolVectors(
           voices.map((voice) => voice.voiceEmbedding!),
-          weights,
+          shares,
         )
       : null;
     return [
@@ -121,7 +122,7 @@ export function createSpeakers(deps: VoiceprintDeps) {
 
     /** Links the speaker to the Person of that name, new or existing, who is recognized from then on. */
     name: (speakerId: string, typed: string): Promise<Person> =>
-      turn.runExclusive(async () => {
+      naming.runExclusive(async () => {
         const name = cleanName(typed);
         const speaker = await requireSpeaker(speakerId);
         const known = await personNamed(database, name);
@@ -135,9 +136,25 @@ export function createSpeakers(deps: VoiceprintDeps) {
       }),
 
     thisIsMe: (speakerId: string) =>
-      turn.runExclusive(async () =>
-        confirm(await requireSpeaker(speakerId), null),
-      ),
+      naming.runExclusive(async () => {
+        const guessed = await recordsWithGuessedOwner(database);
+        await confirm(await requireSpeaker(speakerId), null);
+        for (const recordId of guessed) await identify(recordId);
+      }),
+
+    /** The voices to offer under "Which one is you?", or none where there is nothing to ask. */
+    ownerChoices: (recordId: string) => ownerChoices(database, recordId),
+
+    /** Answers that question with "None of them". */
+    async noneIsMe(recordId: string) {
+      const speakers = await speakersOf(database, recordId);
+      await correct(
+        recordId,
+        speakers.map(({ id }) =>
+          speakerWrites.choose(id, { isMe: false, confirmed: true }),
+        ),
+      );
+    },
 
     /** Gives a line to another of the record's speakers, or with null to a new one. */
     async moveLine(segmentId: string, toSpeakerId: string | null) {

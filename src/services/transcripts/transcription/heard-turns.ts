@@ -11,7 +11,7 @@ import {
 import { inReadersScript } from "@/services/text";
 import type { Voice } from "@/utils/voice";
 
-import { applyCorrections } from "../corrections/corrections";
+import { applyCorrections } from "../corrections/names";
 import { nearestVoice, voicesOf } from "../diarization/heard-voices";
 
 export type HeardLine = Pick<Segment, "startMs" | "endMs" | "text" | "lang">;

@@ -20,6 +20,9 @@ const LONGEST_LINE_MS = 60_000;
 const overlap = (a: Times, b: Times) =>
   Math.min(a.endMs, b.endMs) - Math.max(a.startMs, b.startMs);
 
+const shorterOf = (a: Times, b: Times) =>
+  Math.min(a.endMs - a.startMs, b.endMs - b.startMs);
+
 const mostOverlapping = (lines: Segment[], times: Times) =>
   lines
     .filter((line) => overlap(line, times) > 0)
@@ -28,7 +31,8 @@ const mostOverlapping = (lines: Segment[], times: Times) =>
 
 /**
  * The writes that store a block's lines with their speakers. Lines that the block had before are replaced in
- * place where they can be, so that notes and quotes keep pointing at them. Those that the user edited stay.
+ * place where they can be, so that notes and quotes keep pointing at them. Those that the user edited stay,
+ * and so do the speakers that the user chose.
  */
 export async function lineWrites(
   core: Core,
@@ -42,6 +46,7 @@ export async function lineWrites(
     [recordId, block.startMs - LONGEST_LINE_MS, block.endMs],
   );
   const edited = nearby.filter((line) => line.edited);
+  const given = nearby.filter((line) => line.speakerIsChosen);
   const unclaimed = new Set(
     nearby.filter((line) => !line.edited && line.startMs >= block.startMs),
   );
@@ -59,7 +64,8 @@ export async function lineWrites(
         startMs: lines[0].startMs,
         endMs: lines.at(-1)!.endMs,
       });
-      const formerly = former?.speakerId ?? null;
+      // A line that the user moved says nothing about its voice.
+      const formerly = (!former?.speakerIsChosen && former?.speakerId) || null;
       return [turn, voice && diarization.add(voice, lang, formerly)];
     }),
   );
@@ -77,15 +83,21 @@ export async function lineWrites(
         0,
       );
       if (kept > (line.endMs - line.startMs) / 2) continue;
-      const former = mostOverlapping(nearby, line)?.speakerId;
+      const chosen = mostOverlapping(given, line);
+      const speakerIsChosen =
+        (chosen && overlap(chosen, line) > shorterOf(chosen, line) / 2) || null;
+      const former = (speakerIsChosen ? chosen : mostOverlapping(nearby, line))
+        ?.speakerId;
       const keepsSpeaker =
-        former && (!voice || diarization.confirmed.has(former));
+        former &&
+        (speakerIsChosen || !voice || diarization.confirmed.has(former));
       const speakerId = keepsSpeaker ? former : (voice?.speakerId ?? only.id);
       const old = mostOverlapping([...unclaimed], line);
-      const segment = old ?? segments.draft({ recordId, ...line, speakerId });
+      const heard = { ...line, speakerId, speakerIsChosen };
+      const segment = old ?? segments.draft({ recordId, ...heard });
       if (old) {
         unclaimed.delete(old);
-        writes.push(segmentWrites.hearAgain(old, { ...line, speakerId }));
+        writes.push(segmentWrites.hearAgain(old, heard));
       } else writes.push(segmentWrites.add(segment));
       if (voice) writes.push(linkLine(segment.id, voice));
     }
