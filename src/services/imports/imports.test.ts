@@ -136,6 +136,22 @@ test.each([
   ["Screenshot_20240105-143000.png", undefined, "2024-01-05T14:30:00"],
   ["5f0c9a52-7a1e-4c7b-9d55-0b1c2d3e4f5a.jpeg", undefined, undefined],
   ["Budget_2024-01-05.m4a", "Budget 2024-01-05", undefined],
+  [
+    "2025-10-07 18.45 Choir.mp3",
+    "2025-10-07 18.45 Choir",
+    "2025-10-07T18:45:00",
+  ],
+  [
+    "Choir 23.10.2025 6.45 pm.mp3",
+    "Choir 23.10.2025 6.45 pm",
+    "2025-10-23T18:45:00",
+  ],
+  [
+    "2025-10-07 1200 chairs.mp3",
+    "2025-10-07 1200 chairs",
+    "2025-10-07T12:00:00",
+  ],
+  ["01-02-2025 10.30 Choir.mp3", "01-02-2025 10.30 Choir", undefined],
   ["会議 v1.2", "会議 v1.2", undefined],
 ])("the name %s", (name, title, time) => {
   expect([titleFromName(name), timeFromName(name)]).toEqual([
@@ -265,3 +281,71 @@ test.each([
     ]);
   },
 );
+
+test.each([
+  ["after", ["Buy milk"]],
+  ["before", []],
+])(
+  "a kill just %s an import's file is moved is made good at the next start",
+  async (when, texts) => {
+    let die;
+    const died = new Promise((resolve) => (die = resolve));
+    const first = await openTestDiary({
+      device: ({ files }) => ({
+        files: {
+          ...files,
+          async move(from, to) {
+            if (when === "after") await files.move(from, to);
+            await new Promise(die);
+          },
+        },
+      }),
+    });
+    void importFile(first, "a.txt", "Buy milk");
+    await died;
+
+    const second = await openTestDiary(first.folders);
+    await second.start();
+    await second.queue.idle();
+    const records = await second.records.list();
+    expect(await second.files.list("records")).toHaveLength(texts.length);
+    expect(records).toHaveLength(texts.length);
+    for (const { id } of records)
+      expect((await contentsOf(second, id)).texts).toEqual(texts);
+  },
+);
+
+test("the same words typed twice are two notes, and a pasted chat is a chat", async () => {
+  const diary = await openTestDiary();
+  await diary.imports.addNote("Fed the cat.");
+  const { record } = await diary.imports.addText("Fed the cat.");
+  expect(await diary.records.list()).toMatchObject(
+    Array(2).fill({
+      type: "note",
+      title: "Note",
+      status: "ready",
+      sourcePath: null,
+    }),
+  );
+  expect((await contentsOf(diary, record.id)).texts).toEqual(["Fed the cat."]);
+  expect((await diary.imports.addText(CHAT)).record.sourcePath).not.toBeNull();
+  await expect(diary.imports.addNote(" \n")).rejects.toThrow("Type something");
+});
+
+test("a record moves to another day, and keeps its time of day", async () => {
+  const diary = await openTestDiary({ device: inTokyo });
+  const { id } = await importFile(
+    diary,
+    "a.txt",
+    "Minutes",
+    "2025-03-09T23:30:00Z",
+  );
+  await diary.imports.changeDay(id, "2024-12-31");
+  expect(await diary.records.get(id)).toMatchObject({
+    dayKey: "2024-12-31",
+    createdAt: "2024-12-30T23:30:00.000Z",
+  });
+  await expect(diary.imports.changeDay(id, "2999-01-01")).rejects.toThrow(
+    "not come yet",
+  );
+});

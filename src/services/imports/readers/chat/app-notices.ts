@@ -3,9 +3,10 @@ export const ENCRYPTION_NOTICE =
 
 const LONGEST_NOTICE = 300;
 
-/** "You", a name of a few words or a phone number. */
-const WHO = String.raw`(?:[Yy]ou|(?:~\s)?\+[\d\s()-]{6,20}|(?:~\s)?[^\s\p{Ll}]\S*(?: [^\s\p{Ll}]\S*){0,3})`;
-const WHOM = `${WHO}(?:(?:,| and| y| et| und| e) ${WHO}){0,9}`;
+/** A word of a name or of a phone number. */
+const NAME = String.raw`[^\s\p{Ll}]\S*`;
+const WHO = String.raw`${NAME}(?:\s${NAME}){0,4}`;
+const WHOM = String.raw`(?:you|${NAME})(?:\s(?:${NAME}|you|and|y|et|und|e))*`;
 
 /** What WhatsApp, LINE and KakaoTalk write about a chat. A notice that is missing here stays, as a line with no sender. */
 const NOTICES = [

@@ -39,7 +39,7 @@ function regularsOf(rows: StampedRow[]) {
 
 /**
  * Tells what each stamped row is: a message; the app's own notice, which is left out; or a dated line that was typed into
- * the message before it, as its place in time shows. Any other is kept whole, with no sender.
+ * the message before it, as its place in time shows. Any other is kept whole, with no sender, as is "Things to pack:".
  */
 export async function messagesOf(rows: StampedRow[], system: System) {
   const isRegular = regularsOf(rows);
@@ -58,6 +58,9 @@ export async function messagesOf(rows: StampedRow[], system: System) {
     nextTimes[at - 1] = (isRegular[at] ? times[at] : null) ?? nextTimes[at];
 
   const groupName = groupNameOf(rows);
+  const speaking = new Set(
+    rows.map(({ sender, text, rest }) => /[^\s"]/.test(text + rest) && sender),
+  );
   const messages: Message[] = [];
   let lastTime = -Infinity;
   await eachPaced(rows, ({ sender, text, whole, rest, isMarked }, at) => {
@@ -82,7 +85,7 @@ export async function messagesOf(rows: StampedRow[], system: System) {
       last.text += `\n${whole}${rest}`;
     else if (isNotice) {
       if (rest.trim()) messages.push({ shown, text: rest });
-    } else if (sender && shown !== undefined) {
+    } else if (sender && speaking.has(sender) && shown !== undefined) {
       messages.push({ sender, shown, text: text + rest });
       if (isRegular[at]) lastTime = shown;
     } else messages.push({ shown, text: whole + rest });

@@ -79,7 +79,9 @@ function readDate(text: string, order: Order, today: number): number | null {
   const [y, m, d] = ["y", "m", "d"].map((part) => numbers[order.indexOf(part)]);
   if (y.length % 2 || d.length > 2) return null;
   const year = y.length === 2 ? 2000 + +y : +y > 2400 ? +y - BUDDHIST_ERA : +y;
-  return year < EARLIEST_YEAR ? null : calendarDay(year, +m, +d);
+  const isLikely =
+    year >= EARLIEST_YEAR && year <= new Date(today).getUTCFullYear() + 1;
+  return isLikely ? calendarDay(year, +m, +d) : null;
 }
 
 export function orderOfLocale(locale = "en"): Order {

@@ -10,6 +10,7 @@ import {
 const SEPARATORS = [",", ";", "\t", "|"];
 const SAMPLE_ROWS = 60;
 const CHUNK_LENGTH = 50_000;
+const MOST_CHUNKS = 40;
 /** Excel's own way of naming the separator. */
 const SEPARATOR_LINE = /^"?sep=(.)"?\r?\n/;
 
@@ -71,7 +72,8 @@ export async function readCsv(content: string): Promise<SourceLine[]> {
     Papa.parse<string[]>(withSoundQuotes(text, delimiter), {
       delimiter,
       newline: "\n",
-      chunkSize: CHUNK_LENGTH,
+      // A row that runs past a chunk is parsed again with the next.
+      chunkSize: Math.max(CHUNK_LENGTH, Math.ceil(text.length / MOST_CHUNKS)),
       chunk(
         { data }: { data: string[][] },
         parser: { pause(): void; resume(): void },

@@ -1,5 +1,6 @@
 import { notice } from "@/localization/import-notices";
 
+import { requireCharactersWithin } from "../../limits";
 import { columnCount, flow, rolesOf } from "../markup/flow";
 import { listNumber } from "../markup/list-number";
 import { parseHtml, type Attributes } from "../markup/markup";
@@ -19,15 +20,22 @@ const HTML = {
   }),
 };
 const STRIKES = /^(del|s|strike)$/;
+const MOST_SPANNED = 1000;
 const SHOWS_MEDIA = /^(img|video|audio|object|embed)$/;
 
 /** A cell that spans rows is written only in the first, so the rows below must leave its columns empty. */
-function followSpans(skipColumns: (count: number) => void) {
+function followSpans(
+  skipColumns: (count: number) => void,
+  countCells: (count: number) => void,
+) {
   let row = 0;
   let column = 0;
   const coveredUntil = new Map<number, number>();
   const skipCovered = () => {
-    for (; (coveredUntil.get(column) ?? 0) > row; column++) skipColumns(1);
+    for (; (coveredUntil.get(column) ?? 0) > row; column++) {
+      countCells(1);
+      skipColumns(1);
+    }
   };
   return (name: string, { colspan, rowspan }: Attributes) => {
     if (name === "tr") {
@@ -35,8 +43,9 @@ function followSpans(skipColumns: (count: number) => void) {
       column = 0;
     } else if (name === "td" || name === "th") {
       const width = columnCount(colspan);
+      countCells(width);
       if (Number(rowspan) > 1)
-        for (let at = column; at < column + width; at++)
+        for (let at = column; at < Math.min(column + width, MOST_SPANNED); at++)
           coveredUntil.set(at, row + Number(rowspan));
       column += width;
       skipColumns(width - 1);
@@ -49,13 +58,18 @@ export async function readHtml(html: string): Promise<Source> {
   const { lines, add } = collectLines();
   const tables: ReturnType<typeof followSpans>[] = [];
   const lists: { next: number | null; style?: string }[] = [];
+  let cells = 0;
+  // A few bytes can span millions of cells, and each is written as " | ".
+  const countCells = (count: number) =>
+    requireCharactersWithin(3 * (cells += count));
   let hasMedia = false;
   let isRaised = false;
   const page = flow(HTML, add, {
     open(name, attributes) {
       const { start = "1", type, value, alt } = attributes;
       const list = lists.at(-1);
-      if (name === "table") tables.push(followSpans(page.skipColumns));
+      if (name === "table")
+        tables.push(followSpans(page.skipColumns, countCells));
       else if (name === "ol") lists.push({ next: +start || 0, style: type });
       else if (name === "ul") lists.push({ next: null });
       else if (name === "li" && list && list.next !== null) {
