@@ -55,7 +55,9 @@ export function ImportScreen() {
           </Group>
         </Section>
       ) : (
-        <Text tone="soft">{t("imports.intro")}</Text>
+        <Text variant="detail" tone="soft">
+          {t("imports.intro")}
+        </Text>
       )}
       <Group>
         {WAYS.map(({ picker, icon, text }) => (
