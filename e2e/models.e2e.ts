@@ -18,7 +18,7 @@ const trickle: Reply = (_, response) => {
   response.on("close", () => clearInterval(timer));
 };
 
-test("onboarding: languages, a download that waits for Wi-Fi and moves on from a refusal, then the microphone", async () => {
+test("onboarding: languages, a download that waits for Wi-Fi and goes on past a refusal, then the microphone", async () => {
   const host = await startLocalServer((request, response) =>
     (request.url.includes("whisper") ? trickle : replyWith(404))(
       request,
@@ -41,16 +41,19 @@ test("onboarding: languages, a download that waits for Wi-Fi and moves on from a
   await app.screenshot("onboarding-languages");
   await tap(/My language/);
   await page.getByRole("radio", { name: /日本語/ }).click();
+  await tap(/Languages I speak or hear/);
+  await page.getByRole("checkbox", { name: "Spanish" }).click();
+  await tap("Done");
   await tap("Continue");
 
-  await page.getByText("Qwen3-ASR 0.6B · 987 MB").waitFor();
+  await page.getByText("Whisper small · 968 MB").waitFor();
+  await page.getByText(/Translates into your language/).waitFor();
   await app.screenshot("onboarding-offer");
   await tap("Download (2.5 GB)");
   await page.getByText("Waiting for Wi-Fi").first().waitFor();
   expect(host.requests).toEqual([]);
   link.connection = "wifi";
   await page.getByText(/Whisper small · .*\d MB of 968 MB/).waitFor();
-  await page.getByText(/next model in line/).waitFor();
   await page.getByText("CAM++ · Not downloaded").waitFor();
   expect(await app.accessFaults()).toEqual([]);
   await app.screenshot("onboarding-download");
@@ -62,13 +65,17 @@ test("onboarding: languages, a download that waits for Wi-Fi and moves on from a
   await page.getByText("No records yet").waitFor();
   expect(
     await app.device.database.query(
-      "SELECT value FROM settings WHERE name = 'nativeLang'",
+      "SELECT value FROM settings WHERE name IN ('nativeLang', 'spokenLangs') ORDER BY name",
     ),
-  ).toEqual([{ value: '"ja"' }]);
+  ).toEqual([{ value: '"ja"' }, { value: '["es"]' }]);
 
   // The download goes on after a relaunch, from where it was.
   await page.reload();
-  await until(() => host.requests.some(({ headers }) => headers.range));
+  await until(() =>
+    host.requests.some(({ headers }) =>
+      /^bytes=[1-9]/.test(headers.range ?? ""),
+    ),
+  );
   expect(app.errors).toEqual([]);
 });
 
@@ -81,7 +88,11 @@ test("Skip leads to the Timeline with no download", async () => {
 
 test("Models: a failed download is retried and paused, and an installed model is deleted", async () => {
   const host = await startLocalServer(trickle);
-  host.next.push(replyWith(200, "<html>", { "Content-Type": "text/html" }));
+  // The voices model is asked for first.
+  host.next.push(
+    replyWith(404),
+    replyWith(200, "<html>", { "Content-Type": "text/html" }),
+  );
   const app = await openApp({
     route: "/settings/models",
     ...(await testModels("whisper-small")),
@@ -101,6 +112,7 @@ test("Models: a failed download is retried and paused, and an installed model is
   await tap("Download: Qwen3-ASR 0.6B");
   await qwen.getByText(/Sign in to it in your browser/).waitFor();
   await app.screenshot("models-failed");
+  host.next.push(replyWith(404));
   await tap("Retry: Qwen3-ASR 0.6B");
   await qwen.getByText(/[1-9] MB of 987 MB/).waitFor();
   await tap("Pause: Qwen3-ASR 0.6B");

@@ -15,7 +15,7 @@ const contentOf = (seed: string, bytes: number) =>
 export const FILE_BYTES = 1_000_000;
 const contents = new Map<string, Buffer>();
 
-function madeUpModel(
+export function madeUpModel(
   id: string,
   given: Partial<CatalogueModel> = {},
 ): CatalogueModel {
@@ -41,7 +41,7 @@ const PIECE_BYTES = FILE_BYTES / PIECES;
 
 /** Small models of made-up bytes, for the download's own tests. "prepared" is made by reversing its download. */
 export const MADE_UP_CATALOGUE: CatalogueModel[] = [
-  madeUpModel("best", { needsLargePhone: true, nextInLine: "second" }),
+  madeUpModel("best", { needsGigabytes: 6, nextInLine: "second" }),
   madeUpModel("second"),
   madeUpModel("prepared", {
     job: "meaning",
@@ -97,16 +97,18 @@ export const serveFile =
     const file =
       flipAt === undefined ? content(url) : Buffer.from(content(url));
     if (flipAt !== undefined) file[flipAt] ^= 1;
-    const from = ignoresRanges
-      ? 0
-      : Number(/\d+/.exec(headers.range ?? "0")![0]);
-    response.writeHead(from ? 206 : 200, {
-      "Content-Length": file.length - from,
-      ...(from && {
-        "Content-Range": `bytes ${from}-${file.length - 1}/${file.length}`,
+    const range = ignoresRanges
+      ? null
+      : /(\d+)-(\d*)/.exec(headers.range ?? "");
+    const from = Number(range?.[1] ?? 0);
+    const end = range?.[2] ? Number(range[2]) + 1 : file.length;
+    response.writeHead(range ? 206 : 200, {
+      "Content-Length": end - from,
+      ...(range && {
+        "Content-Range": `bytes ${from}-${end - 1}/${file.length}`,
       }),
     });
-    if (stopAt === undefined) return response.end(file.subarray(from));
+    if (stopAt === undefined) return response.end(file.subarray(from, end));
     response.write(
       file.subarray(from, stopAt),
       () => then === "break" && response.socket?.end(),

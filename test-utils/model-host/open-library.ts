@@ -9,6 +9,7 @@ import { MADE_UP_CATALOGUE, startModelHost } from "./model-host";
 /** A diary with the made-up catalogue, and a local server in place of the file host. */
 export async function openLibrary(
   given: Partial<NodeFolders> & {
+    catalogue?: typeof MADE_UP_CATALOGUE;
     device?: (real: Device) => Partial<Device>;
   } = {},
 ) {
@@ -20,7 +21,7 @@ export async function openLibrary(
       ...reroutedTo(host.origin, link)(real),
       ...given.device?.(real),
     }),
-    options: { catalogue: MADE_UP_CATALOGUE },
+    options: { catalogue: given.catalogue ?? MADE_UP_CATALOGUE },
   });
   const statusOf = async (id: string) =>
     (await diary.models.status()).models.find((model) => model.id === id)!;

@@ -7,18 +7,8 @@ import type { ModelStatus } from "@/services/ai/models";
 import { askToConfirm } from "@/stores";
 import { corner, space, themedStyles } from "@/theme";
 
+import { descriptionOf } from "./descriptions";
 import { CardFoot, DownloadControls } from "./DownloadControls";
-
-const DESCRIPTIONS = {
-  "qwen3-asr": "models.about.qwen3Asr",
-  "whisper-small": "models.about.whisper",
-  campplus: "models.about.voices",
-  minilm: "models.about.meaning",
-  "minilm-source": "models.about.meaningSource",
-  "qwen3.5": "models.about.writer",
-  "hy-mt2": "models.about.translator",
-  ppocr: "models.about.photo",
-} as const;
 
 /** One model: what it is for, its size, licence and state, and what can be done with it. */
 export function ModelPanel({ model }: { model: ModelStatus }) {
@@ -65,7 +55,7 @@ export function ModelPanel({ model }: { model: ModelStatus }) {
         {model.inUse && <Chip tone="accent" label={t("models.inUse")} />}
       </View>
       <Text variant="detail" tone="soft">
-        {t(DESCRIPTIONS[id as keyof typeof DESCRIPTIONS] ?? "models.about.own")}
+        {t(descriptionOf(id))}
       </Text>
       {model.licence && (
         <Text variant="caption" tone="faint">
@@ -74,7 +64,11 @@ export function ModelPanel({ model }: { model: ModelStatus }) {
       )}
       <Hairline />
       {!model.fits ? (
-        <CardFoot text={t("models.needsLargePhone")}>{deleteButton}</CardFoot>
+        <CardFoot
+          text={t("models.needsMemory", { gigabytes: model.needsGigabytes })}
+        >
+          {deleteButton}
+        </CardFoot>
       ) : state === "ready" ? (
         <CardFoot
           text={t("models.stored", { size: format.size(model.storedBytes) })}

@@ -18,9 +18,13 @@ interface Props {
 /** Offers the download of a missing model, and shows nothing once one is there. */
 export function NeedsDownload({ job, family, reason, children }: Props) {
   const { data } = useModelLibrary();
+  // The writer translates too.
+  const jobs = job === "translator" ? [job, "writer"] : [job];
   const options = data?.models.filter(
     (model) =>
-      model.job === job && (!family || model.family === family) && model.fits,
+      jobs.includes(model.job) &&
+      (!family || model.family === family) &&
+      model.fits,
   );
   if (!options || options.some(({ state }) => state === "ready")) return null;
   const model =
@@ -28,7 +32,7 @@ export function NeedsDownload({ job, family, reason, children }: Props) {
     options.find(
       ({ stage, replacedBy }) => stage !== "absent" && !replacedBy,
     ) ??
-    options.find(({ replacedBy }) => !replacedBy) ??
+    options.find(({ id }) => data!.suggested.includes(id)) ??
     options.at(-1);
   return (
     <Card>

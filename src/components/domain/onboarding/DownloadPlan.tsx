@@ -17,6 +17,7 @@ import {
   type ModelStatus,
 } from "@/services/ai/models";
 
+import { descriptionOf } from "../models/descriptions";
 import { useStageText } from "../models/DownloadControls";
 
 function Progress({ plan }: { plan: ModelStatus[] }) {
@@ -66,7 +67,7 @@ export function DownloadPlan({ status }: { status: LibraryStatus }) {
           <Row
             key={model.id}
             title={t(`models.job.${model.job}`)}
-            subtitle={`${model.title} · ${model.state === "error" ? t("onboarding.models.failed") : stageText(model)}`}
+            subtitle={`${t(descriptionOf(model.id))}\n${model.title} · ${model.state === "error" ? t("onboarding.models.failed") : stageText(model)}`}
             mark={model.state === "ready" && <Icon glyph={Check} tone="good" />}
           />
         ))}

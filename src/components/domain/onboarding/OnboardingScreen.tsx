@@ -1,5 +1,6 @@
 import { Redirect } from "expo-router";
 import Download from "lucide-react-native/icons/download";
+import Ear from "lucide-react-native/icons/ear";
 import Languages from "lucide-react-native/icons/languages";
 import Mic from "lucide-react-native/icons/mic";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
@@ -15,6 +16,8 @@ import type { InterfaceLanguage } from "@/constants";
 import { useAction, useDiary, useFormat, useSettings } from "@/hooks";
 import { useModelLibrary } from "@/hooks/useModelLibrary";
 import { bytesLeft, notStarted } from "@/services/ai/models";
+
+import { SpokenLanguagesRow } from "../settings/SpokenLanguagesRow";
 
 import { DownloadPlan } from "./DownloadPlan";
 import { Step, STEP_COUNT, type StepProps } from "./Step";
@@ -52,6 +55,7 @@ function LanguageStep(props: StepProps) {
           value={nativeLang}
           onChoose={(language) => update({ nativeLang: language })}
         />
+        <SpokenLanguagesRow icon={Ear} />
       </Group>
       <Notice text={t("onboarding.welcome.onlyHere")} />
     </Step>

@@ -53,6 +53,7 @@ export function createModelMemory(system: System) {
   let allowed: AllowedModels = "all";
   let working: { model: LoadableModel; isInterrupted: boolean } | null = null;
   let sharing = 0;
+  let explain = async (): Promise<Error | undefined> => undefined;
 
   // Large models share one lock, so that none is released while it works.
   function lockOf({ engine, size }: Pick<LoadableModel, "engine" | "size">) {
@@ -98,7 +99,8 @@ export function createModelMemory(system: System) {
     if (loaded.get(model.engine)?.key === model.key) return;
     for (const held of [...loaded.values()])
       if (mustLeaveFor(model, held)) await unload(held);
-    await model.load();
+    await model.load().catch(async (error: unknown) => {
+ throw (await explain()) ?? error; });
     loaded.set(model.engine, model);
     // Loading takes seconds, in which the phone may have been locked.
     if (isRefused(model)) throw new ModelsPausedError();
@@ -124,6 +126,8 @@ export function createModelMemory(system: System) {
     /** Whether loading another large model would release one. */
     isFull: () =>
       [...loaded.values()].some((held) => mustLeaveFor(ANY_LARGE, held)),
+    /** When a model fails to load, `find` may give a clearer error than the engine's. */
+    explainLoadFailures: (find: typeof explain) => void (explain = find),
     releaseLarge,
     unload: (engine: string) => release((model) => model.engine === engine),
     releaseAll: () => release(() => true),

@@ -9,6 +9,9 @@ import { readJson } from "./preparation/preparation";
 const MODELS_FOLDER = "models";
 export const RECEIPT_FILE = "checked.json";
 
+/** What a receipt is renamed to when a file no longer matches it. */
+const DAMAGE_FILE = "damaged.json";
+
 export const modelFolder = (id: string) => `${MODELS_FOLDER}/${id}`;
 
 /** Says what a model's folder held when its hashes were checked. */
@@ -30,13 +33,13 @@ export async function folderBytes(
   return total;
 }
 
-export type Shelf = ReturnType<typeof createShelf>;
+export type InstalledModels = ReturnType<typeof createInstalledModels>;
 
 /**
  * The models whose files are whole. A file is hashed again only when its date has changed since its receipt, so a
  * launch reads no gigabytes. `pinsOf` gives the files that this version of the app expects of a model that it knows.
  */
-export function createShelf(
+export function createInstalledModels(
   files: Files,
   newId: () => string,
   pinsOf: (id: string, checked: Pin[]) => Pin[] | undefined,
@@ -56,14 +59,18 @@ export function createShelf(
     }
     const draft = `${folder}/${newId()}.part`;
     await files.write(draft, new TextEncoder().encode(JSON.stringify(receipt)));
+    await files.remove(`${folder}/${DAMAGE_FILE}`);
     await files.move(draft, `${folder}/${RECEIPT_FILE}`);
     return receipt;
   }
 
-  async function inspect(id: string): Promise<Receipt | null> {
+  async function inspect(
+    id: string,
+    trustDates: boolean,
+  ): Promise<Receipt | null> {
     const folder = modelFolder(id);
     const receipt = await readJson<Receipt>(files, `${folder}/${RECEIPT_FILE}`);
-    let hashedAgain = false;
+    let hasNewDates = false;
     const pins = pinsOf(id, receipt.checked) ?? receipt.checked;
     for (const pin of pins) {
       const path = `${folder}/${pin.name}`;
@@ -71,36 +78,53 @@ export function createShelf(
         ({ name, sha256 }) => name === pin.name && sha256 === pin.sha256,
       );
       if (!last || (await files.size(path)) !== pin.bytes) return null;
-      if ((await files.modifiedAt(path)) === last.modifiedAt) continue;
+      const isUntouched = (await files.modifiedAt(path)) === last.modifiedAt;
+      if (isUntouched && trustDates) continue;
       if (!(await matchesPin(files, path, pin))) {
-        await files.remove(`${folder}/${RECEIPT_FILE}`);
+        await files.move(
+          `${folder}/${RECEIPT_FILE}`,
+          `${folder}/${DAMAGE_FILE}`,
+        );
         return null;
       }
-      hashedAgain = true;
+      hasNewDates ||= !isUntouched;
     }
     // On a full disk the model is still good, and is only hashed again next time.
-    if (hashedAgain)
+    if (hasNewDates)
       await writeReceipt(receipt, pins).catch(logged("installed writeReceipt"));
     return { ...receipt, id };
   }
 
-  async function scan() {
+  async function scan(trustDates = true) {
     const found = new Map<string, Receipt>();
     for (const { name, isFolder } of await files.list(MODELS_FOLDER)) {
       const receipt =
         isFolder &&
-        (await inspect(name).catch(logged("installed inspect", null)));
+        (await inspect(name, trustDates).catch(
+          logged("installed inspect", null),
+        ));
       if (receipt) found.set(name, receipt);
     }
     return found;
   }
 
   const all = async (): Promise<ReadonlyMap<string, Receipt>> =>
-    receipts ?? turn.runExclusive(async () => (receipts ??= await scan()));
+    (!turn.isLocked() && receipts) ||
+    turn.runExclusive(async () => (receipts ??= await scan()));
 
   return {
     all,
     has: async (id: string) => (await all()).has(id),
+    isDamaged: async (id: string) =>
+      (await files.size(`${modelFolder(id)}/${DAMAGE_FILE}`)) !== null,
+    /** Hashes every file whatever its date, and gives the models that then fail. No model is given out meanwhile. */
+    checkAgain() {
+      return turn.runExclusive(async () => {
+        const before = receipts ?? (await scan());
+        const after = (receipts = await scan(false));
+        return [...before.values()].filter(({ id }) => !after.has(id));
+      });
+    },
     /** For a model whose files have just passed their check. */
     add: (model: ModelDescription, pins: Pin[]) =>
       turn.runExclusive(async () => {

@@ -11,11 +11,16 @@ import {
 import {
   contentAt,
   MADE_UP_CATALOGUE,
+  madeUpModel,
 } from "@/test-utils/model-host/model-host";
 import { openLibrary } from "@/test-utils/model-host/open-library";
 import { hostedTestModel } from "@/test-utils/test-models/test-models";
 import { createScriptedMicrophone } from "@/test-utils/scripted-microphone";
-import { openTestDiary, temporaryFolder } from "@/test-utils/test-diary";
+import {
+  openTestDiary,
+  storeRecord,
+  temporaryFolder,
+} from "@/test-utils/test-diary";
 import { synthesizedClip } from "@/test-utils/test-speech/test-speech";
 
 afterAll(stopLocalServers);
@@ -84,10 +89,28 @@ test("acceptance check 12: a record waits for the model, and is transcribed afte
 
 test.each([
   [3.6, ["whisper-small", "campplus", "minilm", "hy-mt2", "ppocr"]],
-  [5.5, ["qwen3-asr", "campplus", "minilm", "qwen3.5", "ppocr"]],
+  [5.5, ["whisper-small", "campplus", "minilm", "qwen3.5", "ppocr"]],
+  [7.4, ["whisper-small", "campplus", "minilm", "qwen3.5", "ppocr"]],
 ])("a phone that reports %f GiB is offered %j", async (gibibytes, ids) => {
   const { models } = await openTestDiary(withMemory(gibibytes));
   expect((await models.status()).suggested).toEqual(ids);
+});
+
+test("a 6 GB phone is not offered a model for 8 GB, but keeps using one that it has", async () => {
+  const catalogue = [
+    madeUpModel("roomy", { needsGigabytes: 8, isOptional: true }),
+    madeUpModel("usual"),
+  ];
+  const { diary } = await openLibrary({ catalogue, ...withMemory(7.4) });
+  await diary.models.download(["roomy", "usual"]);
+  const { models } = await openLibrary({
+    catalogue,
+    models: diary.folders.models,
+    ...withMemory(5.5),
+  });
+  expect((await models.installed("speech")).id).toBe("roomy");
+  await models.remove("roomy");
+  await expect(models.download(["roomy"])).rejects.toThrow("8 GB");
 });
 
 test("a wrong name, or a model too large for the device, is refused before any request", async () => {
@@ -96,7 +119,7 @@ test("a wrong name, or a model too large for the device, is refused before any r
     /no model called “..\/x”.*best, second/,
   );
   await expect(models.download(["best"])).rejects.toThrow(
-    "Needs a 6 GB device",
+    "Needs a device with 6 GB",
   );
   expect(host.requests).toEqual([]);
 });
@@ -166,6 +189,54 @@ describe("state comes from the files", () => {
       expect((await statusOf("second")).state).toBe("ready");
     },
   );
+});
+
+describe("a file that rots with its size and date unchanged", () => {
+  async function openWithRot() {
+    const { diary, models } = await openLibrary();
+    await models.download(["second"]);
+    const file = path.join(diary.folders.models, "second/weights.bin");
+    fs.utimesSync(file, 1, 1);
+    await (await openLibrary({ models: diary.folders.models })).models.status();
+    fs.writeFileSync(file, "rot", { flag: "r+" });
+    fs.utimesSync(file, 1, 1);
+    return openLibrary({ models: diary.folders.models });
+  }
+  const named = {
+    state: "error",
+    errorText: expect.stringMatching(/second.*damaged/),
+  };
+
+  test("is found after a crash, named, and mended by Retry", async () => {
+    const { diary, models, statusOf } = await openWithRot();
+    expect((await statusOf("second")).state).toBe("ready");
+    const { record } = await storeRecord(diary, []);
+    await diary.queue.add(record.id, ["index"]);
+    await diary.database.write([
+      { sql: "UPDATE jobs SET unfinishedSteps = 1" },
+    ]);
+    await diary.start();
+    expect(await models.installed("speech")).toBeNull();
+    const relaunched = await openLibrary({ models: diary.folders.models });
+    expect(await relaunched.statusOf("second")).toMatchObject(named);
+    await models.download(["second"]);
+    expect(await statusOf("second")).toMatchObject({
+      state: "ready",
+      errorText: null,
+    });
+  });
+
+  test("is named when its engine will not load it", async () => {
+    const { diary, statusOf } = await openWithRot();
+    const load = () => Promise.reject(new Error("Protobuf parsing failed"));
+    await expect(
+      diary.memory.use(
+        { engine: "speech", key: "second", size: "large", load },
+        async () => {},
+      ),
+    ).rejects.toThrow(/second.*damaged/);
+    expect(await statusOf("second")).toMatchObject(named);
+  });
 });
 
 test("the bundled speech detector is there without a download, for many callers at once", async () => {

@@ -1,7 +1,12 @@
 import mitt from "mitt";
 
-import { isLargePhone } from "@/utils";
-import { DiaryError } from "@/localization";
+import { hasGigabytes, isLargePhone, logged } from "@/utils";
+import {
+  describeProblem,
+  DiaryError,
+  problemOf,
+  type Problem,
+} from "@/localization";
 import type { InstalledModel, ModelFamily, ModelJob } from "@/models";
 import type { Files } from "@/native";
 import type { Network } from "@/services/network";
@@ -19,7 +24,12 @@ import {
 import { createDownloads } from "./downloads/downloads";
 import { openOfferedFiles, type OfferedFiles } from "./own-files/offered-files";
 import { copyOwnModel, findOwnModels } from "./own-files/own-models";
-import { createShelf, folderBytes, matchesPin, modelFolder } from "./installed";
+import {
+  createInstalledModels,
+  folderBytes,
+  matchesPin,
+  modelFolder,
+} from "./installed";
 import {
   bestState,
   stateOf,
@@ -27,12 +37,16 @@ import {
   type ModelStage,
   type ModelStatus,
 } from "./status";
+import { suggest } from "./suggestions";
 import { DownloadError } from "./transfer/problems";
 
 export interface ModelOptions {
   /** In place of the users' catalogue, for tests. */
   catalogue?: CatalogueModel[];
 }
+
+const damageTo = (name: string) =>
+  new DiaryError("models.damagedOnDevice", { name });
 
 export type ModelLibrary = ReturnType<typeof createModelLibrary>;
 
@@ -45,8 +59,10 @@ export function createModelLibrary(
   const events = mitt<{ progress: undefined; change: undefined }>();
   const modelOf = (id?: string) => catalogue.find((model) => model.id === id);
   const fits = (id: string) =>
-    !modelOf(id)?.needsLargePhone || isLargePhone(system);
-  const shelf = createShelf(files, system.newId, (id, checked) => {
+    hasGigabytes(system, modelOf(id)?.needsGigabytes ?? 0);
+  // A large phone keeps using what it has, even if that is now offered only with more memory.
+  const canRun = (id: string) => fits(id) || isLargePhone(system);
+  const onDevice = createInstalledModels(files, system.newId, (id, checked) => {
     const model = modelOf(id);
     return id === SPEECH_DETECTOR.id
       ? [SPEECH_DETECTOR.file]
@@ -54,7 +70,7 @@ export function createModelLibrary(
   });
   const downloads = createDownloads({
     ...deps,
-    shelf,
+    onDevice,
     modelOf,
     onProgress: () => events.emit("progress"),
     onInstalled: () => events.emit("change"),
@@ -67,13 +83,13 @@ export function createModelLibrary(
   let unpacking: Promise<void> | null = null;
   async function unpackDetector() {
     const { id, file } = SPEECH_DETECTOR;
-    if (await shelf.has(id)) return;
+    if (await onDevice.has(id)) return;
     const draft = `${modelFolder(id)}/${system.newId()}.part`;
     await files.write(draft, await device.bundledAssets.read("speechDetector"));
     if (!(await matchesPin(files, draft, file)))
       throw new DownloadError("damaged");
     await files.move(draft, `${modelFolder(id)}/${file.name}`);
-    await shelf.add(SPEECH_DETECTOR, [file]);
+    await onDevice.add(SPEECH_DETECTOR, [file]);
   }
 
   /** The checked model to use for a job: the user's choice, else the first in line. `family` asks for one kind only. Cheap to call. */
@@ -88,12 +104,12 @@ export function createModelLibrary(
       id === settings.get().chosenModels[job]
         ? -2
         : catalogue.findIndex((model) => model.id === id);
-    const [best] = [...(await shelf.all()).values()]
+    const [best] = [...(await onDevice.all()).values()]
       .filter(
         (model) =>
           model.job === job &&
           (!family || model.family === family) &&
-          fits(model.id),
+          canRun(model.id),
       )
       .sort((a, b) => rank(a) - rank(b));
     if (!best) return null;
@@ -109,45 +125,50 @@ export function createModelLibrary(
     };
   }
 
-  /** One model from each line of the catalogue in which none is installed: the one under way, else the first that can be had. */
-  async function suggested() {
-    const ids: string[] = [];
-    for (const head of catalogue) {
-      if (catalogue.some(({ nextInLine }) => nextInLine === head.id)) continue;
-      const line = [head];
-      for (let next; (next = modelOf(line.at(-1)!.nextInLine));)
-        line.push(next);
-      const options = line.filter(({ id }) => fits(id));
-      if (
-        (await Promise.all(options.map(({ job }) => installed(job)))).some(
-          Boolean,
-        )
-      )
-        continue;
-      const pick =
-        options.find(({ id }) => settings.get().wantedModels.includes(id)) ??
-        options.find(({ id }) => !downloads.failureOf(id)?.replacedBy);
-      if (pick) ids.push(pick.id);
-    }
-    return ids;
+  async function suggested({ forgetRefusals = false } = {}) {
+    const present = [...(await onDevice.all()).values()].filter(({ id }) =>
+      canRun(id),
+    );
+    return suggest(catalogue, {
+      fits,
+      isDone: (job) => present.some((model) => model.job === job),
+      isWanted: (id) => settings.get().wantedModels.includes(id),
+      isRefused: (id) =>
+        !forgetRefusals && Boolean(downloads.failureOf(id)?.next),
+    });
   }
 
-  async function statusOf({
-    id,
-    job,
-    family,
-    title,
-  }: ModelDescription): Promise<ModelStatus> {
+  /** Why a model is not ready, and which one is taken in its place. */
+  async function troubleOf({ id, title }: ModelDescription) {
+    const failure = downloads.failureOf(id);
+    if (!failure) {
+      const isDamaged =
+        !settings.get().wantedModels.includes(id) &&
+        (await onDevice.isDamaged(id));
+      return isDamaged ? { problem: problemOf(damageTo(title)) } : null;
+    }
+    let standIn = failure.next;
+    while (standIn && downloads.failureOf(standIn))
+      standIn = downloads.failureOf(standIn)!.next;
+    const problem: Problem =
+      failure.next && !standIn
+        ? { code: "models.noStandIn", params: { reason: failure.problem } }
+        : failure.problem;
+    return { problem, standIn };
+  }
+
+  async function statusOf(description: ModelDescription): Promise<ModelStatus> {
+    const { id, job, family, title } = description;
     const model = modelOf(id);
     const downloadBytes = totalBytes(model?.downloads ?? []);
     const storedBytes = await folderBytes(files, modelFolder(id));
     const inUse = (await installed(job))?.id === id;
-    const isReady = await shelf.has(id);
+    const isReady = await onDevice.has(id);
     const activity = downloads.activityOf(id);
-    const failure = downloads.failureOf(id);
+    const trouble = isReady ? null : await troubleOf(description);
     let stage: ModelStage = storedBytes ? "paused" : "absent";
     if (isReady) stage = "ready";
-    else if (failure) stage = "error";
+    else if (trouble) stage = "error";
     else if (settings.get().wantedModels.includes(id))
       stage = activity?.stage ?? "queued";
     const stored = isReady ? 1 : Math.min(1, storedBytes / downloadBytes);
@@ -162,10 +183,11 @@ export function createModelLibrary(
       state: stateOf(stage),
       stage,
       progress: stage === "preparing" ? activity!.fraction : stored,
-      errorText: failure?.text ?? null,
-      replacedBy: failure?.replacedBy ?? null,
+      errorText: trouble && describeProblem(trouble.problem),
+      replacedBy: trouble?.standIn ?? null,
       inUse,
-      fits: fits(id),
+      needsGigabytes: model?.needsGigabytes ?? null,
+      fits: isReady ? canRun(id) : fits(id),
       isSpare:
         stage === "absent" &&
         catalogue.some(
@@ -175,7 +197,7 @@ export function createModelLibrary(
   }
 
   async function status(): Promise<LibraryStatus> {
-    const own = [...(await shelf.all()).values()].filter(
+    const own = [...(await onDevice.all()).values()].filter(
       ({ id, job }) => !modelOf(id) && job !== "detector",
     );
     const models = await Promise.all([...catalogue, ...own].map(statusOf));
@@ -190,17 +212,17 @@ export function createModelLibrary(
 
   async function remove(id: string) {
     await downloads.stop([id]);
-    const wasReady = await shelf.has(id);
-    await shelf.remove(id, async () => wasReady && memory.releaseAll());
+    const wasReady = await onDevice.has(id);
+    await onDevice.remove(id, async () => wasReady && memory.releaseAll());
     events.emit("change");
   }
 
   async function takeOwnModels(offered: OfferedFiles) {
     for (const model of await findOwnModels(offered, catalogue)) {
-      if (await shelf.has(model.id)) continue;
+      if (await onDevice.has(model.id)) continue;
       await copyOwnModel(files, offered, model);
-      await shelf.add(model, model.pins);
-      for (const { id, job } of [...(await shelf.all()).values()])
+      await onDevice.add(model, model.pins);
+      for (const { id, job } of [...(await onDevice.all()).values()])
         if (job === model.job && id !== model.id && !modelOf(id))
           await remove(id);
       events.emit("change");
@@ -216,11 +238,35 @@ export function createModelLibrary(
         whole &&= Boolean(await offered!.find(file));
       if (whole) atHand.push(model);
     }
-    const rest = (await suggested()).filter(
+    const rest = (await suggested({ forgetRefusals: true })).filter(
       (id) => !atHand.some(({ job }) => job === modelOf(id)!.job),
     );
     return [...atHand.map(({ id }) => id), ...rest];
   }
+
+  /** Without voices, all who speak in the first transcripts would be one person. */
+  async function withVoices(ids: string[]) {
+    if (!ids.some((id) => modelOf(id)!.job === "speech")) return ids;
+    return [
+      ...ids,
+      ...(await suggested()).filter((id) => modelOf(id)!.job === "voices"),
+    ];
+  }
+
+  /** Hashes every model again, takes the damaged ones out of use, and gives the first one's error. */
+  async function findDamage() {
+    const [damaged] = await onDevice.checkAgain();
+    if (damaged) events.emit("change");
+    return damaged && damageTo(damaged.title);
+  }
+  memory.explainLoadFailures(findDamage);
+  // A file can rot with its size and date unchanged, and an engine that is given it ends the process.
+  deps.lifecycle.onStart(async () => {
+    const cutShort = await deps.database.query(
+      "SELECT 1 FROM jobs WHERE unfinishedSteps > 0 LIMIT 1",
+    );
+    if (cutShort.length) findDamage().catch(logged("models check"));
+  });
 
   return {
     installed,
@@ -241,12 +287,15 @@ export function createModelLibrary(
         const known = catalogue.map(({ id }) => id).join(", ");
         if (!modelOf(name))
           throw new DiaryError("models.unknown", { name, known });
-        if (!fits(name)) throw new DiaryError("models.needsLargePhone");
+        if (!fits(name))
+          throw new DiaryError("models.needsMemory", {
+            gigabytes: modelOf(name)!.needsGigabytes,
+          });
       }
       const offered = from && (await openOfferedFiles(from, files));
       if (offered) await takeOwnModels(offered);
       await downloads.get(
-        ids.length ? ids : await bestAtHand(offered),
+        ids.length ? await withVoices(ids) : await bestAtHand(offered),
         offered,
       );
     },
@@ -255,7 +304,7 @@ export function createModelLibrary(
     remove,
     /** Makes an installed model the one that does its job. */
     async choose(id: string) {
-      const model = (await shelf.all()).get(id);
+      const model = (await onDevice.all()).get(id);
       if (!model) return;
       await settings.update({
         chosenModels: { ...settings.get().chosenModels, [model.job]: id },

@@ -25,6 +25,7 @@ export interface ModelStatus {
   replacedBy: string | null;
   /** Whether it is the one that does its job. */
   inUse: boolean;
+  needsGigabytes: number | null;
   /** False where the device has too little memory for it. */
   fits: boolean;
   /** True of a second source for another model, until it is needed. */

@@ -25,7 +25,10 @@ export interface ModelDescription {
 
 export interface CatalogueModel extends ModelDescription {
   licence: string;
-  needsLargePhone?: boolean;
+  /** The least memory, as devices are sold, with which it is offered. */
+  needsGigabytes?: number;
+  /** It is downloaded only when the user picks it. */
+  isOptional?: boolean;
   /** Its source weights are more than a phone should download and prepare. */
   needsComputer?: boolean;
   /** The model to get instead, where this one is refused or too large. */

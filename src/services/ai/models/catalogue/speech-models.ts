@@ -63,6 +63,7 @@ export const WHISPER_SMALL_MODEL: CatalogueModel = {
   },
 };
 
+/** Whisper is the one that is suggested. Whoever has Qwen3-ASR chose it, so it comes first. */
 export const SPEECH_MODELS: CatalogueModel[] = [
   {
     id: "qwen3-asr",
@@ -70,8 +71,8 @@ export const SPEECH_MODELS: CatalogueModel[] = [
     family: "qwen3-asr",
     title: "Qwen3-ASR 0.6B",
     licence: "Apache-2.0",
-    needsLargePhone: true,
-    nextInLine: "whisper-small",
+    needsGigabytes: 8,
+    isOptional: true,
     roles: {
       convFrontend: "conv_frontend.onnx",
       encoder: "encoder.int8.onnx",

@@ -1,3 +1,5 @@
+import { LARGE_PHONE_GIGABYTES } from "@/utils";
+
 import { hosted, pins, type CatalogueModel } from "./catalogue-model";
 
 export const TEXT_MODELS: CatalogueModel[] = [
@@ -64,7 +66,7 @@ export const TEXT_MODELS: CatalogueModel[] = [
     family: "qwen3.5",
     title: "Qwen3.5 2B",
     licence: "Apache-2.0",
-    needsLargePhone: true,
+    needsGigabytes: LARGE_PHONE_GIGABYTES,
     nextInLine: "granite",
     roles: { model: "Qwen3.5-2B-Q4_K_M.gguf" },
     downloads: hosted(
@@ -85,7 +87,7 @@ export const TEXT_MODELS: CatalogueModel[] = [
     family: "chat",
     title: "Granite 3.3 2B",
     licence: "Apache-2.0",
-    needsLargePhone: true,
+    needsGigabytes: LARGE_PHONE_GIGABYTES,
     needsComputer: true,
     nextInLine: "hy-mt2",
     roles: { model: "model.gguf" },

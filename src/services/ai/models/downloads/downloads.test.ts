@@ -1,4 +1,5 @@
 import { spawn } from "node:child_process";
+import { createHash } from "node:crypto";
 import { once } from "node:events";
 import fs from "node:fs";
 import path from "node:path";
@@ -12,6 +13,7 @@ import {
   contentAt,
   FILE_BYTES,
   MADE_UP_CATALOGUE,
+  madeUpModel,
   serveFile,
   startModelHost,
 } from "@/test-utils/model-host/model-host";
@@ -234,6 +236,76 @@ test.each([403, 404])(
       suggested: [],
     });
     await expectWhole(library);
+  },
+);
+
+test("when the stand-in is refused too, nothing is said to be used instead, and Retry starts from the best", async () => {
+  const { models, host, statusOf } = await openLibrary();
+  host.next.push(replyWith(403), replyWith(403));
+  await models.download(["best"]);
+  expect(await statusOf("best")).toMatchObject({
+    replacedBy: null,
+    errorText: expect.stringMatching(/403.*No other model/),
+  });
+  await models.download();
+  expect((await models.installed("speech")).id).toBe("best");
+});
+
+test("after a passing refusal the writer is still offered, and a phone passes over a model for computers", async () => {
+  const { models, host } = await openLibrary({
+    catalogue: [
+      madeUpModel("writer", { job: "writer", nextInLine: "heavy" }),
+      madeUpModel("heavy", {
+        job: "writer",
+        needsComputer: true,
+        nextInLine: "translator",
+      }),
+      madeUpModel("translator", { job: "translator" }),
+    ],
+    device: ({ system }) => ({ system: { ...system, isComputer: false } }),
+  });
+  host.next.push(replyWith(403));
+  await models.download();
+  expect((await models.installed("translator")).id).toBe("translator");
+  expect((await models.status()).suggested).toEqual(["writer"]);
+  await models.download();
+  expect((await models.installed("writer")).id).toBe("writer");
+});
+
+test("the voices model comes with the speech model, and before it", async () => {
+  const { models, host } = await openLibrary({
+    catalogue: [
+      madeUpModel("speech"),
+      madeUpModel("voices", { job: "voices" }),
+    ],
+  });
+  await models.download(["speech"]);
+  expect(host.requests.map(({ url }) => url.split("/")[2])).toEqual([
+    "voices",
+    "speech",
+  ]);
+});
+
+test.each([
+  [false, ["bytes=0-67108863", "bytes=67108864-"]],
+  [true, ["bytes=0-67108863"]],
+])(
+  "a large file is asked for 64 MB at a time (the host ignores that: %s)",
+  async (ignoresRanges, ranges) => {
+    const large = Buffer.alloc(2 ** 26 + 5, "large");
+    const sha256 = createHash("sha256").update(large).digest("hex");
+    const downloads = [
+      { name: "weights.bin", address: "/large", bytes: large.length, sha256 },
+    ];
+    const { models, host } = await openLibrary({
+      catalogue: [madeUpModel("large", { downloads })],
+    });
+    host.next.push(
+      ...ranges.map(() => serveFile({ ignoresRanges, content: () => large })),
+    );
+    await models.download();
+    expect(host.requests.map(({ headers }) => headers.range)).toEqual(ranges);
+    expect((await models.status()).modelState).toBe("ready");
   },
 );
 

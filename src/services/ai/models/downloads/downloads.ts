@@ -1,13 +1,13 @@
 import { Mutex } from "async-mutex";
 
-import { i18n } from "@/localization";
+import { problemOf, type Problem } from "@/localization";
 import type { ModelJob } from "@/models";
-import { logged, messageOf } from "@/utils";
+import { isOutOfSpace, logged } from "@/utils";
 import { NetworkError, type Network } from "@/services/network";
 
 import { loadedFiles, type CatalogueModel } from "../catalogue/catalogue-model";
 import type { OfferedFiles } from "../own-files/offered-files";
-import type { Shelf } from "../installed";
+import type { InstalledModels } from "../installed";
 import { install, type InstallStage } from "../transfer/install";
 import { DownloadError } from "../transfer/problems";
 import type { ModelDeps } from "../../memory/model-memory";
@@ -22,16 +22,16 @@ export interface Activity {
   fraction: number;
 }
 
-export interface Failure {
-  text: string;
-  /** The model that was taken instead. */
-  replacedBy?: string;
+interface Failure {
+  problem: Problem;
+  /** The next model in line, where the host refused this one. */
+  next?: string;
 }
 
 interface Deps extends ModelDeps {
   onInstalled(): void;
   network: Network;
-  shelf: Shelf;
+  onDevice: InstalledModels;
   modelOf(id: string): CatalogueModel | undefined;
   onProgress(): void;
 }
@@ -56,7 +56,7 @@ export function createDownloads({
   onInstalled,
   lifecycle,
   network,
-  shelf,
+  onDevice,
   modelOf,
   onProgress,
 }: Deps) {
@@ -131,25 +131,20 @@ export function createDownloads({
     offered?: OfferedFiles,
   ) {
     try {
-      if (await shelf.has(model.id)) return;
+      if (await onDevice.has(model.id)) return;
       await installPatiently(model, signal, offered);
-      await shelf.add(model, loadedFiles(model));
+      await onDevice.add(model, loadedFiles(model));
       onInstalled();
     } catch (error) {
       if (signal.aborted) return;
-      const isKnown =
-        error instanceof DownloadError || error instanceof NetworkError;
-      const diskIsFull =
-        !isKnown && /ENOSPC|no space|enough space/i.test(messageOf(error));
-      const replacedBy =
-        error instanceof DownloadError && error.problem === "refused"
-          ? model.nextInLine
-          : undefined;
-      const text = diskIsFull
-        ? i18n.t("models.problem.storage")
-        : messageOf(error);
-      failures.set(model.id, { text, replacedBy });
-      return replacedBy;
+      const isRefused =
+        error instanceof DownloadError && error.problem === "refused";
+      const next = isRefused ? model.nextInLine : undefined;
+      const problem = problemOf(
+        isOutOfSpace(error) ? new DownloadError("storage") : error,
+      );
+      failures.set(model.id, { problem, next });
+      return next;
     }
   }
 

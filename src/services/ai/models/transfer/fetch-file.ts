@@ -6,22 +6,29 @@ import type { HostedFile } from "../catalogue/catalogue-model";
 import { DownloadError } from "./problems";
 
 const SILENCE_LIMIT_MS = 30_000;
+/** expo/fetch buffers whatever arrives faster than it is saved, so this bounds the memory. */
+const RANGE_BYTES = 64 * 2 ** 20;
 /** The host says 401 of a repository that is gone or private. */
 const REFUSALS = [401, 403, 404, 410, 451];
 
-/** Where in the file the reply's body starts. Throws if it is not the file at all. */
-function bodyOffset({ status, headers }: RemoteStream, { bytes }: HostedFile) {
+/** Which part of the file the reply's body is. Throws if it is not the file at all. */
+function bodyRange({ status, headers }: RemoteStream, { bytes }: HostedFile) {
   if (REFUSALS.includes(status)) throw new DownloadError("refused", status);
   if (status === 511) throw new DownloadError("loginPage");
   if (status !== 200 && status !== 206) throw new DownloadError("host", status);
   if (headers["content-type"]?.includes("text/html"))
     throw new DownloadError("loginPage");
-  const range = /^bytes (\d+)-\d+\/(\d+)$/.exec(headers["content-range"] ?? "");
+  const range = /^bytes (\d+)-(\d+)\/(\d+)$/.exec(
+    headers["content-range"] ?? "",
+  );
   const length =
-    range?.[2] ??
+    range?.[3] ??
     (headers["content-encoding"] ? undefined : headers["content-length"]);
   if (length && Number(length) !== bytes) throw new DownloadError("damaged");
-  return Number(range?.[1] ?? 0);
+  const offset = Number(range?.[1] ?? 0);
+  const end = range ? Number(range[2]) + 1 : bytes;
+  if (end <= offset || end > bytes) throw new DownloadError("damaged");
+  return { offset, end };
 }
 
 /** Brings the file at `path` to its full length, going on from what is there. The caller checks its hash. */
@@ -41,13 +48,13 @@ export async function fetchFile(
 
   async function receive(stream: RemoteStream) {
     if (stream.status === 416 && have) return startOver();
-    const offset = bodyOffset(stream, file);
+    const { offset, end } = bodyRange(stream, file);
     if (offset !== have) {
       if (!have) throw new DownloadError("damaged");
       await startOver();
       if (offset) return;
     }
-    while (have < file.bytes) {
+    while (have < end) {
       const more = await stream.saveMore(path);
       if (!more) throw new DownloadError("cut");
       onBytes((have += more));
@@ -55,9 +62,10 @@ export async function fetchFile(
   }
 
   while (have < file.bytes) {
+    const last = have + RANGE_BYTES < file.bytes ? have + RANGE_BYTES - 1 : "";
     const headers = {
       "Accept-Encoding": "identity",
-      ...(have > 0 && { Range: `bytes=${have}-` }),
+      ...((have > 0 || last !== "") && { Range: `bytes=${have}-${last}` }),
     };
     onBytes(have);
     await network.stream(

@@ -49,13 +49,18 @@ async function complete(
 
 async function download(
   work: Installation,
-  { id, downloads }: CatalogueModel,
+  { id, downloads, prepared }: CatalogueModel,
   folder: string,
 ) {
   const { files, offered, signal, report } = work;
   const total = totalBytes(downloads);
   const missing = total - (await folderBytes(files, modelFolder(id)));
-  if ((await files.freeBytes("models")) < missing + SPARE_BYTES)
+  // What is prepared lies beside its sources for a while.
+  const spare = Math.max(
+    SPARE_BYTES,
+    1.2 * totalBytes(prepared?.outputs ?? []),
+  );
+  if ((await files.freeBytes("models")) < missing + spare)
     throw new DownloadError("storage");
 
   let done = 0;

@@ -1,13 +1,13 @@
-import { i18n } from "@/localization";
+import { DiaryError } from "@/localization";
 
 export type DownloadProblem =
   "storage" | "refused" | "host" | "loginPage" | "cut" | "damaged" | "prepared";
 
-export class DownloadError extends Error {
+export class DownloadError extends DiaryError {
   constructor(
     readonly problem: DownloadProblem,
     status?: number,
   ) {
-    super(i18n.t(`models.problem.${problem}`, { status: status ?? 0 }));
+    super(`models.problem.${problem}`, { status: status ?? 0 });
   }
 }

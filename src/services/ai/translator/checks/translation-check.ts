@@ -17,6 +17,7 @@ import { hasRemark } from "./remarks";
 
 /** Up to this length a text is a word or a set phrase. It may be the same in two languages, and its vector says little. */
 const PHRASE_LENGTH = 28;
+const CLAUSE_LENGTH = 30;
 const SENTENCE_LENGTH = 50;
 const SENTENCE_COSINE = 0.45;
 
@@ -39,6 +40,20 @@ const repeatsEarlier = (
           weightOf(piece) >
             (reply.startsWith(`${piece} `) ? PHRASE_LENGTH / 2 : PHRASE_LENGTH),
       ),
+  );
+
+/** Whether two texts have a run of at least this many Latin letters' worth in common. */
+function shareRun(text: string, other: string, length: number) {
+  const span = Math.ceil((length * text.length) / (weightOf(text) || 1));
+  for (let at = 0; at + span <= text.length; at++) if (other.includes(text.slice(at, at + span))) return true;
+  return false;
+}
+
+/** Whether the reply has taken a clause from an earlier translation, though their sources have nothing in common. */
+const borrowsClause = (reply: string, source: string, earlier: EarlierLine[]) =>
+  earlier.some(
+    ({ text, translation }) =>
+      translation && shareRun(reply, translation.text, CLAUSE_LENGTH) && !shareRun(source, text, CLAUSE_LENGTH / 2),
   );
 
 function changesNumbers(...pair: [Passage, Passage]) {
@@ -71,7 +86,8 @@ export async function checkTranslation(
   if (hasRemark(translation.text, source.text)) return "remark";
   if (
     loops(translation.text, source.text) ||
-    repeatsEarlier(translation.text, source.text, earlier)
+    repeatsEarlier(translation.text, source.text, earlier) ||
+ borrowsClause(translation.text, source.text, earlier)
   )
     return "repetition";
   if (changesNumbers(translation, source)) return "numbers";

@@ -54,6 +54,8 @@ async function written(ai: LocalAI, lesson: Lesson) {
   const entries = new Map<string, Entry>();
   for (const word of words) {
     const term = await termOf(word);
+    // A word that came back unchanged was most likely not known.
+    if (term === word && lesson.lang !== "en") continue;
     const key = term && samenessOf(term, baseLanguage(lesson.lang));
     if (!key || entries.has(key)) continue;
     const meaning = await meaningOf(word);

@@ -1,0 +1,15 @@
+const DESCRIPTIONS = {
+  "qwen3-asr": "models.about.qwen3Asr",
+  "whisper-small": "models.about.whisper",
+  campplus: "models.about.voices",
+  minilm: "models.about.meaning",
+  "minilm-source": "models.about.meaningSource",
+  "qwen3.5": "models.about.writer",
+  granite: "models.about.writerSource",
+  "hy-mt2": "models.about.translator",
+  ppocr: "models.about.photo",
+} as const;
+
+/** The key of the text that says what a model is for. */
+export const descriptionOf = (id: string) =>
+  DESCRIPTIONS[id as keyof typeof DESCRIPTIONS] ?? "models.about.own";
