@@ -100,7 +100,8 @@ export function createModelMemory(system: System) {
     for (const held of [...loaded.values()])
       if (mustLeaveFor(model, held)) await unload(held);
     await model.load().catch(async (error: unknown) => {
- throw (await explain()) ?? error; });
+      throw (await explain()) ?? error;
+    });
     loaded.set(model.engine, model);
     // Loading takes seconds, in which the phone may have been locked.
     if (isRefused(model)) throw new ModelsPausedError();

@@ -71,9 +71,25 @@ test.each([
 });
 
 test("a clause of the line before is refused, unless it was said again", async () => {
-  const earlier = [{ ...passage("es La obra acaba en mayo, según dijo el alcalde del pueblo."), translation: passage("en The work ends in May, according to the mayor of the town.") }];
-  const reply = passage("en The old bridge will stay closed all winter, according to the mayor of the town.");
-  const faultWith = (source) => checkTranslation(embeddings, reply, passage(source), earlier);
-  expect(await faultWith("es El puente viejo seguirá cerrado todo el invierno.")).toBe("repetition");
-  expect(await faultWith("es El puente viejo seguirá cerrado todo el invierno, según dijo el alcalde del pueblo.")).toBeNull();
+  const earlier = [
+    {
+      ...passage("es La obra acaba en mayo, según dijo el alcalde del pueblo."),
+      translation: passage(
+        "en The work ends in May, according to the mayor of the town.",
+      ),
+    },
+  ];
+  const reply = passage(
+    "en The old bridge will stay closed all winter, according to the mayor of the town.",
+  );
+  const faultWith = (source) =>
+    checkTranslation(embeddings, reply, passage(source), earlier);
+  expect(
+    await faultWith("es El puente viejo seguirá cerrado todo el invierno."),
+  ).toBe("repetition");
+  expect(
+    await faultWith(
+      "es El puente viejo seguirá cerrado todo el invierno, según dijo el alcalde del pueblo.",
+    ),
+  ).toBeNull();
 });

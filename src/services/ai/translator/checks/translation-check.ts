@@ -45,7 +45,8 @@ const repeatsEarlier = (
 /** Whether two texts have a run of at least this many Latin letters' worth in common. */
 function shareRun(text: string, other: string, length: number) {
   const span = Math.ceil((length * text.length) / (weightOf(text) || 1));
-  for (let at = 0; at + span <= text.length; at++) if (other.includes(text.slice(at, at + span))) return true;
+  for (let at = 0; at + span <= text.length; at++)
+    if (other.includes(text.slice(at, at + span))) return true;
   return false;
 }
 
@@ -53,7 +54,9 @@ function shareRun(text: string, other: string, length: number) {
 const borrowsClause = (reply: string, source: string, earlier: EarlierLine[]) =>
   earlier.some(
     ({ text, translation }) =>
-      translation && shareRun(reply, translation.text, CLAUSE_LENGTH) && !shareRun(source, text, CLAUSE_LENGTH / 2),
+      translation &&
+      shareRun(reply, translation.text, CLAUSE_LENGTH) &&
+      !shareRun(source, text, CLAUSE_LENGTH / 2),
   );
 
 function changesNumbers(...pair: [Passage, Passage]) {
@@ -87,7 +90,7 @@ export async function checkTranslation(
   if (
     loops(translation.text, source.text) ||
     repeatsEarlier(translation.text, source.text, earlier) ||
- borrowsClause(translation.text, source.text, earlier)
+    borrowsClause(translation.text, source.text, earlier)
   )
     return "repetition";
   if (changesNumbers(translation, source)) return "numbers";
