@@ -45,7 +45,7 @@ test("the interpreter says what needs a download, translates what it hears and s
   await button(page, "End and save").click();
   await page.waitForURL("**/record/*");
   await page
-    .getByRole("button", { name: /días|familia|ciudad/ })
+    .getByRole("link", { name: /días|familia|ciudad/ })
     .first()
     .waitFor();
   expect(app.errors).toEqual([]);
@@ -70,7 +70,11 @@ test("the word book fills from a record, drills, reviews and learns a scene", as
   await page.getByRole("link", { name: /Hay que comprar/ }).waitFor();
   await button(page, "Repeat after me").click();
   await page.getByText(/Heard: \w+/).waitFor();
-  await button(page, "Close").last().click();
+  await app.screenshot("word-sheet");
+  await button(page, "Type a meaning").click();
+  await page.getByRole("textbox", { name: "Meaning" }).fill("to buy");
+  await button(page, "Save").click();
+  await button(page, /^comprar.*to buy/).waitFor();
 
   await button(page, "Review due words (1)").click();
   await button(page, "Show answer").click();
