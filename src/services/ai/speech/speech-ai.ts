@@ -4,11 +4,13 @@ import { createDetector, type SpeechDeps } from "./detector";
 import { embedVoice, VOICE_SAMPLES } from "./embedder";
 import { createListener, type Heard } from "./listener";
 import {
+  NOTHING,
   recognize,
   type RecognizerOptions,
   type Transcription,
 } from "./recognizer/recognizer";
 import { findRuns } from "./runs";
+import { syllablesIn } from "./sentences/syllables";
 import { joinSamples } from "./signal";
 
 export interface SpeechAI {
@@ -28,12 +30,21 @@ export interface SpeechAI {
   ): Promise<{ embedding: Float32Array; voiceModel: string } | null>;
 }
 
+/** The models make a few words out of silence, so that little is checked with the detector. */
+const FEW_SYLLABLES = 8;
 const POOLING_HOP = msToSamples(1000);
 
 export function createSpeechAI(deps: SpeechDeps): SpeechAI {
   const detector = createDetector(deps);
   return {
-    transcribe: (samples, options) => recognize(deps, samples, options),
+    async transcribe(samples, options) {
+      const heard = await recognize(deps, samples, options);
+      const mayBeMadeUp =
+        heard.text && !options?.runs && syllablesIn(heard.text) <= FEW_SYLLABLES;
+      return mayBeMadeUp && !findRuns(await detector.chancesOf(samples)).length
+        ? NOTHING
+        : heard;
+    },
     listen: createListener(deps),
     async embed(samples) {
       const model = await deps.models.installed("voices");

@@ -50,18 +50,18 @@ export async function openDiarization(core: Core, recordId: string) {
       ? voices.filter((known) => pinOf(known) === pin)
       : voices;
     let heard = nearestVoice(candidates, voice, SURELY_SAME);
+    const speakerId = speakers.some(({ id }) => id === formerly)
+      ? formerly
+      : null;
     if (heard)
       Object.assign(heard, joinVoices(heard, voice), {
         lang: lang ?? heard.lang,
+        speakerId: heard.speakerId ?? speakerId,
       });
-    else {
-      const speakerId = speakers.some(({ id }) => id === formerly)
-        ? formerly
-        : null;
+    else
       voices.push(
         (heard = { ...voice, id: system.newId(), recordId, speakerId, lang }),
       );
-    }
     changed.add(heard);
     return heard;
   }

@@ -34,7 +34,7 @@ export interface Transcription {
 }
 
 const SHORTEST = msToSamples(100);
-const NOTHING = { text: "", lang: UNKNOWN_LANGUAGE };
+export const NOTHING = { text: "", lang: UNKNOWN_LANGUAGE };
 
 /** The speech model for the job, or null while there is none. */
 async function speechModelFor(
