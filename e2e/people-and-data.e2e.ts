@@ -1,5 +1,7 @@
 import fs from "node:fs";
 
+import { UNCLEAR_TEXT } from "@/constants";
+import { speakersTable } from "@/services/database";
 import { storeRecord } from "@/test-utils/test-diary";
 
 import { openApp } from "./harness";
@@ -57,6 +59,93 @@ test("a speaker is named, merged and claimed from the transcript", async () => {
   await button(/Other person/).waitFor();
   expect(await labelsOf(app)).toEqual(["Other person", "Me", "Me"]);
   expect(app.errors).toEqual([]);
+});
+
+test("a first conversation asks who the owner is, a name is corrected there and in earlier records, and unclear speech plays", async () => {
+  const app = await openApp({
+    colorScheme: process.env.SCHEME,
+    route: ({ record }) => `/record/${record.id}`,
+    async seed(diary) {
+      await storeRecord(diary, ["Kathryn rang.", "We liked Kathryn Street."], {
+        title: "Monday",
+      });
+      const talk = await storeRecord(
+        diary,
+        [
+          { speaker: "1", text: "Take one tablet every morning, with food." },
+          { speaker: "2", text: "I will ask Kathryn to fetch them." },
+          { speaker: "2", text: UNCLEAR_TEXT, lang: "und" },
+        ],
+        { title: "At the doctor's" },
+      );
+      await diary.audio.append(talk.record.id, new Int16Array(15 * 16_000));
+      await diary.audio.seal(talk.record.id);
+      await diary.commit(
+        talk.speakers.map(({ id }, index) =>
+          speakersTable.update(id, {
+            labelIsDefault: true,
+            voiceModel: "test",
+            voiceEmbedding: Float32Array.of(index, 1 - index),
+          }),
+        ),
+      );
+      await diary.speakers.identify(talk.record.id);
+      return talk;
+    },
+  });
+  const { page } = app;
+  const button = (name) => page.getByRole("button", { name }).last();
+  const column = async (sql) =>
+    (await app.device.database.query(sql)).flatMap(Object.values);
+
+  await button("Choose my voice").waitFor();
+  await app.screenshot("owner-question");
+  await button("Choose my voice").click();
+  await app.screenshot("owner-choices");
+  expect(await app.accessFaults()).toEqual([]);
+  await button(/^I will ask Kathryn/).click();
+  await button("Choose my voice").waitFor({ state: "detached" });
+  await expectLabels(["Other person", "Me", "Me"]);
+
+  await page.getByRole("tab", { name: "Transcript" }).click();
+  for (const [chip, name] of [
+    [/Other person/, "Wendy"],
+    [/Wendy/, "Wendy Brown"],
+  ]) {
+    await button(chip).click();
+    await button("Name this speaker").click();
+    await page.getByLabel("Name", { exact: true }).fill(name);
+    await button("Save").click();
+    await page
+      .getByLabel("Name", { exact: true })
+      .waitFor({ state: "detached" });
+  }
+  await app.screenshot("rename-question");
+  await page.getByRole("radio", { name: /^Rename to Wendy Brown/ }).click();
+  await expectLabels(["Wendy Brown", "Me", "Me"]);
+  expect(await column("SELECT name FROM people")).toEqual(["Wendy Brown"]);
+
+  await page.getByRole("link", { name: /^I will ask/ }).click();
+  await button("Edit").click();
+  await page.getByRole("textbox").fill("I will ask Catherine to fetch them.");
+  await button("Save").click();
+  await page.getByRole("checkbox", { name: /Catherine Street/ }).click();
+  await app.screenshot("correction-preview");
+  await button("Remember").click();
+  await button("Remember").waitFor({ state: "detached" });
+  expect(
+    await column("SELECT text FROM segments ORDER BY seq LIMIT 2"),
+  ).toEqual(["Catherine rang.", "We liked Kathryn Street."]);
+
+  await page.getByRole("link", { name: "[unclear]" }).click();
+  await button("Pause").waitFor();
+  await app.screenshot("unclear");
+  expect(app.errors).toEqual([]);
+
+  async function expectLabels(labels) {
+    await button(new RegExp(labels[0])).waitFor();
+    expect(await labelsOf(app)).toEqual(labels);
+  }
 });
 
 test("People are merged and deleted", async () => {

@@ -2,6 +2,7 @@ import { InvalidArgumentError } from "commander";
 import { isValid } from "date-fns/isValid";
 import { parseISO } from "date-fns/parseISO";
 
+import { SPEECH_LANGUAGES } from "@/constants/speech-languages";
 import { baseLanguage } from "@/utils";
 
 function checked<Value>(value: Value, isRight: boolean, expected: string) {
@@ -36,11 +37,13 @@ export function languages(text: string) {
   });
   const isLanguage = (code: string) =>
     /^[a-z]{2,3}$/.test(code) && names.of(code);
-  return checked(
-    codes,
-    codes.every(isLanguage),
-    "language codes such as en,es",
-  );
+  checked(codes, codes.every(isLanguage), "language codes such as en,es");
+  const unheard = codes.find((code) => !SPEECH_LANGUAGES.includes(code));
+  if (unheard)
+    throw new InvalidArgumentError(
+      `The speech model cannot be told ${names.of(unheard)} (${unheard}).`,
+    );
+  return codes;
 }
 
 export const port = (text: string) =>

@@ -1,11 +1,14 @@
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Text, TextSheet } from "@/components/ui";
+import { UNCLEAR_TEXT } from "@/constants";
 import { useDiary } from "@/hooks";
 import { i18n } from "@/localization";
-import type { DiaryRecord, Segment } from "@/services/database";
+import type { Correction, DiaryRecord, Segment } from "@/services/database";
 import { removeLine } from "@/services/library/edits/edits";
-import { askToConfirm } from "@/stores";
+
+import { CorrectionSheet } from "../speakers/CorrectionSheet";
 
 /** Whoever takes private words out of the text must know that the original still has them. */
 export function whereWordsStay({ audioPath, sourcePath }: DiaryRecord) {
@@ -23,20 +26,17 @@ export function EditLineSheet({ line, record, onClose }: Props) {
   const { t } = useTranslation();
   const diary = useDiary();
   const { transcripts } = diary;
+  const found = useRef<Correction | null>(null);
+  const [offered, setOffered] = useState<Correction | null>(null);
 
   async function save(text: string) {
     if (!text) return removeLine(diary, line);
     if (text === line.text) return;
-    const correction = await transcripts.editLine(line.id, text);
-    if (!correction) return;
-    const agreed = await askToConfirm({
-      title: t("record.line.rememberTitle", { meant: correction.meant }),
-      message: t("record.line.rememberMessage", { heard: correction.heard }),
-      action: t("record.line.remember"),
-      decline: t("common.notNow"),
-    });
-    if (agreed) await transcripts.rememberCorrection(correction);
+    found.current = await transcripts.editLine(line.id, text);
   }
+
+  if (offered)
+    return <CorrectionSheet correction={offered} onClose={onClose} />;
 
   return (
     <TextSheet
@@ -44,9 +44,9 @@ export function EditLineSheet({ line, record, onClose }: Props) {
       allowEmpty
       title={t("record.line.edit")}
       label={t("record.text")}
-      initial={line.text}
+      initial={line.text === UNCLEAR_TEXT ? "" : line.text}
       onSave={save}
-      onClose={onClose}
+      onClose={() => (found.current ? setOffered(found.current) : onClose())}
     >
       <Text variant="footnote" tone="faint">
         {t("record.line.emptyDeletes")} {whereWordsStay(record)}

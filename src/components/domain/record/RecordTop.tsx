@@ -11,6 +11,7 @@ import { space } from "@/theme";
 import { formatDuration } from "@/utils";
 
 import { NotesPanel } from "../notes/NotesPanel";
+import { OwnerQuestion } from "../speakers/OwnerQuestion";
 
 import { RecordHeading } from "./RecordHeading";
 import { TextStatus } from "./TextStatus";
@@ -81,6 +82,7 @@ export function RecordTop({
     <View style={styles.top}>
       <RecordHeading record={record} />
       <TextStatus view={view} />
+      <OwnerQuestion record={record} onPlay={onNote} />
       {canHaveNotes(view) && (
         <Tabs
           value={tab}

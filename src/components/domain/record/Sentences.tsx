@@ -2,9 +2,12 @@ import { Fragment } from "react";
 import { Text as Span } from "react-native";
 
 import { Text } from "@/components/ui";
+import { UNCLEAR_TEXT } from "@/constants";
 import type { Segment } from "@/services/database";
 import { spaceAfter } from "@/services/library/timeline";
 import { themedStyles } from "@/theme";
+
+import { UnclearMark } from "../speakers/UnclearMark";
 
 export interface LineChoice {
   /** The line being played. */
@@ -57,7 +60,7 @@ export function Sentences({
                 line.id === chosenId && styles.chosen,
               ]}
             >
-              {words}
+              {words === UNCLEAR_TEXT ? <UnclearMark /> : words}
             </Span>
             {index < lines.length - 1 && spaceAfter(words)}
           </Fragment>

@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 
 import { EmptyState, Loaded, Screen } from "@/components/shared";
 import {
+  Button,
   Group,
   Menu,
   OptionSheet,
@@ -42,7 +43,36 @@ export function PeopleScreen() {
           )
         }
       </Loaded>
+      <OwnVoice />
     </Screen>
+  );
+}
+
+function OwnVoice() {
+  const { t } = useTranslation();
+  const { people } = useDiary();
+  const { data: isKnown } = useDiaryQuery(
+    ["owner's voice"],
+    ["people"],
+    people.knowsOwner,
+  );
+  const [forget] = useAction(async () => {
+    const question = {
+      title: t("people.forgetMyVoice"),
+      message: t("people.forgetMyVoiceBody"),
+      action: t("common.delete"),
+      destroys: true,
+    };
+    if (await askToConfirm(question)) await people.forgetOwner();
+  });
+  return (
+    isKnown && (
+      <Button
+        kind="danger"
+        label={t("people.forgetMyVoice")}
+        onPress={() => forget()}
+      />
+    )
   );
 }
 

@@ -5,19 +5,11 @@ import UserCheck from "lucide-react-native/icons/user-check";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  Chip,
-  Group,
-  OptionSheet,
-  Row,
-  Sheet,
-  Text,
-  TextSheet,
-  Wrap,
-} from "@/components/ui";
+import { Group, OptionSheet, Row, Sheet } from "@/components/ui";
 import { useAction, useDiary, useDiaryQuery } from "@/hooks";
 
 import { confirmMerge } from "./confirm-merge";
+import { NameSheet } from "./NameSheet";
 
 const NEW_SPEAKER = "new";
 const MOST_SUGGESTIONS = 6;
@@ -74,26 +66,7 @@ export function SpeakerSheet({ speakerId, segmentId, onClose }: Props) {
 
   if (page === "name")
     return (
-      <TextSheet
-        title={t("people.whoIsThis")}
-        label={t("people.name")}
-        initial={speaker.labelIsDefault ? "" : speaker.label}
-        onSave={(name) => speakers.name(speakerId, name)}
-        onClose={onClose}
-      >
-        <Text variant="detail" tone="soft">
-          {t("people.nameHint")}
-        </Text>
-        <Wrap>
-          {known.map(({ id, name }) => (
-            <Chip
-              key={id}
-              label={name}
-              onPress={() => finish(() => speakers.name(speakerId, name))}
-            />
-          ))}
-        </Wrap>
-      </TextSheet>
+      <NameSheet speaker={speaker} suggestions={known} onClose={onClose} />
     );
 
   if (page === "move")

@@ -40,7 +40,9 @@ export function createSpeechAI(deps: SpeechDeps): SpeechAI {
     async transcribe(samples, options) {
       const heard = await recognize(deps, samples, options);
       const mayBeMadeUp =
-        heard.text && !options?.runs && syllablesIn(heard.text) <= FEW_SYLLABLES;
+        heard.text &&
+        !options?.runs &&
+        syllablesIn(heard.text) <= FEW_SYLLABLES;
       return mayBeMadeUp && !findRuns(await detector.chancesOf(samples)).length
         ? NOTHING
         : heard;

@@ -48,25 +48,40 @@ export async function throughTelephone(
   return result;
 }
 
-const LANDLINE_FLOOR_HZ = 300;
+const LANDLINE_HZ = { low: 300, high: 3400 };
+/** The two stages of a fourth-order Butterworth filter. */
+const STAGE_QUALITIES = [0.5412, 1.3066];
 
-/** Landlines, and most calls between carriers, also lose the bass. This is a second-order Butterworth high-pass. */
-export function withoutBass(samples: Int16Array): Int16Array {
-  const angle = (2 * Math.PI * LANDLINE_FLOOR_HZ) / SAMPLE_RATE;
+/** One second-order stage, in place. With a `sign` of 1 it passes what is below `hertz`, and with -1 what is above. */
+function filter(
+  samples: Float32Array,
+  hertz: number,
+  sign: number,
+  quality: number,
+) {
+  const angle = (2 * Math.PI * hertz) / SAMPLE_RATE;
   const cosine = Math.cos(angle);
-  const damping = Math.sin(angle) / Math.SQRT2;
-  const [gain, back1, back2] = [(1 + cosine) / 2, 2 * cosine, damping - 1].map(
-    (value) => value / (1 + damping),
-  );
-  const result = new Int16Array(samples.length);
-  for (let i = 2, last = 0, beforeLast = 0; i < samples.length; i++) {
-    const value =
-      gain * (samples[i] - 2 * samples[i - 1] + samples[i - 2]) +
-      back1 * last +
-      back2 * beforeLast;
-    beforeLast = last;
-    last = value;
-    result[i] = clip(value);
+  const damping = Math.sin(angle) / (2 * quality);
+  const gain = (1 - sign * cosine) / 2 / (1 + damping);
+  const back1 = (2 * cosine) / (1 + damping);
+  const back2 = (damping - 1) / (1 + damping);
+  for (let i = 0, next = 0, afterNext = 0; i < samples.length; i++) {
+    const given = gain * samples[i];
+    const value = given + next;
+    next = 2 * sign * given + back1 * value + afterNext;
+    afterNext = given + back2 * value;
+    samples[i] = value;
   }
-  return result;
+}
+
+/** Landlines, and most calls between carriers, carry only 300 to 3,400 Hz. */
+export async function throughLandline(call: Int16Array): Promise<Int16Array> {
+  const samples = new Float32Array(call);
+  for (const quality of STAGE_QUALITIES) {
+    filter(samples, LANDLINE_HZ.low, -1, quality);
+    await yieldThread();
+    filter(samples, LANDLINE_HZ.high, 1, quality);
+    await yieldThread();
+  }
+  return new Int16Array(samples.map(clip));
 }

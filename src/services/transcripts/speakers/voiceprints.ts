@@ -8,7 +8,7 @@ import {
   type Voiceprint,
 } from "@/services/database";
 
-import { throughTelephone, withoutBass } from "./telephone-band";
+import { throughLandline, throughTelephone } from "./telephone-band";
 
 export type VoiceprintDeps = Core & { audio: RecordAudio; ai: LocalAI };
 
@@ -56,7 +56,7 @@ export async function voiceprintsOf(
         ? { embedding: voiceEmbedding, voiceModel }
         : await embed(speech),
     telephone: await embed(call),
-    landline: await embed(withoutBass(call)),
+    landline: await embed(await throughLandline(call)),
   };
   return (["wide", "telephone", "landline"] as const).flatMap((band) => {
     const voice = voices[band];
