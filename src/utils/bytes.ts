@@ -1,3 +1,5 @@
+import { concatBytes } from "./concat-bytes";
+
 export const bytesOf = (view: ArrayBufferView) =>
   new Uint8Array(view.buffer, view.byteOffset, view.byteLength);
 
@@ -15,3 +17,6 @@ export function asFloat32(bytes: Uint8Array): Float32Array {
   const { buffer, byteOffset, length } = aligned(bytes, 4);
   return new Float32Array(buffer, byteOffset, length >> 2);
 }
+
+export const joinSamples = (parts: Int16Array[]): Int16Array =>
+  asInt16(concatBytes(parts.map(bytesOf)));

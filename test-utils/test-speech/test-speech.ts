@@ -4,13 +4,18 @@ import path from "node:path";
 
 import { SAMPLE_RATE } from "@/constants";
 import type { Diary } from "@/services";
-import { joinSamples } from "@/services/ai/speech/signal";
 import {
   recordsTable,
   type DiaryRecord,
   type Segment,
 } from "@/services/database";
-import { asInt16, bytesOf, msToSamples, samplesToMs } from "@/utils";
+import {
+  joinSamples,
+  asInt16,
+  bytesOf,
+  msToSamples,
+  samplesToMs,
+} from "@/utils";
 import { concatBytes } from "@/utils/concat-bytes";
 import { wavHeader } from "@/utils/wav";
 import { describeProblem } from "@/localization";

@@ -4,4 +4,3 @@ export * from "./recognizer/spoken-language";
 export type { Sentence } from "./sentences/sentences";
 export * from "./speech-ai";
 export * from "./utterances/utterances";
-export { joinSamples } from "./signal";

@@ -1,5 +1,4 @@
-import { asInt16, bytesOf, msToSamples } from "@/utils";
-import { concatBytes } from "@/utils/concat-bytes";
+import { msToSamples } from "@/utils";
 
 /** A stretch of audio, in samples. */
 export interface Span {
@@ -73,6 +72,3 @@ export function quietestPoint(
   }
   return best;
 }
-
-export const joinSamples = (parts: Int16Array[]): Int16Array =>
-  asInt16(concatBytes(parts.map(bytesOf)));

@@ -1,4 +1,4 @@
-import { msToSamples, poolVectors } from "@/utils";
+import { joinSamples, msToSamples, poolVectors } from "@/utils";
 
 import { createDetector, type SpeechDeps } from "./detector";
 import { embedVoice, VOICE_SAMPLES } from "./embedder";
@@ -11,7 +11,7 @@ import {
 } from "./recognizer/recognizer";
 import { findRuns } from "./runs";
 import { syllablesIn } from "./sentences/syllables";
-import { joinSamples } from "./signal";
+import { createUtteranceCutter } from "./utterances/utterances";
 
 export interface SpeechAI {
   /** Recognizes one stretch of speech. Sound that holds no words gives an empty text. Throws without a speech model. */
@@ -24,6 +24,11 @@ export interface SpeechAI {
    * Unless `isLast`, speech that may go on is left for the next block.
    */
   listen(samples: Int16Array, leadIn: number, isLast: boolean): Promise<Heard>;
+  /** Cuts live audio into utterances, each as soon as a pause of `pauseMs` has followed it. */
+  cutUtterances(limits?: {
+    pauseMs?: number;
+    longestMs?: number;
+  }): ReturnType<typeof createUtteranceCutter>;
   /** One unit vector for the voice in `samples`, pooled over 2 s windows of its speech. Null without the model, or without speech. */
   embed(
     samples: Int16Array,
@@ -47,6 +52,7 @@ export function createSpeechAI(deps: SpeechDeps): SpeechAI {
         ? NOTHING
         : heard;
     },
+    cutUtterances: (limits) => createUtteranceCutter(deps, limits),
     listen: createListener(deps),
     async embed(samples) {
       const model = await deps.models.installed("voices");

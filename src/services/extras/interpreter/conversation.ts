@@ -2,11 +2,7 @@ import { Mutex } from "async-mutex";
 
 import { msToSamples } from "@/utils";
 import { ModelsPausedError } from "@/services/ai/memory/model-memory";
-import {
-  createUtteranceCutter,
-  type SpeechDeps,
-  type Utterance,
-} from "@/services/ai/speech";
+import type { Utterance } from "@/services/ai/speech";
 import type { Segment } from "@/services/database";
 import { transcribeFrom } from "@/services/transcripts";
 
@@ -23,12 +19,12 @@ interface Listeners {
 
 /** Cuts a recording's samples into turns, and has each written down and translated. */
 export function createConversation(
-  deps: TurnDeps & SpeechDeps,
+  deps: TurnDeps,
   recordId: string,
   pair: Pair,
   { onTurn, onFailure }: Listeners,
 ) {
-  const cutter = createUtteranceCutter(deps, { pauseMs: PAUSE_MS });
+  const cutter = deps.ai.cutUtterances({ pauseMs: PAUSE_MS });
   const turns = createTurns(deps, recordId, pair);
   const cutting = new Mutex();
   const interpreting = new Mutex();

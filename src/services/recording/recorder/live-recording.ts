@@ -1,7 +1,6 @@
 import { CHUNK_SAMPLES, SAMPLE_RATE } from "@/constants";
-import { logged, samplesToMs } from "@/utils";
+import { joinSamples, logged, samplesToMs } from "@/utils";
 import type { Core } from "@/services/pipeline";
-import { joinSamples } from "@/services/ai/speech/signal";
 import {
   gapsTable,
   addMarker,

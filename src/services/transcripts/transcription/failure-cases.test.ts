@@ -1,5 +1,4 @@
 import { FRAME_SAMPLES } from "@/native/voice-engine/types";
-import { joinSamples } from "@/services/ai/speech";
 import { recordsTable } from "@/services/database";
 import { sharedFile } from "@/test-utils/shared-data";
 import { openTestDiary } from "@/test-utils/test-diary";
@@ -18,7 +17,7 @@ import {
   voiceClips,
 } from "@/test-utils/test-speech/test-speech";
 import { scoredUnits, wordErrors } from "@/test-utils/test-speech/word-errors";
-import { msToSamples } from "@/utils";
+import { joinSamples, msToSamples } from "@/utils";
 
 const withRealSpeech = REAL_CLIPS.length ? it : it.skip;
 const VOICES = REAL_CLIPS.length ? ["voices"] : [];

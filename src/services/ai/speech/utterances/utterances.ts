@@ -1,7 +1,7 @@
 import { Mutex } from "async-mutex";
 
 import { FRAME_LEAD, FRAME_SAMPLES } from "@/native/voice-engine/types";
-import { msToSamples } from "@/utils";
+import { joinSamples, msToSamples } from "@/utils";
 
 import {
   createDetector,
@@ -9,7 +9,7 @@ import {
   type SpeechDeps,
 } from "../detector";
 import { findRuns, groupRuns, MARGIN, runsWithin, settledEnd } from "../runs";
-import { extentOf, gainFor, joinSamples, toFloats } from "../signal";
+import { extentOf, gainFor, toFloats } from "../signal";
 
 export interface Utterance {
   /** Counted from the first sample that was pushed. */
@@ -20,7 +20,6 @@ export interface Utterance {
 /** The gain follows the loudest of this much recent sound. */
 const LEVEL_SAMPLES = msToSamples(3000);
 
-/** Cuts live audio into utterances, each as soon as a pause of `pauseMs` has followed it. */
 export function createUtteranceCutter(
   deps: SpeechDeps,
   { pauseMs = 700, longestMs = 15_000 } = {},
@@ -30,7 +29,7 @@ export function createUtteranceCutter(
     pause: Math.max(msToSamples(pauseMs), MARGIN + FRAME_SAMPLES),
     longest: msToSamples(longestMs),
   };
-  const turn = new Mutex();
+  const mutex = new Mutex();
   let held: Int16Array = new Int16Array(0);
   let heldFrom = 0;
   let chances: number[] = [];
@@ -81,13 +80,13 @@ export function createUtteranceCutter(
   return {
     /** Returns the utterances that these samples complete. Calls are worked off in order. */
     push: (samples: Int16Array) =>
-      turn.runExclusive(async () => {
+      mutex.runExclusive(async () => {
         held = joinSamples([held, samples]);
         await judgeNewFrames();
         return take(false);
       }),
     /** Returns what has been said so far, without waiting for a pause. More may be pushed afterwards. */
-    flush: () => turn.runExclusive(() => take(true)),
+    flush: () => mutex.runExclusive(() => take(true)),
     /** Whether an utterance has begun and not yet ended. */
     isHearingSpeech: () => findRuns(chances).length > 0,
   };

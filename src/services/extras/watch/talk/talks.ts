@@ -1,8 +1,8 @@
+import { joinSamples } from "@/utils";
 import { SAMPLE_RATE } from "@/constants";
 import { DiaryError, i18n } from "@/localization";
 import type { Assistant } from "@/services/recall/assistant";
 import type { Core } from "@/services/pipeline";
-import { joinSamples } from "@/services/ai/speech";
 import type { Segment } from "@/services/database";
 
 import type { Interpreter } from "../../interpreter";
