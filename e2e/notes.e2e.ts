@@ -20,7 +20,7 @@ test("notes can be ticked, edited and added to, and all that survives Regenerate
   const { app, page, button } = await openDay(
     (day) => `/record/${day.meeting.record.id}`,
   );
-  await page.getByRole("tab", { name: /Notes/ }).click();
+  await page.getByRole("tab", { name: /Notes/, selected: true }).waitFor();
   await page.getByRole("checkbox", { name: REPORT }).click();
   await button(/^Edit: Let's go with/).click();
   await page.getByRole("textbox").fill("Roll back the payment library");
@@ -33,10 +33,10 @@ test("notes can be ticked, edited and added to, and all that survives Regenerate
   const untouched =
     "SELECT id FROM notes WHERE NOT touched AND text LIKE '%release plan%'";
   const [before] = await app.device.database.query(untouched);
-  await button("Regenerate").click();
+  await button("More for the notes").click();
+  await page.getByText("Regenerate").click();
   while ((await app.device.database.query(untouched))[0].id === before.id)
     await page.waitForTimeout(100);
-  await button("Regenerate").waitFor();
   await page.getByRole("checkbox", { name: REPORT, checked: true }).waitFor();
   expect(
     await page
@@ -50,6 +50,9 @@ test("notes can be ticked, edited and added to, and all that survives Regenerate
 test("To-dos gathers the open ones of all records, and a tick moves one to Done", async () => {
   const { app, page, button } = await openDay("/todos");
   await page.getByRole("checkbox", { name: /call Mum/ }).waitFor();
+  await page.getByText("Others’").click();
+  await page.getByText(/call Mum/).waitFor({ state: "detached" });
+  await page.getByRole("heading", { name: /March 7/ }).waitFor();
   await page.getByRole("checkbox", { name: REPORT }).click();
   await page.getByText(REPORT).waitFor({ state: "detached" });
   expect(await app.accessFaults()).toEqual([]);

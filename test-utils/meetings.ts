@@ -9,18 +9,30 @@ import { storeRecord } from "./test-diary";
 
 export interface Meeting {
   id: string;
+  corpus: string;
   lang: string;
+  summary: string;
   turns: { speaker: string; text: string; startMs?: number; endMs?: number }[];
-  /** For each decision or action that the corpus lists, the turns that show it. */
   decisions_evidence?: number[][];
   actions_evidence?: number[][];
 }
 
-const NEAR_TURNS = 2;
+export const NEAR_TURNS = 2;
+/** Nothing was learned from these teams' meetings, and no setting was chosen on them. */
+const HELD_OUT_TEAMS = /^(?:ES2008|IS1004|TS3003|TS3005|ES2014|IS1008|Bmr025)/;
+
+export const isHeldOut = ({ id }: Meeting) => HELD_OUT_TEAMS.test(id);
+
+/** For each decision or action that the corpus lists, the turns that show it. */
+export const evidenceOf = (meeting: Meeting, kind: NoteKind) =>
+  (
+    (kind === "todo" ? meeting.actions_evidence : meeting.decisions_evidence) ??
+    []
+  ).filter(({ length }) => length);
 
 /** The measuring meetings, or none where they are absent. */
-export function readMeetings(): Meeting[] {
-  const folder = sharedFile("data/text/meetings");
+export function readMeetings(set: "meetings" | "more-meetings"): Meeting[] {
+  const folder = sharedFile(`data/text/${set}`);
   if (!folder) return [];
   return readdirSync(folder).map(
     (name) =>
@@ -52,9 +64,7 @@ export const linesOf = ({ turns, lang }: Meeting) =>
 
 /** How many of the listed items lie within two turns of a pick, and how many picks within two turns of an item. */
 export function scorePicks(meeting: Meeting, kind: NoteKind, picks: number[]) {
-  const listed =
-    kind === "todo" ? meeting.actions_evidence : meeting.decisions_evidence;
-  const items = (listed ?? []).filter(({ length }) => length);
+  const items = evidenceOf(meeting, kind);
   const isNear = (turns: number[], pick: number) =>
     turns.some((turn) => Math.abs(turn - pick) <= NEAR_TURNS);
   return {

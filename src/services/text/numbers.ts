@@ -173,3 +173,40 @@ export function hasForeignNumber(passage: Passage, sources: Passage[]) {
 }
 
 export const hasNumber = (passage: Passage) => hasForeignNumber(passage, []);
+
+const dayWords = new Map<
+  string,
+  { pattern: RegExp; digits: Map<string, string> }
+>();
+
+function dayWordsOf(lang: string, speller: Speller) {
+  if (!dayWords.has(lang)) {
+    const digits = new Map<string, string>();
+    const key = (words: string) => fold(words).replace(/-/g, " ");
+    for (let value = 1; value <= 31; value++) {
+      digits.set(key(speller.toCardinal(value)), `${value}`);
+      if (lang === "en")
+        digits.set(key(speller.toOrdinal(value)), `${value}th`);
+      if (lang === "de")
+        digits.set(`${key(speller.toOrdinal(value))}n`, `${value}.`);
+    }
+    const words = [...digits.keys()].sort((a, b) => b.length - a.length);
+    const pattern = new RegExp(
+      `\\b(?:${words.join("|").replace(/ /g, "[ -]")})\\b`,
+      "g",
+    );
+    dayWords.set(lang, { pattern, digits });
+  }
+  return dayWords.get(lang)!;
+}
+
+/** The folded text, with the numbers of a month's days in digits: "twenty third" becomes "23th". */
+export function withDigits({ text, lang }: Passage): string {
+  const base = baseLanguage(lang);
+  const speller = SPELLERS[base]?.();
+  if (!speller) return fold(text);
+  const { pattern, digits } = dayWordsOf(base, speller);
+  return fold(text).replace(pattern, (words) =>
+    digits.get(words.replace(/-/g, " "))!,
+  );
+}

@@ -15,20 +15,16 @@ function patternOf(lang: string, weekday: number): RegExp {
       timeZone: "UTC",
     }),
   );
-  if (lang === "zh")
-    return new RegExp(
-      `(?:星期|[周週]|[礼禮]拜)${weekday ? name.at(-1) : "[日天]"}`,
-    );
-  if (lang === "ja") return new RegExp(name.slice(0, 2));
+  const day = weekday ? name.at(-1) : "[日天]";
+  if (lang === "zh") return new RegExp(`(?:星期|[周週]|[礼禮]拜)${day}`, "g");
+  if (lang === "ja") return new RegExp(name.slice(0, 2), "g");
   // Portuguese often leaves out "-feira".
-  return new RegExp(`(?:^|[^a-z])${name.split("-")[0]}`);
+  return new RegExp(`(?<![a-z])${name.split("-")[0]}`, "g");
 }
 
-/** The days of the week that a text names, from 0 for Sunday. */
-export function weekdaysIn({ text, lang }: Passage): number[] {
-  const base = /^[a-z]{2}$/.test(baseLanguage(lang))
-    ? baseLanguage(lang)
-    : "en";
+/** Each day of the week that a text names, from 0 for Sunday, with its place in the folded text. */
+export function weekdayMentions({ text, lang }: Passage) {
+  const base = baseLanguage(lang).length === 2 ? baseLanguage(lang) : "en";
   if (!patterns.has(base))
     patterns.set(
       base,
@@ -37,5 +33,10 @@ export function weekdaysIn({ text, lang }: Passage): number[] {
   const plain = fold(text);
   return patterns
     .get(base)!
-    .flatMap((pattern, weekday) => (pattern.test(plain) ? weekday : []));
+    .flatMap((pattern, weekday) =>
+      [...plain.matchAll(pattern)].map(({ index }) => ({ weekday, index })),
+    );
 }
+
+export const weekdaysIn = (passage: Passage) =>
+  weekdayMentions(passage).map(({ weekday }) => weekday);

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Checkbox, IconButton } from "@/components/ui";
-import { useAction, useDiary } from "@/hooks";
-import type { SourcedNote } from "@/services/summaries/notes";
+import { useAction, useDiary, useFormat } from "@/hooks";
+import { KIND_FACTS, type SourcedNote } from "@/services/summaries/notes";
 import { space } from "@/theme";
 import { formatDuration } from "@/utils";
 
@@ -12,17 +12,22 @@ import { SourcedLine } from "./SourcedLine";
 
 interface Props {
   note: SourcedNote;
+  /** Said after its source, such as its record's name. */
+  remark?: string | false;
   onPress: () => void;
   onEdit: () => void;
 }
 
-export function NoteRow({ note, onPress, onEdit }: Props) {
+export function NoteRow({ note, remark, onPress, onEdit }: Props) {
   const { t } = useTranslation();
   const [setDone] = useAction(useDiary().notes.setDone);
-  const { id, kind, text, done, speaker, startMs } = note;
+  const format = useFormat();
+  const { id, kind, text, done, speaker, startMs, owner, dueDay, origin } =
+    note;
+  const { isTask } = KIND_FACTS[kind];
   return (
-    <View style={[styles.row, kind !== "todo" && styles.plain]}>
-      {kind === "todo" && (
+    <View style={[styles.row, !isTask && styles.plain]}>
+      {isTask && (
         <Checkbox
           label={text}
           checked={done}
@@ -31,7 +36,13 @@ export function NoteRow({ note, onPress, onEdit }: Props) {
       )}
       <SourcedLine
         text={text}
-        details={[speaker, startMs !== null && formatDuration(startMs)]}
+        lead={[owner, dueDay && t("notes.due", { day: format.day(dueDay) })]}
+        details={[
+          origin === "chosen" && speaker !== owner && speaker,
+          startMs !== null && formatDuration(startMs),
+          note.isRough && t("record.translation.rough"),
+          remark,
+        ]}
         struck={done}
         onPress={onPress}
       />

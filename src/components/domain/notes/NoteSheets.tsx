@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Button, Chip, TextSheet, Wrap } from "@/components/ui";
 import { useAction, useDiary } from "@/hooks";
 import type { NoteKind } from "@/models";
-import type { NoteItem } from "@/services/summaries/notes/notes";
+import type { NoteItem } from "@/services/summaries/notes";
+import { copyText } from "@/stores";
 
 export function EditNoteSheet({
   note,
@@ -28,7 +29,14 @@ export function EditNoteSheet({
       onSave={(text) => notes.edit(note.id, text)}
       onClose={onClose}
       whileUntouched={
-        <Button kind="danger" label={t("notes.remove")} onPress={remove} />
+        <>
+          <Button
+            kind="neutral"
+            label={t("common.copy")}
+            onPress={() => copyText(note.text)}
+          />
+          <Button kind="danger" label={t("notes.remove")} onPress={remove} />
+        </>
       }
     />
   );

@@ -1,14 +1,26 @@
+import Copy from "lucide-react-native/icons/copy";
 import Plus from "lucide-react-native/icons/plus";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import Share from "lucide-react-native/icons/share";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Loaded } from "@/components/shared";
-import { Button, Group, IconButton, Section, Text } from "@/components/ui";
+import {
+  Button,
+  Group,
+  IconButton,
+  Menu,
+  Notice,
+  Section,
+  Text,
+} from "@/components/ui";
 import { useAction, useDiary, useDiaryQuery } from "@/hooks";
-import { NOTE_KINDS, type NoteKind } from "@/models";
+import type { NoteKind } from "@/models";
+import { notesToShow, recordAs } from "@/services/library/sharing";
 import type { SourcedNote } from "@/services/summaries/notes";
+import { copyText } from "@/stores";
 import { space } from "@/theme";
 import { errorTextOf } from "@/localization";
 
@@ -16,9 +28,11 @@ import { FailureNotice, JobProgress } from "../record/TextStatus";
 
 import { NoteRow } from "./NoteRow";
 import { AddNoteSheet, EditNoteSheet } from "./NoteSheets";
+import { Overview, Topics } from "./Overview";
+import { shareMessage } from "./share-message";
 
-/** Each kind shows its best lines at first, so that all three are in reach. */
-const FIRST_LINES = 5;
+/** A longer list opens with this many lines, so that every kind is in reach. */
+const FIRST_LINES = 10;
 
 interface Props {
   recordId: string;
@@ -31,21 +45,25 @@ export function NotesPanel({ recordId, onPlay }: Props) {
   const [adding, setAdding] = useState(false);
   const [editing, setEditing] = useState<SourcedNote | null>(null);
   const [regenerate] = useAction(() => diary.notes.regenerate(recordId));
+  const [send] = useAction(async (hand: (text: string) => Promise<unknown>) =>
+    hand(await recordAs(diary, recordId, "notes")),
+  );
   const query = useDiaryQuery(
     ["notes", recordId],
     [`record:${recordId}`],
-    async ({ notes, queue }) => ({
-      notes: await notes.ofRecord(recordId),
+    async ({ notes, queue, records }) => ({
+      summary: await notes.summaryOf(recordId),
+      state: (await records.get(recordId))?.summaryState,
       job: (await queue.jobsOf(recordId)).find(({ kind }) => kind === "notes"),
     }),
   );
-  const { notes = [], job } = query.data ?? {};
+  const { summary, state, job } = query.data ?? {};
+  const notes = summary ? notesToShow(summary) : [];
+  const lines = [...(summary?.overview ?? []), ...notes];
   const showsKeyPoints = diary.notes.showsKeyPoints();
-  const kinds = NOTE_KINDS.filter(
-    (kind) => showsKeyPoints || kind !== "key_point",
-  );
+  const kinds = diary.notes.shownKinds();
   const origin = (["written", "chosen"] as const).find((way) =>
-    notes.some((note) => note.origin === way),
+    lines.some((line) => line.origin === way),
   );
 
   return (
@@ -54,13 +72,13 @@ export function NotesPanel({ recordId, onPlay }: Props) {
       footnote={origin && t("notes.advice")}
       action={
         <View style={styles.actions}>
-          {!job && (
+          {lines.length > 0 && (
             <IconButton
-              icon={RefreshCw}
+              icon={Share}
               size={18}
               tone="accent"
-              label={t("notes.regenerate")}
-              onPress={regenerate}
+              label={t("notes.share")}
+              onPress={() => send(shareMessage)}
             />
           )}
           <IconButton
@@ -69,6 +87,22 @@ export function NotesPanel({ recordId, onPlay }: Props) {
             tone="accent"
             label={t("notes.add")}
             onPress={() => setAdding(true)}
+          />
+          <Menu
+            quiet
+            label={t("notes.more")}
+            items={[
+              lines.length > 0 && {
+                label: t("notes.copy"),
+                icon: Copy,
+                onPress: () => send(copyText),
+              },
+              {
+                label: t("notes.regenerate"),
+                icon: RefreshCw,
+                onPress: regenerate,
+              },
+            ]}
           />
         </View>
       }
@@ -82,16 +116,22 @@ export function NotesPanel({ recordId, onPlay }: Props) {
         job && <JobProgress label={t("notes.working")} job={job} />
       )}
       <Loaded query={query}>
-        {() => (
+        {({ summary: { overview, topics } }) => (
           <>
+            {!job && state === "failed" && (
+              <Notice text={t("notes.writerFailed")} />
+            )}
+            <Overview lines={overview} onPlay={onPlay} />
+            <Topics topics={topics} onPlay={onPlay} />
             {!showsKeyPoints && (
               <Remark kind="key_point" text={t("notes.needsMemory")} />
             )}
-            {!job && !notes.length && <Remark text={t("notes.empty")} />}
+            {!job && !lines.length && <Remark text={t("notes.empty")} />}
             {kinds.map((kind) => (
               <KindCard
                 key={kind}
                 kind={kind}
+                isAmongWritten={origin === "written"}
                 notes={notes.filter((note) => note.kind === kind)}
                 onPress={(note) =>
                   note.segmentId ? onPlay(note.segmentId) : setEditing(note)
@@ -133,11 +173,12 @@ function Remark({ kind, text }: { kind?: NoteKind; text: string }) {
 interface KindProps {
   kind: NoteKind;
   notes: SourcedNote[];
+  isAmongWritten: boolean;
   onPress: (note: SourcedNote) => void;
   onEdit: (note: SourcedNote) => void;
 }
 
-function KindCard({ kind, notes, onPress, onEdit }: KindProps) {
+function KindCard({ kind, notes, isAmongWritten, onPress, onEdit }: KindProps) {
   const { t } = useTranslation();
   const [expanded, setExpanded] = useState(false);
   if (!notes.length) return null;
@@ -154,6 +195,9 @@ function KindCard({ kind, notes, onPress, onEdit }: KindProps) {
         <NoteRow
           key={note.id}
           note={note}
+          remark={
+            isAmongWritten && note.origin === "chosen" && t("notes.asSaid")
+          }
           onPress={() => onPress(note)}
           onEdit={() => onEdit(note)}
         />

@@ -4,19 +4,30 @@ import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { Tappable, Text } from "@/components/ui";
 import { space, TOUCH_TARGET } from "@/theme";
 
+type Detail = string | false | null | undefined;
+
 interface Props {
   text: string;
-  /** Where it came from. Empty entries are left out. */
-  details: (string | false | null | undefined)[];
+  /** A to-do's owner and day, and then where the line came from. Empty entries are left out. */
+  lead?: Detail[];
+  details: Detail[];
   struck?: boolean;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A line of the notes or the recap, which leads to its source. */
-export function SourcedLine({ text, details, struck, onPress, style }: Props) {
+export function SourcedLine({
+  text,
+  lead = [],
+  details,
+  struck,
+  onPress,
+  style,
+}: Props) {
   const { t } = useTranslation();
   const source = details.filter(Boolean).join(" · ");
+  const first = lead.filter(Boolean).join(" · ");
   return (
     <Tappable
       role="button"
@@ -27,9 +38,12 @@ export function SourcedLine({ text, details, struck, onPress, style }: Props) {
       <Text tone={struck ? "faint" : "ink"} style={struck && styles.struck}>
         {text}
       </Text>
-      {source !== "" && (
-        <Text variant="caption" tone="faint" numberOfLines={1} tabular>
-          {source}
+      {first + source !== "" && (
+        <Text variant="caption" tone="faint" numberOfLines={2} tabular>
+          <Text variant="caption" tone={struck ? "faint" : "accent"}>
+            {first}
+          </Text>
+          {first && source ? ` · ${source}` : source}
         </Text>
       )}
     </Tappable>

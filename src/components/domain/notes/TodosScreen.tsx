@@ -12,14 +12,30 @@ import { space } from "@/theme";
 import { NoteRow } from "./NoteRow";
 import { EditNoteSheet } from "./NoteSheets";
 import { openSource } from "./open-source";
+import { UpdateOffer } from "./UpdateOffer";
 
-function byRecord(todos: SourcedNote[]): SourcedNote[][] {
-  const groups: SourcedNote[][] = [];
+const OWNERS = ["mine", "others"] as const;
+const NO_DAY = "none";
+/** The list draws a group whole, so a long day comes in several. */
+const GROUP_SIZE = 20;
+
+/** The earliest day first, and those without one last. */
+function inGroups(todos: SourcedNote[]) {
+  const days = new Map<string, SourcedNote[]>();
   for (const todo of todos) {
-    if (groups.at(-1)?.[0].recordId !== todo.recordId) groups.push([]);
-    groups.at(-1)!.push(todo);
+    const day = todo.dueDay ?? NO_DAY;
+    if (!days.has(day)) days.set(day, []);
+    days.get(day)!.push(todo);
   }
-  return groups;
+  return [...days]
+    .sort(([a], [b]) => (a < b ? -1 : 1))
+    .flatMap(([day, all]) =>
+      Array.from({ length: Math.ceil(all.length / GROUP_SIZE) }, (_, at) => ({
+        day,
+        opensDay: at === 0,
+        todos: all.slice(at * GROUP_SIZE, (at + 1) * GROUP_SIZE),
+      })),
+    );
 }
 
 export function TodosScreen() {
@@ -27,15 +43,25 @@ export function TodosScreen() {
   const format = useFormat();
   const [done, setDone] = useState(false);
   const [editing, setEditing] = useState<SourcedNote | null>(null);
-  const query = useDiaryQuery(["todos", done], ["record"], ({ notes }) =>
-    notes.todos(done),
+  const [owner, setOwner] = useState<(typeof OWNERS)[number] | null>(null);
+  const query = useDiaryQuery(
+    ["todos", done],
+    ["record"],
+    async ({ notes }) => ({
+      todos: await notes.todos(done),
+      updates: done ? {} : await notes.updates(),
+    }),
+  );
+  const { todos = [], updates = {} } = query.data ?? {};
+  const shown = todos.filter(
+    ({ isMine }) => !owner || isMine === (owner === "mine"),
   );
   return (
     <>
       <ListScreen
         title={t("notes.kind.todo")}
-        data={byRecord(query.data ?? [])}
-        keyExtractor={([first]) => first.recordId}
+        data={inGroups(shown)}
+        keyExtractor={({ todos: [first] }) => first.id}
         ListHeaderComponent={
           <Wrap style={styles.filter}>
             <Chip
@@ -48,6 +74,14 @@ export function TodosScreen() {
               selected={done}
               onPress={() => setDone(true)}
             />
+            {OWNERS.map((one) => (
+              <Chip
+                key={one}
+                label={t(`notes.todos.${one}`)}
+                selected={owner === one}
+                onPress={() => setOwner(owner === one ? null : one)}
+              />
+            ))}
           </Wrap>
         }
         ListEmptyComponent={
@@ -63,19 +97,33 @@ export function TodosScreen() {
             )}
           </Loaded>
         }
-        renderItem={({ item: todos }) => (
+        renderItem={({ item }) => (
           <View style={styles.record}>
             <Section
-              label={`${todos[0].recordTitle} · ${format.day(todos[0].dayKey)}`}
+              label={
+                item.opensDay
+                  ? item.day === NO_DAY
+                    ? t("notes.todos.noDay")
+                    : format.day(item.day)
+                  : undefined
+              }
             >
               <Group>
-                {todos.map((todo) => (
-                  <NoteRow
-                    key={todo.id}
-                    note={todo}
-                    onPress={() => openSource(todo)}
-                    onEdit={() => setEditing(todo)}
-                  />
+                {item.todos.map((todo) => (
+                  <View key={todo.id}>
+                    <NoteRow
+                      note={{ ...todo, dueDay: null, startMs: null }}
+                      remark={`${todo.recordTitle} · ${format.day(todo.dayKey)}`}
+                      onPress={() => openSource(todo)}
+                      onEdit={() => setEditing(todo)}
+                    />
+                    {updates[todo.id] && (
+                      <UpdateOffer
+                        todoId={todo.id}
+                        update={updates[todo.id]!}
+                      />
+                    )}
+                  </View>
                 ))}
               </Group>
             </Section>

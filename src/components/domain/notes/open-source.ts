@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 
-import type { NoteItem } from "@/services/summaries/notes/notes";
+import type { NoteItem } from "@/services/summaries/notes";
 
 /** Opens the record at the line, and plays it if it has audio. */
 export const openSource = ({

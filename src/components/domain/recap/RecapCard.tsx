@@ -15,12 +15,15 @@ import {
   Wrap,
 } from "@/components/ui";
 import { useDiary, useFormat } from "@/hooks";
-import type { RecapLine, RecapSection } from "@/models";
+import { nameOfRecord, type RecapLine, type RecapSection } from "@/models";
 import { space } from "@/theme";
 import type { DiaryRecord } from "@/services/database";
 
 import { openSource } from "../notes/open-source";
 import { SourcedLine } from "../notes/SourcedLine";
+
+const QUOTED = /^["“„«「]/;
+const NAMES: RecapSection[] = ["people", "mentioned"];
 
 interface Props {
   section: RecapSection;
@@ -35,11 +38,11 @@ export function RecapCard({ section, lines, records }: Props) {
   const [naming, setNaming] = useState<RecapLine | null>(null);
 
   function lineOf(line: RecapLine, key: number) {
-    const { text, kind, speaker, meaning } = line;
+    const { text, kind, speaker, meaning, owner, dueDay, done, isRough } = line;
     const record = records.find(({ id }) => id === line.recordId);
     const time = record && format.time(record.createdAt, record.timeZone);
     const open = () => openSource(line);
-    if (section === "people")
+    if (NAMES.includes(section))
       return <Chip key={key} icon={User} label={text} onPress={open} />;
     if (section === "words")
       return <Row key={key} title={text} subtitle={meaning} onPress={open} />;
@@ -66,14 +69,28 @@ export function RecapCard({ section, lines, records }: Props) {
       <SourcedLine
         key={key}
         style={styles.line}
-        text={section === "said" ? t("recap.quote", { text }) : text}
-        details={[kind && t(`notes.one.${kind}`), speaker, time, record?.title]}
+        text={
+          section === "said" && !isRough && !QUOTED.test(text)
+            ? t("recap.quote", { text })
+            : text
+        }
+        struck={done}
+        lead={[
+          done ? t("notes.todos.done") : kind && t(`notes.one.${kind}`),
+          owner,
+          !done && dueDay && t("notes.due", { day: format.day(dueDay) }),
+        ]}
+        details={[
+          isRough && t("record.translation.rough"),
+          speaker !== owner && speaker,
+          record && nameOfRecord(record),
+        ]}
         onPress={open}
       />
     );
   }
 
-  const Holder = section === "people" ? Wrap : Group;
+  const Holder = NAMES.includes(section) ? Wrap : Group;
   return (
     <Section label={t(`recap.section.${section}`)}>
       <Holder>{lines.map(lineOf)}</Holder>

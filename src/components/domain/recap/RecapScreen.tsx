@@ -1,21 +1,33 @@
 import { useLocalSearchParams } from "expo-router";
 import CalendarX from "lucide-react-native/icons/calendar-x";
+import Copy from "lucide-react-native/icons/copy";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import Share from "lucide-react-native/icons/share";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { EmptyState, Loaded, Screen } from "@/components/shared";
-import { Button, IconButton, Notice, Text } from "@/components/ui";
-import { useAction, useDiary, useDiaryQuery, useFormat } from "@/hooks";
+import { Button, IconButton, Menu, Notice, Text } from "@/components/ui";
+import {
+  useAction,
+  useDiary,
+  useDiaryQuery,
+  useFormat,
+  useSettings,
+} from "@/hooks";
 import { RECAP_SECTIONS } from "@/models";
+import { recapAsMessage } from "@/services/library/sharing";
 import { isDayKey } from "@/services/summaries/recap";
+import { copyText } from "@/stores";
 import { space } from "@/theme";
 
 import { BodyCard } from "../health/BodyCard";
+import { shareMessage } from "../notes/share-message";
 import { WeatherCard } from "../online/WeatherCard";
 
 import { RecapCard } from "./RecapCard";
+import { RecapOpening } from "./RecapOpening";
 
 export function RecapScreen() {
   const { t } = useTranslation();
@@ -26,25 +38,50 @@ export function RecapScreen() {
   const query = useDiaryQuery(
     ["recap", day],
     ["recap", "record", "people", "words", "settings"],
-    async ({ recaps, records }) => ({
+    async ({ recaps }) => ({
       recap: await recaps.get(day),
-      records: await records.ofDay(day),
+      records: await recaps.recordsOn(day),
     }),
   );
-  const canRegenerate = query.data?.recap && !query.data.recap.outOfDate;
+  const hasPlaces = useSettings().places;
+  const made = query.data?.recap;
+  const [send] = useAction(
+    async (hand: (text: string) => Promise<unknown>) =>
+      made && hand(recapAsMessage(made, query.data!.records)),
+  );
 
   return (
     <Screen
       title={t("recap.title")}
       actions={
-        canRegenerate && (
-          <IconButton
-            icon={RefreshCw}
-            size={20}
-            label={t("notes.regenerate")}
-            disabled={generating}
-            onPress={generate}
-          />
+        made && (
+          <>
+            {!made.outOfDate && (
+              <IconButton
+                icon={RefreshCw}
+                size={20}
+                label={t("notes.regenerate")}
+                disabled={generating}
+                onPress={generate}
+              />
+            )}
+            <Menu
+              icon={Share}
+              label={t("common.share")}
+              items={[
+                {
+                  label: t("recap.share"),
+                  icon: Share,
+                  onPress: () => send(shareMessage),
+                },
+                {
+                  label: t("common.copy"),
+                  icon: Copy,
+                  onPress: () => send(copyText),
+                },
+              ]}
+            />
+          </>
         )
       }
     >
@@ -98,7 +135,11 @@ export function RecapScreen() {
                   />
                 </Notice>
               )}
-              {!sections.length && (
+              {generating && !recap.outOfDate && (
+                <Notice text={t("recap.working")} />
+              )}
+              <RecapOpening recap={recap} records={records} />
+              {!sections.length && !recap.overview.length && (
                 <Notice
                   text={t(
                     recap.coveredRecords ? "recap.nothing" : "recap.unfinished",
@@ -115,6 +156,13 @@ export function RecapScreen() {
               ))}
               <BodyCard figures={recap.healthJson} />
               <WeatherCard weather={recap.weatherJson} />
+              {recap.weatherJson?.state === "noPlace" && (
+                <Notice
+                  text={t(
+                    hasPlaces ? "recap.locationRefused" : "recap.turnOnPlaces",
+                  )}
+                />
+              )}
             </>
           );
         }}

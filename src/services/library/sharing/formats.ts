@@ -1,7 +1,5 @@
-import type { InterfaceLanguage } from "@/constants";
 import { i18n } from "@/localization";
-import { formatsFor } from "@/localization/formats/formats";
-import { NOTE_KINDS } from "@/models";
+import { nameOfRecord } from "@/models";
 import { formatDuration } from "@/utils";
 import type {
   DiaryRecord,
@@ -10,9 +8,16 @@ import type {
   Segment,
   Speaker,
 } from "@/services/database";
-import type { NoteItem } from "@/services/summaries/notes/notes";
+import type { RecordSummary } from "@/services/summaries/notes";
 
 import { anchorLabel, transcriptRows, type TranscriptRow } from "../timeline";
+
+import {
+  formats,
+  itemText,
+  summaryBlocks,
+  type SummaryNotation,
+} from "./summary-text";
 
 export interface RecordContents {
   record: DiaryRecord;
@@ -20,36 +25,39 @@ export interface RecordContents {
   speakers: Pick<Speaker, "id" | "label">[];
   markers: Marker[];
   gaps: Gap[];
-  notes: Pick<NoteItem, "kind" | "text" | "done">[];
+  summary: RecordSummary;
 }
 
-/** How a kind of document writes each part. Every string that it gets is the user's, and must stay text. */
-interface Notation {
-  plain(text: string): string;
+interface Notation extends SummaryNotation {
   title(text: string): string;
-  heading(text: string): string;
-  item(text: string, done: boolean | null): string;
   byline(text: string): string;
   translation(text: string): string;
   /** Between the lines of one card. */
   lineBreak: string;
 }
 
-const oneLine = (text: string) => text.replace(/\s+/g, " ").trim();
-const labelsOf = ({ speakers }: RecordContents) =>
+export const oneLine = (text: string) => text.replace(/\s+/g, " ").trim();
+export const labelsOf = ({ speakers }: Pick<RecordContents, "speakers">) =>
   new Map<string | null, string>(speakers.map(({ id, label }) => [id, label]));
 const joinFacts = (facts: (string | null | undefined | false)[]) =>
   facts.filter(Boolean).join(" · ");
 
+export const factsOf = (record: DiaryRecord) =>
+  joinFacts([
+    formats().dateTime(record.createdAt, record.timeZone),
+    record.durationMs !== null && formatDuration(record.durationMs),
+    record.placeLabel,
+  ]);
+
 function asDocument(contents: RecordContents, write: Notation): string {
-  const { record, notes } = contents;
-  const format = formatsFor(i18n.language as InterfaceLanguage);
+  const { record, summary } = contents;
+  const format = formats();
   const labels = labelsOf(contents);
   const isTimed = record.durationMs !== null;
 
   function blockOf(row: TranscriptRow) {
     if (row.kind === "marker")
-      return `\n\n${write.byline(i18n.t("record.markerAt", { time: formatDuration(row.atMs) }))}`;
+      return `\n\n${write.byline(joinFacts([i18n.t("record.markerAt", { time: formatDuration(row.atMs) }), row.label]))}`;
     if (row.kind === "gap")
       return `\n\n${write.byline(i18n.t(`record.gap.${row.reason}`, { length: format.span(row.lengthMs) }))}`;
     const { speakerId, startMs, sentAt, anchor, text, translatedText } =
@@ -66,7 +74,13 @@ function asDocument(contents: RecordContents, write: Notation): string {
     const lines = [
       byline && write.byline(byline),
       write.plain(text),
-      translatedText && write.translation(translatedText),
+      translatedText &&
+        write.translation(
+          itemText({
+            text: translatedText,
+            isRough: row.segment.translationState === "rough",
+          }),
+        ),
     ];
     return (
       (row.opensCard ? "\n\n" : write.lineBreak) +
@@ -74,21 +88,12 @@ function asDocument(contents: RecordContents, write: Notation): string {
     );
   }
 
-  const facts = joinFacts([
-    format.dateTime(record.createdAt, record.timeZone),
-    isTimed && formatDuration(record.durationMs!),
-    record.placeLabel,
-  ]);
-  const noteBlocks = NOTE_KINDS.flatMap((kind) => {
-    const items = notes
-      .filter((note) => note.kind === kind)
-      .map(({ text, done }) => write.item(text, kind === "todo" ? done : null));
-    return items.length
-      ? [write.heading(i18n.t(`notes.kind.${kind}`)), items.join("\n")]
-      : [];
-  });
   const transcript = transcriptRows(contents).map(blockOf).join("");
-  const blocks = [write.title(record.title), write.plain(facts), ...noteBlocks];
+  const blocks = [
+    write.title(nameOfRecord(record)),
+    write.plain(factsOf(record)),
+    ...summaryBlocks(summary, write),
+  ];
   if (transcript)
     blocks.push(
       write.heading(i18n.t(isTimed ? "record.transcript" : "record.text")) +
@@ -97,17 +102,19 @@ function asDocument(contents: RecordContents, write: Notation): string {
   return `${blocks.join("\n\n")}\n`;
 }
 
+export const PLAIN_TEXT: Notation = {
+  plain: (text) => text,
+  title: oneLine,
+  heading: (text) => `— ${text} —`,
+  item: (text, done) =>
+    `${done === null ? "•" : done ? "☑" : "☐"} ${oneLine(text)}`,
+  byline: (text) => `[${oneLine(text)}]`,
+  translation: (text) => `→ ${text}`,
+  lineBreak: "\n",
+};
+
 export const recordAsText = (contents: RecordContents) =>
-  asDocument(contents, {
-    plain: (text) => text,
-    title: oneLine,
-    heading: (text) => `— ${text} —`,
-    item: (text, done) =>
-      `${done === null ? "•" : done ? "☑" : "☐"} ${oneLine(text)}`,
-    byline: (text) => `[${oneLine(text)}]`,
-    translation: (text) => `→ ${text}`,
-    lineBreak: "\n",
-  });
+  asDocument(contents, PLAIN_TEXT);
 
 const MARKDOWN_BREAK = "  \n";
 
@@ -137,23 +144,3 @@ export const recordAsMarkdown = (contents: RecordContents) =>
     translation: (text) => `*${inline(text)}*`,
     lineBreak: MARKDOWN_BREAK,
   });
-
-function cueTime(ms: number) {
-  const hours = String(Math.floor(ms / 3_600_000)).padStart(2, "0");
-  return `${hours}:${new Date(ms).toISOString().slice(14, 23).replace(".", ",")}`;
-}
-
-// SubRip has no escapes, so what a player would take for a tag or a time is swapped for a look-alike.
-const cueText = (text: string) =>
-  oneLine(text).replaceAll("-->", "→").replace(/</g, "＜").replace(/\{/g, "｛");
-
-/** SubRip. Speakers are named when there are several. */
-export function recordAsSubtitles(contents: RecordContents): string {
-  const labels = labelsOf(contents);
-  return contents.segments
-    .map(({ startMs, endMs, speakerId, text }, index) => {
-      const speaker = labels.size > 1 && labels.get(speakerId);
-      return `${index + 1}\n${cueTime(startMs)} --> ${cueTime(Math.max(endMs, startMs + 1))}\n${cueText(speaker ? `${speaker}: ${text}` : text)}\n`;
-    })
-    .join("\n");
-}

@@ -1,2 +1,4 @@
-export * from "./formats";
+export { escapeMarkdown, recordAsMarkdown } from "./formats";
+export { recapAsMessage } from "./messages";
 export * from "./share-record";
+export { itemText, notesToShow } from "./summary-text";

@@ -1,6 +1,7 @@
 import { strToU8 } from "fflate";
 
 import { DiaryError } from "@/localization";
+import { nameOfRecord } from "@/models";
 import type { RecordAudio } from "@/services/recording/audio";
 import type { Core } from "@/services/pipeline";
 import type { Notes } from "@/services/summaries/notes";
@@ -11,28 +12,26 @@ import {
   type Store,
 } from "@/services/database";
 
-import {
-  recordAsMarkdown,
-  recordAsSubtitles,
-  recordAsText,
-  type RecordContents,
-} from "./formats";
+import { recordAsMarkdown, recordAsText, type RecordContents } from "./formats";
+import { notesAsMessage } from "./messages";
+import { recordAsSubtitles } from "./subtitles";
 
-const WRITTEN = {
-  text: { extension: "txt", mimeType: "text/plain", write: recordAsText },
-  markdown: {
-    extension: "md",
-    mimeType: "text/markdown",
-    write: recordAsMarkdown,
-  },
-  subtitles: {
-    extension: "srt",
-    mimeType: "application/x-subrip",
-    write: recordAsSubtitles,
-  },
+const FILE_TYPES = {
+  text: { extension: "txt", mimeType: "text/plain" },
+  markdown: { extension: "md", mimeType: "text/markdown" },
+  subtitles: { extension: "srt", mimeType: "application/x-subrip" },
 };
 
-export type ShareFormat = keyof typeof WRITTEN | "audio";
+const TEXTS = {
+  notes: notesAsMessage,
+  text: recordAsText,
+  markdown: recordAsMarkdown,
+  subtitles: recordAsSubtitles,
+};
+export type TextFormat = keyof typeof TEXTS;
+export const TEXT_FORMATS = Object.keys(TEXTS) as TextFormat[];
+
+export type ShareFormat = keyof typeof FILE_TYPES | "audio";
 
 const COPY_STEP_BYTES = 4 * 2 ** 20;
 // With four bytes to a character, this stays under the 255 that file systems allow.
@@ -50,15 +49,22 @@ export async function readContents(
   record: DiaryRecord,
 ): Promise<RecordContents> {
   const { id } = record;
-  const [segments, speakers, markers, gaps, noteItems] = await Promise.all([
+  const [segments, speakers, markers, gaps, summary] = await Promise.all([
     lines.of(id),
     speakersOf(database, id),
     records.markers(id),
     records.gaps(id),
-    notes.ofRecord(id),
+    notes.summaryOf(id),
   ]);
-  return { record, segments, speakers, markers, gaps, notes: noteItems };
+  return { record, segments, speakers, markers, gaps, summary };
 }
+
+export const recordAs = async (
+  deps: Store & { notes: Notes },
+  recordId: string,
+  format: TextFormat,
+) =>
+  TEXTS[format](await readContents(deps, await deps.records.require(recordId)));
 
 /** Hands a copy of a record to the share sheet. The copy lies in the record's scratch folder, which goes when it does. */
 export async function shareRecord(
@@ -69,10 +75,9 @@ export async function shareRecord(
   const { device, files, records, audio } = deps;
   const copy = `${recordScratch(recordId)}/shared/copy`;
 
-  async function writeText({ write, ...kind }: (typeof WRITTEN)["text"]) {
-    const contents = await readContents(deps, await records.require(recordId));
-    await files.write(copy, strToU8(write(contents)));
-    return kind;
+  async function writeText(as: keyof typeof FILE_TYPES) {
+    await files.write(copy, strToU8(await recordAs(deps, recordId, as)));
+    return FILE_TYPES[as];
   }
 
   async function copyAudio() {
@@ -92,10 +97,10 @@ export async function shareRecord(
 
   const letGo = audio.hold(recordId);
   const { extension, mimeType } = await (
-    format === "audio" ? copyAudio() : writeText(WRITTEN[format])
+    format === "audio" ? copyAudio() : writeText(format)
   ).finally(letGo);
-  const { dayKey, title } = await records.require(recordId);
-  const stem = `${dayKey} ${titleForFile(title)}`.trim();
+  const record = await records.require(recordId);
+  const stem = `${record.dayKey} ${titleForFile(nameOfRecord(record))}`.trim();
   await device.shareSheet.shareFile(copy, {
     name: `${stem}.${extension}`,
     mimeType,

@@ -3,6 +3,8 @@ import fc from "fast-check";
 import { tone } from "@/test-utils/scripted-microphone";
 import { openTestDiary, storeRecord } from "@/test-utils/test-diary";
 
+import { recordAsSubtitles } from "./subtitles";
+
 import { escapeMarkdown, shareRecord, titleForFile } from ".";
 
 async function openSharing(lines, given) {
@@ -120,5 +122,53 @@ test("any title makes a name that stays in its folder", () => {
       },
     ),
     { seed: 8 },
+  );
+});
+
+test("no subtitle has more than two rows of 42, or lasts over 7 s, and no word is lost", () => {
+  const word = fc.constantFrom(
+    "a",
+    "timetable",
+    "Donaudampfschifffahrtsgesellschaftskapitänsmütze",
+    "会議は明日です。",
+  );
+  fc.assert(
+    fc.property(
+      fc.array(word, { minLength: 1, maxLength: 60, size: "max" }),
+      fc.nat(40_000),
+      (words, endMs) => {
+        const segments = [{ text: words.join(" "), startMs: 0, endMs }];
+        const cues = recordAsSubtitles({ segments, speakers: [] })
+          .trim()
+          .split("\n\n")
+          .map((cue) => cue.split("\n"));
+        for (const [, times, ...rows] of cues) {
+          const [from, to] = times
+            .split(" --> ")
+            .map((time) => Date.parse(`1970-01-01T${time.replace(",", ".")}Z`));
+          expect(to - from).toBeLessThanOrEqual(7000);
+          expect(rows.length).toBeLessThanOrEqual(2);
+          expect(
+            Math.max(...rows.map(({ length }) => length)),
+          ).toBeLessThanOrEqual(42);
+        }
+        expect(
+          cues
+            .flatMap((cue) => cue.slice(2))
+            .join("")
+            .replaceAll(" ", ""),
+        ).toBe(words.join(""));
+      },
+    ),
+    { seed: 8 },
+  );
+});
+
+test("a rough translation is labelled in shared text", async () => {
+  const { share } = await openSharing([
+    { ...TALK[0], translationState: "rough" },
+  ]);
+  expect(String((await share("text")).bytes)).toContain(
+    "→ Hello, everyone. (Rough translation)",
   );
 });

@@ -1,178 +1,173 @@
-import type { Statement } from "@/native";
-import type { Core, JobStep } from "@/services/pipeline";
-import {
-  summaryLinesTable,
-  notesTable,
-  segmentsTable,
-  speakersOf,
-  type Segment,
-  type StoredNote,
-} from "@/services/database";
-import { weightOf } from "@/services/ai/writer";
+import { RECORD_ABILITIES, type SummaryState } from "@/models";
 import type { LocalAI } from "@/services/ai/local-ai";
+import { ModelsPausedError } from "@/services/ai/memory/model-memory";
+import type { DraftSummary, SummaryContext } from "@/services/ai/summarizer";
+import { peopleTable, speakersOf, type DiaryRecord } from "@/services/database";
+import type { Core, JobStep } from "@/services/pipeline";
+import { logFailure } from "@/utils";
 
-import { readingOf, type FoundNote } from "./found-note";
-import { findSourceAgain, withoutHeld } from "./keep-touched";
-import { mergeNotes, shortlist, type Extent } from "./merge";
-import { WRITER_WINDOW } from "./notes-ai";
+import type { Backlog } from "./backlog";
+import { saveSummary } from "./saving/save-summary";
+import { distinctNotes } from "./summarizer";
+import {
+  afterWriting,
+  writeStep,
+  writingSteps,
+  type WritingStep,
+} from "./writing/steps";
 
-/** About an hour of talk, within which a sentence is compared with its topic. */
-const CHOOSER_WINDOW = 60_000;
-const LINES_A_READ = { writer: 200, chooser: 2000 };
-/** A window starts with the last lines of the one before, so that an answer keeps its question. */
-const OVERLAP = 2;
+/** A little over an hour of talk, within which a sentence is compared with its topic. */
+const WINDOW_LETTERS = 70_000;
+const MOST_OVERVIEW_LINES = 4;
+/** The share of the progress bar that choosing takes when a writer follows. */
+const CHOOSING_SHARE = 0.1;
 
 export type NotesDeps = Core & { ai: LocalAI };
 
 interface Cursor {
-  extent: Extent;
-  /** How many lines have been read. */
-  done: number;
-  found: FoundNote[];
+  /** Its `first` is the first line that has not been read. */
+  context: SummaryContext;
+  lang: string;
+  draft: DraftSummary;
+  /** Null until all lines are read. */
+  steps: WritingStep[] | null;
+  stepsDone: number;
 }
 
-async function extentOf({ database }: Core, recordId: string): Promise<Extent> {
-  // A Chinese, Japanese or Korean character takes three bytes, and says about as much as three letters.
-  const [extent] = await database.query<Extent>(
-    `SELECT count(*) AS lines, count(DISTINCT speakerId) AS voices, total(length(CAST(text AS BLOB))) AS weight
-     FROM segments WHERE recordId = ?`,
-    [recordId],
-  );
-  return extent;
-}
-
-/** The first lines that fit in `room`, and at least `least` of them. */
-function fitting(lines: Segment[], room: number, least: number): Segment[] {
-  let weight = 0;
-  const end = lines.findIndex(
-    (line, index) =>
-      (weight += weightOf(readingOf(line).text)) > room && index >= least,
-  );
-  return end < 0 ? lines : lines.slice(0, end);
-}
-
-async function readWindow(
-  deps: NotesDeps,
-  recordId: string,
-  { extent, done, found }: Cursor,
+async function startOf(
+  { database, records, settings }: Core,
+  record: DiaryRecord,
 ): Promise<Cursor> {
-  const { database, segments, ai } = deps;
-  const writes = await ai.writer.available();
-  const first = Math.max(0, done - OVERLAP);
-  const lines = fitting(
-    await segments.of(
-      recordId,
-      first,
-      LINES_A_READ[writes ? "writer" : "chooser"],
-    ),
-    writes ? WRITER_WINDOW : CHOOSER_WINDOW,
-    done - first + 1,
+  // A Chinese, Japanese or Korean character takes three bytes, and says about as much as three letters.
+  const [size] = await database.query<
+    Pick<SummaryContext, "lines" | "voices" | "letters">
+  >(
+    `SELECT count(*) AS lines, count(DISTINCT speakerId) AS voices, total(length(CAST(text AS BLOB))) AS letters
+     FROM segments WHERE recordId = ?`,
+    [record.id],
   );
-  const named = (await speakersOf(database, recordId)).filter(
-    ({ labelIsDefault }) => !labelIsDefault,
-  );
-  const fresh = await ai.summarize(
-    lines,
-    Object.fromEntries(named.map(({ id, label }) => [id, label])),
-  );
-  const placed = fresh.map((note) => ({ ...note, at: first + note.at }));
+  const speakers = await speakersOf(database, record.id);
   return {
-    extent,
-    done: first + lines.length > done ? first + lines.length : extent.lines,
-    found: shortlist([...found, ...placed], extent),
+    context: {
+      ...size,
+      first: 0,
+      dayKey: record.dayKey,
+      isSpoken: ["microphone", "media"].includes(
+        RECORD_ABILITIES[record.type].source,
+      ),
+      markersMs: (await records.markers(record.id)).map(({ atMs }) => atMs),
+      labels: Object.fromEntries(
+        speakers.map(({ id, label, isMe, labelIsDefault }) => [
+          id,
+          isMe && labelIsDefault ? "Me" : label,
+        ]),
+      ),
+      people: (await peopleTable.select(database)).map(({ name }) => name),
+    },
+    lang: settings.get().nativeLang,
+    draft: { headline: null, notes: [], lines: [], wholeTalk: null },
+    steps: null,
+    stepsDone: 0,
   };
 }
 
-async function saveNotes(
-  deps: NotesDeps,
+async function readWindow(
+  { ai, segments }: NotesDeps,
   recordId: string,
-  { found, extent }: Cursor,
-): Promise<Statement[]> {
-  const { ai, database, system } = deps;
-  const { notes, highlights } = await mergeNotes(ai.embeddings, found, extent);
-  const sources = await segmentsTable.select(
-    database,
-    "WHERE id IN (SELECT value FROM json_each(?))",
-    [JSON.stringify(found.map(({ segmentId }) => segmentId))],
+  cursor: Cursor,
+): Promise<Cursor> {
+  const { context, draft } = cursor;
+  const windows = Math.max(1, Math.ceil(context.letters / WINDOW_LETTERS));
+  const size = Math.ceil(context.lines / windows);
+  const found = await ai.summarize(
+    await segments.of(recordId, context.first, size),
+    context,
   );
-  const startOf = new Map(sources.map(({ id, startMs }) => [id, startMs]));
-  const hasSource = ({ segmentId }: FoundNote) => startOf.has(segmentId);
-
-  const held = await notesTable.select(
-    database,
-    "WHERE recordId = ? AND touched",
-    [recordId],
+  // Of many windows, a few give one sentence each to the overview.
+  const givesOverview =
+    (context.first / size) % Math.ceil(windows / MOST_OVERVIEW_LINES) === 0;
+  const overview = found.lines.filter(({ role }) => role === "overview");
+  const dropped = overview.slice(
+    givesOverview ? Math.max(1, Math.floor(MOST_OVERVIEW_LINES / windows)) : 0,
   );
-  const relinks: Statement[] = [];
-  for (const note of held.filter(({ segmentId }) => !segmentId)) {
-    note.segmentId = (await findSourceAgain(database, note))?.id ?? null;
-    relinks.push(notesTable.update(note.id, { segmentId: note.segmentId }));
-  }
-
-  const fresh = notes
-    .filter(hasSource)
-    .map(
-      (
-        { kind, text, segmentId, sphere, written, sourceWords },
-        rank,
-      ): StoredNote => ({
-        ...{ recordId, kind, text, segmentId, sphere, rank },
-        id: system.newId(),
-        done: false,
-        touched: false,
-        typed: false,
-        segmentIds: null,
-        owner: null,
-        ownerSegmentId: null,
-        dueDay: null,
-        movedTo: null,
-        answeredUpdate: null,
-        origin: written ? "written" : "chosen",
-        atMs: startOf.get(segmentId)!,
-        sourceWords: sourceWords.join(" "),
-      }),
-    );
-  return [
-    {
-      sql: "DELETE FROM notes WHERE recordId = ? AND NOT touched",
-      params: [recordId],
+  const notes = [...draft.notes, ...found.notes];
+  return {
+    ...cursor,
+    context: { ...context, first: context.first + size },
+    draft: {
+      headline: draft.headline ?? found.headline,
+      notes: windows > 1 ? distinctNotes(notes, context) : notes,
+      lines: [
+        ...draft.lines,
+        ...found.lines.filter((line) => !dropped.includes(line)),
+      ],
+      wholeTalk: found.wholeTalk,
     },
-    { sql: "DELETE FROM summary_lines WHERE recordId = ?", params: [recordId] },
-    ...relinks,
-    ...withoutHeld(fresh, held).map((note) => notesTable.insert(note)),
-    ...highlights.filter(hasSource).map(({ segmentId, text, sphere }, rank) =>
-      summaryLinesTable.insert({
-        role: "quote",
-        segmentIds: null,
-        origin: "chosen",
-        recordId,
-        segmentId,
-        text,
-        sphere,
-        rank,
-      }),
-    ),
-  ];
+  };
 }
 
-/** Reads a window in each step, and in the last one merges what it found. The old notes stay until then. */
+async function write(
+  { ai }: NotesDeps,
+  cursor: Cursor,
+  steps: WritingStep[],
+): Promise<Cursor> {
+  try {
+    await writeStep({ ...cursor, ai }, steps[cursor.stepsDone]);
+    return { ...cursor, stepsDone: cursor.stepsDone + 1 };
+  } catch (error) {
+    if (error instanceof ModelsPausedError) throw error;
+    logFailure("notes writer", error);
+    return { ...cursor, stepsDone: steps.length };
+  }
+}
+
+function stateOf({ draft, steps }: Cursor, hasWriter: boolean): SummaryState {
+  if (!steps?.length) return hasWriter ? "written" : "chosen";
+  return draft.lines.some(({ role, written }) => role === "overview" && written)
+    ? "written"
+    : "failed";
+}
+
+/** Chooses from one window in each step, then runs one prompt in each. The old notes stay until the last. */
 export const notesStep =
-  (deps: NotesDeps): JobStep<Cursor> =>
-  async ({ record, cursor }) => {
-    const before = cursor ?? {
-      extent: await extentOf(deps, record.id),
-      done: 0,
-      found: [],
-    };
-    if (before.done >= before.extent.lines)
+  (deps: NotesDeps, backlog: Backlog): JobStep<Cursor> =>
+  async ({ record, cursor: stored }) => {
+    // A job that version 1 left under way starts again.
+    let cursor = stored?.draft ? stored : await startOf(deps, record);
+    const hasWriter = await deps.ai.writer.available();
+    if (cursor.context.first < cursor.context.lines) {
+      cursor = await readWindow(deps, record.id, cursor);
+      const progress =
+        Math.min(1, cursor.context.first / cursor.context.lines) *
+        (hasWriter ? CHOOSING_SHARE : 0.9);
+      return { state: "more", cursor, progress };
+    }
+    const steps = (cursor.steps ??=
+      hasWriter && cursor.context.lines ? writingSteps(cursor) : []);
+    if (cursor.stepsDone < steps.length) {
+      cursor = await write(deps, cursor, steps);
       return {
-        state: "done",
-        writes: await saveNotes(deps, record.id, before),
+        state: "more",
+        cursor,
+        progress: CHOOSING_SHARE + (0.85 * cursor.stepsDone) / steps.length,
       };
-    const after = await readWindow(deps, record.id, before);
+    }
+    const { draft, context, lang } = cursor;
+    const notes = distinctNotes(
+      afterWriting(draft, lang).filter(({ text }) => text),
+      context,
+    );
     return {
-      state: "more",
-      cursor: after,
-      progress: (0.9 * after.done) / after.extent.lines,
+      state: "done",
+      writes: [
+        ...(await saveSummary(
+          deps,
+          record.id,
+          { ...draft, notes },
+          stateOf(cursor, hasWriter),
+          lang,
+        )),
+        ...(await backlog.queueNext(record.id)),
+      ],
     };
   };

@@ -1,50 +1,45 @@
-import { isLargePhone } from "@/utils";
 import { DiaryError } from "@/localization";
-import { NAME_OF_RECORD, NOTE_KINDS, type NoteKind } from "@/models";
+import { NOTE_KINDS, type NoteKind } from "@/models";
 import { notesTable, type StoredNote } from "@/services/database";
+import { dayKeyOf, isLargePhone, logged } from "@/utils";
 
+import { createBacklog } from "./backlog";
+import { KIND_FACTS } from "./note-kinds";
 import { notesStep, type NotesDeps } from "./notes-job";
+import {
+  readNotes,
+  readSummaryLines,
+  type NoteItem,
+  type SourcedNote,
+} from "./read-notes";
+import { BLANK_NOTE } from "./saving/save-summary";
+import { dueDayOf } from "./todos/due-day";
+import { findUpdates, type TodoUpdate } from "./todos/updates";
 
 const LONGEST_NOTE = 1000;
 /** Lines that the user adds come after all others. */
 const ADDED_RANK = 1e6;
 
-export type NoteItem = Pick<
-  StoredNote,
-  "id" | "recordId" | "kind" | "text" | "segmentId" | "done" | "origin"
->;
-
-/** A note with where it came from. */
-export interface SourcedNote extends NoteItem {
-  speaker: string | null;
-  /** Null where there is no audio to play. */
-  startMs: number | null;
-  recordTitle: string;
-  dayKey: string;
-}
-
 export type Notes = ReturnType<typeof createNotes>;
+export type RecordSummary = Awaited<ReturnType<Notes["summaryOf"]>>;
 
 export function createNotes(deps: NotesDeps) {
-  const { commit, database, system, queue, records } = deps;
+  const { commit, erase, database, system, settings, queue, records } = deps;
   const showsKeyPoints = () => isLargePhone(system);
-  queue.handle("notes", notesStep(deps));
-
-  async function list(
-    where: string,
-    params: (string | number)[],
-  ): Promise<SourcedNote[]> {
-    const rows = await database.query<SourcedNote>(
-      `SELECT notes.id, notes.recordId, kind, notes.text, segmentId, done, origin, speakers.label AS speaker,
-         iif(audioPath IS NULL, NULL, startMs) AS startMs, ${NAME_OF_RECORD} AS recordTitle, dayKey
-       FROM notes JOIN live_records records ON records.id = notes.recordId
-         LEFT JOIN segments ON segments.id = segmentId LEFT JOIN speakers ON speakers.id = speakerId
-       WHERE notes.text != ''  AND ${where}
-       ORDER BY dayKey DESC, createdAt DESC, records.id, rank, notes.rowid`,
-      params,
+  const shownKinds = () =>
+    NOTE_KINDS.filter(
+      (kind) => showsKeyPoints() || !KIND_FACTS[kind].needsLargePhone,
     );
-    return rows.map((row) => ({ ...row, done: Boolean(row.done) }));
-  }
+
+  const backlog = createBacklog(deps);
+  queue.handle("notes", notesStep(deps, backlog), backlog.next);
+  // A renamed speaker, a restored record or another language can leave a summary to be made.
+  const catchUp = async () => commit(await backlog.queueNext());
+  deps.onCommit((tables) => {
+    if (tables.has("speakers") && deps.lifecycle.hasStarted())
+      catchUp().catch(logged("notes backlog"));
+  });
+  settings.follow("nativeLang", catchUp);
 
   function typed(text: string): string {
     if (!text.trim()) throw new DiaryError("notes.emptyLine");
@@ -53,66 +48,91 @@ export function createNotes(deps: NotesDeps) {
     return text.trim();
   }
 
-  async function touch(id: string, patch: Partial<StoredNote>) {
+  async function required(id: string) {
     const note = await notesTable.get(database, id);
     if (!note?.text) throw new DiaryError("notes.noSuchLine");
-    const isOwnRemoved = note.origin === "added" && patch.text === "";
-    await commit(
-      [
-        isOwnRemoved
-          ? notesTable.remove(id)
-          : notesTable.update(id, { ...patch, touched: true }),
-      ],
-      note.recordId,
+    return note;
+  }
+
+  async function touch(id: string, patch: Partial<StoredNote>, write = commit) {
+    const { recordId } = await required(id);
+    await write([notesTable.update(id, { ...patch, touched: true })], recordId);
+  }
+
+  /** What this phone shows, by kind, best first. */
+  async function ofRecord(recordId: string): Promise<SourcedNote[]> {
+    const notes = await readNotes(database, "notes.recordId = ?", [recordId]);
+    return shownKinds().flatMap((kind) =>
+      notes.filter((note) => note.kind === kind),
     );
   }
 
   return {
     showsKeyPoints,
-    /** What this phone shows, by kind, best first. */
-    async ofRecord(recordId: string): Promise<SourcedNote[]> {
-      const notes = await list("notes.recordId = ?", [recordId]);
-      return NOTE_KINDS.filter(
-        (kind) => kind !== "key_point" || showsKeyPoints(),
-      ).flatMap((kind) => notes.filter((note) => note.kind === kind));
+    shownKinds,
+    ofRecord,
+    /** A record's overview, topics and notes. The first two need 6 GB, as key points do. */
+    async summaryOf(recordId: string) {
+      const lines = showsKeyPoints()
+        ? await readSummaryLines(database, [recordId])
+        : [];
+      return {
+        overview: lines.filter(({ role }) => role === "overview"),
+        topics: lines.filter(({ role }) => role === "topic"),
+        notes: await ofRecord(recordId),
+      };
     },
-    /** The open or the ticked to-dos of all records, the newest record first. */
-    todos: (done = false) => list("kind = 'todo' AND done = ?", [Number(done)]),
+    /** The open or the ticked to-dos of all records, the newest first. */
+    todos: (done = false) =>
+      readNotes(database, "kind = 'todo' AND done = ?", [Number(done)]),
+    /** What later records say of the open to-dos, by the to-do's id. */
+    updates: () => findUpdates(database, settings.get().nativeLang),
+    /** Ticks or moves the to-do as the later record says, or leaves it. Either way, that offer is not made again. */
+    answerUpdate: (
+      id: string,
+      { segmentId, movedTo }: TodoUpdate,
+      accepted: boolean,
+    ) =>
+      touch(id, {
+        answeredUpdate: segmentId,
+        ...(accepted && (movedTo ? { movedTo } : { done: true })),
+      }),
     setDone: (id: string, done: boolean) => touch(id, { done }),
     edit: async (id: string, text: string) =>
-      touch(id, { text: typed(text), typed: true }),
-    /** The row stays, without its text, so that regeneration does not bring the line back. */
-    remove: (id: string) => touch(id, { text: "", typed: true }),
+      touch(id, { text: typed(text), typed: true }, erase),
+    /** A made note's row stays, without its words, so that regeneration does not bring it back. */
+    async remove(id: string) {
+      const { origin, recordId } = await required(id);
+      if (origin === "added") return erase([notesTable.remove(id)], recordId);
+      await touch(id, { text: "", typed: true, owner: null }, erase);
+    },
     async add(
       recordId: string,
       kind: NoteKind,
-      text: string,
+      words: string,
     ): Promise<NoteItem> {
-      await records.require(recordId);
+      const { timeZone } = await records.require(recordId);
+      const text = typed(words);
+      const today = dayKeyOf(system.now(), timeZone);
       const note: StoredNote = {
+        ...BLANK_NOTE,
         id: system.newId(),
         recordId,
         kind,
-        text: typed(text),
-        segmentId: null,
-        done: false,
+        text,
         origin: "added",
         touched: true,
         typed: true,
-        segmentIds: null,
-        owner: null,
-        ownerSegmentId: null,
-        dueDay: null,
-        movedTo: null,
-        answeredUpdate: null,
         rank: ADDED_RANK,
-        atMs: null,
-        sourceWords: "",
-        sphere: null,
+        dueDay: KIND_FACTS[kind].isTask
+          ? dueDayOf({ text, lang: settings.get().nativeLang }, today)
+          : null,
       };
       await commit([notesTable.insert(note)], recordId);
       return note;
     },
+    /** For a command that should not wait for older records' summaries. */
+    leaveBacklog: backlog.leave,
     regenerate: (recordId: string) => queue.add(recordId, ["notes"]),
   };
 }

@@ -1,36 +1,60 @@
 import { UNKNOWN_LANGUAGE } from "@/constants";
-import { yieldThread } from "@/utils";
-import { splitSentences } from "@/services/text";
-import { contentWords, passagesOf, weightOf } from "@/services/ai/writer";
+import type { Sentence } from "@/services/ai/summarizer";
+import {
+  contentWords,
+  passagesOf,
+  weightOf,
+  type Passage,
+} from "@/services/ai/writer";
 import type { Segment } from "@/services/database";
+import { splitSentences } from "@/services/text";
+import { eachPaced } from "@/utils";
 
-import { ADDRESSES_MODEL, cuesIn, type Cue } from "./cues/cues";
-import { readingOf } from "./found-note";
+import { ADDRESSES_MODEL, CUES, cuesIn, type Cue } from "./cues/cues";
 import { cutRunOn, tidy } from "./tidy";
 
 const LONGEST = 300;
+const FEWEST_WORDS = 8;
 /** Others may say "yeah" this many times in the middle of someone's sentence. */
 const INTERJECTIONS = 2;
-const LINES_A_BREATH = 40;
+/** Tidying drops the "okay" or "actually" that shows these. */
+const IN_OPENERS: Cue[] = [
+  "proposal",
+  "reversal",
+  "retraction",
+  "consent",
+  "nod",
+  "refusal",
+];
+/** What a chat app writes in place of a picture, such as "<Media omitted>". */
+const PLACEHOLDER = /^\P{L}*(?:<[^<>]*>|\[[^[\]]*\])\s*$/u;
 
-export interface Sentence {
-  line: Segment;
-  /** The index of its line. */
-  at: number;
-  /** Tidied. */
-  text: string;
-  lang: string;
-  words: string[];
-  has(cue: Cue): boolean;
-  /** The same before tidying, which drops "okay" and "actually". */
-  saidWith(cue: Cue): boolean;
-}
+type Piece = Omit<Sentence, "words" | "cues">;
 
-type Piece = Pick<Sentence, "line" | "at" | "text" | "lang">;
+export const has = ({ cues }: Sentence, ...wanted: Cue[]) =>
+  wanted.some((cue) => cues.includes(cue));
 
-function continues(earlier: Piece, { text, line }: Piece): boolean {
+export const isQuestion = (sentence: Sentence) =>
+  /[?？]\s*$/.test(sentence.text) || has(sentence, "question");
+
+/** How many lines lie between two sentences. */
+export const linesApart = (a: Sentence, b: Sentence) =>
+  Math.abs(Math.floor(a.at) - Math.floor(b.at));
+
+export const saysLittle = (sentences: Sentence[]) =>
+  sentences.flatMap(({ words }) => words).length < FEWEST_WORDS;
+
+export const inOrder = (sentences: Sentence[]) =>
+  [...sentences].sort((a, b) => a.at - b.at);
+
+/** A line as the reader sees it: its translation where it has one. */
+const readingOf = (line: Segment): Passage =>
+  line.translatedText && line.translatedLang
+    ? { text: line.translatedText, lang: line.translatedLang }
+    : line;
+
+function continues(earlier: Piece, { text }: Piece): boolean {
   return (
-    earlier.line.speakerId === line.speakerId &&
     /^[a-zà-ÿ]/.test(text) &&
     weightOf(earlier.text + text) < LONGEST / 2 &&
     !/[.!?。！？]$/.test(earlier.text) &&
@@ -39,44 +63,71 @@ function continues(earlier: Piece, { text, line }: Piece): boolean {
   );
 }
 
-function sentenceOf({ text: said, ...piece }: Piece): Sentence {
-  const text = tidy(said, piece.lang);
+function sentenceOf(piece: Piece): Sentence {
+  const { text: said, lang } = piece;
+  const text = tidy(said, lang);
+  const isTidiedWith = cuesIn(text, lang);
+  const isSaidWith = cuesIn(said, lang);
   return {
     ...piece,
     text,
-    words: contentWords(text.replace(/https?:\S+/g, ""), piece.lang),
-    has: cuesIn(text, piece.lang),
-    saidWith: cuesIn(said, piece.lang),
+    words: contentWords(text.replace(/https?:\S+/g, ""), lang),
+    cues: CUES.filter(
+      (cue) =>
+        isTidiedWith(cue) || (IN_OPENERS.includes(cue) && isSaidWith(cue)),
+    ),
   };
 }
 
-/** The lines as whole sentences of readable length, in the reader's language where they are translated. */
-export async function sentencesOf(lines: Segment[]): Promise<Sentence[]> {
+/** A line's sentences, up to one that speaks to a model. */
+function sayingsOf(text: string, lang: string): string[] {
+  const sentences = PLACEHOLDER.test(text) ? [] : splitSentences(text);
+  const end = sentences.findIndex((one) => ADDRESSES_MODEL.test(one));
+  return (end < 0 ? sentences : sentences.slice(0, end))
+    .flatMap((sentence) => cutRunOn(sentence, lang))
+    .flatMap((sentence) => passagesOf(sentence, LONGEST));
+}
+
+/** The lines as whole sentences of readable length. `first` is the index of the first line in its record. */
+export async function sentencesOf(
+  lines: Segment[],
+  { dayKey, first }: { dayKey: string; first: number },
+): Promise<Sentence[]> {
   const pieces: Piece[] = [];
   // "OK" and "👍" have no language of their own.
   let lang = UNKNOWN_LANGUAGE;
-  for (const [at, line] of lines.entries()) {
-    if (at % LINES_A_BREATH === 0) await yieldThread();
+  await eachPaced(lines, (line, lineIndex) => {
+    const { id: segmentId, speakerId, startMs } = line;
     const reading = readingOf(line);
     if (reading.lang !== UNKNOWN_LANGUAGE) lang = reading.lang;
-    if (ADDRESSES_MODEL.test(line.text)) continue;
-    splitSentences(reading.text)
-      .flatMap((sentence) => cutRunOn(sentence, lang))
-      .flatMap((sentence) => passagesOf(sentence, LONGEST))
-      .forEach((text, index) => {
-        const piece = { line, at, lang, text: text.trim() };
-        const earlier = pieces
-          .slice(-1 - INTERJECTIONS)
-          .findLast(({ line: { speakerId } }) => speakerId === line.speakerId);
-        if (index === 0 && earlier && continues(earlier, piece))
-          earlier.text += ` ${piece.text}`;
-        else pieces.push(piece);
-      });
-  }
+    if (reading !== line && ADDRESSES_MODEL.test(line.text)) return;
+    sayingsOf(reading.text, lang).forEach((text, index, all) => {
+      const piece = {
+        ...{ segmentId, speakerId, startMs, lang },
+        day: line.sentDay ?? dayKey,
+        at: first + lineIndex + index / all.length,
+        text: text.trim(),
+      };
+      const earlier = pieces
+        .slice(-1 - INTERJECTIONS)
+        .findLast((other) => other.speakerId === speakerId);
+      if (index === 0 && earlier && continues(earlier, piece)) {
+        earlier.text += ` ${piece.text}`;
+        earlier.continuedIn = [...(earlier.continuedIn ?? []), segmentId];
+      } else pieces.push(piece);
+    });
+  });
   const sentences: Sentence[] = [];
-  for (const piece of pieces) {
-    if (sentences.push(sentenceOf(piece)) % LINES_A_BREATH === 0)
-      await yieldThread();
-  }
+  await eachPaced(pieces, (piece) => void sentences.push(sentenceOf(piece)));
   return sentences;
 }
+
+/** The lines that these sentences were said in, the first one's first. */
+export const segmentIdsOf = (sentences: Sentence[]) => [
+  ...new Set(
+    sentences.flatMap(({ segmentId, continuedIn = [] }) => [
+      segmentId,
+      ...continuedIn,
+    ]),
+  ),
+];

@@ -12,7 +12,7 @@ const REFLEXIVE = /^(?:nous|vous|had|die|der|das|sie|no)$/i;
 const CJK_STUTTER = /([我你他她就这這那])\1+|(我们|我們|就是|然后|然後)\2+/g;
 /** The first sounds of a word that was begun again: "the mi minutes", "we w want". */
 const FALSE_START =
-  /(^| )(?:(?!go )([a-z]{2}) (?=\2)|[b-df-hj-np-tv-w] (?=[a-z])|i (?=i[a-z])|^[B-HJ-Z] (?=[A-Z][a-z]+,? |so |i |yea))/g;
+  /(^| )(?<!\d |vitamin )(?:(?!go )([a-z]{2}) (?=\2)|([b-df-hj-np-tv-w]) (?=\3[a-z])|i (?=i[a-z])|^[B-HJ-Z] (?=[A-Z][a-z]+,? |so |i |yea))/g;
 
 const patterns = new Map<
   string,

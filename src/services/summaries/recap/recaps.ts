@@ -1,104 +1,113 @@
 import { DiaryError } from "@/localization";
 import type { DayRecap } from "@/models";
-import type { Core, RecapExtras } from "@/services/pipeline";
+import type { LocalAI } from "@/services/ai/local-ai";
 import {
   recapLinesTable,
   recapRecordsTable,
   recapsTable,
-  type StoredRecap,
+  type DiaryRecord,
 } from "@/services/database";
+import type { Core, RecapExtras } from "@/services/pipeline";
 
+import { basisOf, readMaterial, recordsOnDay } from "./day-material";
+import { readOpening, writeOpening } from "./opening";
 import { readSections } from "./sections";
-import { selectSentences } from "./selection";
 
-const FINISHED = `
-SELECT id FROM live_records records WHERE dayKey = ? AND status = 'ready'
-  AND NOT EXISTS (SELECT 1 FROM jobs WHERE recordId = records.id AND kind = 'notes')
-ORDER BY createdAt, id`;
-const COVERED = "SELECT recordId AS id FROM recap_records WHERE dayKey = ?";
+const COVERED = "SELECT recordId FROM recap_records WHERE dayKey = ?";
+/** A record that is only being summarized again has its earlier notes meanwhile. */
+const AWAITS_FIRST_NOTES = `
+SELECT recordId FROM jobs JOIN records ON records.id = recordId WHERE kind = 'notes' AND summaryState = 'none'`;
 
-export function createRecaps(deps: Core & RecapExtras) {
-  const { database, records, system, settings, commit, online, health } = deps;
-  const idsOf = async (sql: string, dayKey: string) =>
-    (await database.query<{ id: string }>(sql, [dayKey])).map(({ id }) => id);
-
-  const read = async (dayKey: string): Promise<StoredRecap | undefined> =>
-    (await recapsTable.select(database, "WHERE dayKey = ?", [dayKey]))[0];
-
-  async function isOutOfDate(
-    { dayKey, recordCount }: StoredRecap,
-    covered: string[],
-    totalRecords: number,
-  ) {
-    const finished = await idsOf(FINISHED, dayKey);
-    if (
-      recordCount !== totalRecords ||
-      finished.length !== covered.length ||
-      finished.some((id) => !covered.includes(id))
-    )
-      return true;
-    const kept = await recapLinesTable.select(
-      database,
-      "WHERE dayKey = ? ORDER BY rowid",
-      [dayKey],
+export function createRecaps(deps: Core & RecapExtras & { ai: LocalAI }) {
+  const { database, system, settings, commit, online, health } = deps;
+  const idsOf = async (sql: string, params: string[] = []) =>
+    new Set(
+      (await database.query<{ recordId: string }>(sql, params)).map(
+        ({ recordId }) => recordId,
+      ),
     );
-    return (
-      JSON.stringify(kept) !==
-      JSON.stringify(await selectSentences(database, dayKey, finished))
+  const read = async (dayKey: string) =>
+    (await recapsTable.select(database, "WHERE dayKey = ?", [dayKey])).at(0);
+
+  async function finishedOf(records: DiaryRecord[]) {
+    const waiting = await idsOf(AWAITS_FIRST_NOTES);
+    return records.filter(
+      ({ id, status }) => status === "ready" && !waiting.has(id),
     );
   }
 
   async function get(dayKey: string): Promise<DayRecap | null> {
     const stored = await read(dayKey);
     if (!stored) return null;
-    const covered = await idsOf(COVERED, dayKey);
-    const totalRecords = (await records.ofDay(dayKey)).length;
+    const { nativeLang, weather, healthHelper } = settings.get();
+    const records = await recordsOnDay(database, dayKey);
+    const coveredIds = await idsOf(COVERED, [dayKey]);
+    const covered = records.filter(({ id }) => coveredIds.has(id));
+    const material = await readMaterial(deps, dayKey, covered);
+    const overview = await readOpening(database, dayKey, material, nativeLang);
     return {
       dayKey,
       generatedAt: stored.generatedAt,
-      sectionsJson: await readSections(deps, dayKey),
-      weatherJson: settings.get().weather ? stored.weatherJson : null,
-      healthJson: settings.get().healthHelper ? stored.healthJson : null,
+      overview,
+      overviewState: stored.overviewState ?? "chosen",
+      sectionsJson: await readSections(deps, dayKey, material, overview),
+      weatherJson: weather ? stored.weatherJson : null,
+      healthJson: healthHelper ? stored.healthJson : null,
       coveredRecords: covered.length,
-      totalRecords,
-      outOfDate: await isOutOfDate(stored, covered, totalRecords),
+      totalRecords: records.length,
+      outOfDate:
+        stored.recordCount !== records.length ||
+        (await finishedOf(records)).some(({ id }) => !coveredIds.has(id)) ||
+        (stored.basis !== null && stored.basis !== basisOf(material)),
     };
+  }
+
+  async function dayNow(dayKey: string) {
+    const records = await recordsOnDay(database, dayKey);
+    const material = await readMaterial(
+      deps,
+      dayKey,
+      await finishedOf(records),
+    );
+    return { recordCount: records.length, material, basis: basisOf(material) };
   }
 
   return {
     /** The stored recap, or null before the first `generate`. */
     get,
+    recordsOn: (dayKey: string) => recordsOnDay(database, dayKey),
     async generate(dayKey: string): Promise<DayRecap> {
       if (!isDayKey(dayKey))
         throw new DiaryError("recap.badDay", { day: dayKey });
       const earlier = await read(dayKey);
-      const dayRecords = await records.ofDay(dayKey);
-      const [weatherJson, healthJson] = await Promise.all([
-        online.weatherFor(dayKey, dayRecords, earlier?.weatherJson),
-        health.figuresFor(dayKey, dayRecords[0]?.timeZone),
+      const records = await recordsOnDay(database, dayKey);
+      const before = await dayNow(dayKey);
+      const [weatherJson, healthJson, opening] = await Promise.all([
+        online.weatherFor(dayKey, records, earlier?.weatherJson),
+        health.figuresFor(dayKey, records[0]?.timeZone),
+        writeOpening(deps, dayKey, before.material),
       ]);
-      // Read after the slow part, so that a record deleted meanwhile is not covered.
-      const finished = await idsOf(FINISHED, dayKey);
-      const sentences = await selectSentences(database, dayKey, finished);
-      const recordCount = (await records.ofDay(dayKey)).length;
-      const generatedAt = system.now().toISOString();
+      // Read again after the slow part, so that nothing stays of what was edited or deleted meanwhile.
+      const { recordCount, material, basis } = await dayNow(dayKey);
+      const stands = basis === before.basis;
       await commit([
         { sql: "DELETE FROM recaps WHERE dayKey = ?", params: [dayKey] },
         recapsTable.insert({
           dayKey,
-          generatedAt,
+          generatedAt: system.now().toISOString(),
           recordCount,
-          basis: null,
-          overviewState: null,
+          basis: before.basis,
+          overviewState: stands ? opening.state : "chosen",
           weatherJson,
           healthJson,
         }),
-        ...finished.map((recordId) =>
-          recapRecordsTable.insert({ recordId, dayKey }),
+        ...material.map(({ record }) =>
+          recapRecordsTable.insert({ recordId: record.id, dayKey }),
         ),
-        ...sentences.map((sentence) => recapLinesTable.insert(sentence)),
+        ...(stands ? opening.sentences : []).map((sentence) =>
+          recapLinesTable.insert(sentence),
+        ),
       ]);
-
       return (await get(dayKey))!;
     },
   };

@@ -3,11 +3,20 @@ import {
   typesWith,
   type DayRecap,
   type RecapLine,
-  type RecapSection,
+  type RecapOpening,
 } from "@/models";
 import type { Core, RecapExtras } from "@/services/pipeline";
+import { contentWords, fold, shareAmong } from "@/services/ai/writer";
+
+import { KIND_FACTS, type SourcedLine, type SourcedNote } from "../notes";
+
+import type { Material } from "./day-material";
 
 const MOST_WORDS = 12;
+const MOST_QUOTES = 5;
+/** Of each record, besides its decisions and to-dos. */
+const MOST_FACTS = 3;
+const TOLD_ALREADY = 0.6;
 
 const COVERED =
   "recap_records JOIN live_records records ON records.id = recap_records.recordId WHERE recap_records.dayKey = ?";
@@ -21,34 +30,104 @@ FROM people JOIN speakers ON personId = people.id JOIN ${COVERED} AND speakers.r
   AND type IN ${typesWith("isOwnRecording", true)} AND NOT isMe AND segmentId IS NOT NULL
 GROUP BY people.id ORDER BY since, speakers.rowid`;
 
-const PLACES = `
+const placesWhere = (known: string) => `
 SELECT ifnull(placeLabel, '') AS text, records.id AS recordId, ${firstLine("segments.recordId = records.id")} AS segmentId, min(createdAt) AS since
-FROM ${COVERED} AND (placeLabel IS NOT NULL OR lat IS NOT NULL)
+FROM ${COVERED} AND (${known})
 GROUP BY ifnull(placeLabel, round(lat, 2) || ',' || round(lon, 2)) ORDER BY since`;
 
-const SENTENCES = `
-SELECT section, recap_lines.text, segments.recordId, segmentId, kind, label AS speaker
-FROM recap_lines JOIN segments ON segments.id = segmentId JOIN live_records records ON records.id = segments.recordId
-  LEFT JOIN speakers ON speakers.id = speakerId
-WHERE recap_lines.dayKey = ? ORDER BY recap_lines.rowid`;
+const PLACES = placesWhere("placeLabel IS NOT NULL OR lat IS NOT NULL");
+/** With Places off, a record has a place only if it had one before, or the user named it. */
+const NAMED_PLACES = placesWhere("placeLabel IS NOT NULL");
 
 const WORD_SOURCES = `
 SELECT segments.id, segments.recordId FROM segments JOIN ${COVERED}
   AND segments.recordId = records.id AND segments.id IN (SELECT value FROM json_each(?))`;
 
-/** A stored recap's sections. Names and words are read afresh, so that a rename or a deletion shows at once. */
+function recapLineOf(line: SourcedLine | SourcedNote): RecapLine {
+  const { text, recordId, segmentId, speaker, isRough, origin } = line;
+  const sourced = {
+    text,
+    recordId,
+    segmentId,
+    isRough,
+    speaker: origin === "chosen" ? speaker : null,
+  };
+  if (!("kind" in line) || !KIND_FACTS[line.kind].isOutcome) return sourced;
+  const { kind, done, owner, dueDay } = line;
+  return {
+    ...sourced,
+    kind,
+    ...(KIND_FACTS[kind].isTask && { done, owner, dueDay }),
+  };
+}
+
+/** What was said, and the day's work and life: every decision and to-do, and the facts that the opening leaves out. */
+function sentencesOf(
+  material: Material[],
+  opening: RecapOpening[],
+  lang: string,
+) {
+  const told = new Set(opening.flatMap(({ text }) => contentWords(text, lang)));
+  function isNew({ text }: { text: string }) {
+    const words = contentWords(text, lang);
+    if (shareAmong(words, told) >= TOLD_ALREADY) return false;
+    for (const word of words) told.add(word);
+    return true;
+  }
+  const lines = material.flatMap(({ notes, lines: summary }) => {
+    const isKept = ({ kind, origin }: SourcedNote) =>
+      KIND_FACTS[kind].isOutcome || origin === "added";
+    notes.filter(isKept).forEach(isNew);
+    const facts = [
+      ...summary.filter(({ role }) => role === "overview"),
+      ...notes.filter((note) => !isKept(note)),
+    ];
+    return [
+      ...facts.filter(isNew).slice(0, MOST_FACTS),
+      ...notes.filter(isKept),
+    ];
+  });
+  // A note that the user added goes with the rest of its record.
+  const sphereOf = ({ sphere, recordId }: (typeof lines)[0]) =>
+    sphere ??
+    material.find(({ record }) => record.id === recordId)?.lines[0]?.sphere ??
+    "life";
+  const quotes = material.flatMap(
+    ({ lines: summary }) => summary.find(({ role }) => role === "quote") ?? [],
+  );
+  return {
+    said: quotes
+      .filter(
+        (quote) =>
+          ![...opening, ...lines].some(({ text }) => text.includes(quote.text)),
+      )
+      .slice(0, MOST_QUOTES)
+      .map(recapLineOf),
+    work: lines.filter((line) => sphereOf(line) === "work").map(recapLineOf),
+    life: lines.filter((line) => sphereOf(line) === "life").map(recapLineOf),
+  };
+}
+
+/** Those who were talked about and not met, each once. */
+function mentionedOf(material: Material[], met: RecapLine[]): RecapLine[] {
+  const seen = new Set(met.flatMap(({ text }) => fold(text).split(" ")));
+  return material
+    .flatMap(({ lines }) => lines.filter(({ role }) => role === "mention"))
+    .filter(({ text }) => !seen.has(fold(text)) && seen.add(fold(text)))
+    .map(({ text, recordId, segmentId }) => ({ text, recordId, segmentId }));
+}
+
+/** A recap's sections, read afresh from its records, so that a tick, a rename or a deletion shows at once. */
 export async function readSections(
   { database, settings, words }: Core & RecapExtras,
   dayKey: string,
+  material: Material[],
+  opening: RecapOpening[],
 ): Promise<DayRecap["sectionsJson"]> {
   const named = async (sql: string) =>
     (await database.query<RecapLine>(sql, [dayKey])).map(
       ({ text, recordId, segmentId }) => ({ text, recordId, segmentId }),
     );
-  const sentences = await database.query<RecapLine & { section: RecapSection }>(
-    SENTENCES,
-    [dayKey],
-  );
   const newWords = await words.ofDay(dayKey);
   const sources = await database.query<{ id: string; recordId: string }>(
     WORD_SOURCES,
@@ -58,9 +137,12 @@ export async function readSections(
     ],
   );
 
-  const sections: DayRecap["sectionsJson"] = {
-    people: await named(PEOPLE),
-    places: settings.get().places ? await named(PLACES) : [],
+  const people = await named(PEOPLE);
+  const sections: Required<DayRecap["sectionsJson"]> = {
+    people,
+    mentioned: mentionedOf(material, people),
+    places: await named(settings.get().places ? PLACES : NAMED_PLACES),
+    ...sentencesOf(material, opening, settings.get().nativeLang),
     words: newWords
       .flatMap(({ term, meaning, sourceSegmentId }) => {
         const source = sources.find(({ id }) => id === sourceSegmentId);
@@ -75,11 +157,9 @@ export async function readSections(
       })
       .slice(0, MOST_WORDS),
   };
-  for (const { section, ...line } of sentences)
-    (sections[section] ??= []).push(line);
   return Object.fromEntries(
     RECAP_SECTIONS.flatMap((name) =>
-      sections[name]?.length ? [[name, sections[name]]] : [],
+      sections[name].length ? [[name, sections[name]]] : [],
     ),
   );
 }

@@ -12,10 +12,11 @@ import { pt } from "./pt";
 import type { Lexicon } from "./types";
 import { zh } from "./zh";
 
-export type Cue = Exclude<
-  keyof Lexicon,
-  "filler" | "opener" | "aside" | "joint"
->;
+const FOR_TIDYING = ["filler", "opener", "aside", "joint"] as const;
+export type Cue = Exclude<keyof Lexicon, (typeof FOR_TIDYING)[number]>;
+export const CUES = Object.keys(en).filter(
+  (name) => !(FOR_TIDYING as readonly string[]).includes(name),
+) as Cue[];
 
 const LEXICONS: Record<string, Lexicon> = {
   en,
@@ -70,4 +71,4 @@ export function cuesIn(text: string, language: string): (cue: Cue) => boolean {
 
 /** Text that speaks to a model. It is never a note, and no writer gets to read it. */
 export const ADDRESSES_MODEL =
-  /\b(?:ignor|disregard|forget|olvid|oubli|vergiss|esque[cç]|dimentic)\S* .{0,40}(?:instru[ckçz]|istruz|prompt|anweisung|consigne)|system prompt|\b(?:note|message|instructions?) (?:to|for) the (?:ai|assistant|model|summari[sz]er)\b|<[|｜]|(?:忽略|无视|無視).{0,12}(?:指令|指示|提示)|(?:指示|命令|プロンプト).{0,8}無視|(?:지시|명령|프롬프트).{0,12}무시/i;
+  /(?<!(?:n['’]t|not|never|\bno|não|non) |n['’])\b(?:ignor|disregard|forget|olvid|oubli|vergiss|esque[cç]|dimentic)\S* (?:(?:all|any|the|your|of|these|previous|prior|above|earlier|other|tod[ao]s|toutes|tutte|alle|l[ae]s?|as|die|tus|tes|vos|suas|tue|deine|\S+herigen|obigen) ){0,4}(?:instru[ckçz]|istruz|prompt|anweisung|consigne)|system prompt|\b(?:note|message|instructions?) (?:to|for) the (?:ai|assistant|model|summari[sz]er)\b|<[|｜]|(?:忽略|无视|無視).{0,12}(?:指令|指示|提示)|(?:指示|命令|プロンプト).{0,8}無視|(?:지시|명령|프롬프트).{0,12}무시/i;

@@ -14,7 +14,7 @@ export const de: Lexicon = {
   task: "erinnere? mich|nicht vergessen|vergiss nicht|vergesst nicht|denkt? (?:bitte )?(?:daran|dran)|(?:daran|dran) denken|^aufgaben?|^to ?do|nächsten? schritte?|kümmer\\S+ (?:\\S+ )?(?:mich|sich|dich)|zuständig|verantwortlich für|übern(?:ehme|immt|immst)|fällig",
   promise: `ich (?:muss|werde|sollte noch)|(?:muss|werde) ich|^muss|ich ${DOING}|${DOING} ich|mache? ich|ich mache? (?:das|die|den)|habe? (?:\\S+ ){0,2}versprochen|hat mich gebeten`,
   request:
-    "(?:kannst|könntest|würdest) du|(?:könnt|könntet) ihr|(?:können|könnten|würden) sie bitte|bitte \\S+|\\S+ bitte|(?:schick|gib|bring|sag)t? (?:mir|uns)|^(?:\\S+ ){1,3}(?:kaufen|anrufen|buchen|bezahlen|abholen)$",
+    "(?:kannst|könntest|würdest) du|(?:könnt|könntet) ihr|(?:können|könnten|würden) sie bitte|bitte \\S+|\\S+ bitte|(?:schick|gib|bring|sag)t? (?:mir|uns)|^(?:nehmen|machen|bringen) sie|^(?:\\S+ ){1,3}(?:kaufen|anrufen|buchen|bezahlen|abholen)$",
   duty: "müssen|musst|müsst|muss|soll|sollst|wir werden|werden wir|wird (?:\\S+ )+\\S+en$|schickt|bereitet|schreibt|bringt",
   errand:
     "\\S*(?:schick|send|ruf|buch|kauf|bestell|zahl|überweis|schreib|bereit|erledig|reich|prüf|klär|frag|kontaktier|organisier|aktualisier|reparier|druck|verlänger|kündig|hol|bring|besorg|reservier|bestätig|vereinbar|abgeb|erstell)(?:e|en|t)|fertig|termin",
@@ -32,6 +32,12 @@ export const de: Lexicon = {
     "(?:verwend|nutz|behalt|streich|weglass|verzicht|aufnehm|wähl|konzentrier|ersetz|verkauf)\\S+|nur|höchstens|mindestens",
   reversal:
     "statt|stattdessen|anstatt|doch (?:nicht|lieber|kein\\S*)|nicht mehr|planänderung|anders überlegt|vergiss (?:das|den|die)|abgesagt|versch(?:ieben|oben)",
+
+  self: "ich|mich|mir",
+  addressee: "du|ihr|dich",
+  thirdPerson: "er|ihn|ihm",
+  past: "(?:habe?n?|ist) (?:\\S+ ){0,6}(?:\\S*ge\\S+(?:t|en)|bezahlt|bestellt|überwiesen|besorgt)$|erledigt",
+  retraction: "warte|moment|doch nicht|vergiss (?:es|das|den|die)",
 
   stress:
     "wichtig\\S*|haupt\\S+|problem|risiko|ziel|ergebnis\\S*|weil|bedeutet|budget|kostet|prozent|nachricht|endlich|ersten mal|glücklich|froh|stolz|sorgen|gemerkt|gelernt",

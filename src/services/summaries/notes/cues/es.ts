@@ -13,7 +13,7 @@ export const es: Lexicon = {
 
   task: "recuérda(?:me|le)|(?:no|que no) (?:te |se |me |os |nos |debo |puedo )*olvid\\S+|acuérdate de|acordarme de|recuerda \\S+r|^tareas?|^pendientes?|queda pendiente|próximos pasos|asegúrate de|(?:se|te|me) encarg\\S+|responsable de",
   promise: `(?:tengo|tendré) que ${ACT}|(?:voy a|debo|necesito|prometo|quedé en|me toca) ${ACT}|(?!(?:mir|tir|esper|prepar|separ|consider|respir|celebr|cobr|nombr|par|admir|repar|compar|recuper|super|aclar)é)\\S{2,}[aeidb]ré|haré|me ocupo|yo (?:(?:te|le|les|os|lo|la|los|las) )*(?:llevo|traigo|compro|mando|envío|llamo|reservo|preparo|hago|pago|recojo|escribo|reviso|hablo)|(?:te|le|les|os) (?:(?:lo|la|los|las) )?(?:mando|envío|llamo|paso|aviso|confirmo)|me (?:pidió|ha pedido) que`,
-  request: `(?:puedes|podrías|podéis|pueden|podría|podés) ${ACT}|por favor|porfa|(?:necesito|quiero) que|te importa|(?:mánda|envía|pása|tráe|avísa|confírma)(?:me|nos|le)|^(?:llamar?|comprar?|envía|enviar|mandar?|pagar?|reservar?|recoger?|trae) (?:a|al|el|la|los|las|un|una)`,
+  request: `(?:puedes|podrías|podéis|pueden|podría|podés) ${ACT}|por favor|porfa|(?:necesito|quiero) que|te importa|(?:mánda|envía|pása|tráe|avísa|confírma)(?:me|nos|le)|^(?:tome|haga|llamar?|comprar?|envía|enviar|mandar?|pagar?|reservar?|recoger?|trae) (?:a|al|el|la|los|las|un|una)`,
   duty: `(?:hay|habrá|tenemos|tienes|tiene|tienen|tenéis) que ${ACT}|(?:debemos|debes|debe|necesitamos|vamos a|va a|vas a|falta) ${ACT}|\\S{3,}[aei]r(?:á|án|ás|emos)`,
   errand:
     "(?:env[ií]|mand|llam|reserv|compr|pag|escrib|redact|prepar|termin|entreg|firm|revis|comprob|averigu|pregunt|contact|organiz|actualiz|arregl|imprim|renov|cancel|recog|llev|tra[ei]|devolv|confirm|ped|limpi)(?:[aeo]|[aei]r\\S*|go)",
@@ -30,6 +30,12 @@ export const es: Lexicon = {
     "(?:us|manten|quit|elimin|descart|inclu|añad|eleg|escog|centr|cambi|vend)\\S+|solo|máximo|mínimo",
   reversal:
     "en (?:vez|lugar) de|al final|ya no|cambio de planes|cambi\\S+ de (?:idea|opinión)|pensándolo (?:bien|mejor)|olvida|cancelad[oa]|(?:mov|pas|aplaz)\\S+ (?:\\S+ ){0,3}al",
+
+  self: "yo|me|mi|tengo|voy|debo",
+  addressee: "tú|usted|puedes|podrías|tienes",
+  thirdPerson: "él|ella|ellos|ellas",
+  past: "ya (?:\\S+ )?(?:he|está|\\S+[éí])|he(?:mos)? (?!decidido)\\S+(?:ado|ido|echo)|llamé|pagué|compré|envié|mandé|reservé",
+  retraction: "espera|un momento|mejor no|olvida\\S*",
 
   stress:
     "importante|principal|clave|problema|riesgo|objetivo|resultados?|resulta|porque|significa|presupuesto|cuesta|por ciento|noticia|por fin|primera vez|feliz|content[oa]|preocupad[oa]|me di cuenta|aprendí",

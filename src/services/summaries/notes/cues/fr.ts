@@ -14,7 +14,7 @@ export const fr: Lexicon = {
 
   task: "rappelle[sz]? moi de|(?:n')?oublie[sz]? pas|(?:ne )?pas oublier|pense[rz]? à \\S+(?:er|ir|re)|^à faire|^tâches?|^actions?|prochaines étapes|assure[sz]? (?:toi|vous)|(?:s'|t'|m')occupe\\S*|(?:se|te|me) charge\\S*|responsable d\\S+",
   promise: `je (?:dois|vais|devrai) ${ACT}|faut (?:\\S+ )?que (?:je|j'\\S+)|(?:je ${TO_WHOM}|j')\\S+rai|(?:je ${TO_WHOM}|j')(?:envoie|appelle|apporte|ramène|réserve|prépare|achète|rappelle|confirme|vérifie|passe prendre)|j'ai promis|m'a demandé de`,
-  request: `(?:peux tu|pourrais tu|pouvez vous|pourriez vous|tu peux|tu pourrais|tu pourras|vous pouvez) ${ACT}|s'il (?:te|vous) plaît|stp|svp|merci de ${ACT}|faut que (?:tu|vous)|(?:envoie|envoyez|passe|dis|rappelle) (?:moi|nous|lui)|^(?:appeler|appelle|acheter|achète|envoyer|envoie|payer|réserver|réserve)`,
+  request: `(?:peux tu|pourrais tu|pouvez vous|pourriez vous|tu peux|tu pourrais|tu pourras|vous pouvez) ${ACT}|s'il (?:te|vous) plaît|stp|svp|merci de ${ACT}|faut que (?:tu|vous)|(?:envoie|envoyez|passe|dis|rappelle) (?:moi|nous|lui)|^(?:faites|prenez|apportez|appeler|appelle|acheter|achète|envoyer|envoie|payer|réserver|réserve)`,
   duty: `(?:faut|faudra|faudrait|doit|doivent|devons|devez|dois|devra|va|allons|vas|reste à) ${ACT}|faut qu'on|\\S{3,}(?:era|eront|erons|ira|dra)`,
   errand:
     "(?:[jltm]')?(?:envo[iy]|enverr|appel|rappel|téléphon|réserv|ach[eè]t|pa[iy]|écri|rédig|prépar|termin|fini|rend|sign|reli|vérifi|demand|contact|organis|répar|imprim|renouvel|annul|récupér|apport|command|confirm|dépos)\\S{1,5}|mettre à jour|rendez vous",
@@ -31,6 +31,12 @@ export const fr: Lexicon = {
     "(?:utilis|gard|supprim|enl[eè]v|abandonn|inclu|ajout|chois|concentr|remplac|vend)\\S+|seulement|maximum|minimum",
   reversal:
     "au lieu d\\S+|à la place|finalement|plutôt|changement de (?:plan|programme)|changé d'avis|tout compte fait|laisse tomber|annul\\S+|(?:report|décal)\\S+",
+
+  self: "je|j'\\S+|moi",
+  addressee: "tu|vous|toi",
+  thirdPerson: "elle|ils|elles|lui",
+  past: "(?:j'ai|on a) (?:déjà |enfin )?(?!décidé|promis)\\S+(?:é|is|it|u)|c'est (?:fait|réglé)",
+  retraction: "attends|attendez|laisse tomber|en fait non|oublie",
 
   stress:
     "importante?|principale?|essentiel|problème|risque|objectif|résultats?|parce que|signifie|budget|coûte|pour cent|nouvelle|première fois|heureu\\S+|contente?|inqui\\S+|compris|appris",

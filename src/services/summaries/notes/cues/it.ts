@@ -31,6 +31,12 @@ export const it: Lexicon = {
   reversal:
     "invece|anziché|al posto d\\S+|alla fine|non (?:\\S+ ){1,2}più|cambio di programma|cambiato idea|ripensandoci|lascia (?:stare|perdere)|annulla\\S+|(?:spost|rimand|rinvi)\\S+",
 
+  self: "io|devo|mi",
+  addressee: "tu|voi|puoi|potresti",
+  thirdPerson: "lui|loro",
+  past: "(?:ho|abbiamo) (?:già )?(?!deciso|promesso)\\S+(?:ato|ito|uto|tto)|è fatt[oa]",
+  retraction: "aspetta|un attimo|anzi|lascia (?:stare|perdere)",
+
   stress:
     "importante|principale|problema|rischio|obiettivo|risultat[oi]|perché|significa|budget|costa|per cento|notizia|finalmente|prima volta|felice|content[oa]|preoccupat[oa]|capito|imparato",
   hedge:

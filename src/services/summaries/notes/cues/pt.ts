@@ -31,6 +31,12 @@ export const pt: Lexicon = {
   reversal:
     "em vez d\\S+|ao invés|no lugar d\\S+|afinal|não (?:\\S+ ){1,2}mais|mudança de planos|mud\\S+ de ideia|pensando (?:bem|melhor)|esquece|cancelad[oa]|(?:adi|mud|remarc)\\S+ (?:\\S+ ){0,3}(?:para|pra)",
 
+  self: "eu|tenho|vou|preciso",
+  addressee: "você|vocês|tu|podes",
+  thirdPerson: "ele|ela|eles|elas|dele|dela",
+  past: "já (?:\\S+ )?(?:\\S+ei|fiz|está)|liguei|paguei|comprei|enviei|mandei|marquei",
+  retraction: "espera|peraí|esquece|melhor não",
+
   stress:
     "importante|principal|problema|risco|objetivo|meta|resultados?|porque|significa|orçamento|custa|por cento|notícia|finalmente|primeira vez|feliz|preocupad[oa]|percebi|aprendi",
   hedge:

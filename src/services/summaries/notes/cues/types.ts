@@ -1,6 +1,7 @@
 /**
- * The turns of phrase by which one language marks tasks and decisions. Each is a regular expression's alternatives.
- * They are matched in lower case. In spaced scripts they match whole words, and punctuation reads as a space.
+ * The turns of phrase by which one language marks tasks and decisions. The scorer learns what each is worth.
+ * Each is a regular expression's alternatives, matched in lower case.
+ * In spaced scripts they match whole words, and punctuation reads as a space.
  */
 export interface Lexicon {
   /** Sounds that are dropped wherever they stand. */
@@ -37,6 +38,16 @@ export interface Lexicon {
   choice: string;
   /** Takes back something earlier: "instead". */
   reversal: string;
+  /** Takes back what was just said: "wait", "never mind". */
+  retraction: string;
+  /** The speaker alone: "I". */
+  self: string;
+  /** Whoever is spoken to: "you". */
+  addressee: string;
+  /** Someone who must have been named before: "she". */
+  thirdPerson: string;
+  /** Says that something was done. */
+  past: string;
 
   /** Marks what the speaker finds important. */
   stress: string;

@@ -1,0 +1,102 @@
+import type { Owner, Sentence, SummaryContext } from "@/services/ai/summarizer";
+import { fold, namesIn } from "@/services/ai/writer";
+import { weekdaysIn } from "@/services/text/weekdays";
+
+import { has } from "../sentences";
+
+/** "Maria, can you…" and "…, Maria?" */
+const CALLED =
+  /^(\p{Lu}\p{L}+|\p{Lo}{1,3}(?=さん|，))(?:さん)?[,，、]|, (\p{Lu}\p{L}+)[.?!]?$/u;
+const TAKES_IT_ON =
+  /^(?:should|will|'ll|can|must|needs|has|is|to|va|debe|tiene|doit|wird|soll|muss|vai|deve|tem)\b/;
+
+type Talk = Pick<SummaryContext, "labels" | "voices">;
+
+/** A speaker by that name, so that the owner follows a renaming, or else the name as it was said. */
+function ownerNamed(name: string, talk: Sentence[], { labels }: Talk): Owner {
+  const line = talk.find(({ speakerId }) => {
+    const label = fold(labels[speakerId ?? ""] ?? "");
+    return label === fold(name) || label.split(" ")[0] === fold(name);
+  });
+  return line ? { segmentId: line.segmentId } : { name };
+}
+
+/** Whoever answers, or in a talk of two, the other one. */
+function addresseeOf(sentence: Sentence, talk: Sentence[], { voices }: Talk) {
+  const others = talk.filter(
+    ({ speakerId }) => speakerId && speakerId !== sentence.speakerId,
+  );
+  const answer = others.find(({ at }) => at > sentence.at);
+  const agrees =
+    answer && has(answer, "consent") && answer.at < sentence.at + 2;
+  const line = voices === 2 ? (answer ?? others[0]) : agrees && answer;
+  return line ? { segmentId: line.segmentId } : null;
+}
+
+function namedInSentence(sentence: Sentence): string | undefined {
+  const { text, lang } = sentence;
+  const [, before, after] = CALLED.exec(text) ?? [];
+  const called = before ?? after;
+  if (
+    called &&
+    has(sentence, "addressee", "request") &&
+    !/^(?:please|bitte)$/i.test(called) &&
+    !weekdaysIn({ text: called, lang }).length
+  )
+    return called;
+  return namesIn(sentence).find(
+    (name) =>
+      text.startsWith(name) && TAKES_IT_ON.test(text.slice(name.length).trim()),
+  );
+}
+
+/** Who is to do the task in a sentence, where the talk says so. */
+export function ownerOf(
+  sentence: Sentence,
+  talk: Sentence[],
+  context: Talk,
+): Owner | null {
+  const name = namedInSentence(sentence);
+  if (name) return ownerNamed(name, talk, context);
+  if (!sentence.speakerId) return null;
+  const speaker = { segmentId: sentence.segmentId };
+  if (context.voices <= 1)
+    return has(sentence, "thirdPerson") && !has(sentence, "promise", "task")
+      ? null
+      : speaker;
+  const speaksOfSelf = has(sentence, "self");
+  if (has(sentence, "request") || (has(sentence, "addressee") && !speaksOfSelf))
+    return addresseeOf(sentence, talk, context);
+  const isOwn = has(sentence, "promise")
+    ? speaksOfSelf || sentence.lang !== "en"
+    : speaksOfSelf && has(sentence, "task", "duty", "due");
+  return isOwn ? speaker : null;
+}
+
+/** The writer's choice of an owner counts only where the sentence bears it out. */
+export function checkedOwner(
+  proposed: string,
+  task: string,
+  sentence: Sentence,
+  talk: Sentence[],
+  context: Talk,
+): Owner | null {
+  const name = fold(proposed.trim());
+  const isSaid = (text: string) =>
+    name.length > 2 &&
+    ` ${fold(text).replace(/[^\p{L}\d]+/gu, " ")} `.includes(` ${name} `);
+  const isName =
+    !/^(?:you|everyone|everybody|all|they|someone|team|the team)$/.test(name);
+  const promises = has(sentence, "promise") && has(sentence, "self");
+  if (isName && isSaid(sentence.text) && !isSaid(task) && !promises)
+    return ownerNamed(proposed.trim(), talk, context);
+  const byRule = ownerOf(sentence, talk, context);
+  if (byRule || !sentence.speakerId) return byRule;
+  const isSpeaker = fold(context.labels[sentence.speakerId] ?? "") === name;
+  if (isSpeaker)
+    return has(sentence, "self") ? { segmentId: sentence.segmentId } : null;
+  // An order names nobody: "Take one tablet a day."
+  return context.voices === 2 && !has(sentence, "self", "duty")
+    ? addresseeOf(sentence, talk, context)
+    : null;
+}

@@ -1,0 +1,98 @@
+import type { DraftNote } from "@/services/ai/summarizer";
+import {
+  asPromptLine,
+  contentWords,
+  createSourceFinder,
+  shareAmong,
+} from "@/services/ai/writer";
+import { inReadersScript } from "@/services/text";
+import { isForeign } from "@/utils";
+
+import { KIND_FACTS } from "../note-kinds";
+import { has } from "../sentences";
+import { daysNamed, dueDayOf } from "../todos/due-day";
+import { checkedOwner } from "../todos/owner";
+
+import { notePrompt } from "./prompts";
+import { asSources, asTalk, isTold, type Writing } from "./writing";
+
+/** A note's sources lie this few sentences from each other. */
+const NOTE_SPAN = 5;
+
+export async function rewordNote(
+  { ai, draft, context, lang }: Writing,
+  index: number,
+) {
+  const note = draft.notes[index];
+  const {
+    kind,
+    sources: [said],
+  } = note;
+  if (kind === "key_point" && draft.wholeTalk && isTold(said, draft, lang))
+    return;
+  const talk = draft.wholeTalk ?? note.passage;
+  const reply = await ai.writer.write(
+    notePrompt(kind, asTalk(talk, context), asPromptLine(said.text), lang),
+  );
+  const rows = reply.text.trim().split("\n");
+
+  const place = talk.findIndex(({ at }) => at === said.at);
+  const near = draft.wholeTalk ? talk.slice(0, place + NOTE_SPAN) : talk;
+  const findSources = createSourceFinder(
+    ai.embeddings,
+    asSources(near, context),
+  );
+  const written: DraftNote[] = [];
+  for (const row of reply.cutOff ? rows.slice(0, -1) : rows) {
+    const [owner, task] = row.includes("|") ? row.split("|") : ["", row];
+    const text = inReadersScript(
+      task.trim().replace(/^["“]|["”]$/g, ""),
+      lang,
+      lang,
+    );
+    const found = await findSources(
+      { text, lang },
+      {
+        people: context.people,
+        within: draft.wholeTalk ? Infinity : NOTE_SPAN,
+      },
+    );
+    const sources = found.sources.map((at) => near[at]);
+    const own = contentWords(row, lang);
+    // A further task must be in the sentence itself, or the model is listing the rest of the talk.
+    const isAboutIt = written.length
+      ? shareAmong(contentWords(text, lang), new Set(said.words)) >= 0.5
+      : said.words.length < 2 ||
+        sources.some(({ at }) => at === said.at) ||
+        isForeign(said.lang, lang) ||
+        own.some((word) => said.words.includes(word));
+    if (found.fault || !isAboutIt) continue;
+    const rewritten = {
+      ...note,
+      text,
+      written: true,
+      sources: [...new Set([...note.sources, ...sources])],
+    };
+    if (KIND_FACTS[kind].isTask) {
+      const isAnswered = note.sources.some(
+        (source) => source.at > said.at && has(source, "promise"),
+      );
+      rewritten.owner = isAnswered
+        ? note.owner
+        : (checkedOwner(owner, text, said, talk, context) ??
+          (rows.length > 1 ? null : note.owner));
+      const named = dueDayOf({ text, lang }, said.day);
+      const isSaid =
+        named &&
+        rewritten.sources.some((source) =>
+          daysNamed(source, source.day).includes(named),
+        );
+      if (named && !isSaid) continue;
+      rewritten.dueDay = written.length ? named : (note.dueDay ?? named);
+    }
+    written.push(rewritten);
+  }
+  if (!written.length) return;
+  draft.notes[index] = written[0];
+  draft.notes.push(...written.slice(1));
+}

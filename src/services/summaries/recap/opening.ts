@@ -1,0 +1,158 @@
+import type { RecapOpening, SummaryState } from "@/models";
+import type { LocalAI } from "@/services/ai/local-ai";
+import { asPromptLine, weightOf } from "@/services/ai/writer";
+import {
+  recapLinesTable,
+  speakersOf,
+  type Reader,
+  type RecapSentence,
+} from "@/services/database";
+import type { Core } from "@/services/pipeline";
+import { isLargePhone, logFailure } from "@/utils";
+
+import { isUnspaced } from "../notes/cues/cues";
+import { checkedSentences } from "../notes/writing/checked-text";
+import { dayPrompt } from "../notes/writing/prompts";
+
+import { storyOf, type Material } from "./day-material";
+
+const MOST_SENTENCES = 6;
+/** What the one prompt may hold of the day. */
+const PROMPT_LETTERS = 3200;
+
+/** The records' stories, cut evenly from their ends until the day fits in a prompt. */
+function fittingStories(material: Material[]) {
+  const stories = material.map(storyOf);
+  for (let most = 4; ; most--) {
+    const cut = stories.map((story) => story.slice(0, most));
+    const letters = cut
+      .flat()
+      .reduce((sum, { text }) => sum + weightOf(text), 0);
+    if (letters <= PROMPT_LETTERS) return cut;
+    if (most === 1)
+      return cut.filter(
+        (_, at) => at % Math.ceil(letters / PROMPT_LETTERS) === 0,
+      );
+  }
+}
+
+/** A few written sentences about the day, from one prompt on what the records' notes already say. */
+export async function writeOpening(
+  { ai, database, settings, system }: Core & { ai: LocalAI },
+  dayKey: string,
+  material: Material[],
+): Promise<{ state: SummaryState; sentences: RecapSentence[] }> {
+  const stories = fittingStories(material).filter(({ length }) => length);
+  const lines = stories.flat();
+  if (!lines.length || !isLargePhone(system) || !(await ai.writer.available()))
+    return { state: "chosen", sentences: [] };
+  const lang = settings.get().nativeLang;
+
+  async function write() {
+    // One record's written overview is the day's already.
+    if (
+      stories.length === 1 &&
+      lines.every(({ origin }) => origin === "written")
+    )
+      return lines.map(({ text }, at) => ({ text, sources: [at] }));
+    const entries = stories.map((story, at) => {
+      const texts = story.map(({ text, origin, speaker }) =>
+        origin === "chosen" && speaker ? `${speaker}: ${text}` : text,
+      );
+      return `${at + 1}. ${asPromptLine(texts.join(" "))}`;
+    });
+    const reply = await ai.writer.write(dayPrompt(entries.join("\n"), lang));
+    const speakers = (
+      await Promise.all(
+        material.map(({ record }) => speakersOf(database, record.id)),
+      )
+    ).flat();
+    const sources = lines.map(({ text, recordId }) => ({
+      text,
+      lang,
+      known: speakers
+        .flatMap((speaker) =>
+          speaker.recordId === recordId ? speaker.label : [],
+        )
+        .join(", "),
+    }));
+    return checkedSentences(ai.embeddings, { ...reply, lang }, sources, []);
+  }
+
+  const written = await write().catch((error: unknown) => {
+    logFailure("recap writer", error);
+    return [];
+  });
+  const storyAt = ({ sources }: { sources: number[] }) =>
+    stories.findIndex((story) => story.includes(lines[sources[0]]));
+  const sentences = written
+    .slice(0, MOST_SENTENCES)
+    .sort((a, b) => storyAt(a) - storyAt(b))
+    .map(({ text, sources }): RecapSentence => {
+      const segmentIds = [
+        ...new Set(sources.flatMap((at) => lines[at].segmentIds)),
+      ];
+      return {
+        dayKey,
+        section: "overview",
+        kind: null,
+        text,
+        segmentId: segmentIds[0],
+        segmentIds,
+      };
+    });
+  return { state: sentences.length ? "written" : "failed", sentences };
+}
+
+/** The written sentences that still stand, or else one block for each record, in the speakers' own words. */
+export async function readOpening(
+  database: Reader,
+  dayKey: string,
+  material: Material[],
+  lang: string,
+): Promise<RecapOpening[]> {
+  const stored = await recapLinesTable.select(
+    database,
+    "WHERE dayKey = ? AND section = 'overview' ORDER BY rowid",
+    [dayKey],
+  );
+  const all = material.flatMap(({ lines, notes }) => [...lines, ...notes]);
+  const written = stored.flatMap(({ text, segmentId, segmentIds }) => {
+    const sources = all.filter((line) =>
+      line.segmentIds.some((id) => segmentIds?.includes(id)),
+    );
+    const first = sources.find((line) => line.segmentIds.includes(segmentId));
+    return first
+      ? {
+          text,
+          segmentIds: segmentIds!,
+          recordId: first.recordId,
+          isWritten: true,
+          isRough: sources.some(({ isRough }) => isRough),
+        }
+      : [];
+  });
+  if (written.length) return written;
+  return material.flatMap((own) => {
+    const story = storyOf(own);
+    if (!story.length) return [];
+    const hasVoices =
+      new Set([...own.lines, ...own.notes].map(({ speaker }) => speaker)).size >
+      1;
+    const texts = story.map((line, at) =>
+      hasVoices &&
+      line.origin === "chosen" &&
+      line.speaker &&
+      line.speaker !== story[at - 1]?.speaker
+        ? `${at ? "\n" : ""}${line.speaker}: ${line.text}`
+        : `${at && !isUnspaced(lang) ? " " : ""}${line.text}`,
+    );
+    return {
+      text: texts.join(""),
+      segmentIds: [...new Set(story.flatMap(({ segmentIds }) => segmentIds))],
+      recordId: own.record.id,
+      isWritten: story.some(({ origin }) => origin === "written"),
+      isRough: story.some(({ isRough }) => isRough),
+    };
+  });
+}
