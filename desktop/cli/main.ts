@@ -1,6 +1,11 @@
 import { Command, CommanderError, Option } from "commander";
 
 import { INTERFACE_LANGUAGE_CODES } from "@/constants";
+import {
+  recordAs,
+  TEXT_FORMATS,
+  type TextFormat,
+} from "@/services/library/sharing";
 import { version } from "@/package.json";
 import { withErrorText } from "@/localization";
 
@@ -146,6 +151,16 @@ function describeProgram(buildApp: () => string) {
     .argument("<day>", "as in 2026-03-14", parse.day)
     .action((day: string) =>
       writing(async ({ recaps }) => print(await recaps.generate(day))),
+    );
+
+  command("share <id>", "print a record as text, in one JSON string")
+    .addOption(
+      new Option("--as <format>", "what to print")
+        .choices(TEXT_FORMATS)
+        .default("notes"),
+    )
+    .action((id: string, { as }: { as: TextFormat }) =>
+      reading(async (diary) => print(await recordAs(diary, id, as))),
     );
 
   command("export <file>", "write the whole diary to a zip file").action(

@@ -4,7 +4,7 @@ import { errorTextOf, withErrorText } from "@/localization";
 
 import { fail, warn } from "./output";
 
-/** A record with its lines, speakers, markers and notes. */
+/** A record with its lines, speakers, markers, overview, topics and notes. */
 export async function wholeRecord(
   { records, segments, speakers, notes }: Diary,
   id: string,
@@ -17,7 +17,7 @@ export async function wholeRecord(
     ),
     markers: await records.markers(id),
     gaps: await records.gaps(id),
-    notes: await notes.ofRecord(id),
+    ...(await notes.summaryOf(id)),
   };
 }
 

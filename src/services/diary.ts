@@ -18,7 +18,7 @@ import {
   type ModelOptions,
 } from "./ai/models";
 import { createNetwork, type NetworkOptions } from "./network";
-import { createNotes, createNotesAI } from "./summaries/notes";
+import { createNotes, createSummarizer } from "./summaries/notes";
 import { createOnline, type OnlineOptions } from "./extras/online";
 import { createPlaces } from "./recording/places";
 import { createRecaps } from "./summaries/recap";
@@ -67,7 +67,7 @@ function createLocalAI(
     can: (ability) => hasAbility(deps.models, ability),
     ...createSpeechAI(deps),
     ...createTranslationAI({ ...deps, embeddings }),
-    ...createNotesAI({ ...deps, embeddings, writer }),
+    ...createSummarizer({ embeddings }),
     ...createPhotoAI(deps),
     ...deps.options.ai,
   };

@@ -62,6 +62,7 @@ async function take(diary: Diary, file: string, madeAt?: string) {
 export async function add(diary: Diary, files: string[], options: AddOptions) {
   const { settings, queue } = diary;
   const { native, spoken, until } = options;
+  diary.notes.leaveBacklog();
   if (native) await settings.update({ nativeLang: native });
   if (spoken) {
     // Never saved: it describes these files, and would mislead the next ones.

@@ -5,6 +5,7 @@ import { Image, View } from "react-native";
 import { RECORD_ICONS } from "@/components/shared";
 import { Icon, Tappable, Text, TextSheet } from "@/components/ui";
 import { useDiary, useFormat } from "@/hooks";
+import { nameOfRecord } from "@/models";
 import { fileUrl } from "@/native/file-url/file-url";
 import { corner, space, themedStyles, TOUCH_TARGET } from "@/theme";
 import type { DiaryRecord } from "@/services/database";
@@ -39,6 +40,7 @@ export function RecordHeading({ record }: { record: DiaryRecord }) {
   const [renaming, setRenaming] = useState(false);
   const facts = [
     format.dateTime(record.createdAt, record.timeZone),
+    nameOfRecord(record) !== record.title && record.title,
     record.placeLabel,
   ];
   return (
@@ -50,7 +52,7 @@ export function RecordHeading({ record }: { record: DiaryRecord }) {
           style={styles.title}
         >
           <Text role="heading" aria-level={1} variant="heading">
-            {record.title}
+            {nameOfRecord(record)}
           </Text>
         </Tappable>
         <View style={styles.facts}>

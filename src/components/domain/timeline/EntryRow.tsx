@@ -49,6 +49,7 @@ export function EntryRow({ entry, first, last, selected, onSelect }: Props) {
   const facts = [
     format.time(entry.createdAt, entry.timeZone),
     !!entry.durationMs && formatDuration(entry.durationMs),
+    entry.defaultTitle,
     entry.placeLabel,
   ];
 

@@ -1,5 +1,5 @@
 import { UNKNOWN_LANGUAGE } from "@/constants";
-import type { JobKind, WaitReason } from "@/models";
+import { NAME_OF_RECORD, type JobKind, type WaitReason } from "@/models";
 import { baseLanguage } from "@/utils";
 import type { Core } from "@/services/pipeline";
 import {
@@ -23,6 +23,8 @@ export interface TimelineEntry extends Pick<
 > {
   /** On a chat's other days, the first message of that day. `createdAt` and `dayKey` are then that message's. */
   segmentId: string | null;
+  /** Set while a headline stands in the place of the default title. */
+  defaultTitle: string | null;
   errorText: string | null;
   firstWords: string | null;
   /** Of the job that is making its text, if there is one. */
@@ -34,8 +36,10 @@ export interface TimelineEntry extends Pick<
 const PREVIEW_LENGTH = 120;
 const LAST_DAY = "9999-12-31";
 
+const NAMES = `${NAME_OF_RECORD} AS title, iif(titleIsDefault AND headline IS NOT NULL, title, NULL) AS defaultTitle`;
+
 const ENTRIES = `
-  SELECT records.id, type, title, createdAt, dayKey, timeZone, durationMs, status, records.problem, placeLabel,
+  SELECT records.id, type, ${NAMES}, createdAt, dayKey, timeZone, durationMs, status, records.problem, placeLabel,
     NULL AS segmentId, jobs.kind AS jobKind, jobs.waitingFor, jobs.progress,
     (SELECT substr(group_concat(text, ' '), 1, ${PREVIEW_LENGTH}) FROM (
       SELECT text FROM segments WHERE recordId = records.id ORDER BY startMs, seq LIMIT 4)) AS firstWords
@@ -46,7 +50,7 @@ const ENTRIES = `
 
 /** A chat stands under each day on which it has messages. */
 const CHAT_DAYS = `
-  SELECT records.id, type, title, min(sentAt) AS createdAt, sentDay AS dayKey, timeZone, NULL AS durationMs, 'ready' AS status,
+  SELECT records.id, type, ${NAMES}, min(sentAt) AS createdAt, sentDay AS dayKey, timeZone, NULL AS durationMs, 'ready' AS status,
     NULL AS problem, placeLabel, line.id AS segmentId, NULL AS jobKind, NULL AS waitingFor, NULL AS progress,
     substr(text, 1, ${PREVIEW_LENGTH}) AS firstWords
   FROM segments line CROSS JOIN live_records records ON records.id = recordId

@@ -3,5 +3,3 @@ export * from "./notes";
 export { createSummarizer } from "./summarizer";
 export type { TodoUpdate } from "./todos/updates";
 export * from "./read-notes";
-export { createSummarizer as createNotesAI } from "./summarizer";
-export type { Summarizer as NotesAI } from "@/services/ai/summarizer";
