@@ -135,5 +135,14 @@ test("cloud AI: a key is saved, the session is confirmed once, and a refusal fal
     "sk-ant-0123456789",
     "sk-ant-0123456789",
   ]);
+
+  await visit(page, "/settings/online");
+  await page.getByRole("switch", { name: /^Cloud AI/ }).click();
+  await page
+    .getByText("Provider", { exact: true })
+    .waitFor({ state: "hidden" });
+  await tap("Delete");
+  await page.getByText("Saved on this device").waitFor({ state: "hidden" });
+  expect(await app.device.secrets.get("cloud-key.anthropic")).toBeNull();
   expect(app.errors).toEqual([]);
 });

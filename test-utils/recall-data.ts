@@ -10,7 +10,12 @@ export interface Conversation {
     datetime: string;
     turns: { id: string; speaker: string; text: string }[];
   }[];
-  questions: { question: string; category: string; evidence: string[] }[];
+  questions: {
+    question: string;
+    category: string;
+    answer: string | number | null;
+    evidence: string[];
+  }[];
 }
 
 /** One LoCoMo conversation, or null where the measuring data is absent. */

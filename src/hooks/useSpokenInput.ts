@@ -7,12 +7,12 @@ import { msToSamples } from "@/utils";
 import { useDiary } from "./useDiary";
 import { showMicrophoneFailure } from "./useRecordAction";
 
-const PAUSE_MS = 1200;
-const MOST_SAMPLES = msToSamples(30_000);
+const LONGEST_MS = 30_000;
 
 /** Listens for one utterance, until a pause or `finish`, and hands it to `onHeard`. Leaving the screen drops it. */
 export function useSpokenInput(
   onHeard: (samples: Int16Array) => Promise<void>,
+  pauseMs = 1200,
 ) {
   const diary = useDiary();
   const [phase, setPhase] = useState<"idle" | "listening" | "working">("idle");
@@ -20,7 +20,10 @@ export function useSpokenInput(
   useEffect(() => () => end.current?.("dropped"), []);
 
   async function listen() {
-    const cutter = createUtteranceCutter(diary, { pauseMs: PAUSE_MS });
+    const cutter = createUtteranceCutter(diary, {
+      pauseMs,
+      longestMs: LONGEST_MS,
+    });
     const ended = new Promise<"finished" | "dropped">(
       (resolve) => (end.current = resolve),
     );
@@ -32,7 +35,8 @@ export function useSpokenInput(
           (utterances) => {
             heard.push(...utterances);
             count += samples.length;
-            if (heard.length || count > MOST_SAMPLES) end.current?.("finished");
+            if (heard.length || count > msToSamples(LONGEST_MS))
+              end.current?.("finished");
           },
           () => end.current?.("finished"),
         ),

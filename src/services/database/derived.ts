@@ -41,6 +41,7 @@ const DERIVED_FROM_LINE: Record<string, Derived> = {
   answers: {
     always: `UPDATE chat_turns SET text = '', basis = 'quotes'
              WHERE basis = 'written' AND id IN (SELECT turnId FROM chat_quotes WHERE segmentId = old.id)`,
+    edited: "UPDATE chat_quotes SET excerpt = NULL WHERE segmentId = old.id",
   },
   words: {
     edited:
@@ -71,6 +72,8 @@ DELETE FROM summary_lines WHERE recordId = old.recordId AND origin = 'written' A
   AND NOT old.labelIsDefault;
 DELETE FROM recap_lines WHERE section = 'overview' AND instr(text, old.label) AND NOT old.labelIsDefault
   AND dayKey IN (SELECT dayKey FROM recap_records WHERE recordId = old.recordId);
+UPDATE chat_turns SET text = '', basis = 'quotes' WHERE basis = 'written' AND instr(text, old.label) AND NOT old.labelIsDefault
+  AND id IN (SELECT turnId FROM chat_quotes JOIN segments ON segments.id = segmentId WHERE speakerId = old.id);
 UPDATE records SET summaryState = NULL, headline = iif(instr(headline, old.label), NULL, headline)
 WHERE id = old.recordId AND summaryState IN ('written', 'failed')`;
 

@@ -278,17 +278,27 @@ export const chatTurns = sqliteTable("chat_turns", {
   /** Null on the user's turns. */
   basis: text().$type<AnswerBasis>(),
   /** What went wrong on the way, and what a lookup found. */
-  remarks: json<string[]>().notNull(),
+  remarks: json<Problem[]>().notNull(),
   /** The question's id, on an answer. */
   replyTo: text(),
+  /** The one record that was asked about. The turn is deleted with it. */
+  aboutRecordId: text(),
   createdAt: text().notNull(),
 });
 
+/** The rows of one rank make one quote: a passage's lines in their order, or a note. */
 export const chatQuotes = sqliteTable("chat_quotes", {
   id: id(),
   turnId: text().notNull(),
-  segmentId: text().notNull(),
+  segmentId: text(),
   rank: integer().notNull(),
+  /** Null on a passage's best line, which is `later` where the passage follows up the one before. An `unshown` line is a source of the answer. */
+  role: text({ enum: ["later", "context", "afterGap", "unshown"] }),
+  /** The part of a long line that is shown. */
+  excerpt: json<[start: number, end: number]>(),
+  noteId: text(),
+  /** Set where no line names the record. */
+  recordId: text(),
 });
 
 export const words = sqliteTable("words", {
@@ -341,5 +351,6 @@ export type SummaryLine = typeof summaryLines.$inferSelect;
 export type StoredRecap = typeof recaps.$inferSelect;
 export type RecapSentence = typeof recapLines.$inferSelect;
 export type StoredTurn = typeof chatTurns.$inferSelect;
+export type StoredQuotePart = typeof chatQuotes.$inferSelect;
 export type Word = typeof words.$inferSelect;
 export type SyncState = typeof syncStates.$inferSelect;

@@ -1,3 +1,4 @@
+import type { Problem } from "@/localization";
 import type { DayWeather, HealthFigures } from "@/models";
 import type { DiaryRecord, Word } from "@/services/database";
 
@@ -5,7 +6,11 @@ import type { DiaryRecord, Word } from "@/services/database";
 
 export interface CloudModel {
   /** `prompt` is the instructions, and `context` all that is sent of the diary. Rejects with a message for the user. */
-  complete(prompt: string, context: string): Promise<string>;
+  complete(
+    prompt: string,
+    context: string,
+    signal?: AbortSignal,
+  ): Promise<string>;
 }
 
 export type CloudState = "off" | "needsKey" | "needsConfirmation" | "ready";
@@ -19,16 +24,25 @@ export interface LookupResult {
 export interface AssistantExtras {
   online: {
     cloud: CloudModel & { state(): Promise<CloudState> };
-    lookUp(query: string): Promise<{ results: LookupResult[]; note: string | null }>;
+    lookUp(
+      query: string,
+    ): Promise<{ results: LookupResult[]; note: Problem | null }>;
   };
 }
 
 export interface RecapExtras {
   online: {
-    weatherFor(dayKey: string, records: DiaryRecord[], earlier?: DayWeather | null): Promise<DayWeather | null>;
+    weatherFor(
+      dayKey: string,
+      records: DiaryRecord[],
+      earlier?: DayWeather | null,
+    ): Promise<DayWeather | null>;
   };
   health: {
-    figuresFor(dayKey: string, timeZone?: string): Promise<HealthFigures | null>;
+    figuresFor(
+      dayKey: string,
+      timeZone?: string,
+    ): Promise<HealthFigures | null>;
   };
   words: { ofDay(dayKey: string): Promise<Word[]> };
 }

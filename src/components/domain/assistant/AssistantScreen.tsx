@@ -15,7 +15,7 @@ import {
 } from "@/components/shared";
 import { Button, IconButton } from "@/components/ui";
 import { useAction, useDiary, useDiaryQuery } from "@/hooks";
-import type { ChatTurn } from "@/models";
+import { nameOfRecord, type ChatTurn } from "@/models";
 import { askToConfirm } from "@/stores";
 import { space } from "@/theme";
 
@@ -37,9 +37,17 @@ export function AssistantScreen() {
   const { t } = useTranslation();
   const diary = useDiary();
   const insets = useSafeAreaInsets();
-  const { question: initial = "" } = useLocalSearchParams<{
+  const { question: initial = "", record: recordId } = useLocalSearchParams<{
     question?: string;
+    record?: string;
   }>();
+  const [isNarrowed, setNarrowed] = useState(true);
+  const { data: record } = useDiaryQuery(
+    ["asked about", recordId],
+    ["record"],
+    async ({ records }) => (recordId ? records.get(recordId) : null),
+  );
+  const about = isNarrowed ? record : null;
   const [shown, setShown] = useState(TURNS_A_PAGE);
   const [underWay, setUnderWay] = useState<UnderWay | null>(null);
   const stopper = useRef<AbortController>(null);
@@ -63,6 +71,7 @@ export function AssistantScreen() {
     try {
       await confirmCloud(diary);
       await diary.assistant.ask(question, {
+        aboutRecordId: about?.id,
         signal: stopper.current.signal,
         onProgress: (answer) => setUnderWay({ ...asked, ...answer }),
       });
@@ -115,6 +124,8 @@ export function AssistantScreen() {
       dock={
         <Composer
           initial={initial}
+          about={about ? nameOfRecord(about) : undefined}
+          onWiden={() => setNarrowed(false)}
           onAsk={ask}
           onStop={underWay ? () => stopper.current?.abort() : undefined}
         />

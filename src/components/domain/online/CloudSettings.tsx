@@ -54,6 +54,43 @@ function KeyForm({ provider }: { provider: CloudProvider }) {
   );
 }
 
+/** Every saved key can be deleted, whichever provider is chosen, and with cloud AI off too. */
+export function SavedKeys() {
+  const { t } = useTranslation();
+  const { cloud } = useDiary().online;
+  const { data: saved } = useDiaryQuery(
+    ["cloud-keys"],
+    ["settings"],
+    async () => {
+      const held = await Promise.all(
+        PROVIDER_OPTIONS.map(({ value }) => cloud.hasKey(value)),
+      );
+      return PROVIDER_OPTIONS.filter((_, at) => held[at]);
+    },
+  );
+  const [removeKey] = useAction(cloud.removeKey);
+  if (!saved?.length) return null;
+  return (
+    <Group>
+      {saved.map(({ value, label }) => (
+        <Row
+          key={value}
+          title={`${t("online.cloud.key")} · ${label}`}
+          subtitle={t("online.cloud.keySaved")}
+          trailing={
+            <Button
+              small
+              kind="danger"
+              label={t("common.delete")}
+              onPress={() => removeKey(value)}
+            />
+          }
+        />
+      ))}
+    </Group>
+  );
+}
+
 export function CloudSettings({ provider }: { provider: CloudProvider }) {
   const { t } = useTranslation();
   const { settings, online } = useDiary();
@@ -65,7 +102,6 @@ export function CloudSettings({ provider }: { provider: CloudProvider }) {
     ["settings"],
     () => online.cloud.hasKey(provider),
   );
-  const [removeKey] = useAction(() => online.cloud.removeKey(provider));
   const [chooseProvider] = useAction(
     (cloudProvider: CloudProvider) =>
       cloudProvider !== provider &&
@@ -84,20 +120,6 @@ export function CloudSettings({ provider }: { provider: CloudProvider }) {
           value={model}
           onPress={() => setSheet("model")}
         />
-        {hasKey && (
-          <Row
-            title={t("online.cloud.key")}
-            subtitle={t("online.cloud.keySaved")}
-            trailing={
-              <Button
-                small
-                kind="danger"
-                label={t("common.delete")}
-                onPress={removeKey}
-              />
-            }
-          />
-        )}
       </Group>
       {hasKey === false && <KeyForm key={provider} provider={provider} />}
       {sheet === "provider" && (

@@ -8,8 +8,9 @@ import { useTranslation } from "react-i18next";
 import { Screen } from "@/components/shared";
 import { Group, Notice, Section, SwitchRow, Text } from "@/components/ui";
 import { useAction, useDiary, useDiaryQuery, useSettings } from "@/hooks";
+import { describeProblem } from "@/localization";
 
-import { CloudSettings } from "./CloudSettings";
+import { CloudSettings, SavedKeys } from "./CloudSettings";
 
 export function OnlineScreen() {
   const { t } = useTranslation();
@@ -60,6 +61,7 @@ export function OnlineScreen() {
           />
         </Group>
         {cloudAI && <CloudSettings provider={cloudProvider ?? "openai"} />}
+        <SavedKeys />
       </Section>
       <Section>
         <Group>
@@ -78,7 +80,9 @@ export function OnlineScreen() {
             onChange={(on) => update({ cloudSync: on })}
           />
         </Group>
-        {!!syncNote && <Notice tone="caution" text={syncNote} />}
+        {!!syncNote && (
+          <Notice tone="caution" text={describeProblem(syncNote)} />
+        )}
       </Section>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text as NativeText, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { RECORD_ICONS } from "@/components/shared";
 import { Card, Icon, Tappable, Text } from "@/components/ui";
@@ -9,27 +9,11 @@ import {
   markMatches,
   type SearchHit,
   type Term,
-  type TextPart,
 } from "@/services/recall/search";
-import { space, usePalette } from "@/theme";
+import { space } from "@/theme";
 import { formatDuration } from "@/utils";
 
-function Marked({ parts }: { parts: TextPart[] }) {
-  const { accentInk, accentWash } = usePalette();
-  return parts.map(({ text, isMatch }, at) =>
-    isMatch ? (
-      <NativeText
-        key={at}
-        testID="match"
-        style={{ color: accentInk, backgroundColor: accentWash }}
-      >
-        {text}
-      </NativeText>
-    ) : (
-      text
-    ),
-  );
-}
+import { Marked } from "./Marked";
 
 export function HitCard({
   hit,
@@ -41,10 +25,12 @@ export function HitCard({
   const { t } = useTranslation();
   const format = useFormat();
   const { kind, recordId, segmentId, startMs } = hit;
-  const translation = markMatches(
-    (kind === "line" && hit.translatedText) || "",
-    phrases,
-  );
+  const secondText = {
+    line: hit.translatedText,
+    title: hit.placeLabel,
+    note: null,
+  }[kind];
+  const second = markMatches(secondText ?? "", phrases);
   const source = [
     format.day(hit.dayKey),
     kind !== "title" && hit.title,
@@ -68,9 +54,9 @@ export function HitCard({
         <Text variant={kind === "title" ? "strong" : "body"} numberOfLines={4}>
           <Marked parts={markMatches(hit.noteText ?? hit.text, phrases)} />
         </Text>
-        {translation.length > 0 && (
+        {second.length > 0 && (
           <Text variant="detail" tone="soft" numberOfLines={4}>
-            <Marked parts={translation} />
+            <Marked parts={second} />
           </Text>
         )}
       </Card>

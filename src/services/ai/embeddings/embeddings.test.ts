@@ -5,7 +5,7 @@ import { testModels } from "@/test-utils/test-models/test-models";
 import { dot } from "@/utils";
 import { segmentsTable } from "@/services/database";
 
-import { passagesOf } from "./passages";
+import { windowsOf } from "./windows";
 
 test("a line's vector is worked out once, crosses languages and follows an edit", async () => {
   const diary = await openTestDiary(await testModels("minilm"));
@@ -44,7 +44,7 @@ test("without the model there are no vectors", async () => {
   ).toBeNull();
 });
 
-test("a long text is cut into short passages, with nothing lost", () => {
+test("a long text is cut into short windows, with nothing lost", () => {
   const visible = (text) => text.normalize("NFKC").replace(/\s/g, "");
   fc.assert(
     fc.property(
@@ -55,11 +55,11 @@ test("a long text is cut into short passages, with nothing lost", () => {
         size: "max",
       }),
       (text) => {
-        const passages = passagesOf(text);
-        expect(passages.join("").replace(/\s/g, "")).toBe(visible(text));
+        const windows = windowsOf(text);
+        expect(windows.join("").replace(/\s/g, "")).toBe(visible(text));
         expect(
-          passages.every(
-            (passage) => passage.length <= 452 && passage.isWellFormed(),
+          windows.every(
+            (window) => window.length <= 452 && window.isWellFormed(),
           ),
         ).toBe(true);
       },

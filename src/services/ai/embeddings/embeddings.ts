@@ -8,20 +8,20 @@ import type { ModelDeps } from "../memory/model-memory";
 
 import { nearestLines } from "./nearest/nearest";
 import { cosineOfPacked, packVector, sketchOf, unpackVector } from "./packing";
-import { passagesOf } from "./passages";
+import { windowsOf } from "./windows";
 
 // Few enough that a question never waits long behind a record.
-const TEXTS_A_TURN = 8;
+const TEXTS_A_BATCH = 8;
 const LINES_A_READ = 64;
 
-type Line = Pick<Segment, "id" | "text">;
+type StoredText = Pick<Segment, "id" | "text">;
 
 export interface Embeddings {
   available(): Promise<boolean>;
   /** Unit vectors that are comparable across languages, or null without the model. */
   embed(texts: string[]): Promise<Float32Array[] | null>;
   /** The same for stored lines, worked out once and kept until a line changes. */
-  ofSegments(segments: Line[]): Promise<Float32Array[] | null>;
+  ofSegments(segments: StoredText[]): Promise<Float32Array[] | null>;
   /** The `seq` of about the nearest lines in the whole diary, among those with a kept vector. */
   nearest(target: Float32Array, count: number): Promise<number[]>;
   /** The cosine to `target` of each of these lines that has a kept vector, by `seq`. */
@@ -56,23 +56,23 @@ export function createEmbeddings({
       release: () => embedder.release(),
     };
     const vectors: Float32Array[] = [];
-    for (let at = 0; at < texts.length; at += TEXTS_A_TURN) {
-      const cut = texts.slice(at, at + TEXTS_A_TURN).map(passagesOf);
+    for (let at = 0; at < texts.length; at += TEXTS_A_BATCH) {
+      const cut = texts.slice(at, at + TEXTS_A_BATCH).map(windowsOf);
       const raw = await memory.use(loadable, () => embedder.embed(cut.flat()));
-      for (const passages of cut)
+      for (const windows of cut)
         vectors.push(
           poolVectors(
-            raw.splice(0, passages.length).map(toUnitLength),
-            passages.map(({ length }) => length),
+            raw.splice(0, windows.length).map(toUnitLength),
+            windows.map(({ length }) => length),
           ),
         );
     }
     return vectors;
   }
 
-  async function readOrEmbed(model: InstalledModel, lines: Line[]) {
+  async function readOrEmbed(model: InstalledModel, lines: StoredText[]) {
     const rows = await database.query<
-      Line & { seq: number; vector: Uint8Array | null }
+      StoredText & { seq: number; vector: Uint8Array | null }
     >(
       `SELECT id, seq, text, vector FROM segments LEFT JOIN line_vectors USING (seq)
        WHERE id IN (SELECT value FROM json_each(?))`,

@@ -12,6 +12,7 @@ import { WORDS } from "./001/words";
 import { LINE_DAYS } from "./002/line-days";
 import { MARKER_LABELS } from "./002/marker-labels";
 import { OWNERSHIP } from "./002/ownership";
+import { RECALL } from "./002/recall";
 import { RESCUE } from "./002/rescue";
 import { SUMMARIES } from "./002/summaries";
 import { VOICES } from "./002/voices";
@@ -19,7 +20,9 @@ import { VOICES } from "./002/voices";
 /** Entry N takes a database from version N to N + 1. A released entry never changes. */
 export const MIGRATIONS = [
   [RECORDS, SPEECH, NOTES, SEARCH, ASSISTANT, WORDS, ONLINE].join(""),
-  [OWNERSHIP, RESCUE, LINE_DAYS, MARKER_LABELS, SUMMARIES, VOICES].join(""),
+  [OWNERSHIP, RESCUE, LINE_DAYS, MARKER_LABELS, SUMMARIES, VOICES, RECALL].join(
+    "",
+  ),
 ];
 
 // secure_delete zeroes freed pages, so that deleted words leave the file.

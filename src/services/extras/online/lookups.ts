@@ -1,4 +1,4 @@
-import { i18n } from "@/localization";
+import type { Problem } from "@/localization";
 import type { Core, LookupResult } from "@/services/pipeline";
 import { logFailure } from "@/utils";
 
@@ -13,7 +13,7 @@ export function createLookups({ settings }: Core, provider = LOCAL_LOOKUPS) {
   /** Finds nothing while the switch is off. A failure gives a note for the user, and never rejects. */
   return async function lookUp(
     query: string,
-  ): Promise<{ results: LookupResult[]; note: string | null }> {
+  ): Promise<{ results: LookupResult[]; note: Problem | null }> {
     try {
       return {
         results: settings.get().webLookups ? await provider.lookUp(query) : [],
@@ -21,7 +21,7 @@ export function createLookups({ settings }: Core, provider = LOCAL_LOOKUPS) {
       };
     } catch (error) {
       logFailure("lookup", error);
-      return { results: [], note: i18n.t("online.lookups.skipped") };
+      return { results: [], note: { code: "online.lookups.skipped" } };
     }
   };
 }

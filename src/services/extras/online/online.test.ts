@@ -187,7 +187,7 @@ describe("the stand-ins", () => {
     });
     expect(await diary.online.lookUp("cake")).toEqual({
       results: [],
-      note: expect.stringMatching(/skipped/),
+      note: { code: "online.lookups.skipped" },
     });
   });
 
@@ -204,7 +204,7 @@ describe("the stand-ins", () => {
     await diary.online.sync.catchUp();
     await diary.deletion.deleteRecord(record.id);
     expect(await diary.database.query("SELECT id FROM records")).toEqual([]);
-    expect(diary.online.sync.note()).toMatch(/skipped/);
+    expect(diary.online.sync.note()).toEqual({ code: "online.sync.skipped" });
     await diary.online.sync.catchUp();
     expect(remove.mock.calls).toEqual([[record.id], [record.id]]);
     expect([await states(diary), diary.online.sync.note()]).toEqual([[], null]);

@@ -1,6 +1,6 @@
 import { Mutex } from "async-mutex";
 
-import { i18n } from "@/localization";
+import type { Problem } from "@/localization";
 import type { Core } from "@/services/pipeline";
 import {
   recordsTable,
@@ -11,6 +11,7 @@ import {
 import { logged } from "@/utils";
 
 const RECORDS_PER_STEP = 200;
+const SKIPPED: Problem = { code: "online.sync.skipped" };
 
 export interface SyncProvider {
   put(record: DiaryRecord): Promise<Omit<SyncState, "recordId">>;
@@ -27,8 +28,8 @@ export function createSync(
   { database, commit, onCommit, settings, changes, lifecycle }: Core,
   provider = LOCAL_SYNC,
 ) {
-  const turn = new Mutex();
-  let note: string | null = null;
+  const mutex = new Mutex();
+  let note: Problem | null = null;
   let waiting: Promise<void> | null = null;
   const isOn = () => settings.get().cloudSync;
 
@@ -64,16 +65,13 @@ export function createSync(
   async function attempt(work: () => Promise<void>) {
     if (!isOn()) return;
     const before = note;
-    note = await work().then(
-      () => null,
-      logged("sync", i18n.t("online.sync.skipped")),
-    );
+    note = await work().then(() => null, logged("sync", SKIPPED));
     if (note !== before) changes.emit("settings");
   }
 
   /** Calls that come while one waits for its turn share it. */
   const catchUp = () =>
-    (waiting ??= turn.runExclusive(() => {
+    (waiting ??= mutex.runExclusive(() => {
       waiting = null;
       return attempt(async () => {
         const left = await syncStatesTable.select(
@@ -91,7 +89,7 @@ export function createSync(
     settings.follow("cloudSync", follow);
     follow();
   });
-  lifecycle.onClose(() => turn.waitForUnlock());
+  lifecycle.onClose(() => mutex.waitForUnlock());
 
   return {
     catchUp,
@@ -99,7 +97,7 @@ export function createSync(
     note: () => (isOn() ? note : null),
     /** Asks to remove a record's remote copy, if it has one. Never rejects. */
     removeRemoteCopy: (recordId: string) =>
-      turn.runExclusive(() =>
+      mutex.runExclusive(() =>
         attempt(async () => {
           const [state] = await syncStatesTable.select(
             database,

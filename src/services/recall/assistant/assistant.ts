@@ -1,45 +1,44 @@
-import { DiaryError, i18n } from "@/localization";
+import { DiaryError } from "@/localization";
 import type { ChatTurn, Quote } from "@/models";
-import { dayKeyOf, messageOf } from "@/utils";
+import { baseLanguage, dayKeyOf } from "@/utils";
 import type { StoredTurn } from "@/services/database";
 import type { AssistantExtras } from "@/services/pipeline";
 
-import { writeInCloud, writeLocally, type Brief, type Written } from "./answer";
-import { createHistory, quotesOf, withQuotes } from "./history";
+import { UNWRITTEN, writeAnswer } from "./answer/write";
+import { createHistory, withQuotes } from "./history";
 import { prepareToUnderstand, understand } from "./question/question";
-import { chooseEvidence } from "./retrieval/evidence";
-import { rankLines, type RetrievalDeps } from "./retrieval/retrieval";
+import { inOrderOfTime, readQuotes } from "./quotes";
+import { findEvidence } from "./retrieval/evidence";
+import type { RetrievalDeps } from "./retrieval/retrieval";
+import { joinSentences } from "./wording";
 
-export const LONGEST_QUESTION = 1000;
+const LONGEST_QUESTION = 1000;
 const TURNS_REMEMBERED = 6;
 const MOST_LOOKUPS = 3;
-const UNWRITTEN: Written = { sentences: [], isRefused: false };
 
 interface AskOptions {
   /** Neither reads nor writes the chat's history. */
   afresh?: boolean;
+  /** Answers from this record alone. */
+  aboutRecordId?: string | null;
   /** Ends the answer with what has passed the checks so far. */
   signal?: AbortSignal;
   /** Gets the quotes as soon as they are found, then the text as each sentence passes the checks. */
   onProgress?(answer: { text: string; quotes: Quote[] }): void;
 }
 
-const whenAborted = (signal?: AbortSignal) =>
-  new Promise<null>((resolve) =>
-    signal?.addEventListener("abort", () => resolve(null)),
-  );
+const wordsOf = (quote: Quote | null) =>
+  quote && [quote.text, quote.note?.text].join();
 
 export type Assistant = ReturnType<typeof createAssistant>;
 
 export function createAssistant(deps: RetrievalDeps & AssistantExtras) {
-  const { ai, database, online, settings, system } = deps;
-  const { embeddings, writer } = ai;
+  const { ai, database, online, records, settings, system } = deps;
   const history = createHistory(deps);
-  const joined = (sentences: string[]) =>
-    sentences.join(/^(?:zh|ja)/.test(settings.get().nativeLang) ? "" : " ");
 
   const draftTurn = (
-    given: Pick<StoredTurn, "role" | "text"> & Partial<StoredTurn>,
+    given: Pick<StoredTurn, "role" | "text" | "aboutRecordId"> &
+      Partial<StoredTurn>,
   ): StoredTurn => ({
     id: system.newId(),
     viaCloud: false,
@@ -50,113 +49,120 @@ export function createAssistant(deps: RetrievalDeps & AssistantExtras) {
     ...given,
   });
 
-  async function gather(
-    questions: string[],
-  ): Promise<Brief & { isSure: boolean }> {
+  /** Reads the last of these questions, and finds its evidence. */
+  async function gather(questions: string[], recordId: string | null) {
     const { nativeLang } = settings.get();
     const todayKey = dayKeyOf(system.now(), system.timeZone());
     const named = await database.query<{ label: string }>(
       "SELECT DISTINCT label FROM speakers WHERE NOT labelIsDefault",
     );
     const people = named.map(({ label }) => label);
+    const setting = { nativeLang, todayKey, labels: people };
     await prepareToUnderstand();
-    const question = understand(questions, {
-      nativeLang,
-      todayKey,
-      labels: people,
-    });
-    const { lines, isSure } = chooseEvidence(
-      await rankLines(deps, question),
-      question,
-    );
-    const quotes = await quotesOf(
-      database,
-      lines.map(({ id }) => id),
-    );
-    return { questions, quotes, nativeLang, todayKey, people, isSure };
-  }
-
-  /** Asks cloud AI where the user has allowed it, and the writer where that gives nothing. */
-  async function write(
-    brief: Brief,
-    remarks: string[],
-    { signal, onProgress }: AskOptions,
-  ) {
-    const remark =
-      (key: "cloudFailed" | "writerFailed") => (error: unknown) => {
-        if (!signal?.aborted)
-          remarks.push(i18n.t(`assistant.${key}`, { cause: messageOf(error) }));
-        return null;
-      };
-    if (!brief.quotes.length) return { ...UNWRITTEN, viaCloud: false };
-    if ((await online.cloud.state()) === "ready" && !signal?.aborted) {
-      const written = await Promise.race([
-        writeInCloud(online.cloud, embeddings, brief).catch(
-          remark("cloudFailed"),
-        ),
-        whenAborted(signal),
-      ]);
-      if (written?.sentences.length || written?.isRefused)
-        return { ...written, viaCloud: true };
-      if (written) remarks.push(i18n.t("assistant.cloudUnchecked"));
+    const alone = understand(questions.slice(-1), setting);
+    let question = understand(questions, setting);
+    let evidence = await findEvidence(deps, question, recordId);
+    // The "it" of "Did it snow?" points at nothing, which shows when the earlier subject has no answer.
+    if (question.follows && alone.topic.length && evidence.basis !== "quotes") {
+      const own = await findEvidence(deps, alone, recordId);
+      if (own.basis === "quotes") {
+        question = alone;
+        evidence = own;
+      }
     }
-    if (signal?.aborted || !(await writer.available()))
-      return { ...UNWRITTEN, viaCloud: false };
-    const show = (sentences: string[]) =>
-      onProgress?.({ text: joined(sentences), quotes: brief.quotes });
-    const written = await writeLocally(ai, brief, show, signal).catch(
-      remark("writerFailed"),
-    );
-    return { ...(written ?? UNWRITTEN), viaCloud: false };
+    const lang =
+      question.lang === baseLanguage(nativeLang) ? nativeLang : question.lang;
+    return {
+      evidence,
+      brief: {
+        question: question.text,
+        follows: question.follows,
+        lang,
+        todayKey,
+        people,
+      },
+    };
   }
 
   async function ask(
     typed: string,
-    options: AskOptions = {},
+    { afresh, aboutRecordId = null, signal, onProgress }: AskOptions = {},
   ): Promise<ChatTurn> {
-    const question = draftTurn({ role: "user", text: typed.trim() });
+    const question = draftTurn({
+      role: "user",
+      text: typed.trim(),
+      aboutRecordId,
+    });
     if (!question.text) throw new DiaryError("assistant.emptyQuestion");
     if (question.text.length > LONGEST_QUESTION)
       throw new DiaryError("assistant.tooLong", { most: LONGEST_QUESTION });
-    const before = options.afresh ? [] : await history.latest(TURNS_REMEMBERED);
-    const brief = await gather(
-      [...before, question].flatMap(({ role, text }) =>
-        role === "user" ? text : [],
-      ),
+    if (aboutRecordId) await records.require(aboutRecordId);
+    const before = afresh ? [] : await history.latest(TURNS_REMEMBERED);
+    const asked = [...before, question].filter(
+      (turn) => turn.role === "user" && turn.aboutRecordId === aboutRecordId,
     );
-    options.onProgress?.({ text: "", quotes: brief.quotes });
+    const { evidence, brief } = await gather(
+      asked.map(({ text }) => text),
+      aboutRecordId,
+    );
+    const { basis } = evidence;
+    const found = await readQuotes(database, evidence.plans);
+    const quotes = found.filter((quote) => quote !== null);
+    onProgress?.({ text: "", quotes });
 
-    const remarks: string[] = [];
-    const [{ sentences, isRefused, viaCloud }, lookup] = await Promise.all([
-      write(brief, remarks, options),
-      online.lookUp(question.text),
-    ]);
-    remarks.push(
-      ...lookup.results
-        .slice(0, MOST_LOOKUPS)
-        .map(({ title, text, url }) => `${title}: ${text} (${url})`),
-      ...(lookup.note ? [lookup.note] : []),
-    );
+    const [{ sentences, isRefused, viaCloud, remarks }, lookup] =
+      await Promise.all([
+        quotes.length &&
+        !evidence.isFinal &&
+        basis !== "none" &&
+        basis !== "noTodos"
+          ? writeAnswer(
+              deps,
+              { ...brief, quotes: inOrderOfTime(quotes), basis },
+              {
+                signal,
+                onSentences: (some) =>
+                  onProgress?.({ text: joinSentences(some), quotes }),
+              },
+            )
+          : { ...UNWRITTEN, sentences: evidence.sentences ?? [] },
+        online.lookUp(question.text),
+      ]);
 
     // A line may have been edited or deleted while the answer was written.
-    const quotes = await quotesOf(
-      database,
-      brief.quotes.map(({ segmentId }) => segmentId),
-    );
+    const now = await readQuotes(database, evidence.plans);
     const isWritten =
       sentences.length > 0 &&
-      brief.quotes.every(({ text }, at) => quotes[at]?.text === text);
-    const unwrittenBasis = brief.isSure && !isRefused ? "quotes" : "closest";
+      found.every((quote, at) => wordsOf(quote) === wordsOf(now[at]));
+    const unwrittenBasis = isRefused && basis === "quotes" ? "closest" : basis;
     const answer = draftTurn({
       role: "assistant",
       replyTo: question.id,
-      text: isWritten ? joined(sentences) : "",
-      basis: isWritten ? "written" : quotes.length ? unwrittenBasis : "none",
+      aboutRecordId,
+      text: isWritten ? joinSentences(sentences) : "",
+      basis: isWritten ? "written" : unwrittenBasis,
       viaCloud,
-      remarks,
+      remarks: [
+        ...remarks,
+        ...lookup.results
+          .slice(0, MOST_LOOKUPS)
+          .map(({ title, text, url }) => ({
+            text: `${title}: ${text} (${url})`,
+          })),
+        ...(lookup.note ? [lookup.note] : []),
+      ],
     });
-    if (!options.afresh) await history.save(question, answer, quotes);
-    return withQuotes(answer, quotes);
+    const isRecordGone = aboutRecordId && !(await records.get(aboutRecordId));
+    if (!afresh && !isRecordGone)
+      await history.save(
+        question,
+        answer,
+        evidence.plans.filter((_, at) => now[at]),
+      );
+    return withQuotes(
+      answer,
+      now.filter((quote) => quote !== null),
+    );
   }
 
   return {

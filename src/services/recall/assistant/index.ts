@@ -1,2 +1,3 @@
 export * from "./assistant";
-export { quotesOf } from "./history";
+export { markKeywords } from "./question/keywords";
+export { bySpeaker, quotesOf } from "./quotes";

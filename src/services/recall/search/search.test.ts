@@ -40,6 +40,11 @@ const LINES = {
   people: "About 50 people came",
   star: 'She wrote "five * six" and did NOT explain',
   party: "Don't miss the e-mail 🎉",
+  grouped: "The roof costs €48.500 or $52,000",
+  ungrouped: "We walked 17000 steps",
+  arabic: "كَتَبَ الطَّالِبُ رِسَالَةً",
+  hebrew: "תּוֹדָה רַבָּה",
+  different: "A different supermarket",
 };
 
 describe("what is found", () => {
@@ -76,6 +81,14 @@ describe("what is found", () => {
     ["don’t", "party"],
     ["e-mail", "party"],
     ["🎉", "party"],
+    ["48500", "grouped"],
+    ["$52000", "grouped"],
+    ["17,000", "ungrouped"],
+    ["الطالب", "arabic"],
+    ["رِسالة", "arabic"],
+    ["תודה", "hebrew"],
+    ["market", "different"],
+    ["rent", ""],
     ["50%", "percent"],
     ["%", "percent"],
     ["*", "star"],
@@ -142,6 +155,57 @@ test("marks cover what was typed, as it is written", () => {
   expect(marked(`${"and so on ".repeat(30)}the end`, "end")).toMatch(
     /^….{20,40}\[end\]$/,
   );
+});
+
+test("a word is found and marked inside a compound, and a number however it is grouped", async () => {
+  const diary = await openTestDiary();
+  const text = "Die Küchentischlampe kostet 1.250 Euro";
+  await storeRecord(diary, [{ text, lang: "de" }]);
+  for (const words of ["Lampe", "tisch", "1250 lampe"])
+    expect(await texts(diary, words)).toEqual([text]);
+  expect(marked(text, "tisch 1250")).toBe(
+    "Die Küchen[tisch]lampe kostet [1.250] Euro",
+  );
+});
+
+test("a place that the user named is found until it is removed", async () => {
+  const diary = await openTestDiary();
+  const { record } = await storeRecord(diary, ["Hello"]);
+  await diary.places.rename(record.id, "Boathouse");
+  expect(await find(diary, "boath")).toMatchObject([
+    { kind: "title", recordId: record.id, placeLabel: "Boathouse" },
+  ]);
+  await diary.places.unname(record.id);
+  expect(await find(diary, "boath")).toEqual([]);
+});
+
+test("a message counts on the day that it was sent, and one record can be searched alone", async () => {
+  const diary = await openTestDiary();
+  const { record } = await storeRecord(
+    diary,
+    [
+      { text: "ski in winter", sentAt: "2026-01-05T12:00:00.000Z" },
+      { text: "ski in spring", sentAt: "2026-04-20T23:30:00.000Z" },
+    ],
+    {
+      type: "chat",
+      createdAt: "2026-01-05T12:00:00.000Z",
+      timeZone: "Asia/Tokyo",
+    },
+  );
+  await storeRecord(diary, ["ski shop"], {
+    createdAt: "2026-02-01T12:00:00.000Z",
+  });
+  expect(
+    await find(diary, "ski", { fromDay: "2026-04-21", toDay: "2026-04-21" }),
+  ).toMatchObject([{ text: "ski in spring", dayKey: "2026-04-21" }]);
+  expect(await texts(diary, "ski", { toDay: "2026-01-31" })).toEqual([
+    "ski in winter",
+  ]);
+  expect(await texts(diary, "ski", { recordId: record.id })).toEqual([
+    "ski in spring",
+    "ski in winter",
+  ]);
 });
 
 test("titles, translations and notes are found, and follow every change", async () => {

@@ -1,5 +1,5 @@
 import { DiaryError } from "@/localization";
-import type { RecordType } from "@/models";
+import { NAME_OF_RECORD, type RecordType } from "@/models";
 import type { SqlValue } from "@/native";
 import type { Core } from "@/services/pipeline";
 import { placeOfTime } from "@/services/database";
@@ -25,6 +25,8 @@ export interface SearchFilters {
 
 interface SearchRequest extends SearchFilters {
   words: string;
+  /** Searches this record alone. */
+  recordId?: string | null;
   limit?: number;
   /** The `next` of the page before. */
   after?: string | null;
@@ -33,6 +35,7 @@ interface SearchRequest extends SearchFilters {
 export interface SearchHit {
   /** Unique, and in the order of the hits. */
   place: string;
+  /** A `title` hit is on the record's title or its place. */
   kind: "title" | "note" | "line";
   recordId: string;
   /** Null for a title, and for a note that the user added. */
@@ -40,7 +43,9 @@ export interface SearchHit {
   /** The whole line; for a hit without one, the title or the note. */
   text: string;
   translatedText: string | null;
+  noteId: string | null;
   noteText: string | null;
+  placeLabel: string | null;
   speaker: string | null;
   startMs: number | null;
   title: string;
@@ -51,9 +56,9 @@ export interface SearchHit {
 const HITS = `
   SELECT CAST(search_text.rowid AS TEXT) AS place,
     iif(entry.lineSeq IS NOT NULL, 'line', iif(entry.noteId IS NOT NULL, 'note', 'title')) AS kind,
-    records.id AS recordId, line.id AS segmentId, coalesce(line.text, note.text, title) AS text,
-    line.translatedText, note.text AS noteText, nullif(speakers.label, '') AS speaker,
-    iif(line.endMs > 0, line.startMs, NULL) AS startMs, title, type, dayKey
+    records.id AS recordId, line.id AS segmentId, coalesce(line.text, note.text, ${NAME_OF_RECORD}) AS text,
+    line.translatedText, note.id AS noteId, note.text AS noteText, placeLabel, nullif(speakers.label, '') AS speaker,
+    iif(line.endMs > 0, line.startMs, NULL) AS startMs, ${NAME_OF_RECORD} AS title, type, ifnull(line.sentDay, dayKey) AS dayKey
   FROM search_text
   CROSS JOIN search_entries entry ON entry.place = search_text.rowid
   LEFT JOIN notes note ON note.id = entry.noteId
@@ -66,11 +71,15 @@ const HITS = `
 const NOT_A_REPEAT =
   "(note.id IS NULL OR line.id IS NULL OR NOT instr(line.text, note.text))";
 
+const PLACES_OF_RECORD =
+  "FROM segments CROSS JOIN search_entries ON lineSeq = seq WHERE recordId = ?";
+
 const NO_KEY_POINTS = "note.kind IS NOT 'key_point'";
 
-/** Each condition with its one value. A record's day is within a day of its time, which narrows the index first. */
+/** Each condition with its one value. An entry's day is within a day of its time, which narrows the index first. */
 function conditionsOf({
   after,
+  recordId,
   personId,
   types,
   fromDay,
@@ -83,8 +92,14 @@ function conditionsOf({
       after ? null : toDay,
     ],
     [`search_text.rowid <= ${placeOfTime("date(?, '-1 day')")}`, fromDay],
-    ["dayKey >= ?", fromDay],
-    ["dayKey <= ?", toDay],
+    ["ifnull(line.sentDay, dayKey) >= ?", fromDay],
+    ["ifnull(line.sentDay, dayKey) <= ?", toDay],
+    ["records.id = ?", recordId],
+    [
+      `search_text.rowid >= (SELECT min(place) >> 30 << 30 ${PLACES_OF_RECORD})`,
+      after ? null : recordId,
+    ],
+    [`search_text.rowid <= (SELECT max(place) ${PLACES_OF_RECORD})`, recordId],
     [
       "type IN (SELECT value FROM json_each(?))",
       types?.length ? JSON.stringify(types) : null,

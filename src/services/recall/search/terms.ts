@@ -1,24 +1,26 @@
 import { toSimplified } from "@/services/text";
+import { HAN, HANGUL, KANA } from "@/services/text/characters";
 
-const HAN = "\\u3400-\\u9fff\\uf900-\\ufaff\\u{20000}-\\u{323af}";
-const HANGUL = "\\u3131-\\u318e\\uac00-\\ud7a3";
-const KANA =
-  "\\u3005-\\u3007\\u3041-\\u3096\\u309d-\\u309f\\u30a1-\\u30fa\\u30fc-\\u30ff\\uff66-\\uff9d";
+const ALL_HAN = `${HAN}\\u{20000}-\\u{323af}`;
+/** 々, 〆 and 〇 */
+const IDEOGRAPHIC_MARKS = "\\u3005-\\u3007";
 const SOUTH_EAST_ASIAN = "\\u0e00-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff";
 const JAMO = "\\u1100-\\u11ff";
 /** Scripts whose words have no spaces around them. Each character is a term. */
-const UNSPACED = HAN + HANGUL + KANA + SOUTH_EAST_ASIAN;
+const UNSPACED = ALL_HAN + IDEOGRAPHIC_MARKS + HANGUL + KANA + SOUTH_EAST_ASIAN;
 
 const PIECE = new RegExp(
   `[${UNSPACED}][\\p{M}\\uff9e\\uff9f]*|[${JAMO}]+|(?:(?![${UNSPACED}${JAMO}])[\\p{L}\\p{N}\\p{M}\\u00ad])+|\\S`,
   "gu",
 );
 const IS_UNSPACED = new RegExp(`^[${UNSPACED}${JAMO}]`, "u");
-const IS_HAN = new RegExp(`^[${HAN}]`, "u");
+const IS_HAN = new RegExp(`^[${ALL_HAN}]`, "u");
 const IS_HANGUL = new RegExp(`^[${HANGUL}]`, "u");
 const IS_WORD = /^[\p{L}\p{N}\p{M}]/u;
 const IS_SYMBOL = /^(?:["%*#@&]|(?!`)\p{S})/u;
-const UNSEEN = /[\u0300-\u036f\u00ad\ufe00-\ufe0f]/g;
+/** Accents, Hebrew's and Arabic's vowel marks, and what only shapes a word. */
+const UNSEEN =
+  /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7\u0610-\u061a\u0640\u064b-\u065f\u0670\u00ad\ufe00-\ufe0f]/g;
 const RESPELLED: Record<string, string> = {
   ß: "ss",
   æ: "ae",
@@ -28,6 +30,7 @@ const RESPELLED: Record<string, string> = {
   đ: "d",
   ı: "i",
   ς: "σ",
+  "\u0671": "\u0627",
   妳: "你",
 };
 const HAS_RESPELLING = new RegExp(`[${Object.keys(RESPELLED).join("")}]`, "g");
@@ -80,7 +83,7 @@ function termsOfPiece(piece: string): Term[] {
   return terms;
 }
 
-/** A text as the index sees it: without case, width, accents, Chinese script or sentence punctuation. */
+/** A text as the index sees it: without case, width, accents, vowel marks, Chinese script or sentence punctuation. */
 export function termsOf(text: string): PlacedTerm[] {
   const terms: PlacedTerm[] = [];
   let last: PlacedTerm | undefined;

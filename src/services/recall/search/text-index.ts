@@ -3,16 +3,27 @@ import { Mutex } from "async-mutex";
 import { yieldThread } from "@/utils";
 import type { Store } from "@/services/database";
 
+import { endingsOf } from "./spellings";
 import { BREAK, searchKey } from "./terms";
 
 const ENTRIES_A_STEP = 400;
-const CHARACTERS_A_BREATH = 8000;
+const CHARACTERS_A_STRETCH = 8000;
 const MOST_COMPLETIONS = 40;
 
 interface Waiting {
   id: number;
   text: string;
-  translatedText: string | null;
+  lang: string | null;
+  /** A line's translation, or a record's place. */
+  otherText: string | null;
+  otherLang: string | null;
+}
+
+function indexedTerms({ text, lang, otherText, otherLang }: Waiting) {
+  const key = searchKey(text);
+  if (!otherText) return key + endingsOf(key, lang);
+  const other = searchKey(otherText);
+  return `${key} ${BREAK} ${other}${endingsOf(key, lang)}${endingsOf(other, otherLang)}`;
 }
 
 // An entry that changed meanwhile has a new id, so these leave it for the next step.
@@ -40,19 +51,17 @@ export type TextIndex = ReturnType<typeof createTextIndex>;
  * SQLite cannot fold text, so putting it back is done here.
  */
 export function createTextIndex({ commit, database }: Store) {
-  const turn = new Mutex();
+  const mutex = new Mutex();
   let isClosed = false;
 
   async function add(entries: Waiting[]) {
     const terms: Record<number, string> = {};
-    let sinceBreath = 0;
-    for (const { id, text, translatedText } of entries) {
-      terms[id] = translatedText
-        ? `${searchKey(text)} ${BREAK} ${searchKey(translatedText)}`
-        : searchKey(text);
-      sinceBreath += terms[id].length;
-      if (sinceBreath < CHARACTERS_A_BREATH) continue;
-      sinceBreath = 0;
+    let sinceYield = 0;
+    for (const entry of entries) {
+      terms[entry.id] = indexedTerms(entry);
+      sinceYield += terms[entry.id].length;
+      if (sinceYield < CHARACTERS_A_STRETCH) continue;
+      sinceYield = 0;
       await yieldThread();
     }
     const params = [JSON.stringify(terms)];
@@ -65,10 +74,10 @@ export function createTextIndex({ commit, database }: Store) {
   return {
     /** Resolves when all the diary's text is in the index. */
     catchUp: () =>
-      turn.runExclusive(async () => {
+      mutex.runExclusive(async () => {
         while (!isClosed) {
           const entries = await database.query<Waiting>(
-            `SELECT id, text, translatedText FROM search_backlog LIMIT ${ENTRIES_A_STEP}`,
+            `SELECT id, text, lang, otherText, otherLang FROM search_backlog LIMIT ${ENTRIES_A_STEP}`,
           );
           if (!entries.length) return;
           await add(entries);
@@ -87,7 +96,7 @@ export function createTextIndex({ commit, database }: Store) {
     },
     close() {
       isClosed = true;
-      return turn.waitForUnlock();
+      return mutex.waitForUnlock();
     },
   };
 }

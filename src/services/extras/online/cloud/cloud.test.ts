@@ -169,6 +169,69 @@ describe.each(Object.entries(PROVIDERS))("%s", (provider, api) => {
   });
 });
 
+const said = (text) => ({ content: [{ type: "text", text }] });
+test.each([
+  [
+    "openai",
+    {
+      incomplete_details: { reason: "max_output_tokens" },
+      output: [{ type: "message", ...said("Yes, but") }],
+    },
+    "cut off",
+  ],
+  [
+    "openai",
+    {
+      output: [
+        { type: "message", content: [{ type: "refusal", refusal: "No." }] },
+      ],
+    },
+    "refused",
+  ],
+  ["anthropic", { ...said("Yes, but"), stop_reason: "max_tokens" }, "cut off"],
+  ["anthropic", { content: [], stop_reason: "refusal" }, "refused"],
+  [
+    "gemini",
+    {
+      candidates: [
+        {
+          content: { parts: [{ text: "Yes, but" }] },
+          finishReason: "MAX_TOKENS",
+        },
+      ],
+    },
+    "cut off",
+  ],
+  ["gemini", { candidates: [{ finishReason: "SAFETY" }] }, "refused"],
+  ["gemini", { promptFeedback: { blockReason: "OTHER" } }, "refused"],
+])("%s: the reply %j is named as %s", async (provider, reply, name) => {
+  const { complete, next } = await open(provider);
+  next.push(replyWith(200, reply));
+  await expect(complete()).rejects.toThrow(name);
+});
+
+test("stopping closes the request", async () => {
+  const { cloud, next } = await open("openai");
+  const stopper = new AbortController();
+  const closed = new Promise((done) =>
+    next.push((_, response) => {
+      response.on("close", done);
+      stopper.abort();
+    }),
+  );
+  await expect(
+    cloud.complete("Be brief.", "When?", stopper.signal),
+  ).rejects.toThrow();
+  await closed;
+});
+
+test("only OpenAI's default model is told to reason little", async () => {
+  const { diary, complete, requests } = await open("openai");
+  await diary.settings.update({ cloudModel: null });
+  await complete();
+  expect(JSON.parse(requests[0].body).reasoning).toEqual({ effort: "low" });
+});
+
 test("nothing is sent without the switch, a key and this session's confirmation", async () => {
   let listeners = [];
   let now = 0;

@@ -19,7 +19,11 @@ function readReply(provider: CloudProvider, text: string) {
     const answer = parts
       .map((part) => (part.thought ? "" : (part.text ?? "")))
       .join("");
-    return { answer: answer.trim(), complaint: reply.error?.message?.trim() };
+    return {
+      answer: answer.trim(),
+      shortfall: CLOUD_PROVIDERS[provider].shortfallOf(reply),
+      complaint: reply.error?.message?.trim(),
+    };
   } catch {
     return {};
   }
@@ -62,7 +66,7 @@ export function createCloud({
     return confirmed === cloudProvider ? "ready" : "needsConfirmation";
   }
 
-  const complete: CloudModel["complete"] = async (prompt, context) => {
+  const complete: CloudModel["complete"] = async (prompt, context, signal) => {
     if ((await state()) !== "ready")
       throw new DiaryError("online.cloud.notReady");
     const provider = confirmed!;
@@ -80,8 +84,12 @@ export function createCloud({
       headers: { ...headers, "Content-Type": "application/json" },
       body: JSON.stringify(body),
       timeoutMs: TIME_LIMIT_MS,
+      signal,
     });
-    const { answer, complaint } = readReply(provider, text);
+    const { answer, shortfall, complaint } = readReply(provider, text);
+    // Half an answer can say the opposite of the whole.
+    if (shortfall)
+      throw new DiaryError(`online.cloud.${shortfall}`, { provider: title });
     if (status === 200 && answer) return answer;
     if (!complaint)
       throw new DiaryError("online.cloud.noAnswer", {

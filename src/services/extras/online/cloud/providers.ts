@@ -10,14 +10,20 @@ interface Call {
   context: string;
 }
 
-type Parts = { text?: string; thought?: boolean }[];
+type Parts = { type?: string; text?: string; thought?: boolean }[];
+
+/** Why a reply is not a whole answer. */
+type Shortfall = "cutOff" | "refused";
 
 /** The parts of the three providers' replies that are read. */
 export interface ProviderReply {
   error?: { message?: string };
   output?: { type: string; content?: Parts }[];
+  incomplete_details?: { reason?: string } | null;
   content?: Parts;
-  candidates?: { content?: { parts?: Parts } }[];
+  stop_reason?: string;
+  candidates?: { content?: { parts?: Parts }; finishReason?: string }[];
+  promptFeedback?: { blockReason?: string };
 }
 
 interface ProviderApi {
@@ -29,12 +35,16 @@ interface ProviderApi {
     body: object;
   };
   partsOf(reply: ProviderReply): Parts | undefined;
+  shortfallOf(reply: ProviderReply): Shortfall | null;
 }
+
+// The successor that OpenAI names for gpt-5-mini, which it shut down on 11 December 2026. Checked in January 2027.
+const OPENAI_MODEL = "gpt-6.1-terra";
 
 export const CLOUD_PROVIDERS: Record<CloudProvider, ProviderApi> = {
   openai: {
     title: "OpenAI",
-    defaultModel: "gpt-5-mini",
+    defaultModel: OPENAI_MODEL,
     request: ({ key, model, prompt, context }) => ({
       path: "/v1/responses",
       headers: { Authorization: `Bearer ${key}` },
@@ -44,12 +54,20 @@ export const CLOUD_PROVIDERS: Record<CloudProvider, ProviderApi> = {
         input: context,
         max_output_tokens: MOST_TOKENS,
         store: false,
+        // A model that does not reason refuses this field.
+        ...(model === OPENAI_MODEL && { reasoning: { effort: "low" } }),
       },
     }),
     partsOf: ({ output }) =>
       output?.flatMap(({ type, content = [] }) =>
         type === "message" ? content : [],
       ),
+    shortfallOf({ output, incomplete_details: details }) {
+      if (details)
+        return details.reason === "content_filter" ? "refused" : "cutOff";
+      const parts = output?.flatMap(({ content = [] }) => content);
+      return parts?.some(({ type }) => type === "refusal") ? "refused" : null;
+    },
   },
   anthropic: {
     title: "Anthropic",
@@ -65,6 +83,10 @@ export const CLOUD_PROVIDERS: Record<CloudProvider, ProviderApi> = {
       },
     }),
     partsOf: ({ content }) => content,
+    shortfallOf({ stop_reason: reason = "end_turn" }) {
+      if (reason === "end_turn") return null;
+      return reason === "refusal" ? "refused" : "cutOff";
+    },
   },
   gemini: {
     title: "Gemini",
@@ -79,5 +101,11 @@ export const CLOUD_PROVIDERS: Record<CloudProvider, ProviderApi> = {
       },
     }),
     partsOf: ({ candidates }) => candidates?.[0]?.content?.parts,
+    shortfallOf({ candidates, promptFeedback }) {
+      const reason =
+        promptFeedback?.blockReason ?? candidates?.[0]?.finishReason ?? "STOP";
+      if (reason === "STOP") return null;
+      return reason === "MAX_TOKENS" ? "cutOff" : "refused";
+    },
   },
 };

@@ -71,13 +71,16 @@ const IN_ENGLISH: [RegExp, (...groups: string[]) => string][] = [
   [/(\d+)\s?(?:일 전|日前|天前)/, (days) => `${days} days ago`],
   [/그저께|그제|一昨日|おととい|anteayer|anteontem/i, () => "2 days ago"],
   [/어제/, () => "yesterday"],
-  [/오늘/, () => "today"],
+  [
+    /오늘|\b(?:my day|mein tag|mi día|meu dia|ma journée|mia giornata)/i,
+    () => "today",
+  ],
   [
     /지난\s?주|先週(?!の?[月火水木金土日]曜)|上个?個?(?:周|週|星期)(?![一二三四五六日天])|semana pas{1,2}ada|settimana scorsa|scorsa settimana/i,
     () => "last week",
   ],
   [
-    /이번\s?주|今週(?!の?[月火水木金土日]曜)|[这這本][周週](?![一二三四五六日天])|esta semana/i,
+    /이번\s?주|今週(?!の?[月火水木金土日]曜)|[这這本][周週](?![一二三四五六日天])|esta semana|\b(?:my|meine|ma|mia) (?:week|woche|semaine|settimana)\b|\b(?:mi|minha) semana|[这這]一[周週]/i,
     () => "this week",
   ],
   [
@@ -94,12 +97,19 @@ const MONTH = /month|monat|mois|mese/i;
 const YEAR = /year|jahr|année|anno/i;
 const WEEK_FROM_MONDAY = { weekStartsOn: 1 } as const;
 
-function daysOf({ start, end, text }: ParsedResult, today: Date) {
+function daysOf(
+  { start, end, text }: ParsedResult,
+  today: Date,
+  isAhead: boolean,
+) {
   if (NOT_A_DAY.test(text)) return null;
   let day = start.date();
   const isRelative = !/\d{4}/.test(text);
   // A diary is about the past, so "on Friday" and "in May" are the latest ones.
-  if (lightFormat(day, "yyyyMMdd") > lightFormat(today, "yyyyMMdd")) {
+  if (
+    !isAhead &&
+    lightFormat(day, "yyyyMMdd") > lightFormat(today, "yyyyMMdd")
+  ) {
     if (start.isCertain("weekday") && !start.isCertain("day"))
       day = subWeeks(day, 1);
     else if (!start.isCertain("year")) day = subYears(day, 1);
@@ -117,11 +127,12 @@ function daysOf({ start, end, text }: ParsedResult, today: Date) {
   return start.isCertain("day") ? [day, day] : null;
 }
 
-/** The days that a question names, and its words for them. */
+/** The days that a question names, and its words for them. With `isAhead`, "on Friday" is the next one. */
 export function readDays(
   question: string,
   lang: string,
   todayKey: string,
+  { isAhead = false } = {},
 ): { days: DaySpan; words: string } | null {
   const today = parseISO(`${todayKey}T12:00`);
   const [english] = readersFor("en");
@@ -137,10 +148,13 @@ export function readDays(
     })),
   ];
   for (const { reader, text, words } of readings)
-    for (const result of reader.casual.parse(text, today)) {
+    for (const result of reader.casual.parse(text, today, {
+      forwardDate: isAhead,
+    })) {
       const [from, to] =
-        daysOf(result, today)?.map((day) => lightFormat(day, "yyyy-MM-dd")) ??
-        [];
+        daysOf(result, today, isAhead)?.map((day) =>
+          lightFormat(day, "yyyy-MM-dd"),
+        ) ?? [];
       if (from) return { days: { from, to }, words: words ?? result.text };
     }
   return null;

@@ -1,12 +1,12 @@
 /** Words that ask, and so say nothing of the subject, beyond each language's stop words. */
 export const ASKING_WORDS: Record<string, string> = {
-  en: "whom whose tell told says saying talk talked talking speak spoke mention mentioned discuss discussed happen happened remind remember please anyone anybody someone somebody ever type she hers",
-  es: "quién quiénes cuándo dónde cuál cuáles cuánto cuánta cuántos cuántas dijo dije dijimos dijeron habló hablé hablamos pasó hice hicimos hizo alguien ellos ellas",
+  en: "whom whose tell told says saying talk talked talking speak spoke mention mentioned discuss discussed happen happened remind remember please anyone anybody someone somebody ever she hers recording record entry memo",
+  es: "quién quiénes cuándo dónde cuál cuáles cuánto cuánta cuántos cuántas dijo dije dijimos dijeron habló hablé hablamos pasó hice hicimos hizo qué cómo tal alguien ellos ellas",
   fr: "quand quoi comment pourquoi combien quel quelle quels quelles dit parlé passé quelqu",
-  de: "wann worüber warum gesprochen erzählt passiert geredet",
+  de: "wann wohin woher worüber warum gesprochen erzählt passiert geredet gemacht heißt",
   pt: "onde quanto quantos quantas porque disse dissemos falou falei falamos aconteceu fiz fizemos fez alguém sobre",
   it: "quando detto parlato successo fatto qualcuno riguardo",
-  zh: "什么 怎么 为什么 多少 哪里 哪个 关于 说 聊 谈 讲 提到 发生 时候",
+  zh: "什么 怎么 为什么 多少 哪里 哪个 关于 说 聊 谈 讲 提到 发生 时候 怎么样 过得 一下 吗 呢 谁 做 干",
   ja: "何 誰 言 話 時 私 僕 彼 彼女",
   ko: "뭐 무엇 무슨 누가 누구 언제 어디 얼마 어떻 말했 했어 했나 했지 얘기 이야 대해 내가 제가 있었",
 };
@@ -15,10 +15,41 @@ export const ASKING_WORDS: Record<string, string> = {
 export const ABOUT_ME =
   /\b(?:i|yo|dije|je|j'ai|ich|eu|io)\b|我(?![们們])|私|僕|내가|제가/i;
 
-/** The question goes on with the subject of the one before it. */
+/** "And Ben?" */
+export const GOES_ON =
+  /^\W*(?:and|so|but|also|then|(?:what|how) about|y|et|und|e)\s|呢[?？]?$|^(?:では|じゃあ|그럼)/i;
+
+/** It points at something that was spoken of before. The "there" of "Is there a party?" points at nothing. */
 export const SAME_SUBJECT =
-  /^\W*(?:and|so|but|also|then|(?:what|how) about|y|et|und|e)\s|\b(?:it|there|else|eso|cela|dort|davon|dazu|isso)\b|\b(?:that|this|those|them)\W*$|(?:^|\s)(?:ça|là|allí)(?![a-z])|它|那[个個里裡]|呢[?？]?$|それ|その|そこ|그[거것건럼]|거기/i;
+  /\b(?:it|else|eso|cela|dort|davon|dazu|isso)\b|\b(?:that|this|those|them|there|das)\W*$|(?:^|\s)(?:ça|là|allí)(?![a-z])|它|那[个個里裡]|それ|その|そこ|그[거것건]|거기/i;
+
+/** Ways to ask for what the diary keeps apart from its lines. The first that fits counts. */
+export const INTENTS = {
+  todos:
+    /\b(?:(?:open|outstanding|pending|remaining) )?(?:to-?dos?(?: list)?|to do list|tasks?|action items?)\b|\b(?:still )?(?:ha(?:ve|s)|needs?|got|left|supposed) to do\b|\b(?:offenen? )?aufgaben\b|\b(?:noch )?(?:zu )?erledigen\b|\bnoch (?:zu )?tun\b|\btareas?\b|\bpendientes?\b|\b(?:que|por) hacer\b|\btâches?\b|(?:à|dois-je|je dois) faire\b|\btarefas?\b|\bpendências\b|\b(?:que|preciso|a) fazer\b|\b(?:da|devo) fare\b|\bcompiti\b|待[办辦](?:事[项項])?|任[务務]|要做(?:的事)?|やること|タスク|할 ?일|해야 ?[할하]\S*/i,
+  promises:
+    /\b(?:promis\w*|agreed? to do|commit(?:ted)? to|verspr[eo]ch\w*|zugesagt|promet[\wíóé]*|promess\w*)|答[应應]|承[诺諾]|約束|약속\S*/i,
+  decisions:
+    /\b(?:decid[\wíóé]*|decis[\wóõã]*|entschied\w*|entscheid\w*|beschl[ou]ss\w*|décid[\wé]*|décision\w*)|[决決]定|決め|決ま|결정\S*/i,
+  summary:
+    /\b(?:summar\w*|sum up|recap|overview|(?:main|key) points?|gist|zusammen(?:fass|gefasst)\w*|fasse?\b|worum(?: ging| geht)?|res[uú]m\w*|résum[\wé]*|de qué (?:se )?trat[\wó]*|riass\w*)|[总總][结結]|概括|摘要|要約|まとめ|요약\S*/i,
+};
+export type Intent = keyof typeof INTENTS;
+
+/**
+ * Nobody says "he owes me" on the day that they lend, so a question about debts is looked up as what they do say.
+ * Its meaning carries over to other languages.
+ */
+export const OWED_TO_ME = {
+  asked:
+    /\b(?:owes? me|(?:ha(?:s|ve) to )?pay me back|schulde[nt] mir|me deben?|me doi(?:t|vent)|m[ei] devem?)\b(?: (?:any |some )?money| geld| dinero| de l['’]argent| dinheiro| (?:dei )?soldi)?|欠我的?[钱錢]?/i,
+  said: "I lent money, to be paid back",
+};
 
 /** It speaks of someone who was named before. */
 export const SAME_PERSON =
   /\b(?:he|she|him|her|his|they|their|ella|ellos|elle|ils|er|sie|ele|ela|lui|lei|loro)\b|(?:^|\s)él(?![a-z])|-t-il\b|[他她彼]|그[는가녀]/i;
+
+/** How people say that something no longer holds. */
+export const CHANGE_OF_PLAN =
+  /\b(?:instead|after all|now|no longer|chang(?:e of plan|ed)|moved|postponed|cancel\w*|resched\w*|(?:is|called) off|doch|jetzt|statt\w*|verschoben|abgesagt|al final|ahora|ya no|en (?:vez|lugar) de|aplaz\w*|finalement|plutôt|annul\w*|reporté|afinal|agora|adiad[oa]|invece|alla fine|rimandat[oa])(?![a-z])|改|取消|推[迟遲]|延期|変更|中止|やっぱり|취소|변경|대신/i;

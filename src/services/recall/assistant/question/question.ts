@@ -1,70 +1,47 @@
-import { baseLanguage, yieldThread } from "@/utils";
-import { stopWords } from "@/services/ai/writer";
+import { yieldThread } from "@/utils";
 
-import { searchKey, termsOf, type PlacedTerm } from "../../search";
+import { termsOf, type PlacedTerm } from "../../search";
 import { readDays, readersFor, type DaySpan } from "../dates/dates";
 
-import { ABOUT_ME, ASKING_WORDS, SAME_PERSON, SAME_SUBJECT } from "./phrasing";
+import { fillersOf, keywordsOf, languageOf, type Keyword } from "./keywords";
+import {
+  ABOUT_ME,
+  ASKING_WORDS,
+  GOES_ON,
+  INTENTS,
+  OWED_TO_ME,
+  SAME_PERSON,
+  SAME_SUBJECT,
+  type Intent,
+} from "./phrasing";
 
-const SPACED_LANGUAGES = ["en", "es", "fr", "de", "pt", "it"];
 const MOST_KEYWORDS = 16;
 const INHERITED_WEIGHT = 0.7;
-const HIRAGANA = /[\u3041-\u3096]/;
-
-export interface Keyword {
-  /** One folded word, or one or two characters. */
-  terms: string[];
-  isWord: boolean;
-  weight: number;
-}
 
 export interface Question {
+  text: string;
   lang: string;
   /** The question without its names and dates, which would drown its meaning. */
   subject: string;
   keywords: Keyword[];
+  /** What kind of thing is asked for, where the diary keeps such things. */
+  intent: Intent | null;
+  /** The keywords without those that name the intent. */
+  topic: Keyword[];
   /** The labels of the speakers that it names, and the words that name them. */
   speakers: string[];
   names: string[][];
   isAboutMe: boolean;
   days: DaySpan | null;
+  /** The earlier question that it leans on. */
+  follows: string | null;
 }
 
-export interface Setting {
+interface Setting {
   nativeLang: string;
   todayKey: string;
   /** Every speaker's label that is a name. */
   labels: string[];
-}
-
-const fillerSets = new Map<string, Set<string>>();
-
-function fillersOf(lang: string) {
-  if (!fillerSets.has(lang))
-    fillerSets.set(
-      lang,
-      new Set(
-        [...stopWords(lang), ...ASKING_WORDS[lang].split(" ")].map((word) =>
-          searchKey(word).replaceAll(" ", ""),
-        ),
-      ),
-    );
-  return fillerSets.get(lang)!;
-}
-
-/** A question is too short for letter statistics, but is rich in function words. */
-function languageOf(text: string, terms: PlacedTerm[], nativeLang: string) {
-  const own = baseLanguage(nativeLang);
-  const [best] = SPACED_LANGUAGES.map((lang) => ({
-    lang,
-    count:
-      terms.filter((term) => fillersOf(lang).has(term.text)).length +
-      (lang === own ? 0.5 : 0),
-  })).sort((a, b) => b.count - a.count);
-  if (best.count >= terms.filter(({ kind }) => kind === "character").length / 2)
-    return best.lang;
-  if (/[\uac00-\ud7a3]/.test(text)) return "ko";
-  return HIRAGANA.test(text) || own === "ja" ? "ja" : "zh";
 }
 
 /** Where a label, or one word of it, stands in the question. */
@@ -93,46 +70,6 @@ function findName(
   return null;
 }
 
-/** Words, and pairs of characters where words have no spaces. Hiragana spell Japanese grammar, and are left out. */
-function keywordsOf(text: string, lang: string): Keyword[] {
-  const fillers = fillersOf(lang);
-  const found: string[][] = [];
-  const words = new Set<string>();
-  let run: string[] = [];
-  function endRun() {
-    // A Korean word starts with its stem.
-    if (lang === "ko") run = run.slice(0, run.length > 3 ? 3 : 2);
-    if (lang === "ko" && fillers.has(run.slice(0, 2).join(""))) run = [];
-    if (run.length === 1) found.push(run);
-    for (let at = 1; at < run.length; at++) found.push([run[at - 1], run[at]]);
-    run = [];
-  }
-  for (const { text: term, kind, start } of termsOf(text)) {
-    const isGrammar =
-      HIRAGANA.test(text[start]) || (lang === "ja" && fillers.has(term));
-    if (kind === "character" && !isGrammar) run.push(term);
-    else endRun();
-    if (kind === "word" && /..|\d/.test(term) && !fillers.has(term))
-      words.add(term);
-  }
-  endRun();
-  const pairs = found.filter(
-    (terms) =>
-      !fillers.has(terms.join("")) &&
-      (lang !== "zh" || !terms.every((term) => fillers.has(term))),
-  );
-  return [
-    ...[...words].map((word) => ({ terms: [word], isWord: true, weight: 1 })),
-    ...pairs.map((terms) => ({
-      terms,
-      isWord: false,
-      // Such a pair more often straddles two words than spells one.
-      weight:
-        lang === "zh" && terms.some((term) => fillers.has(term)) ? 0.3 : 1,
-    })),
-  ].slice(0, MOST_KEYWORDS);
-}
-
 function readQuestion(
   text: string,
   { nativeLang, todayKey, labels }: Setting,
@@ -156,12 +93,32 @@ function readQuestion(
     subject =
       subject.slice(0, start) + "\0".repeat(end - start) + subject.slice(end);
   subject = subject.replace(/\0+(?:['’]s\b)?/g, " ");
-  const date = readDays(subject, lang, todayKey);
+  const intent =
+    (Object.keys(INTENTS) as Intent[]).find((kind) =>
+      INTENTS[kind].test(subject),
+    ) ?? null;
+  const date = readDays(subject, lang, todayKey, {
+    isAhead: intent === "todos",
+  });
   if (date) subject = subject.replace(date.words, " ");
+  const isOwed = OWED_TO_ME.asked.test(subject);
+  const keywordsIn = (words: string) =>
+    keywordsOf(
+      isOwed && lang === "en" ? words.replace(OWED_TO_ME.asked, "lent") : words,
+      lang,
+    ).slice(0, MOST_KEYWORDS);
   return {
+    text,
     lang,
-    subject: subject.replace(/\s+/g, " ").trim(),
-    keywords: keywordsOf(subject, lang),
+    subject: isOwed ? OWED_TO_ME.said : subject.replace(/\s+/g, " ").trim(),
+    keywords: keywordsIn(subject),
+    intent,
+    topic: keywordsIn(
+      intent
+        ? subject.replace(new RegExp(INTENTS[intent], "gi"), " ")
+        : subject,
+    ),
+    follows: null,
     speakers: named.map(({ label }) => label),
     names: named.map((name) => name.terms.map((term) => term.text)),
     isAboutMe: ABOUT_ME.test(text),
@@ -171,21 +128,27 @@ function readQuestion(
 
 function withSubjectOf(before: Question, now: Question): Question {
   const weight = now.keywords.length ? INHERITED_WEIGHT : 1;
-  const inherited = before.keywords.map((keyword) => ({
-    ...keyword,
-    weight: keyword.weight * weight,
-  }));
+  const joined = (own: Keyword[], inherited: Keyword[]) =>
+    [
+      ...own,
+      ...inherited.map((keyword) => ({
+        ...keyword,
+        weight: keyword.weight * weight,
+      })),
+    ].slice(0, MOST_KEYWORDS);
   return {
     ...now,
     subject: now.keywords.length
       ? `${before.subject} ${now.subject}`
       : before.subject,
-    keywords: [...now.keywords, ...inherited].slice(0, MOST_KEYWORDS),
+    keywords: joined(now.keywords, before.keywords),
+    intent: now.keywords.length ? now.intent : before.intent,
+    topic: joined(now.topic, before.topic),
     days: now.days ?? before.days,
   };
 }
 
-/** Reads the last of a chat's questions. One that leans on those before it takes from them what it leaves out. */
+/** Reads the last of a chat's questions. One that cannot stand alone takes what it lacks from those before it. */
 export function understand(questions: string[], setting: Setting): Question {
   const text = questions[questions.length - 1];
   const now = readQuestion(text, setting);
@@ -195,19 +158,21 @@ export function understand(questions: string[], setting: Setting): Question {
     (sum, { isWord, weight }) => sum + (isWord ? 1 : weight / 2),
     0,
   );
-  const keepsPerson = SAME_PERSON.test(text);
-  const keepsSubject = SAME_SUBJECT.test(text)
-    ? size <= (hasWho ? 1 : 2)
-    : size <= (keepsPerson ? 1 : 0) && !hasWho && !now.days;
+  const keepsPerson = SAME_PERSON.test(text) && !now.speakers.length;
+  const isBare =
+    !size && (GOES_ON.test(text) || !(hasWho || now.days || now.intent));
+  const keepsSubject =
+    isBare || ((SAME_SUBJECT.test(text) || keepsPerson) && size <= 1);
   if (questions.length === 1 || !(keepsPerson || keepsSubject)) return now;
 
   const before = understand(questions.slice(0, -1), setting);
-  const { speakers, names, isAboutMe } = hasWho ? now : before;
+  const { speakers, names, isAboutMe } = hasWho && !keepsPerson ? now : before;
   return {
     ...(keepsSubject ? withSubjectOf(before, now) : now),
     speakers,
     names,
     isAboutMe,
+    follows: before.text,
   };
 }
 

@@ -2,12 +2,14 @@ import type { SqlValue } from "@/native";
 import { placeOfTime, type Reader } from "@/services/database";
 
 import type { DaySpan } from "../dates/dates";
+import { SAID_AT } from "../quotes";
 
 /** How many lines each way of finding them gives. */
 export const WIDE_NET = 200;
 const NARROW_NET = 20;
 
-export interface Line {
+/** A line that may answer a question. */
+export interface Candidate {
   seq: number;
   id: string;
   recordId: string;
@@ -19,11 +21,14 @@ export interface Line {
   speaker: string | null;
   isMe: number | null;
   dayKey: string;
+  /** Sorts lines in the order in which they were said. */
+  saidAt: string;
   before: number | null;
   after: number | null;
 }
 
-type LineFacts = Pick<Line, "seq" | "speaker" | "dayKey">;
+export type Neighbour = Pick<Candidate, "seq" | "id" | "text" | "lang">;
+type CandidateFacts = Pick<Candidate, "seq" | "speaker" | "dayKey">;
 
 const neighbour = (side: "<" | ">", order: "ASC" | "DESC") => `ifnull(
   (SELECT seq FROM segments WHERE recordId = line.recordId AND startMs = line.startMs AND seq ${side} line.seq
@@ -32,7 +37,7 @@ const neighbour = (side: "<" | ">", order: "ASC" | "DESC") => `ifnull(
    ORDER BY startMs ${order}, seq ${order} LIMIT 1))`;
 
 const FACTS =
-  "line.seq, speakers.label AS speaker, ifnull(date(line.sentAt, 'localtime'), dayKey) AS dayKey";
+  "line.seq, speakers.label AS speaker, ifnull(line.sentDay, dayKey) AS dayKey";
 const OF_LINES = `
   FROM json_each(?) given CROSS JOIN segments line ON line.seq = given.value
   CROSS JOIN live_records records ON records.id = line.recordId
@@ -63,16 +68,30 @@ export function findCandidates(database: Reader) {
         ),
         [match, to, from],
       ),
+    /** Those said after a line. Within one second, the index keeps the order of the talk. */
+    withWordsAfter: (match: string, seq: number) =>
+      seqs(
+        byWords(
+          "AND rowid < (SELECT (place | ((1 << 30) - 1)) FROM search_entries WHERE lineSeq = ?)",
+          NARROW_NET,
+        ),
+        [match, seq],
+      ),
+    withWordsIn: (match: string, recordId: string) =>
+      seqs(
+        byWords(
+          "AND +rowid IN (SELECT place FROM segments JOIN search_entries ON lineSeq = seq WHERE recordId = ?)",
+          NARROW_NET,
+        ),
+        [match, recordId],
+      ),
+    in: (recordId: string) =>
+      seqs("SELECT seq FROM segments WHERE recordId = ?", [recordId]),
     /** The fullest lines of those days, those of the named speakers first. */
     on: ({ from, to }: DaySpan, speakers: string[]) =>
       seqs(
-        `SELECT seq FROM (
-           SELECT seq, speakerId, length(text) AS size FROM records JOIN segments ON recordId = records.id
-           WHERE dayKey BETWEEN ?1 AND ?2 AND sentAt IS NULL
-           UNION ALL
-           SELECT seq, speakerId, length(text) FROM segments
-           WHERE sentAt BETWEEN date(?1, '-1 day') AND date(?2, '+2 days') AND date(sentAt, 'localtime') BETWEEN ?1 AND ?2)
-         ORDER BY speakerId IN (SELECT id FROM speakers WHERE label IN (SELECT value FROM json_each(?3))) DESC, size DESC
+        `SELECT seq FROM line_days JOIN segments USING (seq) WHERE dayKey BETWEEN ?1 AND ?2
+         ORDER BY speakerId IN (SELECT id FROM speakers WHERE label IN (SELECT value FROM json_each(?3))) DESC, length(text) DESC
          LIMIT ${NARROW_NET}`,
         [from, to, JSON.stringify(speakers)],
       ),
@@ -85,13 +104,24 @@ export function findCandidates(database: Reader) {
          ORDER BY length(text) DESC LIMIT ${NARROW_NET}`,
         [JSON.stringify(speakers)],
       ),
+    /** A line with up to `reach` of its record's lines on each side, in their order. */
+    around: (seq: number, reach: number) =>
+      database.query<Neighbour>(
+        `WITH RECURSIVE near (seq, step) AS (
+           SELECT ?1, 0
+           UNION ALL SELECT ${neighbour("<", "DESC")}, step - 1 FROM near JOIN segments line USING (seq) WHERE step BETWEEN 1 - ?2 AND 0
+           UNION ALL SELECT ${neighbour(">", "ASC")}, step + 1 FROM near JOIN segments line USING (seq) WHERE step BETWEEN 0 AND ?2 - 1)
+         SELECT seq, id, text, lang FROM near JOIN segments USING (seq) ORDER BY step`,
+        [seq, reach],
+      ),
     facts: (given: number[]) =>
-      database.query<LineFacts>(`SELECT ${FACTS} ${OF_LINES}`, [
+      database.query<CandidateFacts>(`SELECT ${FACTS} ${OF_LINES}`, [
         JSON.stringify(given),
       ]),
     lines: (given: number[]) =>
-      database.query<Line>(
+      database.query<Candidate>(
         `SELECT ${FACTS}, line.id, line.recordId, line.text, line.lang, speakers.isMe,
+           ${SAID_AT} AS saidAt,
            ${neighbour("<", "DESC")} AS before, ${neighbour(">", "ASC")} AS after,
            ifnull((SELECT terms FROM search_entries CROSS JOIN search_text ON search_text.rowid = place
                    WHERE lineSeq = line.seq), '') AS terms,

@@ -1,71 +1,125 @@
-import { isForeign } from "@/utils";
+import type { AnswerBasis } from "@/models";
 
+import { LONGEST_SEARCH, searchKey } from "../../search";
 import type { Question } from "../question/question";
+import type { QuotePlan } from "../quotes";
 
-import type { Line } from "./candidates";
-import { scoreOf, type RankedLine } from "./ranking";
+import { createAllowance } from "./allowance";
+import { findDigest } from "./digest";
+import { findOwnNotes, listNotes, planOfNote } from "./notes";
+import { withOverview } from "./overviews";
+import { excerptOf, planOf } from "./passages";
+import type { RetrievalDeps } from "./retrieval";
+import { findStory } from "./story";
+import { weighKeywords, type WordEvidence } from "./word-evidence";
 
-const MOST_QUOTES = 5;
-/** How much a line must bear on the question: to be quoted beside a better one, to be shown at all, and to be called an answer. */
-const BEARING = { beside: 0.25, alone: 0.42, sure: 0.56 };
-const MOST_SCORE_BEHIND = 6;
-/** By this much, another speaker's line shows that the question has the wrong person. */
-const WRONG_PERSON_MARGIN = 1.5;
+const SEARCH_HITS = 3;
+const SURE_NOTE = 0.6;
 
 export interface Evidence {
-  lines: Line[];
-  /** False when the lines only come close. */
-  isSure: boolean;
+  /** Best first. */
+  plans: QuotePlan[];
+  /** What the answer is, unless one is written. */
+  basis: Exclude<AnswerBasis, "written">;
+  /** The answer is the app's own list or summary, which a writer could only spoil. */
+  isFinal?: boolean;
+  /** An answer that is already written. */
+  sentences?: string[];
 }
 
-function bearingOf({ line, signs }: RankedLine, question: Question): number {
-  if (!question.keywords.length) {
-    const isWho = question.speakers.length
-      ? Math.max(signs.speaker === 1 ? 1 : 0, signs.mention)
-      : 1;
-    return question.days
-      ? isWho * signs.day
-      : question.speakers.length
-        ? isWho
-        : 0;
-  }
-  const cosine = Math.max(signs.meaning, signs.meaningOfPrompt);
-  // A line that has no vector rests on its words alone, and one in another language on its meaning.
-  const words = signs.wordsNearby * (signs.meaning ? 0.5 : 1.2);
-  const lift = isForeign(line.lang, question.lang) ? cosine * 0.2 : 0;
-  return cosine + Math.max(words, lift) + signs.day * 0.15;
-}
-
-function hasWrongPerson(lines: RankedLine[], { speakers }: Question) {
-  const bestOf = (some: RankedLine[]) =>
-    Math.max(
-      ...some.map(({ signs }) => scoreOf({ ...signs, speaker: 0, mention: 0 })),
-    );
-  const theirs = lines.filter(
-    ({ signs }) => signs.speaker === 1 || signs.mention,
-  );
-  return (
-    speakers.length > 0 && bestOf(lines) - bestOf(theirs) > WRONG_PERSON_MARGIN
-  );
-}
-
-/** The lines to quote, best first. None when nothing bears on the question. */
-export function chooseEvidence(
-  ranked: RankedLine[],
+/** What Search finds for the question, so that the assistant never denies it. */
+async function searchFor(
+  { search }: RetrievalDeps,
   question: Question,
-): Evidence {
-  const bearing = ranked
-    .map((entry) => ({ ...entry, bears: bearingOf(entry, question) }))
-    .filter(({ bears }) => bears >= BEARING.beside);
-  const chosen = bearing
-    .filter(({ score }) => score >= bearing[0].score - MOST_SCORE_BEHIND)
-    .slice(0, MOST_QUOTES);
-  const most = (lines: typeof bearing) =>
-    Math.max(0, ...lines.map(({ bears }) => bears));
-  if (most(chosen) < BEARING.alone) return { lines: [], isSure: false };
+  words: WordEvidence,
+  recordId: string | null,
+) {
+  const topic = question.topic
+    .filter(({ weight }) => weight === 1)
+    .map(({ terms }) => terms.join(""));
+  for (const typed of [question.text, topic.join(" ")]) {
+    if (typed.length > LONGEST_SEARCH) continue;
+    const { hits } = await search.find({
+      words: typed,
+      limit: SEARCH_HITS,
+      recordId,
+    });
+    const worth = (sentence: string) =>
+      Math.max(0, ...words.sharesIn(searchKey(sentence)));
+    if (hits.length)
+      return hits.map(({ segmentId, noteId, text, ...hit }): QuotePlan => [
+        {
+          segmentId,
+          noteId,
+          recordId: hit.recordId,
+          excerpt: segmentId
+            ? excerptOf(
+                { seq: 0, id: segmentId, text, lang: question.lang },
+                worth,
+              ).excerpt
+            : null,
+        },
+      ]);
+  }
+  return [];
+}
 
-  return {
-    lines: chosen.map(({ line }) => line),
-    isSure: most(chosen) >= BEARING.sure && !hasWrongPerson(bearing, question),
-  };
+/** Finds what a question is answered from: the diary's own lists, a digest of days or of a record, or passages. */
+export async function findEvidence(
+  deps: RetrievalDeps,
+  question: Question,
+  recordId: string | null,
+): Promise<Evidence> {
+  const { database } = deps;
+  const { intent, topic, days, speakers } = question;
+  await deps.search.index.catchUp();
+  const words = await weighKeywords(deps, question);
+
+  if (intent && intent !== "summary") {
+    const listed = await listNotes(deps, question, words, recordId);
+    if (listed.length)
+      return { plans: listed.map(planOfNote), basis: "list", isFinal: true };
+    if (intent === "todos" && !topic.length)
+      return { plans: [], basis: "noTodos" };
+  }
+  if (!topic.length && !speakers.length && (days || recordId)) {
+    const plans = await findDigest(database, question, recordId);
+    if (plans.length && intent && intent !== "summary")
+      return { plans, basis: "closest" };
+    if (plans.length) {
+      const told = await withOverview(database, question, recordId, plans);
+      return { ...told, basis: "list", isFinal: told.sentences.length > 0 };
+    }
+  }
+
+  const allowance = createAllowance({
+    ...question,
+    text: (question.follows ?? "") + question.text,
+  });
+  const notes = (
+    topic.length ? await findOwnNotes(deps, words, recordId) : []
+  ).filter(({ text }) => allowance.take([{ text, lang: question.lang }]));
+  const { story, coverage, isSure } = await findStory(deps, question, {
+    words,
+    allowance,
+    recordId,
+  });
+  const passages = story.map(planOf);
+  // The user's own note leads where it says as much as the best passage.
+  const noteLeads =
+    notes.length > 0 && (!isSure || notes[0].coverage >= coverage);
+  const notePlans = notes.map((note) =>
+    planOfNote({ ...note, segmentId: null }),
+  );
+  const plans = noteLeads
+    ? [...notePlans, ...passages]
+    : [...passages, ...notePlans];
+  if (plans.length) {
+    const isClear =
+      (isSure && (topic.length > 0 || !intent)) ||
+      notes[0]?.coverage >= SURE_NOTE;
+    return { plans, basis: isClear ? "quotes" : "closest" };
+  }
+  const found = await searchFor(deps, question, words, recordId);
+  return { plans: found, basis: found.length ? "closest" : "none" };
 }

@@ -1,13 +1,13 @@
-import { termsOf } from "../../search";
+import { termsOf, withoutEndings } from "../../search";
 import type { DaySpan } from "../dates/dates";
 import type { Question } from "../question/question";
 
-import type { Line } from "./candidates";
+import type { Candidate } from "./candidates";
 
 const DAY_MS = 86_400_000;
 
 /** A line with how well it answers by itself. */
-export interface MeasuredLine extends Line {
+export interface MeasuredCandidate extends Candidate {
   /** The share of the question that it holds, by keyword. */
   shares: number[];
   titleShares: number[];
@@ -32,17 +32,17 @@ const WEIGHTS = {
 
 type Signs = Record<keyof typeof WEIGHTS, number>;
 
-export interface RankedLine {
-  line: MeasuredLine;
+export interface RankedCandidate {
+  line: MeasuredCandidate;
   signs: Signs;
   score: number;
 }
 
 const sum = (values: number[]) => values.reduce((a, b) => a + b, 0);
-const isQuestion = (line?: Line) => /[?？]\s*$/.test(line?.text ?? "");
+const isQuestion = (line?: Candidate) => /[?？]\s*$/.test(line?.text ?? "");
 
 /** Whether a line speaks of someone, and not merely to them, as "Thanks, Anna!" does. */
-function speaksOf({ text, terms }: Line, name: string[]) {
+function speaksOf({ text, terms }: Candidate, name: string[]) {
   if (!` ${terms} `.includes(` ${name.join(" ")} `)) return false;
   const placed = termsOf(text);
   return placed.some(
@@ -64,8 +64,8 @@ export function nearnessInTime(dayKey: string, days: DaySpan | null) {
 }
 
 export function signsOf(
-  line: MeasuredLine,
-  lines: Map<number, MeasuredLine>,
+  line: MeasuredCandidate,
+  lines: Map<number, MeasuredCandidate>,
   question: Question,
 ): Signs {
   const [before, after] = [line.before, line.after].map((seq) =>
@@ -102,7 +102,7 @@ export function signsOf(
         : 0,
     mention: Number(question.names.some((name) => speaksOf(line, name))),
     day: nearnessInTime(line.dayKey, question.days),
-    fullness: Math.log(Math.min(300, line.terms.length + 20)),
+    fullness: Math.log(Math.min(300, withoutEndings(line.terms).length + 20)),
     asks: Number(isQuestion(line)),
   };
 }

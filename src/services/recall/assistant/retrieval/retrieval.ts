@@ -5,15 +5,15 @@ import type { LocalAI } from "@/services/ai/local-ai";
 import { quoted, type Search } from "../../search";
 import type { Question } from "../question/question";
 
-import { findCandidates, WIDE_NET, type Line } from "./candidates";
+import { findCandidates, WIDE_NET, type Candidate } from "./candidates";
 import {
   nearnessInTime,
   scoreOf,
   signsOf,
-  type MeasuredLine,
-  type RankedLine,
+  type MeasuredCandidate,
+  type RankedCandidate,
 } from "./ranking";
-import { weighKeywords } from "./word-evidence";
+import type { WordEvidence } from "./word-evidence";
 
 const BEST_OF_A_LIST = 20;
 const MOST_EMBEDDED_LATE = 24;
@@ -24,13 +24,13 @@ export type RetrievalDeps = Core & { ai: LocalAI; search: Search };
 export async function rankLines(
   deps: RetrievalDeps,
   question: Question,
-): Promise<RankedLine[]> {
-  const { database, search } = deps;
+  words: WordEvidence,
+  recordId: string | null,
+): Promise<RankedCandidate[]> {
+  const { database } = deps;
   const { embeddings } = deps.ai;
   const { speakers, days } = question;
   const find = findCandidates(database);
-  await search.index.catchUp();
-  const words = await weighKeywords(deps, question);
   const target = question.keywords.length
     ? (await embeddings.embed([question.subject]))?.[0]
     : undefined;
@@ -53,21 +53,35 @@ export async function rankLines(
   async function nearestTo(vector: Float32Array) {
     const cosines = await embeddings.closeness(
       vector,
-      await embeddings.nearest(vector, WIDE_NET),
+      await (recordId
+        ? find.in(recordId)
+        : embeddings.nearest(vector, WIDE_NET)),
     );
     return [...cosines].sort((a, b) => b[1] - a[1]).map(([seq]) => seq);
   }
 
   const match = words.match || question.names.map(quoted).join(" OR ");
-  const seeds = [
-    ...(match ? await shortlist(await find.withWords(match)) : []),
-    ...(target ? await shortlist(await nearestTo(target)) : []),
-    ...(match && days ? await find.withWordsOn(match, days) : []),
-    ...(days ? await find.on(days, speakers) : []),
-    ...(speakers.length && !words.match ? await find.by(speakers) : []),
-  ];
+  const seeds: number[] = [];
+  if (match)
+    seeds.push(
+      ...(await shortlist(
+        await (recordId
+          ? find.withWordsIn(match, recordId)
+          : find.withWords(match)),
+      )),
+    );
+  if (target) seeds.push(...(await shortlist(await nearestTo(target))));
+  if (recordId) {
+    if (!question.topic.length)
+      seeds.push(...(await shortlist(await find.in(recordId))));
+  } else {
+    if (match && days) seeds.push(...(await find.withWordsOn(match, days)));
+    if (days) seeds.push(...(await find.on(days, speakers)));
+    if (speakers.length && !question.topic.length)
+      seeds.push(...(await find.by(speakers)));
+  }
 
-  const lines = new Map<number, MeasuredLine>();
+  const lines = new Map<number, MeasuredCandidate>();
   async function measure(seqs: (number | null)[]) {
     const missing = [...new Set(seqs)].filter(
       (seq): seq is number => seq !== null && !lines.has(seq),
@@ -90,7 +104,7 @@ export async function rankLines(
     await yieldThread();
     return found;
   }
-  const neighboursOf = (found: Line[]) =>
+  const neighboursOf = (found: Candidate[]) =>
     found.flatMap(({ before, after }) => [before, after]);
 
   // An answer often stands beside the line that names its subject, and is judged by its own neighbours.

@@ -3,10 +3,10 @@ const MOST_WEIGHT = 450;
 const DENSE_SCRIPTS_FROM = 0x0900;
 
 /** Cuts a text, at spaces where it has them, into pieces that the model reads whole. */
-export function passagesOf(given: string): string[] {
+export function windowsOf(given: string): string[] {
   // The tokenizer expands ligatures, so they are counted expanded.
   const text = given.normalize("NFKC").trim();
-  const passages: string[] = [];
+  const windows: string[] = [];
   let start = 0;
   let space = 0;
   let weight = 0;
@@ -17,10 +17,12 @@ export function passagesOf(given: string): string[] {
     const isInsidePair = code >= 0xdc00 && code <= 0xdfff;
     if (weight <= MOST_WEIGHT || isInsidePair) continue;
     const end = space > (start + at) / 2 ? space : at;
-    passages.push(text.slice(start, end));
-    [start, at, weight] = [end, end - 1, 0];
+    windows.push(text.slice(start, end));
+    start = end;
+    at = end - 1;
+    weight = 0;
   }
-  passages.push(text.slice(start));
-  const spoken = passages.filter((passage) => passage.trim());
+  windows.push(text.slice(start));
+  const spoken = windows.filter((piece) => piece.trim());
   return spoken.length ? spoken : ["."];
 }

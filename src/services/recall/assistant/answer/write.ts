@@ -1,0 +1,74 @@
+import { problemOf, type Problem } from "@/localization";
+import type { LocalAI } from "@/services/ai/local-ai";
+import type { AssistantExtras } from "@/services/pipeline";
+
+import { contextOf, INSTRUCTIONS, NO_ANSWER, type Brief } from "./prompt";
+import { createReplyReader, type Written } from "./reply";
+
+const MOST_TOKENS = 130;
+export const UNWRITTEN = {
+  sentences: [],
+  isRefused: false,
+  viaCloud: false,
+  remarks: [],
+};
+
+interface WriteOptions {
+  signal?: AbortSignal;
+  onSentences(sentences: string[]): void;
+}
+
+/** Asks cloud AI where the user has allowed it, and the writer where that gives nothing. Never rejects. */
+export async function writeAnswer(
+  { ai, online: { cloud } }: AssistantExtras & { ai: LocalAI },
+  brief: Brief,
+  { signal, onSentences }: WriteOptions,
+): Promise<Written & { viaCloud: boolean; remarks: Problem[] }> {
+  const remarks: Problem[] = [];
+  const remark =
+    (code: "assistant.cloudFailed" | "assistant.writerFailed") =>
+    (error: unknown) => {
+      if (!signal?.aborted)
+        remarks.push({ code, params: { cause: problemOf(error) } });
+      return null;
+    };
+
+  async function inCloud() {
+    const reader = createReplyReader(ai.embeddings, brief);
+    // An earlier question stays on the phone: it may have been asked with cloud AI off.
+    reader.read(
+      await cloud.complete(
+        INSTRUCTIONS,
+        contextOf({ ...brief, follows: null }),
+        signal,
+      ),
+    );
+    return reader.end(false);
+  }
+
+  async function locally() {
+    if (signal?.aborted || !(await ai.writer.available())) return null;
+    const reader = createReplyReader(ai.embeddings, brief, onSentences);
+    const { cutOff } = await ai.writer.write({
+      system: INSTRUCTIONS,
+      user: contextOf(brief),
+      stop: ["\n\n", NO_ANSWER],
+      maxTokens: MOST_TOKENS,
+      onText: reader.read,
+      signal,
+    });
+    return reader.end(cutOff);
+  }
+
+  const state = await cloud.state().catch(remark("assistant.cloudFailed"));
+  if (state === "needsKey") remarks.push({ code: "assistant.cloudNeedsKey" });
+  if (state === "ready" && !signal?.aborted) {
+    const written = await inCloud().catch(remark("assistant.cloudFailed"));
+    if (written?.sentences.length || written?.isRefused)
+      return { ...written, viaCloud: true, remarks };
+    if (written) remarks.push({ code: "assistant.cloudUnchecked" });
+  }
+  const written = await locally().catch(remark("assistant.writerFailed"));
+  if (signal?.aborted) remarks.push({ code: "assistant.stopped" });
+  return { ...UNWRITTEN, ...written, remarks };
+}
