@@ -106,6 +106,10 @@ export async function readMaterial(
   return material;
 }
 
+export const hasVoices = ({ lines, notes }: Material) =>
+  new Set([...lines, ...notes].flatMap(({ speaker }) => speaker ?? [])).size >
+  1;
+
 /** What a record has to tell, in a few sentences: its overview, or failing that its notes. */
 export function storyOf({
   lines,

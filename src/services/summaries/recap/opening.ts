@@ -14,7 +14,7 @@ import { isUnspaced } from "../notes/cues/cues";
 import { checkedSentences } from "../notes/writing/checked-text";
 import { dayPrompt } from "../notes/writing/prompts";
 
-import { storyOf, type Material } from "./day-material";
+import { hasVoices, storyOf, type Material } from "./day-material";
 
 const MOST_SENTENCES = 6;
 /** What the one prompt may hold of the day. */
@@ -136,11 +136,8 @@ export async function readOpening(
   return material.flatMap((own) => {
     const story = storyOf(own);
     if (!story.length) return [];
-    const hasVoices =
-      new Set([...own.lines, ...own.notes].map(({ speaker }) => speaker)).size >
-      1;
     const texts = story.map((line, at) =>
-      hasVoices &&
+      hasVoices(own) &&
       line.origin === "chosen" &&
       line.speaker &&
       line.speaker !== story[at - 1]?.speaker

@@ -81,7 +81,7 @@ test("with a writer it opens with checked sentences in time order, from one prom
     ["Sam and Jo are moving to Lisbon in June.", day.lunch.segments[0].id],
   ]);
   expect(recapAsMessage(recap, [])).toMatch(
-    /^Tuesday, March 5, 2024\n\nI ran along.*\n\nPeople met\nPriya, Sam\n/,
+    /^Tue, Mar 5, 2024\n\nI ran along.*\n\nPeople met\nPriya, Sam\n/,
   );
 
   await diary.deletion.deleteRecord(day.lunch.record.id);

@@ -10,7 +10,7 @@ import { contentWords, fold, shareAmong } from "@/services/ai/writer";
 
 import { KIND_FACTS, type SourcedLine, type SourcedNote } from "../notes";
 
-import type { Material } from "./day-material";
+import { hasVoices, type Material } from "./day-material";
 
 const MOST_WORDS = 12;
 const MOST_QUOTES = 5;
@@ -92,17 +92,20 @@ function sentencesOf(
     sphere ??
     material.find(({ record }) => record.id === recordId)?.lines[0]?.sphere ??
     "life";
-  const quotes = material.flatMap(
-    ({ lines: summary }) => summary.find(({ role }) => role === "quote") ?? [],
+  const isIn = (shown: { text: string }[], quote: SourcedLine) =>
+    shown.some(({ text }) => text.includes(quote.text));
+  const quotes = material.flatMap((own) =>
+    own.lines
+      .filter(
+        (line) =>
+          line.role === "quote" &&
+          !isIn(lines, line) &&
+          (hasVoices(own) || !isIn(opening, line)),
+      )
+      .slice(0, 1),
   );
   return {
-    said: quotes
-      .filter(
-        (quote) =>
-          ![...opening, ...lines].some(({ text }) => text.includes(quote.text)),
-      )
-      .slice(0, MOST_QUOTES)
-      .map(recapLineOf),
+    said: quotes.slice(0, MOST_QUOTES).map(recapLineOf),
     work: lines.filter((line) => sphereOf(line) === "work").map(recapLineOf),
     life: lines.filter((line) => sphereOf(line) === "life").map(recapLineOf),
   };
