@@ -17,7 +17,8 @@ export const MOST_ARCHIVE_ENTRIES = 25_000;
 /** Of a zip's table of contents, which is read whole. */
 export const MOST_DIRECTORY_BYTES = 10 * MB;
 export const MOST_PAGES = 5000;
-export const MOST_LINES = 250_000;
+export const MOST_LINES = 150_000;
+export const MOST_ROW_CHARACTERS = MB;
 export const MOST_CHARACTERS = 20 * MB;
 /** Elements within elements. Browsers stop at 512. */
 export const MOST_NESTING = 1000;

@@ -9,8 +9,9 @@ const LONGEST_PARAGRAPH = 500;
 const LONGEST_MESSAGE_OR_ROW = 4000;
 
 const OTHER_LINE_ENDS = /\r\n?|[\v\f\x1c-\x1f\x85\u2028\u2029]/g;
+/** A terminal's colour codes, control characters and private ones. */
 const UNPRINTABLE =
-  /[\0-\x08\x0e-\x1b\x7f\u00ad\u200b\ufeff\ue000-\uf8ff]|[\udb80-\udbff][\udc00-\udfff]/g;
+  /\x1b\[[\d;]{0,20}m|[\0-\x08\x0e-\x1b\x7f\u00ad\u200b\ufeff\ue000-\uf8ff]|[\udb80-\udbff][\udc00-\udfff]/g;
 
 function* pieces(text: string, most: number): Generator<string> {
   for (let start = 0; start < text.length;) {

@@ -2,7 +2,9 @@ import { errorTextOf } from "@/localization";
 import {
   docx,
   importFile,
+  latinAt,
   odt,
+  pdf,
   wordParagraph,
   zipOf,
 } from "@/test-utils/import-samples/import-samples";
@@ -21,6 +23,7 @@ const cell = (text, properties = "") =>
 test.each([
   ["a log with labels", "a.txt", "02/05/2025 07:00 - Swam\n02/05/2025 13:00 - Vet: all well\n03/05/2025 08:00 - Rain", null],
   ["page and line breaks", "a.txt", "end\fstart", ["end\nstart"]],
+  ["colour codes", "a.txt", "\x1b[32mDone\x1b[0m", ["Done"]],
   ["a pound sign", "a.csv", latin1("Fare,Cost\nBus,£2"), ["Fare | Cost", "Bus | £2"]],
   ["a few accents", "a.txt", latin1("Thé à 5h chez Noé"), ["Thé à 5h chez Noé"]],
   ["a stray quote", "a.csv", 'A,B\n"big" box,1\n"open,2\n"c, d",3', ["A | B", '"big" box | 1', '"open | 2', "c, d | 3"]],
@@ -33,6 +36,7 @@ test.each([
   ["merged cells", "a.docx", docx(`<w:tr>${cell("A", '<w:gridSpan w:val="2"/>')}${cell("B")}</w:tr><w:tr><w:trPr><w:gridBefore w:val="2"/></w:trPr>${cell("9")}</w:tr>`), ["A |  | B", "|  | 9"]],
   ["struck words", "a.docx", docx("<w:p><w:r><w:rPr><w:strike/></w:rPr><w:t>Monday</w:t></w:r><w:r><w:t> Friday</w:t></w:r></w:p>"), ["~~Monday~~ Friday"]],
   ["struck words", "a.rtf", String.raw`{\rtf1 {\strike Mon\'64ay} Friday \deleted gone\deleted0 stays}`, ["~~Monday~~ Friday stays"]],
+  ["empty cells", "a.pdf", pdf([[["Item", "Paid", "Owed"], ["Fuel", "", "40"], ["", "15", ""], ["Ferry", "90", ""]].flatMap((row, y) => row.map((text, x) => latinAt(72 + 120 * x, 700 - 15 * y, text))).join("")]), ["Item | Paid | Owed", "Fuel |  | 40", "| 15", "Ferry | 90"]],
   ["merged cells", "a.odt", odt("<table:table-row><table:table-cell><text:p>A</text:p></table:table-cell><table:covered-table-cell/><table:table-cell><text:p>B</text:p></table:table-cell></table:table-row>"), ["A |  | B"]],
   ["a numbered list", "b.odt", odt('<text:list-style style:name="L"><text:list-level-style-number text:level="1" style:num-format="I" style:num-suffix="."/></text:list-style><text:list text:style-name="L"><text:list-item><text:p>One</text:p></text:list-item><text:list-item><text:p>Two</text:p></text:list-item></text:list>'), ["I. One", "II. Two"]],
 ])("%s in %s", async (_, name, content, texts) => {
@@ -170,6 +174,17 @@ test("a LINE message keeps its timed lines, and a lone quote swallows no others"
   ]);
 });
 
+test("a Korean chat with decomposed letters and no-break spaces is a chat", async () => {
+  const chat =
+    "민수 님과 카카오톡 대화\n2025년 6월 25일 오후 1:30, 민수 : 안녕";
+  const record = await importFile(
+    diary,
+    "chat.txt",
+    chat.normalize("NFD").replaceAll(" ", "\u00a0"),
+  );
+  expect([record.title, said(record)]).toEqual(["민수", [["민수", "안녕"]]]);
+});
+
 test("a chat stamped in Arabic digits is a chat", async () => {
   const { lines } = await importFile(
     diary,
@@ -226,6 +241,7 @@ test.each([
     `<table>${"<tr><td rowspan=9999 colspan=16000>".repeat(500)}`,
     "too much text",
   ],
+  ["row.csv", "1,".repeat(600_000), "row of the table is too long"],
   ["deep.html", "<div>".repeat(5000), "damaged"],
   ["deep.rtf", `{\\rtf1${"{".repeat(5000)}`, "damaged"],
 ])("%s is refused", async (name, content, cause) => {

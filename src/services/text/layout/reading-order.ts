@@ -16,6 +16,10 @@ export const widthOf = (run: Run) => run.right - run.left;
 const PROSE_SHAPE = 9;
 const LEAST_COLUMN_LINES = 3;
 const LONGEST_BULLET = 4;
+const LEAST_TABLE_COLUMNS = 3;
+const MOST_TABLE_ROWS = 150;
+/** In heights of a line. */
+const WIDEST_ROW_STEP = 3;
 
 export const isProse = (run: Run) => widthOf(run) > PROSE_SHAPE * heightOf(run);
 
@@ -46,7 +50,7 @@ const down = (run: Run): [number, number] => [
   run.bottom - heightOf(run) * 0.35,
 ];
 
-export const joinRuns = (runs: Run[]): Run => ({
+const joinRuns = (runs: Run[]): Run => ({
   text: runs.map(({ text }) => text.trim()).join(" "),
   isRow: runs.filter(({ text }) => text.length > LONGEST_BULLET).length > 1,
   left: Math.min(...runs.map((run) => run.left)),
@@ -55,8 +59,8 @@ export const joinRuns = (runs: Run[]): Run => ({
   bottom: Math.max(...runs.map((run) => run.bottom)),
 });
 
-/** Runs that stand side by side, as one line each. */
-function rows(runs: Run[]): Run[] {
+/** Groups the runs that stand side by side. */
+function rows(runs: Run[]): Run[][] {
   const groups: Run[][] = [];
   for (const run of [...runs].sort(
     (a, b) => a.top + a.bottom - b.top - b.bottom,
@@ -73,12 +77,63 @@ function rows(runs: Run[]): Run[] {
     if (isBeside) last.push(run);
     else groups.push([run]);
   }
-  return groups.map((group) => joinRuns(group.sort((a, b) => a.left - b.left)));
+  return groups.map((group) => group.sort((a, b) => a.left - b.left));
+}
+
+/** The rows from `first` on that keep to its columns, as each one's cells. It may lack a heading for the first column. */
+function tableAt(all: Run[][], first: number): string[][] {
+  let columns = all[first].map((heading) => [heading]);
+  let end = first + 1;
+  for (; end < Math.min(all.length, first + MOST_TABLE_ROWS); end++) {
+    const [run] = all[end];
+    if (
+      Math.abs(run.top - all[end - 1][0].bottom) >
+      WIDEST_ROW_STEP * heightOf(run)
+    )
+      break;
+    const next = bands([...columns.flat(), ...all[end]], across);
+    const unheaded = next
+      .slice(1)
+      .some((runs) => !runs.some((cell) => all[first].includes(cell)));
+    if (next.length < columns.length || unheaded) break;
+    columns = next;
+  }
+  return all.slice(first, end).map((row) =>
+    columns.map((runs) =>
+      row
+        .filter((run) => runs.includes(run))
+        .map(({ text }) => text.trim())
+        .join(" "),
+    ),
+  );
+}
+
+/** Joins each row into a line. A table that has empty cells gets a mark between its columns, so that values stay under their headings. */
+export function joinRows(all: Run[][]): Run[] {
+  const lines = all.map(joinRuns);
+  for (let first = 0; first < all.length;) {
+    const table = all[first].length > 1 ? tableAt(all, first) : [];
+    const filled = table.map((cells) =>
+      cells.slice(0, cells.findLastIndex(Boolean) + 1),
+    );
+    if (
+      table[0]?.length >= LEAST_TABLE_COLUMNS &&
+      filled.some((cells) => cells.includes(""))
+    )
+      filled.forEach((cells, row) =>
+        Object.assign(lines[first + row], {
+          text: cells.join(" | ").trim(),
+          isRow: true,
+        }),
+      );
+    first += table.length || 1;
+  }
+  return lines;
 }
 
 /** The page's lines as a person reads them: down each column of prose, but across the rows of a table or receipt. */
 export function inReadingOrder(runs: Run[]): Run[] {
-  const lines: Run[] = [];
+  const lines: Run[][] = [];
   const strips = bands(runs, down);
   for (let first = 0; first < strips.length;) {
     // The longest stretch of the page from here that a gutter runs through.
@@ -94,5 +149,5 @@ export function inReadingOrder(runs: Run[]): Run[] {
     lines.push(...(columns ?? [strips[first]]).flatMap(rows));
     first = end;
   }
-  return lines;
+  return joinRows(lines);
 }

@@ -17,7 +17,8 @@ export interface StampedRow extends Opening {
   isMarked: boolean;
 }
 
-const unmarked = (row: string) => row.replace(DIRECTION_MARKS, "");
+const unmarked = (row: string) =>
+  row.replace(DIRECTION_MARKS, "").normalize("NFC");
 const hasLoneQuote = (text: string) => text.split('"').length % 2 === 0;
 
 /** Splits a chat's rows at each stamp of the layout. Only the lines that give the day are left out. */
@@ -57,10 +58,10 @@ export async function splitAtStamps(rows: string[], layout: Layout) {
         date: withPlainDigits(date),
         time: withPlainDigits(time),
         sender,
-        text,
+        text: text.trimEnd(),
         whole: line,
         rest: "",
-        isMarked: line !== row && MARKED_AS_NOTICE.test(row),
+        isMarked: line.length < row.length && MARKED_AS_NOTICE.test(row),
       });
       if (sender) senders.add(sender);
       if (layout.unquote && text.startsWith('"') && hasLoneQuote(text))
@@ -69,7 +70,7 @@ export async function splitAtStamps(rows: string[], layout: Layout) {
     }
     const newDay = isFree && layout.day?.exec(line)?.[1];
     if (newDay && isBeforeMessage(index)) day = newDay;
-    else if (stamped.length) stamped.at(-1)!.rest += `\n${line}`;
+    else if (stamped.length) stamped.at(-1)!.rest += `\n${line.trimEnd()}`;
     else if (line.trim()) heading.push(line.trim());
   });
   return { heading, stamped };

@@ -23,9 +23,11 @@ const SAMPLE_LINES = 300;
 const SAVED_ON =
   /^(?:저장한 날짜|保存日時|儲存日期|保存时间|Saved on|Date Saved)\s?[:：]\s?\S{0,12}\s?\d/i;
 
+const spaced = (text: string) => text.replace(/\s+/g, " ").trim();
+
 const chatName = (line: string, { heading }: Layout) =>
   line.length <= LONGEST_HEADING
-    ? heading?.exec(line)?.slice(1).find(Boolean)
+    ? heading?.exec(spaced(line))?.slice(1).find(Boolean)
     : undefined;
 
 /** How many messages the layout finds, or 0 when the rows are no chat of its kind. */
@@ -79,13 +81,13 @@ export async function readTextChat(
   for (const line of heading) {
     const name = !title && chatName(line, layout);
     if (name) title = name;
-    else if (!SAVED_ON.test(line)) add(line);
+    else if (!SAVED_ON.test(spaced(line))) add(line);
   }
   await eachPaced(
     await messagesOf(stamped, system),
     ({ sender, shown, text }) =>
       add(layout.unquote?.(text.trim()) ?? text, {
-        sender: sender?.replace(/^~\s/, "").replace(/\s+/g, " ").trim(),
+        sender: sender && spaced(sender.replace(/^~\s/, "")),
         sentAt: shown === undefined ? undefined : instant(shown).toISOString(),
       }),
   );

@@ -3,7 +3,7 @@ import {
   heightOf,
   inReadingOrder,
   isProse,
-  joinRuns,
+  joinRows,
   type Run,
 } from "@/services/text/layout/reading-order";
 
@@ -82,9 +82,7 @@ export async function textOfPage(page: PdfPage): Promise<string[] | null> {
   // Most programs draw a column at a time, which says more than geometry can. Some draw across the columns.
   const split = drawn.filter((line) => line.filter(isProse).length > 1).length;
   const isDrawnAcross = split >= LEAST_SPLIT_LINES && split * 3 > drawn.length;
-  const lines = isDrawnAcross
-    ? inReadingOrder(drawn.flat())
-    : drawn.map(joinRuns);
+  const lines = isDrawnAcross ? inReadingOrder(drawn.flat()) : joinRows(drawn);
 
   const fields: { fieldType?: string; fieldValue?: unknown }[] =
     await page.getAnnotations();

@@ -1,5 +1,6 @@
 import { eachPaced, pace } from "@/utils";
 
+import { MOST_ROW_CHARACTERS, UnreadableFile } from "../../limits";
 import {
   collectLines,
   dropEmptyMargin,
@@ -38,10 +39,21 @@ function withSoundQuotes(text: string, delimiter: string) {
   );
 }
 
+/** The parser makes all of a row's cells at once. */
+function requireShortRows(text: string) {
+  for (let start = 0; start + MOST_ROW_CHARACTERS < text.length;) {
+    const end = text.lastIndexOf("\n", start + MOST_ROW_CHARACTERS);
+    if (end < start)
+      throw new UnreadableFile("rowTooLong", MOST_ROW_CHARACTERS);
+    start = end + 1;
+  }
+}
+
 export async function readCsv(content: string): Promise<SourceLine[]> {
   const { default: Papa } = await import("papaparse");
   const text = content.replace(SEPARATOR_LINE, "").replace(/\r\n?/g, "\n");
 
+  requireShortRows(text);
   const sample = text.slice(0, CHUNK_LENGTH);
 
   // The library's own guess is thrown by a title above the header, and by decimal commas.
