@@ -13,6 +13,8 @@ import {
   wavFile,
 } from "@/test-utils/test-speech/test-speech";
 
+import { beginDraft } from "../home/export-draft";
+
 const SCRIPT = path.join(__dirname, "../../scripts/run.js");
 const SECOND = Buffer.alloc(32_000, 1);
 
@@ -185,6 +187,33 @@ test("a chat is searched, asked about, recapped, named, exported, deleted and re
     { records: 1 },
   ]);
   expect((await run("search", "ferry")).values).toMatchObject([source]);
+});
+
+test("an export never replaces the diary, and one that was killed is cleared away", async () => {
+  const { run, write, home, cwd } = commandLine();
+  await run("add", write("a.txt", "The key is under the pot."));
+  expect(await run("export", path.join(home, "diary.sqlite"))).toMatchObject({
+    status: 1,
+    err: expect.stringContaining("belongs to a diary"),
+  });
+  fs.writeFileSync(await beginDraft(home, path.join(cwd, "old.zip")), "PK");
+  expect((await run("export", "new.zip")).values).toMatchObject([
+    { records: 1 },
+  ]);
+  expect(fs.readdirSync(cwd).sort()).toEqual(["a.txt", "new.zip"]);
+});
+
+test("a diary whose database was cut is listed, and says what happened", async () => {
+  const { run, write, home } = commandLine();
+  await run("add", write("a.txt", "The key is under the pot."));
+  const file = path.join(home, "diary.sqlite");
+  fs.truncateSync(file, fs.statSync(file).size - 4096);
+  expect(await run("list")).toMatchObject({
+    status: 0,
+    values: [{ title: "a" }],
+    err: expect.stringContaining("was damaged"),
+  });
+  expect((await run("list")).err).toBe("");
 });
 
 test("record keeps standard input to its end, or until Ctrl-C", async () => {

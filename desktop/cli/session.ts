@@ -1,8 +1,12 @@
 import { constants } from "node:os";
+import path from "node:path";
 
+import { i18n } from "@/localization";
 import { createNodeDevice } from "@/native/node-device";
 import { openDiary, type Diary } from "@/services";
+import { DAMAGED_FOLDER } from "@/services/database";
 
+import { removeDraft } from "../home/export-draft";
 import { computerFolders } from "../home/folders";
 import { lockHome } from "../home/lock";
 
@@ -26,9 +30,18 @@ export function onInterrupt(stop: (status: number) => unknown) {
   }
 }
 
-/** Opens the diary for as long as `work` runs, with no recovery and no queue. */
+let unlock: (() => void) | undefined;
+
+/** Makes this the only process that changes the diary, until it ends. */
+export function takeDiary() {
+  unlock ??= lockHome(computerFolders().home);
+}
+
+/** Opens the diary for as long as `work` runs, with no queue. Only a lost or damaged one is recovered first. */
 export async function reading(work: (diary: Diary) => Promise<unknown>) {
-  const diary = await openDiary(createNodeDevice(computerFolders()));
+  const diary = await openDiary(createNodeDevice(computerFolders()), {
+    beforeRescue: takeDiary,
+  });
   let interrupted: Promise<void> | undefined;
   // A step that is cut off counts against its job as a crash, so the running one may end.
   onInterrupt((status) => {
@@ -38,8 +51,10 @@ export async function reading(work: (diary: Diary) => Promise<unknown>) {
     });
   });
   try {
+    if (diary.rescue.hasRun()) await recover(diary);
     await work(diary);
   } finally {
+    if (diary.rescue.hasRun()) await tellOfRescue(diary);
     await interrupted;
     await diary.close();
   }
@@ -47,8 +62,22 @@ export async function reading(work: (diary: Diary) => Promise<unknown>) {
 
 /** The same, as the only process that changes the diary. */
 export async function writing(work: (diary: Diary) => Promise<unknown>) {
-  const unlock = lockHome(computerFolders().home);
-  await reading(work).finally(unlock);
+  takeDiary();
+  await reading(async (diary) => {
+    await removeDraft(computerFolders().home).catch(warn);
+    await diary.deletion.finishInterrupted().catch(warn);
+    await work(diary);
+    await diary.finishErasing();
+  });
+}
+
+async function tellOfRescue({ archive, settings }: Diary) {
+  const { rescuedFrom } = settings.get();
+  if (rescuedFrom) warn(i18n.t(`archive.rescuedFrom.${rescuedFrom}`));
+  if (await archive.damagedBytes())
+    warn(
+      `The damaged file is kept in ${path.join(computerFolders().home, DAMAGED_FOLDER)}, with the diary's words as they were.`,
+    );
 }
 
 /** Restores interrupted recordings, as a launch of the app does. */

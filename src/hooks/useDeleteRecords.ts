@@ -23,7 +23,7 @@ export function useDeleteRecords(onAgreed?: () => unknown) {
       });
       if (!agreed) return;
       await onAgreed?.();
-      await Promise.all(records.map(({ id }) => deletion.deleteRecord(id)));
+      await deletion.deleteRecords(records.map(({ id }) => id));
       showMessage(
         t(isOne ? "record.delete.done" : "record.delete.severalDone"),
       );

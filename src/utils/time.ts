@@ -34,4 +34,4 @@ export function dayKeyOf(instant: Date, timeZone: string): string {
   return `${year}-${month}-${day}`;
 }
 
-export { knownTimeZone };
+export * from "./time-zone/time-zone";

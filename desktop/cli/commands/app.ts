@@ -3,10 +3,9 @@ import { spawn } from "node:child_process";
 import { createNodeDevice } from "@/native/node-device";
 
 import { computerFolders } from "../../home/folders";
-import { lockHome } from "../../home/lock";
 import { builtPages, startServer } from "../../server/server";
 import { tell, warn } from "../output";
-import { onInterrupt, reading } from "../session";
+import { onInterrupt, reading, takeDiary } from "../session";
 
 import { getModels } from "./download";
 
@@ -30,7 +29,7 @@ function openBrowser(url: string) {
 /** Runs the app in a browser until it is interrupted. `buildApp` returns the web build's folder. */
 export async function app(options: AppOptions, buildApp: () => string) {
   const folders = computerFolders();
-  const unlock = lockHome(folders.home);
+  takeDiary();
   const pages = builtPages(buildApp());
   if (options.download)
     await reading(async (diary) => {
@@ -62,5 +61,4 @@ export async function app(options: AppOptions, buildApp: () => string) {
   await interrupted;
   await server.close();
   await parts.device.database.close();
-  unlock();
 }

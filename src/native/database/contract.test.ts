@@ -1,4 +1,5 @@
 // expo-sqlite's own JavaScript runs here, over a stand-in that follows its SQLiteModule.swift and SQLiteModule.kt.
+import fs from "node:fs";
 import { fileURLToPath } from "node:url";
 
 import { buildSync } from "esbuild";
@@ -153,6 +154,28 @@ describe.each(["ios", "android", "node"])("the database on %s", (OS) => {
     ]);
     expect([before, after]).toEqual([[], [1, 2]]);
   });
+
+  it("rescues a diary whose file was cut", async () => {
+    await database.close();
+    const before = await openTestDiary(folders);
+    await storeRecord(before, ["The ferry leaves at nine."]);
+    await before.close();
+    const file = `${folders.home}/diary.sqlite`;
+    fs.truncateSync(file, fs.statSync(file).size - 4096);
+
+    const diary = await openTestDiary({
+      ...folders,
+      device: () => ({ database }),
+    });
+    const { hits } = await diary.search.find({ words: "ferry" });
+    await diary.close();
+    expect([diary.rescue.hasRun(), hits.length]).toEqual([true, 1]);
+  });
+
+  it("attaches nothing outside the diary's folder", () =>
+    expect(database.attach("../other.sqlite", "other")).rejects.toThrow(
+      "outside",
+    ));
 
   it("holds a diary that can be searched", async () => {
     const diary = await openTestDiary({

@@ -127,6 +127,10 @@ function createPhoneFiles(folders) {
   }));
   jest.resetModules();
   jest.doMock("expo-file-system", () => fileSystem.exports);
+  jest.doMock("expo-crypto", () => ({
+    CryptoDigestAlgorithm: { SHA256: "SHA-256" },
+    digest: (algorithm, bytes) => crypto.subtle.digest(algorithm, bytes),
+  }));
   jest.doMock("@/modules/diary-files", () => ({
     DiaryFiles: {
       prepareFolders: () => folders,
@@ -212,6 +216,9 @@ describe.each([
     ]).toEqual([[], ["m"]]);
     expect(await files.sha256("models/m/file")).toBe(
       "ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad",
+    );
+    expect(await files.sha256Of(await files.read("models/m/file"))).toBe(
+      await files.sha256("models/m/file"),
     );
   });
 

@@ -1,5 +1,3 @@
-import { createHash } from "node:crypto";
-
 import fc from "fast-check";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 
@@ -16,7 +14,7 @@ import {
   speakersTable,
 } from "@/services/database";
 
-import { FORMAT_VERSION } from "./format";
+import { describeIncomplete, describeRestored } from "./outcome";
 import { DIARY_PARTS, PEOPLE, RECORD_PARTS } from "./parts";
 
 const open = (given = {}) =>
@@ -260,97 +258,6 @@ test("an export that a Mac unpacked and packed again restores like the original"
   expect(await diaryContents(target)).toEqual(await diaryContents(source));
 });
 
-describe("a bad archive is refused with the cause, and the diary is untouched", () => {
-  const nameOf = (files, ending) =>
-    Object.keys(files).findLast((name) => name.endsWith(ending));
-  const repacked = (change) => (zip) => {
-    const files = unzipSync(zip);
-    change(files);
-    return zipSync(files, { level: 0 });
-  };
-  /** Edits a JSON file and mends the manifest, as a faulty writer would. */
-  const edited = (ending, change) =>
-    repacked((files) => {
-      const edit = (name, change) => {
-        const json = JSON.parse(strFromU8(files[name]));
-        change(json);
-        files[name] = strToU8(JSON.stringify(json));
-      };
-      const name = nameOf(files, ending);
-      edit(name, change);
-      const listed = {
-        bytes: files[name].length,
-        sha256: createHash("sha256").update(files[name]).digest("hex"),
-      };
-      if (name !== "manifest.json")
-        edit("manifest.json", (manifest) => (manifest.files[name] = listed));
-    });
-
-  test.each([
-    ["cut short", (zip) => zip.subarray(0, zip.length >> 1), "cut short"],
-    ["cut by a few bytes", (zip) => zip.subarray(0, -9), "cut short"],
-    ["empty", () => new Uint8Array(), "not a Voice Diary export"],
-    ["not a zip", () => strToU8("Dear diary"), "not a Voice Diary export"],
-    [
-      "some other zip",
-      () => zipSync({ "manifest.json": strToU8("{}") }),
-      "not a Voice Diary export",
-    ],
-    [
-      "a flipped audio byte",
-      repacked((files) => (files[nameOf(files, ".wav")][100] ^= 1)),
-      /\.wav.*altered/,
-    ],
-    [
-      "a missing file",
-      repacked((files) => delete files[nameOf(files, ".wav")]),
-      /\.wav.*missing/,
-    ],
-    [
-      "newer",
-      edited(
-        "manifest.json",
-        (manifest) => (manifest.version = FORMAT_VERSION + 1),
-      ),
-      "newer version",
-    ],
-    [
-      "a path that leaves its folder",
-      repacked((files) => (files["../outside.txt"] = strToU8("x"))),
-      "leaves its folder",
-    ],
-    [
-      "an id that leaves its folder",
-      edited("manifest.json", ({ records }) => (records[0].id = "../models")),
-      /manifest.*altered/,
-    ],
-    [
-      "audio outside the record",
-      edited(
-        "record.json",
-        ({ record }) => (record.audioPath = "diary.sqlite"),
-      ),
-      /record\.json.*altered/,
-    ],
-    [
-      "a line by nobody",
-      edited(
-        "record.json",
-        ({ segments }) => (segments[0].speakerId = "nobody"),
-      ),
-      /record\.json.*altered/,
-    ],
-  ])("%s", async (_name, spoil, cause) => {
-    const zip = await exportedBytes(await sample());
-    const diary = await open();
-    await storeRecord(diary, ["Mine"]);
-    const before = await diaryContents(diary);
-    await expect(restoreBytes(diary, spoil(zip))).rejects.toThrow(cause);
-    expect(await diaryContents(diary)).toEqual(before);
-    expect(await diary.files.list("scratch")).toEqual([]);
-  });
-});
-
 test("too little space is found out before anything is written", async () => {
   const source = await sample();
   const write = jest.fn();
@@ -415,4 +322,93 @@ test("an export is overdue a month after a record that none holds was added, and
   daysLater = 100;
   expect(await diary.archive.isOverdue()).toBe(false);
   expect(await diary.files.list("scratch")).toEqual([]);
+});
+
+test("a missing audio file is named by the export, and an earlier export brings it back", async () => {
+  const diary = await sample();
+  const zip = await exportedBytes(diary);
+  const [cafe] = await diary.records.list();
+  await diary.files.remove(cafe.audioPath);
+  const { incomplete } = await diary.archive.exportTo({
+    freeBytes: Infinity,
+    write: async () => {},
+  });
+  expect(describeIncomplete(incomplete)).toContain(
+    `“Café” (${cafe.dayKey}): its audio is missing.`,
+  );
+  expect(describeRestored(await restoreBytes(diary, zip))).toBe(
+    "Records repaired: 1",
+  );
+  expect(await diary.audio.length(cafe.id)).toBe(4000);
+});
+
+test("audio that the user deleted is not missed by an export, nor brought back by a restore", async () => {
+  const diary = await sample();
+  const withAudio = await exportedBytes(diary);
+  const [cafe] = await diary.records.list();
+  await diary.deletion.deleteAudio(cafe.id);
+  const { incomplete } = await diary.archive.exportTo({
+    freeBytes: Infinity,
+    write: async () => {},
+  });
+  expect(incomplete).toEqual([]);
+  expect(await restoreBytes(diary, withAudio)).toMatchObject({ mended: 0 });
+  const other = await open();
+  await restoreBytes(other, await exportedBytes(diary));
+  for (const { records, files } of [diary, other]) {
+    expect(await records.get(cafe.id)).toMatchObject({
+      audioPath: null,
+      audioRemoved: true,
+    });
+    expect(await files.size(cafe.audioPath)).toBeNull();
+  }
+});
+
+test("the message names all that came back besides records", async () => {
+  const diary = await sample();
+  const zip = await exportedBytes(diary);
+  await diary.people.remove((await diary.people.list())[0].id);
+  await diary.assistant.clear();
+  expect(describeRestored(await restoreBytes(diary, zip))).toBe(
+    "People restored: 1\nQuestions restored to the assistant's chat: 2",
+  );
+  expect(describeRestored(await restoreBytes(diary, zip))).toMatch(
+    /already here/,
+  );
+});
+
+describe("a file that was imported again before the restore", () => {
+  async function imported(note) {
+    const diary = await open();
+    await diary.files.write(
+      "scratch/in",
+      strToU8("The boiler is serviced in May."),
+    );
+    const { record } = await diary.imports.addFile({
+      path: "scratch/in",
+      name: "House.txt",
+    });
+    await diary.queue.run(["read"]);
+    await diary.queue.idle();
+    if (note) await diary.notes.add(record.id, "todo", note);
+    return diary;
+  }
+
+  test.each([
+    [null, null, 1],
+    ["In the export", null, 1],
+    [null, "Written here", 1],
+    ["In the export", "Written here", 2],
+  ])(
+    "with the notes %j and %j is in %i records, and no note is lost",
+    async (there, here, count) => {
+      const diary = await imported(here);
+      await restoreBytes(diary, await exportedBytes(await imported(there)));
+      expect(await diary.records.list()).toHaveLength(count);
+      expect(await diary.files.list("records")).toHaveLength(count);
+      expect(
+        (await diary.notes.todos()).map(({ text }) => text).sort(),
+      ).toEqual([there, here].filter(Boolean));
+    },
+  );
 });

@@ -1,9 +1,11 @@
-import { dayKeyOf } from "@/utils";
+import { DiaryError } from "@/localization";
+import { dayKeyOf, isOutOfSpace, logged } from "@/utils";
 import type { Deletion } from "@/services/library/deletion";
-import { EXPORT_FOLDER } from "@/services/database";
+import { DAMAGED_FOLDER, EXPORT_FOLDER } from "@/services/database";
 import type { ByteSource } from "@/services/imports/zip";
 
 import type { ByteSink, ExportDeps } from "./export-diary";
+import { filesUnder } from "./folder-files";
 import type { OnProgress } from "./format";
 import type { RestoreDeps } from "./restore-diary";
 
@@ -16,8 +18,17 @@ export function createArchive(
   const { database, device, files, queue, settings, system, deletion } = deps;
 
   // No job, and no delete, may change a record while it is being copied.
-  const undisturbed: Deletion["holdBack"] = (work) =>
-    deletion.holdBack((purge) => queue.whileHeld(() => work(purge)));
+  const undisturbed: Deletion["holdBack"] = async (work) => {
+    await deps.lifecycle.settled();
+    await deps.rescue.check("stored");
+    return deletion
+      .holdBack((purge) => queue.whileHeld(() => work(purge)))
+      .catch((cause: unknown) => {
+        throw isOutOfSpace(cause)
+          ? new DiaryError("archive.diskFull", {}, { cause })
+          : cause;
+      });
+  };
 
   const write = (sink: ByteSink, onProgress?: OnProgress) =>
     (require("./export-diary") as typeof import("./export-diary")).exportDiary(
@@ -26,8 +37,11 @@ export function createArchive(
       onProgress,
     );
 
+  // The export is whole even if a full disk cannot take the note.
   const noteExport = (began: Date) =>
-    settings.update({ lastExportAt: began.toISOString() });
+    settings
+      .update({ lastExportAt: began.toISOString() })
+      .catch(logged("note export"));
 
   return {
     exportTo: (sink: ByteSink) =>
@@ -65,6 +79,17 @@ export function createArchive(
           require("./restore-diary") as typeof import("./restore-diary")
         ).restoreDiary({ ...deps, purge }, source, onProgress),
       ),
+
+    /** The size of the damaged databases that were set aside. They still hold the diary's words as they were. */
+    damagedBytes: async () =>
+      (await filesUnder(files, DAMAGED_FOLDER)).reduce(
+        (sum, { bytes }) => sum + bytes,
+        0,
+      ),
+    async removeDamaged() {
+      await files.remove(DAMAGED_FOLDER);
+      deps.changes.emit("settings");
+    },
 
     /** Whether a record that no export holds was added over a month ago. */
     async isOverdue(): Promise<boolean> {

@@ -2,8 +2,8 @@ import { TZDate } from "@date-fns/tz";
 import { format } from "date-fns/format";
 
 import { DiaryError } from "@/localization";
-import { DATABASE_FILE, type Files } from "@/native";
-import { yieldThread } from "@/utils";
+import { DATABASE_FILE, type Files, type Statement } from "@/native";
+import { logged, yieldThread } from "@/utils";
 import type { RecordAudio } from "@/services/recording/audio";
 import type { Core } from "@/services/pipeline";
 import type { Notes } from "@/services/summaries/notes";
@@ -13,14 +13,14 @@ import {
   titleForFile,
 } from "@/services/library/sharing";
 import {
-  EXPORT_FOLDER,
   recordFolder,
   RECORDS_FOLDER,
+  sealWrites,
   type DiaryRecord,
 } from "@/services/database";
 import { writeZip, type NewZipEntry } from "@/services/imports/zip";
 
-import { filesUnder } from "./folder-files";
+import { filesUnder, namedFiles } from "./folder-files";
 import {
   DIARY_FILE,
   FILES_FOLDER,
@@ -33,6 +33,7 @@ import {
   type OnProgress,
 } from "./format";
 import { DIARY_PARTS, PEOPLE, RECORD_PARTS } from "./parts";
+import { parseRecordFile } from "./record-file";
 import { readParts, toJson } from "./rows";
 import { requireSpace } from "./space";
 
@@ -44,7 +45,14 @@ export interface ByteSink {
   write(bytes: Uint8Array): Promise<unknown>;
 }
 
-const TEXT_FILE = `${EXPORT_FOLDER}/text`;
+/** A record that an export does not hold whole, because the diary does not. */
+export interface Incomplete extends Pick<
+  DiaryRecord,
+  "id" | "title" | "dayKey"
+> {
+  lacks: "audio" | "file" | "text";
+}
+
 // The same text is written as JSON and as Markdown.
 const TEXT_GROWTH = 2;
 const PIECE_BYTES = 2 ** 19;
@@ -74,6 +82,10 @@ export async function exportDiary(
   onProgress?: OnProgress,
 ) {
   const { database, files, records, settings, system, audio } = deps;
+  // A full disk can do without seals.
+  const seal = (writes: Statement[]) =>
+    deps.commit(writes).catch(logged("export seals"));
+  await seal([sealWrites.begin()]);
   const listed = (await records.list()).reverse();
   if (
     listed.some(
@@ -100,48 +112,63 @@ export async function exportDiary(
     files: {},
   };
   const counts = { records: listed.length, segments: 0, people: 0, bytes: 0 };
+  const incomplete: Incomplete[] = [];
+  const seals: Statement[] = [];
 
-  // Text goes through a file because only files are hashed natively.
   async function textEntry(name: string, text: string, lastModified: Date) {
     const input = new TextEncoder().encode(text);
-    await files.write(TEXT_FILE, input);
-    const sha256 = await files
-      .sha256(TEXT_FILE)
-      .finally(() => files.remove(TEXT_FILE));
-    manifest.files[name] = { bytes: input.length, sha256 };
+    manifest.files[name] = {
+      bytes: input.length,
+      sha256: await files.sha256Of(input),
+    };
     return { name, input, lastModified };
+  }
+
+  /** The record's JSON and Markdown, and whether a restore will accept them. */
+  async function textsOf(record: DiaryRecord) {
+    const rows = await readParts(database, RECORD_PARTS, [record.id]);
+    const jobs = (await deps.queue.jobsOf(record.id)).map(({ kind }) => kind);
+    const json = toJson({ record, ...rows, jobs });
+    const markdown = recordAsMarkdown(await readContents(deps, record));
+    counts.segments += rows.segments.length;
+    const isSound = parseRecordFile(JSON.parse(json), record.id) !== null;
+    return { json, markdown, isSound };
   }
 
   async function* recordEntries(record: DiaryRecord, folder: string) {
     await yieldThread();
-    const madeAt = new Date(record.createdAt);
-    const rows = await readParts(database, RECORD_PARTS, [record.id]);
-    const jobs = (await deps.queue.jobsOf(record.id)).map(({ kind }) => kind);
-    yield textEntry(
-      `${folder}/${RECORD_FILE}`,
-      toJson({ record, ...rows, jobs }),
-      madeAt,
-    );
-    yield textEntry(
-      `${folder}/${TRANSCRIPT_FILE}`,
-      recordAsMarkdown(await readContents(deps, record)),
-      madeAt,
-    );
-    for (const { path, bytes } of await filesUnder(
-      files,
-      recordFolder(record.id),
-    )) {
+    const { id, title, dayKey, createdAt } = record;
+    const madeAt = new Date(createdAt);
+    const texts = await textsOf(record).catch(logged("export record", null));
+    if (texts) {
+      const name = `${folder}/${RECORD_FILE}`;
+      yield await textEntry(name, texts.json, madeAt);
+      seals.push(sealWrites.finish(id, manifest.files[name].sha256));
+      yield textEntry(`${folder}/${TRANSCRIPT_FILE}`, texts.markdown, madeAt);
+    }
+    const awaited = new Set(namedFiles(record));
+    for (const { path, bytes } of await filesUnder(files, recordFolder(id))) {
       const name = `${folder}/${FILES_FOLDER}/${path}`;
-      const stored = `${recordFolder(record.id)}/${path}`;
-      manifest.files[name] = { bytes, sha256: await files.sha256(stored) };
+      const stored = `${recordFolder(id)}/${path}`;
+      const sha256 = await files
+        .sha256(stored)
+        .catch(logged("export file", null));
+      if (!sha256) continue;
+      if (bytes) awaited.delete(stored);
+      manifest.files[name] = { bytes, sha256 };
       yield {
         name,
         input: piecesOf(files, stored, bytes),
         lastModified: madeAt,
       };
     }
-    manifest.records.push({ id: record.id, folder });
-    counts.segments += rows.segments.length;
+    manifest.records.push({ id, folder });
+    const lacks: Incomplete["lacks"][] = [...awaited].map((path) =>
+      path === record.audioPath ? "audio" : "file",
+    );
+    if (!texts?.isSound || record.rescued === "partial") lacks.push("text");
+    for (const what of lacks)
+      incomplete.push({ id, title, dayKey, lacks: what });
   }
 
   async function* entries(): AsyncGenerator<NewZipEntry> {
@@ -169,5 +196,6 @@ export async function exportDiary(
         2,
     );
   });
-  return counts;
+  await seal(seals);
+  return { ...counts, incomplete };
 }

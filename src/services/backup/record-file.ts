@@ -6,6 +6,7 @@ import {
   recordsTable,
   type DiaryRecord,
 } from "@/services/database";
+import { isTimeZone } from "@/utils";
 
 import { leavesFolder } from "./format";
 import { RECORD_PARTS } from "./parts";
@@ -23,6 +24,7 @@ const headSchema = z.object({
   record: rowSchema(recordsTable).extend({
     createdAt: z.iso.datetime(),
     dayKey: z.iso.date(),
+    timeZone: z.string().refine(isTimeZone),
     problem: problemSchema.nullable().default(null),
     /** Version 1 stored the translated words. */
     errorText: z.string().nullish(),
@@ -32,11 +34,14 @@ const headSchema = z.object({
 
 const bodySchema = partsSchema(RECORD_PARTS);
 
+export interface RecordFile {
+  record: DiaryRecord;
+  jobs: JobKind[];
+  rows: Rows;
+}
+
 /** The content of a record.json, or null if it is malformed or reaches beyond its own record. */
-export function parseRecordFile(
-  json: unknown,
-  id: string,
-): { record: DiaryRecord; jobs: JobKind[]; rows: Rows } | null {
+export function parseRecordFile(json: unknown, id: string): RecordFile | null {
   const { data: head } = headSchema.safeParse(json);
   const { data: rows } = bodySchema.safeParse(json);
   if (!head || !rows) return null;

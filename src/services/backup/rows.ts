@@ -1,7 +1,7 @@
 import type { Column } from "drizzle-orm";
 import { z } from "zod";
 
-import type { SqlValue } from "@/native";
+import type { SqlValue, Statement } from "@/native";
 import type { Reader, Table } from "@/services/database";
 
 export type Row = Record<string, unknown>;
@@ -12,17 +12,19 @@ export interface Part {
   table: Table<Row>;
   /** Which rows, in which order. For a record's part, its one parameter is the record's id. */
   selection: string;
-  mayBeMissing?: boolean;
+  add(row: Row): Statement;
 }
 
 export const part = <Stored>(
   key: string,
   table: Table<Stored>,
   selection: string,
+  add: (row: Stored) => Statement = (row) => table.insert(row),
 ): Part => ({
   key,
   table: table as unknown as Table<Row>,
   selection,
+  add: add as Part["add"],
 });
 
 export type Rows = Record<string, Row[]>;
@@ -71,9 +73,6 @@ export const rowSchema = ({ columns }: Pick<Table<Row>, "columns">) =>
 export const partsSchema = (parts: Part[]) =>
   z.object(
     Object.fromEntries(
-      parts.map(({ key, table, mayBeMissing }) => {
-        const rows = z.array(rowSchema(table));
-        return [key, mayBeMissing ? rows.default([]) : rows];
-      }),
+      parts.map(({ key, table }) => [key, z.array(rowSchema(table))]),
     ),
   );

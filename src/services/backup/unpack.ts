@@ -6,6 +6,7 @@ import {
   type ByteSource,
   type ZipEntry,
 } from "@/services/imports/zip";
+import { logged } from "@/utils";
 
 import {
   FORMAT_VERSION,
@@ -22,25 +23,15 @@ export const UNPACK_FOLDER = `${SCRATCH_FOLDER}/restore`;
 /** Far above the text of a ten-hour record, or the manifest of a lifetime. */
 const MOST_JSON_BYTES = 128_000_000;
 
-/** An archive that cannot be restored. Its message names the cause. */
-export class RefusedArchive extends DiaryError {}
+const badManifest = () =>
+  new DiaryError("archive.altered", { name: MANIFEST_FILE });
 
-export const altered = (name: string) =>
-  new RefusedArchive("archive.altered", { name });
-
-export async function readJson(
-  files: Files,
-  path: string,
-  name: string,
-): Promise<unknown> {
+/** Undefined when the file is missing, too large or not JSON. */
+export async function readJson(files: Files, path: string): Promise<unknown> {
   const size = await files.size(path);
-  if (size === null || size > MOST_JSON_BYTES) throw altered(name);
+  if (size === null || size > MOST_JSON_BYTES) return undefined;
   const text = new TextDecoder().decode(await files.read(path));
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw altered(name);
-  }
+  return (async () => JSON.parse(text))().catch(logged("export's JSON"));
 }
 
 async function* entriesOf(source: ByteSource) {
@@ -49,13 +40,11 @@ async function* entriesOf(source: ByteSource) {
   } catch {
     const beginsAsZip =
       String.fromCharCode(...(await source.read(0, 2))) === "PK";
-    throw new RefusedArchive(
-      beginsAsZip ? "archive.cut" : "archive.notAnExport",
-    );
+    throw new DiaryError(beginsAsZip ? "archive.cut" : "archive.notAnExport");
   }
 }
 
-/** Writes no more than the entry says that it holds. */
+/** Writes no more than the entry says that it holds. Returns whether it could be read; only the disk's errors are thrown. */
 async function extract(
   files: Files,
   entry: ZipEntry,
@@ -65,15 +54,18 @@ async function extract(
   let written = 0;
   let diskError: unknown;
   await files.write(path, new Uint8Array());
-  await entry
+  const isRead = await entry
     .copyTo(async (bytes) => {
-      if ((written += bytes.length) > entry.bytes) throw altered(entry.name);
+      if ((written += bytes.length) > entry.bytes)
+        throw new RangeError("The entry is longer than it says");
       await files
         .append(path, bytes)
         .catch((error: unknown) => Promise.reject((diskError = error)));
       onBytes?.(bytes.length);
     })
-    .catch(() => Promise.reject(diskError ?? altered(entry.name)));
+    .then(() => true, logged("export's entry", false));
+  if (diskError) throw diskError;
+  return isRead;
 }
 
 /** Checks every name, and reads the manifest. `root` is the folder that wraps an export which was unpacked and packed again. */
@@ -84,7 +76,7 @@ export async function readManifest(
   let found: ZipEntry | undefined;
   for await (const entry of entriesOf(source)) {
     if (leavesFolder(entry.name))
-      throw new RefusedArchive("archive.unsafePath", { name: entry.name });
+      throw new DiaryError("archive.unsafePath", { name: entry.name });
     if (
       `/${entry.name}`.endsWith(`/${MANIFEST_FILE}`) &&
       entry.name.length < (found?.name.length ?? Infinity)
@@ -92,28 +84,32 @@ export async function readManifest(
       found = entry;
   }
   if (!found || found.bytes > MOST_JSON_BYTES)
-    throw new RefusedArchive("archive.notAnExport");
+    throw new DiaryError("archive.notAnExport");
 
   const path = `${UNPACK_FOLDER}/${MANIFEST_FILE}`;
-  await extract(files, found, path);
-  const json = await readJson(files, path, MANIFEST_FILE);
+  const json = (await extract(files, found, path))
+    ? await readJson(files, path)
+    : undefined;
+  if (json === undefined) throw badManifest();
   const head = manifestHeadSchema.safeParse(json);
-  if (!head.success) throw new RefusedArchive("archive.notAnExport");
-  if (head.data.version > FORMAT_VERSION)
-    throw new RefusedArchive("archive.newer");
+  if (!head.success) throw new DiaryError("archive.notAnExport");
+  if (head.data.version > FORMAT_VERSION) throw new DiaryError("archive.newer");
   const { data: manifest } = manifestSchema.safeParse(json);
-  if (!manifest) throw altered(MANIFEST_FILE);
+  if (!manifest) throw badManifest();
   return { manifest, root: found.name.slice(0, -MANIFEST_FILE.length) };
 }
 
-/** Checks each listed file against its hash, and keeps those to which `placeOf` gives a path. */
+/**
+ * Checks each listed file against its hash, and keeps the sound ones to which `placeOf` gives a path.
+ * Returns the names of those that are missing, altered or damaged.
+ */
 export async function unpack(
   files: Files,
   source: ByteSource,
   { manifest, root }: Awaited<ReturnType<typeof readManifest>>,
   placeOf: (name: string) => string | null,
   onProgress?: OnProgress,
-) {
+): Promise<string[]> {
   const awaited = new Map(Object.entries(manifest.files));
   const total = [...awaited.values()].reduce(
     (sum, { bytes }) => sum + bytes,
@@ -123,15 +119,14 @@ export async function unpack(
   for await (const entry of entriesOf(source)) {
     const name = entry.name.slice(root.length);
     const listed = entry.name.startsWith(root) ? awaited.get(name) : undefined;
-    if (!listed) continue;
-    if (entry.bytes !== listed.bytes) throw altered(name);
+    if (entry.bytes !== listed?.bytes) continue;
     const path = placeOf(name) ?? `${UNPACK_FOLDER}/checked`;
-    await extract(files, entry, path, (count) =>
+    const isRead = await extract(files, entry, path, (count) =>
       onProgress?.((done += count) / total),
     );
-    if ((await files.sha256(path)) !== listed.sha256) throw altered(name);
-    awaited.delete(name);
+    if (isRead && (await files.sha256(path)) === listed.sha256)
+      awaited.delete(name);
+    else await files.remove(path);
   }
-  const [missing] = awaited.keys();
-  if (missing) throw altered(missing);
+  return [...awaited.keys()];
 }

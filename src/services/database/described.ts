@@ -1,7 +1,5 @@
 import { getTableColumns, getTableName, type Column } from "drizzle-orm";
 
-import type { Statement } from "@/native";
-
 import * as schema from "./schema";
 import type { Reader } from "./table";
 
@@ -27,9 +25,3 @@ export const linksOf = (database: Reader, table: string) =>
      FROM pragma_foreign_key_list(?)`,
     [table],
   );
-
-/** Takes out a damaged record's rows, for a restore that puts sound ones in their place. */
-export const removeRowsOf = (table: string, recordId: string): Statement => ({
-  sql: `DELETE FROM ${table} WHERE recordId = ?`,
-  params: [recordId],
-});

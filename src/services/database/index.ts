@@ -1,9 +1,10 @@
 export type { Change } from "./changes";
 export { daysIn } from "./line-days";
 export * from "./markers";
-export { linksOf, removeRowsOf } from "./described";
+export { linksOf } from "./described";
 export * from "./origin";
 export * from "./paths";
+export { mendWrites } from "./rescue/mend-writes";
 export type { RescueOptions } from "./rescue/rescue";
 export { sealWrites } from "./seals";
 export { recordWrites } from "./records";

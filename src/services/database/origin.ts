@@ -3,8 +3,9 @@ import { strFromU8, strToU8 } from "fflate";
 import type { Files } from "@/native";
 import { logged } from "@/utils";
 
-import { recordFolder } from "./paths";
+import { recordFolder, RECORDS_FOLDER } from "./paths";
 import type { DiaryRecord } from "./schema";
+import type { Reader } from "./table";
 
 type Origin = Partial<Pick<DiaryRecord, "createdAt" | "timeZone">>;
 
@@ -38,4 +39,21 @@ export async function readOrigin(
   if (stated) return stated;
   const written = names[0] && (await files.modifiedAt(`${folder}/${names[0]}`));
   return written ? { createdAt: new Date(written).toISOString() } : {};
+}
+
+/** The ids of the records that have files but no row. */
+export async function foldersWithoutRow({
+  database,
+  files,
+}: {
+  database: Reader;
+  files: Files;
+}) {
+  // Folders first: a row is always sent to the database before its folder is made.
+  const folders = await files.list(RECORDS_FOLDER);
+  const rows = await database.query<{ id: string }>("SELECT id FROM records");
+  const known = new Set(rows.map(({ id }) => id));
+  return folders
+    .filter(({ name, isFolder }) => isFolder && !known.has(name))
+    .map(({ name }) => name);
 }

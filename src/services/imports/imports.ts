@@ -22,6 +22,7 @@ import {
   type FileKind,
 } from "./file-kind";
 import { timeFromName, titleFromName } from "./file-name";
+import { adoptFoundFiles } from "./found-files";
 import {
   createReadStep,
   firstCursor,
@@ -53,11 +54,17 @@ const FIRST_TYPES: Partial<Record<FileKind, RecordType>> = {
   picture: "photo_text",
 };
 
+const firstType = (head: Uint8Array, name: string) =>
+  FIRST_TYPES[kindOfFile(head, name)] ?? "document";
+
 export function createImports(deps: ReadDeps) {
   const { database, commit, files, records, queue, system } = deps;
   // Two copies that arrive together must not both pass as new.
   const turn = new Mutex();
   queue.handle("read", createReadStep(deps));
+  adoptFoundFiles(deps, async (path, name) =>
+    firstType(await files.read(path, 0, HEAD_BYTES), name),
+  );
 
   function timeOf({ name, madeAt }: IncomingFile) {
     if (madeAt !== undefined) {
@@ -74,7 +81,7 @@ export function createImports(deps: ReadDeps) {
 
   async function create(file: IncomingFile, sourceHash: string) {
     const head = await files.read(file.path, 0, HEAD_BYTES);
-    const type = FIRST_TYPES[kindOfFile(head, file.name)] ?? "document";
+    const type = firstType(head, file.name);
     const record = records.draft({
       type,
       status: "queued",

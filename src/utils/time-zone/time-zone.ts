@@ -29,6 +29,10 @@ function isKnown(timeZone: string) {
   }
 }
 
+/** Whether a stored name can be worked with. */
+export const isTimeZone = (name: string) =>
+  name !== "" && !Number.isNaN(tzOffset(name, new Date()));
+
 /**
  * The name of a zone that every engine knows. A system may give none, or an offset such as "GMT+05:30":
  * then it is a zone with that offset, or with the clock's own.

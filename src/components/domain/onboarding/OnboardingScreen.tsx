@@ -18,6 +18,9 @@ import { useModelLibrary } from "@/hooks/useModelLibrary";
 import { bytesLeft, notStarted } from "@/services/ai/models";
 
 import { SpokenLanguagesRow } from "../settings/SpokenLanguagesRow";
+import { ArchiveWork } from "../archive/ArchiveWork";
+import { RescueNotice } from "../archive/RescueNotice";
+import { RestoreButton } from "../archive/RestoreButton";
 
 import { DownloadPlan } from "./DownloadPlan";
 import { Step, STEP_COUNT, type StepProps } from "./Step";
@@ -39,8 +42,15 @@ function LanguageStep(props: StepProps) {
       icon={ShieldCheck}
       title={t("onboarding.welcome.title")}
       body={t("onboarding.welcome.body")}
-      buttons={<Button label={t("common.continue")} onPress={props.onNext} />}
+      buttons={
+        <>
+          <Button label={t("common.continue")} onPress={props.onNext} />
+          <RestoreButton kind="plain" />
+        </>
+      }
     >
+      <RescueNotice bare />
+      <ArchiveWork />
       <Group>
         <LanguageRow
           icon={Smartphone}

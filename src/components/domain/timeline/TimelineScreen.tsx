@@ -13,7 +13,9 @@ import { useRecordAction } from "@/hooks/useRecordAction";
 import type { TimelineEntry } from "@/services/library/timeline";
 import { space } from "@/theme";
 
+import { ArchiveWork } from "../archive/ArchiveWork";
 import { ExportReminder } from "../archive/ExportReminder";
+import { RescueNotice } from "../archive/RescueNotice";
 import { RecordDock } from "../recorder/RecordDock";
 
 import { DayHeader } from "./DayHeader";
@@ -150,6 +152,8 @@ export function TimelineScreen() {
           ListHeaderComponent={
             <View style={styles.header}>
               <Shortcuts disabled={!!selected} />
+              <RescueNotice />
+              <ArchiveWork />
               <ExportReminder />
               {upToDay && (
                 <Notice

@@ -12,6 +12,17 @@ export const hasBrokenLinks = async (database: Reader) =>
   (await database.query("SELECT 1 FROM pragma_foreign_key_check LIMIT 1"))
     .length > 0;
 
+/** Where damage changed a record's id, the path of its file and its lines still agree on the true one. */
+export async function mendRecordIds(database: Database) {
+  const inner = `substr(ifnull(audioPath, sourcePath), ${recordFolder("").length + 1})`;
+  const folder = `substr(${inner}, 1, instr(${inner}, '/') - 1)`;
+  await database.script(
+    `UPDATE OR IGNORE records SET id = ${folder} WHERE id IS NOT ${folder}
+       AND EXISTS (SELECT 1 FROM segments WHERE recordId = ${folder})
+       AND NOT EXISTS (SELECT 1 FROM segments WHERE recordId = records.id)`,
+  );
+}
+
 /** Gives a new row to each record of which only lines are left. Recovery then finds its audio. */
 export async function shelterLines({ database, files, system }: Device) {
   const lost = await database.query<{ id: string; endMs: number }>(

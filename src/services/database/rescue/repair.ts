@@ -9,7 +9,7 @@ import { migrate } from "../migrations/migrations";
 import { DAMAGED_FOLDER } from "../paths";
 import { settingWrites } from "../settings";
 
-import { mendLinks, shelterLines } from "./links";
+import { mendLinks, mendRecordIds, shelterLines } from "./links";
 import { salvage } from "./salvage";
 import { mendValues } from "./values";
 
@@ -25,6 +25,7 @@ export const rescueNotice = (rescuedFrom: Settings["rescuedFrom"]) =>
 export async function mendRows(device: Device, partial: string[] = []) {
   const { database } = device;
   await database.script("PRAGMA foreign_keys = OFF; PRAGMA secure_delete = ON");
+  await mendRecordIds(database);
   const touched = await mendValues(database);
   const [language] = await database.query<{ code: string }>(
     "SELECT value ->> '$' AS code FROM settings WHERE name = 'uiLang'",

@@ -1,8 +1,8 @@
-import { tzOffset } from "@date-fns/tz";
 import type { Column } from "drizzle-orm";
 
 import { INTERFACE_LANGUAGE_CODES } from "@/constants";
 import type { Database, SqlValue } from "@/native";
+import { isTimeZone } from "@/utils";
 
 import { DESCRIBED_TABLES } from "../described";
 import type { Reader } from "../table";
@@ -93,9 +93,7 @@ async function zoneRule(database: Reader): Promise<Rule> {
   const zones = await database.query<{ zone: string; hex: string }>(
     "SELECT DISTINCT CAST(timeZone AS TEXT) AS zone, hex(timeZone) AS hex FROM records",
   );
-  const unknown = zones.filter(({ zone }) =>
-    Number.isNaN(tzOffset(zone || "none", new Date())),
-  );
+  const unknown = zones.filter(({ zone }) => !isTimeZone(zone));
   return {
     column: "timeZone",
     sound: `hex(timeZone) NOT IN ${listOf(unknown.map(({ hex }) => hex))}`,

@@ -1,5 +1,7 @@
 import fc from "fast-check";
 
+import { exportedBytes, restoreBytes } from "@/test-utils/diary-contents";
+import { createFaultyDisk } from "@/test-utils/faulty-disk";
 import { openTestDiary, storeRecord } from "@/test-utils/test-diary";
 import { wordsOnDisk } from "@/test-utils/words-on-disk";
 import { recordFolder, recordsTable, segmentsTable } from "@/services/database";
@@ -159,4 +161,72 @@ test("a large diary is rewritten when the app is next left, not while it is in u
   for (const listener of listeners) listener("background");
   await scrubbed;
   expect(wordsOnDisk(diary.folders.home, ["quokka"])).toEqual([]);
+});
+
+test("on a disk with no free byte, a record with no files is deleted and the diary is exported elsewhere", async () => {
+  const disk = createFaultyDisk();
+  const diary = await openTestDiary({ device: disk.wrap });
+  await diary.lifecycle.start();
+  const { record } = await storeRecord(diary, ["The quokka signed."]);
+  await storeRecord(diary, ["The wombat stayed."]);
+  disk.room = 0;
+  expect(
+    await restoreBytes(await openTestDiary(), await exportedBytes(diary)),
+  ).toMatchObject({ records: 2 });
+  await diary.deletion.deleteRecord(record.id);
+  expect(wordsOnDisk(diary.folders.home, ["quokka", "wombat"])).toEqual([
+    "wombat",
+  ]);
+});
+
+test("a record whose files cannot be removed keeps no other from being deleted", async () => {
+  let stuck;
+  const diary = await openTestDiary({
+    device: ({ files }) => ({
+      files: {
+        ...files,
+        remove: (file) =>
+          file === stuck
+            ? Promise.reject(new Error("Not permitted"))
+            : files.remove(file),
+      },
+    }),
+  });
+  const first = await withAudio(diary, ["The wombat stayed."]);
+  const second = await withAudio(diary, ["The quokka signed."]);
+  stuck = recordFolder(first.id);
+  await expect(diary.deletion.deleteRecord(first.id)).rejects.toThrow(
+    "Not permitted",
+  );
+  await diary.deletion.deleteRecord(second.id);
+  expect(wordsOnDisk(diary.folders.home, ["quokka"])).toEqual([]);
+});
+
+test("deleted audio stays deleted and its text stays, wherever a kill falls", async () => {
+  for (let calls = 0, isDone = false; !isDone; calls++) {
+    const disk = createFaultyDisk();
+    const first = await openTestDiary({ device: disk.wrap });
+    const { id, audioPath } = await withAudio(first, ["The wombat stayed."]);
+    disk.callsToLive = calls;
+    isDone = await Promise.race([
+      first.deletion.deleteAudio(id).then(() => true),
+      disk.death.promise,
+    ]);
+    disk.callsToLive = Infinity;
+
+    const diary = await openTestDiary(first.folders);
+    expect(await diary.lifecycle.start()).toEqual([]);
+    const record = await diary.records.get(id);
+    const hasAudio = !record.audioRemoved;
+    expect([
+      record.audioPath !== null,
+      (await diary.files.size(audioPath)) !== null,
+      (await diary.queue.jobsOf(id)).some(({ kind }) => kind === "compress"),
+    ]).toEqual([hasAudio, hasAudio, hasAudio]);
+    expect(hasAudio && isDone).toBeFalsy();
+    expect([record.status, await diary.segments.count(id)]).toEqual([
+      "ready",
+      1,
+    ]);
+  }
 });

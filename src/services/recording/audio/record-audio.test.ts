@@ -38,6 +38,22 @@ async function setUp(device) {
 const lavfi = (source) => ["-f", "lavfi", "-i", source];
 
 describe("chunks", () => {
+  it("are flushed once each, as soon as they are full", async () => {
+    const flushed = [];
+    const { audio, id } = await setUp(({ files }) => ({
+      files: {
+        ...files,
+        flush: async (file) =>
+          void flushed.push([file, await files.size(file)]),
+      },
+    }));
+    for (const seconds of [9, 1, 3, 19])
+      await audio.append(id, new Int16Array(seconds * RATE));
+    expect(flushed).toEqual(
+      [0, 1, 2].map((index) => [chunkFile(id, index), 20 * RATE]),
+    );
+  });
+
   it("outlive a power cut during the join, which takes what was not flushed", async () => {
     let flushedBytes = 0;
     let removals = 0;

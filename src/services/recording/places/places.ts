@@ -18,6 +18,7 @@ export function createPlaces({
   settings,
   records,
   commit,
+  erase,
   recorder,
 }: Core & { recorder: Recorder }) {
   async function recordsAt(point: Coordinates) {
@@ -56,7 +57,7 @@ export function createPlaces({
       await settings.update({ places });
     },
     unname: (recordId: string) =>
-      commit([recordWrites.setPlace(recordId, { placeLabel: null })], recordId),
+      erase([recordWrites.setPlace(recordId, { placeLabel: null })], recordId),
     /** Names the record's place, for every record made there, now and later. */
     async rename(recordId: string, label: string) {
       if (!label.trim()) throw new DiaryError("notes.emptyLine");
@@ -65,7 +66,7 @@ export function createPlaces({
         lat === null || lon === null
           ? [{ id: recordId }]
           : await recordsAt({ lat, lon });
-      await commit(
+      await erase(
         there.map(({ id }) =>
           recordWrites.setPlace(id, { placeLabel: label.trim() }),
         ),

@@ -10,7 +10,7 @@ export interface PersonSummary extends Person {
   lastDayKey: string | null;
 }
 
-export function createPeople({ database, commit, erase }: Core) {
+export function createPeople({ database, erase }: Core) {
   async function requirePerson(id: string): Promise<Person> {
     const person = await peopleTable.get(database, id);
     if (!person) throw new DiaryError("people.noSuchPerson");
@@ -45,7 +45,7 @@ export function createPeople({ database, commit, erase }: Core) {
       const gone = await requirePerson(id);
       const kept = await requirePerson(intoId);
       if (gone.id === kept.id) return;
-      await commit([
+      await erase([
         speakerWrites.movePerson(gone.id, kept),
         {
           sql: "UPDATE voiceprints SET personId = ? WHERE personId = ?",

@@ -36,7 +36,11 @@ export function createSpeakers(deps: VoiceprintDeps) {
   }
 
   async function correct(recordId: string, statements: Statement[]) {
-    await commit(statements, recordId);
+    // A name that a chat gave has no other home, and may be about to go.
+    const hasGivenName = (await speakersOf(database, recordId)).some(
+      ({ labelIsDefault, personId }) => !labelIsDefault && !personId,
+    );
+    await (hasGivenName ? deps.erase : commit)(statements, recordId);
     await identify(recordId);
   }
 

@@ -1,23 +1,23 @@
 import { Mutex } from "async-mutex";
-import { strFromU8, strToU8 } from "fflate";
 
 import { RECORD_ABILITIES, typesWith } from "@/models";
 import { logged, samplesToMs } from "@/utils";
 import type { Core } from "@/services/pipeline";
 import {
+  foldersWithoutRow,
+  readOrigin,
   recordFolder,
-  RECORDS_FOLDER,
   recordsTable,
   recordWrites,
+  writeOrigin,
   type DiaryRecord,
 } from "@/services/database";
 
-import { compressedFile, type RecordAudio } from "../../audio";
+import { compressedFile, joinedFile, type RecordAudio } from "../../audio";
 
-type Origin = Pick<DiaryRecord, "createdAt" | "timeZone">;
-
-const originFile = (recordId: string) =>
-  `${recordFolder(recordId)}/origin.json`;
+const LACKS_AUDIO = `status = 'recording' OR audioRemoved IS NOT 1 AND CASE
+  WHEN audioPath IS NULL THEN type IN ${typesWith("source", "microphone")}
+  ELSE audioPath NOT IN ('${joinedFile("' || id || '")}', '${compressedFile("' || id || '")}') END`;
 
 /** Ends recordings. Stop and the next launch after a kill take the same steps, and each step is safe to repeat. */
 export function createRecovery(
@@ -72,38 +72,51 @@ export function createRecovery(
     }
   }
 
-  const originOf = (recordId: string): Promise<Partial<Origin>> =>
-    files
-      .read(originFile(recordId))
-      .then((bytes) => JSON.parse(strFromU8(bytes)) as Origin)
-      .catch(() => ({}));
+  /** The row's values for audio of which only the compressed file is there. */
+  async function compressedOnly(id: string) {
+    const audioPath = compressedFile(id);
+    if ((await audio.length(id)) || !(await files.size(audioPath))) return null;
+    // One that cannot be decoded is shown all the same, so that it can be shared or deleted.
+    const facts = await audio
+      .probe(audioPath)
+      .catch(logged("recovery probe", null));
+    return { audioPath, durationMs: facts?.durationMs ?? null };
+  }
 
   /** Gives a row to a folder of audio that has none. */
   async function adopt(id: string) {
-    const compressed = compressedFile(id);
-    const isRaw = (await audio.length(id)) > 0;
-    if (!isRaw && !(await files.size(compressed))) return;
-    const { createdAt, timeZone } = await originOf(id);
+    const compressed = await compressedOnly(id);
+    if (!compressed && !(await audio.length(id))) return;
     const record = records.draft({
-      ...{ id, type: "voice", status: "recording", createdAt, timeZone },
-      ...(!isRaw && {
-        status: "queued",
-        audioPath: compressed,
-        durationMs: (await audio.probe(compressed)).durationMs,
-      }),
+      ...(await readOrigin(files, id)),
+      ...compressed,
+      id,
+      type: "voice",
+      status: compressed ? "queued" : "recording",
+      rescued: "found",
     });
     await queue.add(id, ["transcribe"], [recordWrites.add(record)]);
     await finish(id);
   }
 
-  async function findOrphans() {
-    // Folders first: a row is always sent to the database before its folder is made.
-    const folders = await files.list(RECORDS_FOLDER);
-    const rows = await database.query<{ id: string }>("SELECT id FROM records");
-    const known = new Set(rows.map(({ id }) => id));
-    return folders
-      .filter(({ name, isFolder }) => isFolder && !known.has(name))
-      .map(({ name }) => name);
+  /** Points a row that damage has parted from its audio at it again. */
+  async function relink({ id, audioPath }: DiaryRecord) {
+    const compressed = await compressedOnly(id);
+    if (compressed || (audioPath && (await audio.length(id))))
+      await commit(
+        [recordWrites.setFiles(id, compressed ?? { audioPath: null })],
+        id,
+      );
+  }
+
+  /** Damage may have taken the job that was making a record's text. */
+  async function requeueRescued() {
+    const stranded = await recordsTable.select(
+      database,
+      `WHERE status IN ('queued', 'transcribing') AND audioPath IS NOT NULL
+         AND NOT EXISTS (SELECT 1 FROM jobs WHERE recordId = records.id AND kind IN ('read', 'transcribe'))`,
+    );
+    for (const { id } of stranded) await queue.add(id, ["transcribe"]);
   }
 
   /** One record's fault does not keep the others from coming back. */
@@ -111,13 +124,16 @@ export function createRecovery(
     const errors: unknown[] = [];
     const interrupted = await recordsTable.select(
       database,
-      `WHERE status = 'recording' OR audioPath IS NULL AND audioRemoved IS NOT 1 AND type IN ${typesWith("source", "microphone")}`,
+      `WHERE ${LACKS_AUDIO}`,
     );
-    for (const { id } of interrupted)
-      if (!isLive(id) && !audio.isGrowing(id))
-        await finish(id).catch((error) => errors.push(error));
-    for (const id of await findOrphans())
+    for (const record of interrupted)
+      if (!isLive(record.id) && !audio.isGrowing(record.id))
+        await relink(record)
+          .then(() => finish(record.id))
+          .catch((error) => errors.push(error));
+    for (const id of await foldersWithoutRow(core))
       await adopt(id).catch((error) => errors.push(error));
+    if (core.settings.get().rescuedFrom) await requeueRescued();
     if (errors.length) throw errors[0];
   }
 
@@ -130,6 +146,7 @@ export function createRecovery(
   }
 
   core.lifecycle.onStart(() => turn.runExclusive(recoverAll));
+  core.rescue.onRescued(() => turn.runExclusive(recoverAll));
   core.lifecycle.onClose(() => turn.waitForUnlock());
   // Room comes from deleting a record here, or from something that the user did in another app.
   core.onCommit((tables) => tables.has("records") && tryUnfinished());
@@ -142,11 +159,6 @@ export function createRecovery(
     discard,
     /** Closes the record if need be, and joins its audio. After a failure it is tried again when there may be room. */
     finish: (recordId: string) => turn.runExclusive(() => finish(recordId)),
-    /** Lets the recording keep its day and time even if the database is lost. */
-    noteOrigin: ({ id, createdAt, timeZone }: DiaryRecord) =>
-      files.write(
-        originFile(id),
-        strToU8(JSON.stringify({ createdAt, timeZone })),
-      ),
+    noteOrigin: (record: DiaryRecord) => writeOrigin(files, record),
   };
 }
