@@ -119,7 +119,11 @@ export function createListener(deps: SpeechDeps) {
     const voices = await voicesIn(samples, runs);
     const cuts = await cutsAmong(voices?.changes ?? [], runs);
     const groups = [0, ...cuts].flatMap((start, index) =>
-      windowsOf(samples, runsWithin(runs, { start, end: cuts[index] ?? end })),
+      windowsOf(
+        samples,
+        runsWithin(runs, { start, end: cuts[index] ?? end }),
+        chances,
+      ),
     );
     const extents = groups.map(extentOf);
     const windows = groups.map((own, index): SpeechWindow => {

@@ -48,6 +48,12 @@ export const isDoubtful = (chances: Float32Array, runs: Span[]) =>
       .some((chance) => chance >= CERTAIN_CHANCE),
   );
 
+/** Whether a pause holds sound that might be a soft word. The frames at its edges always do. */
+export const mayHoldWords = (chances: Float32Array, { start, end }: Span) =>
+  chances
+    .subarray(start / FRAME_SAMPLES + 2, end / FRAME_SAMPLES - 1)
+    .some((chance) => chance >= EDGE_CHANCE);
+
 export const pausesBetween = (runs: Span[]): Span[] =>
   runs
     .slice(1)

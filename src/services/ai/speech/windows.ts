@@ -1,11 +1,11 @@
 import { msToSamples } from "@/utils";
 
-import { bestCut, groupRuns, runsWithin } from "./runs";
-import { extentOf, totalLength, type Span } from "./signal";
+import { bestCut, groupRuns, mayHoldWords, runsWithin } from "./runs";
+import { extentOf, lengthOf, totalLength, type Span } from "./signal";
 
 /** A window has one language, and people change language between sentences. */
 const SENTENCE_PAUSE = msToSamples(500);
-/** A few words are recognized badly alone, so they stay with a neighbour this near. */
+/** A few words are recognized badly alone, so they stay with a neighbour this near. So does speech whose pause may be none. */
 const FEW_WORDS = msToSamples(1500);
 const NEAR = msToSamples(1000);
 export const LONGEST_WINDOW = msToSamples(20_000);
@@ -24,14 +24,21 @@ function shorten(samples: Int16Array, runs: Span[]): Span[][] {
   ].flatMap((half) => shorten(samples, runsWithin(runs, half)));
 }
 
-/** Parts a turn's runs into what the recognizer hears at a time. */
-export function windowsOf(samples: Int16Array, runs: Span[]): Span[][] {
+/** Parts runs into what the recognizer hears at a time. */
+export function windowsOf(
+  samples: Int16Array,
+  runs: Span[],
+  chances: Float32Array,
+): Span[][] {
   const groups = groupRuns(runs, SENTENCE_PAUSE);
   for (;;) {
     const pauses = groups.slice(1).map((group, index) => {
       const isFragment =
         Math.min(totalLength(group), totalLength(groups[index])) < FEW_WORDS;
-      return isFragment ? group[0].start - groups[index].at(-1)!.end : Infinity;
+      const pause = { start: groups[index].at(-1)!.end, end: group[0].start };
+      return isFragment || mayHoldWords(chances, pause)
+        ? lengthOf(pause)
+        : Infinity;
     });
     const nearest = Math.min(...pauses);
     if (nearest >= NEAR)

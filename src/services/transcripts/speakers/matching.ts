@@ -27,14 +27,27 @@ function groupBy<Item>(
   return groups;
 }
 
-/** Each naming counts alone, and so does their mean in each band, which evens out the day's room and microphone. */
-function referencesOf(prints: Voiceprint[]): Float32Array[] {
-  return [...groupBy(prints, ({ band }) => band).values()].flatMap((band) => {
-    const embeddings = band.map(({ embedding }) => embedding);
-    return embeddings.length > 1
-      ? [...embeddings, poolVectors(embeddings)]
-      : embeddings;
-  });
+/** Further from every print than this, no pooling of them can match. */
+const WORTH_POOLING = 0.55;
+const POOLING_ROUNDS = 20;
+
+/**
+ * The cosine between a voice and someone's prints, pooled in the shares that fit it best. The day's room and
+ * microphone mostly lie between those of the namings, and between their bands.
+ */
+function similarityTo(prints: Float32Array[], voice: Float32Array) {
+  const alone = prints.map((print) => dot(print, voice));
+  const best = Math.max(...alone);
+  if (best < WORTH_POOLING) return best;
+  const between = prints.map((a) => prints.map((b) => dot(a, b)));
+  const shares = prints.map(() => 0);
+  // Least squares with no share below zero, one share at a time.
+  for (let round = 0; round < POOLING_ROUNDS; round++)
+    between.forEach((row, at) => {
+      const explained = row.reduce((sum, cos, i) => sum + cos * shares[i], 0);
+      shares[at] = Math.max(0, shares[at] + alone[at] - explained);
+    });
+  return Math.max(best, dot(poolVectors(prints, shares), voice));
 }
 
 /** How like each known voice each speaker is, best first. Embeddings of different models are never compared. */
@@ -50,20 +63,16 @@ export function likenesses(
   ].map((prints) => ({
     who: prints[0].personId ?? OWNER,
     model: prints[0].voiceModel,
-    references: referencesOf(prints),
+    embeddings: prints.map(({ embedding }) => embedding),
   }));
   return speakers
     .flatMap(({ id, voiceEmbedding, voiceModel }) =>
-      known.flatMap(({ who, model, references }) =>
+      known.flatMap(({ who, model, embeddings }) =>
         voiceEmbedding && model === voiceModel
           ? {
               speakerId: id,
               who,
-              similarity: Math.max(
-                ...references.map((reference) =>
-                  dot(reference, voiceEmbedding),
-                ),
-              ),
+              similarity: similarityTo(embeddings, voiceEmbedding),
             }
           : [],
       ),

@@ -160,6 +160,15 @@ test("a named voice and the owner's outlive a merge, their record, and a move to
   ]);
 });
 
+test("a voice between two namings matches, and one beyond them does not", async () => {
+  const diary = await open();
+  for (const voice of [ANNA, BEN])
+    await diary.speakers.name((await heard(diary, [voice])).ids[0], "Ben");
+  const mixed = (...shares) => [toUnitLength(Float32Array.of(...shares))];
+  expect(await labelsOf(diary, mixed(0.72, 0.25, 0.65, 0))).toEqual(["Ben"]);
+  expect(await labelsOf(diary, mixed(0.72, -0.25, 0.65, 0))).toEqual(["Me"]);
+});
+
 test("naming again replaces what was learned, and a name is one Person whatever its case", async () => {
   const diary = await open();
   const { ids } = await heard(diary, [ANNA, BEN]);

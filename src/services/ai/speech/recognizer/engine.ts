@@ -17,6 +17,8 @@ export interface Reading {
   text: string;
   /** The language that Whisper worked in. Empty from Qwen3-ASR. */
   lang: string;
+  /** Too doubtful to be shown as what was said. */
+  isGuess?: boolean;
   /** Only our Whisper graph tells these. */
   details?: {
     times: TokenTime[];

@@ -92,6 +92,14 @@ describe("a language that the record does not otherwise use", () => {
     ]);
   });
 
+  it("is marked as unclear where a moment of it is read badly in both", async () => {
+    const chances = { de: 0.85, en: 0.05 };
+    const readings = [{ text: "Wo ist noch das.", cost: 0.7, chances }];
+    expect((await hear([[0, 2]], readings, english)).lines).toEqual([
+      [0, "und", ""],
+    ]);
+  });
+
   it("is heard only once where the sound leaves no doubt", async () => {
     const readings = [{ text: "Diolch yn fawr.", chances: { cy: 0.99 } }];
     expect((await hear([[0, 1]], readings, english)).asked).toEqual(["cy"]);

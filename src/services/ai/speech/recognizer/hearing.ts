@@ -19,6 +19,7 @@ import {
   withoutLoops,
   withoutRemarks,
 } from "./guards";
+import { SURE_CHANCE } from "./language-choice";
 import { countedInParts, echoes } from "./repeats";
 import { unwrittenSpans } from "./unwritten";
 
@@ -48,8 +49,6 @@ const PASSED_OVER = {
   worthMarking: msToSamples(1400),
   isPassedOver: true,
 };
-/** The chance that a language needs to break into a sentence of another. */
-const SURE_LANGUAGE = 0.9;
 
 const partOf = ({ samples, runs }: Speech, span: Span): Speech => ({
   samples: samples.subarray(span.start, span.end),
@@ -102,7 +101,7 @@ export async function hearWords(
   }
   if (samples.length > LONGEST) return inHalves(depth);
 
-  const { text: result, lang, details } = await hearer.read(samples);
+  const { text: result, lang, details, isGuess } = await hearer.read(samples);
   const spoken = withoutRemarks(result);
   const text = singleSpaced(spoken);
   const seconds = samples.length / SAMPLE_RATE;
@@ -131,8 +130,8 @@ export async function hearWords(
   if (within && echoes(words, within)) return [];
   const intrudes =
     within?.every((word) => word.lang !== lang) &&
-    details.languageChances[lang] < SURE_LANGUAGE;
-  if (intrudes || details.cost > standard.mostCost)
+    details.languageChances[lang] < SURE_CHANCE;
+  if (isGuess || intrudes || details.cost > standard.mostCost)
     return unclear(speech, standard);
   if (mayHalve && hasManyRounds(text))
     return countedInParts(words, await inHalves(depth + 1));

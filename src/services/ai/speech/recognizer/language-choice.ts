@@ -21,7 +21,10 @@ const ODDS = { usual: 1, common: 0.4, rare: 0.15 };
 const TOKENS_JUDGED = 4;
 /** A second guess at the language is hardly ever read at less. */
 const LEAST_COST = 0.3;
+const POOR_COST = 0.5;
 const COST_OF_FAILURE = 2;
+export const SURE_CHANCE = 0.9;
+const BRIEF = msToSamples(3500);
 /** On less speech than this, Whisper's guess of a rare language is more often wrong than right. */
 const TOO_SHORT_TO_TELL = msToSamples(2500);
 
@@ -66,6 +69,17 @@ async function weighedAgainstRival(
     : first;
 }
 
+/** A mumble is often taken for a few words of some other language. Real ones are read well, or leave no doubt. */
+const isPoorAndForeign = (
+  { lang, details }: Reading,
+  { allowed, usual }: Languages,
+  length: number,
+) =>
+  ![...allowed, ...usual].includes(lang) &&
+  length < BRIEF &&
+  details!.cost > POOR_COST &&
+  details!.languageChances[lang] < SURE_CHANCE;
+
 /** For an engine that tells no chances: the language to tell it after it chose one that cannot be right. */
 function correctedLanguage(
   reading: Reading,
@@ -96,7 +110,10 @@ export async function readInBestLanguage(
   const first = await read(odds);
   const hasWords = withoutRemarks(first.text);
   if (!hasWords && (!first.details || namesNoise(first.text))) return first;
-  if (first.details) return weighedAgainstRival(first, read, odds, length);
+  if (first.details) {
+    const best = await weighedAgainstRival(first, read, odds, length);
+    return { ...best, isGuess: isPoorAndForeign(best, languages, length) };
+  }
   const corrected = correctedLanguage(first, languages, length);
   return corrected ? read({ [corrected]: 1 }) : first;
 }

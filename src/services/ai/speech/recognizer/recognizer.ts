@@ -66,6 +66,7 @@ export async function recognize(
     );
   if (samples.length < SHORTEST) return NOTHING;
 
+  const { nativeLang } = deps.settings.get();
   const allowed = knownLanguages(options.langs ?? []);
   const usual = knownLanguages([likelyLang, ...usualLangs]);
   const speech = {
@@ -75,7 +76,7 @@ export async function recognize(
   const read = (part: Int16Array) =>
     readInBestLanguage(
       (odds) => readOnce(deps, model, part, { odds, translates: toEnglish }),
-      { allowed, usual },
+      { allowed, usual: usual.length ? usual : knownLanguages([nativeLang]) },
       part.length,
     );
   const words = await hearWords(
@@ -88,7 +89,6 @@ export async function recognize(
   function inItsLanguage(text: string, heardAs: string) {
     if (!text) return NOTHING;
     const lang = spokenLanguage(text, heardAs || usual[0], allowed);
-    const { nativeLang } = deps.settings.get();
     return { text: inReadersScript(text, lang, nativeLang), lang };
   }
   const mostSpoken = bestOf([...new Set(words.map((w) => w.lang))], (lang) =>
