@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 
 import { DiaryError } from "@/localization";
-import { createUtteranceCutter, type Utterance } from "@/services/ai/speech";
+import type { Utterance } from "@/services/ai/speech";
 import { msToSamples } from "@/utils";
 
 import { useDiary } from "./useDiary";
@@ -20,7 +20,7 @@ export function useSpokenInput(
   useEffect(() => () => end.current?.("dropped"), []);
 
   async function listen() {
-    const cutter = createUtteranceCutter(diary, {
+    const cutter = diary.ai.cutUtterances({
       pauseMs,
       longestMs: LONGEST_MS,
     });

@@ -3,4 +3,4 @@ export { BLOCK_SAMPLES, LEAD_IN_SAMPLES, type Heard } from "./listener";
 export * from "./recognizer/spoken-language";
 export type { Sentence } from "./sentences/sentences";
 export * from "./speech-ai";
-export * from "./utterances/utterances";
+export type { Utterance } from "./utterances/utterances";
