@@ -13,7 +13,7 @@ interface KindFacts {
 
 // prettier-ignore
 export const KIND_FACTS: Record<NoteKind, KindFacts> = {
-  key_point: { isOutcome: false, isTask: false, needsLargePhone: true,  promptWord: "fact" },
-  decision:  { isOutcome: true,  isTask: false, needsLargePhone: false, promptWord: "decision" },
-  todo:      { isOutcome: true,  isTask: true,  needsLargePhone: false, promptWord: "task" },
+  key_point: { isOutcome: false, isTask: false, needsLargePhone: true,  promptWord: "Fact" },
+  decision:  { isOutcome: true,  isTask: false, needsLargePhone: false, promptWord: "Decision" },
+  todo:      { isOutcome: true,  isTask: true,  needsLargePhone: false, promptWord: "Task" },
 };

@@ -22,9 +22,11 @@ const WEIGHED_BY_MEANING = { talk: 120, meeting: 16 };
 const MEETING_BAR: Record<Outcome, number> = { todo: -2, decision: -1.25 };
 /** In a meeting much sounds like a task. Only what sounds this surely like one counts wherever it is said. */
 const UNMISTAKABLE = 3;
+const UNMARKED_BAR = 1;
 const SAID_OUTRIGHT = 0.5;
 /** From this many letters on, each doubling of a record raises the bar, since more sentences pass it by chance. */
 const BRIEF_LETTERS = 1500;
+const TALK_BAR = 0.2;
 const BAR_A_DOUBLING = 0.3;
 const MARKER_BONUS = 1.5;
 
@@ -45,7 +47,11 @@ function talkOdds(
   const byPhrasing = logOdds(`talkByPhrasing ${kind}`, features);
   if (!vector) return byPhrasing;
   const withMeaning = logOdds(`talk ${kind}`, features, vector);
-  return lexiconOf(lang) ? (byPhrasing + withMeaning) / 2 : withMeaning;
+  if (!lexiconOf(lang)) return withMeaning;
+  return (
+    (byPhrasing + withMeaning) / 2 -
+    (features.includes("unmarked") ? UNMARKED_BAR : 0)
+  );
 }
 
 /** The sentences that decide or assign something, and that nothing later takes back. Best first. */
@@ -56,7 +62,14 @@ export async function chooseOutcomes(
 ): Promise<Choice[]> {
   const inMeeting = isMeeting(context);
   const candidates = [...sentences.keys()]
-    .filter((index) => sentences[index].text)
+    .filter(
+      (index) =>
+        sentences[index].text &&
+        !(
+          has(sentences[index], "retraction") &&
+          sentences[index].words.length < 2
+        ),
+    )
     .map((index) => {
       const features = phrasingOf(sentences, index);
       const odds = OUTCOMES.map((kind) =>
@@ -76,8 +89,9 @@ export async function chooseOutcomes(
       ? has(sentence, "decided", "task")
         ? SAID_OUTRIGHT
         : UNMISTAKABLE
-      : BAR_A_DOUBLING *
-        Math.max(0, Math.log2(context.letters / BRIEF_LETTERS));
+      : TALK_BAR +
+        BAR_A_DOUBLING *
+          Math.max(0, Math.log2(context.letters / BRIEF_LETTERS));
   const choices: Choice[] = shortlist.flatMap(
     ({ index, features, bonus }, at) =>
       OUTCOMES.map((kind) => ({

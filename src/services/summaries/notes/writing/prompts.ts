@@ -11,10 +11,11 @@ const SYSTEM = `You write notes on recordings, in short, plain sentences that ca
 const asking = (text: string, request: string, lang: string) =>
   `${text}\n\nIn ${englishName(lang)}, ${request}`;
 
-const FOR_SUMMARY = "write a title and the news.";
+const FOR_SUMMARY =
+  "write a title, and the news with its numbers in a few short sentences.";
 const FOR_TOPIC = "write the topic and its main fact.";
 const forNote = (kind: NoteKind, sentence: string) =>
-  `write the ${KIND_FACTS[kind].promptWord} in: "${sentence}"`;
+  `reword only this ${KIND_FACTS[kind].promptWord.toLowerCase()}, so that it is clear alone: "${sentence}"`;
 
 const EXAMPLES = [
   [
@@ -35,23 +36,33 @@ const EXAMPLES = [
   [
     "Ola: The floor, wood or tiles?\nYusuf: We'll just go with the second one.",
     forNote("decision", "We'll just go with the second one."),
-    "The floor will be tiles.",
+    "Decision: The floor will be tiles.",
   ],
   [
     "Ola: We have no price for the tiles.\nYusuf: I'll get that by Monday, and Bea, you do the plan.",
     forNote("todo", "I'll get that by Monday, and Bea, you do the plan."),
-    "Yusuf | Get a price for the tiles by Monday\nBea | Do the plan",
+    "Task: Yusuf | Get a price for the tiles by Monday.\nTask: Bea | Do the plan.",
   ],
 ].map(([text, request, assistant]) => ({
   user: asking(text, request, "en"),
   assistant,
 }));
 
+/** A sentence that may hand out several tasks. */
+const SEVERAL = /(?:.*\b(?:will|you|gonna|going to)\b){2}|, and /;
 const LINE = String.raw`line ::= [^\n|]+`;
 const TITLE_AND_TEXT = `root ::= "Title: " line "\\nText: " line\n${LINE}`;
-const TASKS = String.raw`root ::= task ("\n" task){0,2}
-task ::= line "| " line
-${LINE}`;
+/** One sentence, or the model goes on to sum up the whole talk. */
+const SENTENCE = String.raw`sentence ::= ([^\n|.。;] | "." [0-9] | "Mr." | "Dr.")+ [.。]?`;
+
+function noteGrammar(kind: NoteKind, most: number): string {
+  const { promptWord, isTask } = KIND_FACTS[kind];
+  const more = most > 1 ? String.raw`("\n" note){0,${most - 1}}` : "";
+  return String.raw`root ::= note ${more}
+note ::= "${promptWord}: " ${isTask ? 'owner "| "' : ""} sentence
+owner ::= [^\n|,.:]{1,26}
+${SENTENCE}`;
+}
 
 const prompt = (
   user: string,
@@ -90,8 +101,11 @@ export const notePrompt = (
 ) =>
   prompt(
     asking(talk, forNote(kind, sentence), lang),
-    100,
-    KIND_FACTS[kind].isTask ? TASKS : undefined,
+    80,
+    noteGrammar(
+      kind,
+      KIND_FACTS[kind].isTask && SEVERAL.test(sentence) ? 3 : 1,
+    ),
   );
 
 export const overviewPrompt = (notes: string, lang: string) =>

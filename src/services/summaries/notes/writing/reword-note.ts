@@ -34,7 +34,10 @@ export async function rewordNote(
   const reply = await ai.writer.write(
     notePrompt(kind, asTalk(talk, context), asPromptLine(said.text), lang),
   );
-  const rows = reply.text.trim().split("\n");
+  const rows = reply.text
+    .trim()
+    .split("\n")
+    .map((row) => row.replace(`${KIND_FACTS[kind].promptWord}: `, ""));
 
   const place = talk.findIndex(({ at }) => at === said.at);
   const near = draft.wholeTalk ? talk.slice(0, place + NOTE_SPAN) : talk;
