@@ -179,7 +179,11 @@ export function createSourceFinder(
       return closest >= LEAST_COSINE + 0.1
         ? { sources, fault: null }
         : refused("meaning");
-    const known = wordsOf(passages);
+    // Its numbers have passed, in whatever form they were said.
+    const known = new Set([
+      ...wordsOf(passages),
+      ...words.filter((word) => /^\d/.test(word)),
+    ]);
     // A flourish is a clause of which nothing was said.
     const hasFlourish = claim.text.split(CLAUSE_END).some((clause) => {
       const own = contentWords(clause, claim.lang);

@@ -54,6 +54,13 @@ function talkOdds(
   );
 }
 
+/** A remark beside a task or a decision shares its score, but is neither. */
+const saysEnough = (kind: Outcome, sentence: Sentence) =>
+  sentence.words.length >= (has(sentence, "promise", "resolve") ? 2 : 3) &&
+  !has(sentence, "chatter") &&
+  !(kind === "decision" && has(sentence, "hedge")) &&
+  has(sentence, ...MARKS, "requirement", "choice", "errand", "addressee");
+
 /** The sentences that decide or assign something, and that nothing later takes back. Best first. */
 export async function chooseOutcomes(
   embeddings: Embeddings,
@@ -120,18 +127,7 @@ export async function chooseOutcomes(
     for (const kind of OUTCOMES)
       withNeighbours(odds[kind]).forEach((score, at) => {
         const { index, bonus } = substantial[at];
-        // A plain statement beside a task shares its score, but is none.
-        if (
-          !has(
-            sentences[index],
-            ...MARKS,
-            "requirement",
-            "choice",
-            "errand",
-            "addressee",
-          )
-        )
-          return;
+        if (!saysEnough(kind, sentences[index])) return;
         choices.push({ kind, index, score: score + bonus - MEETING_BAR[kind] });
       });
   }

@@ -88,7 +88,12 @@ export function checkedOwner(
   const isName =
     !/^(?:you|everyone|everybody|all|they|someone|team|the team)$/.test(name);
   const promises = has(sentence, "promise") && has(sentence, "self");
-  if (isName && isSaid(sentence.text) && !isSaid(task) && !promises)
+  if (
+    isName &&
+    isSaid(sentence.text) &&
+    (!isSaid(task) || fold(task).replace(/^the /, "").startsWith(name)) &&
+    !promises
+  )
     return ownerNamed(proposed.trim(), talk, context);
   const byRule = ownerOf(sentence, talk, context);
   if (byRule || !sentence.speakerId) return byRule;

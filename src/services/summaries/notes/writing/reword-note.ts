@@ -5,7 +5,6 @@ import {
   createSourceFinder,
   shareAmong,
 } from "@/services/ai/writer";
-import { inReadersScript } from "@/services/text";
 import { isForeign } from "@/utils";
 
 import { KIND_FACTS } from "../note-kinds";
@@ -13,11 +12,20 @@ import { has } from "../sentences";
 import { daysNamed, dueDayOf } from "../todos/due-day";
 import { checkedOwner } from "../todos/owner";
 
+import { asWritten, reported } from "./checked-text";
 import { notePrompt } from "./prompts";
 import { asSources, asTalk, isTold, type Writing } from "./writing";
 
 /** A note's sources lie this few sentences from each other. */
 const NOTE_SPAN = 5;
+const OWNER_AND_TASK = /^([^|]{1,30})\|([^|]+)$/;
+/** A reworded "decision" that settles nothing is only a point that was raised. */
+const TENTATIVE =
+  /\b(?:consider\w*|explor\w+|suggest\w*|propos\w+|discuss\w*|may|might|could|possib\w+|potential\w*|whether)\b/i;
+
+/** Who it is in "Kevin will check it". */
+const leadingName = (text: string) =>
+  /^(?:The )?(.{2,26}?) (?:will|should|is|must|to) /.exec(text)?.[1] ?? "";
 
 export async function rewordNote(
   { ai, draft, context, lang }: Writing,
@@ -41,17 +49,16 @@ export async function rewordNote(
 
   const place = talk.findIndex(({ at }) => at === said.at);
   const near = draft.wholeTalk ? talk.slice(0, place + NOTE_SPAN) : talk;
-  const findSources = createSourceFinder(
-    ai.embeddings,
-    asSources(near, context),
-  );
+  const lines = reported(asSources(near, context), lang);
+  const findSources = createSourceFinder(ai.embeddings, lines);
   const written: DraftNote[] = [];
   for (const row of reply.cutOff ? rows.slice(0, -1) : rows) {
-    const [owner, task] = row.includes("|") ? row.split("|") : ["", row];
-    const text = inReadersScript(
-      task.trim().replace(/^["“]|["”]$/g, ""),
+    const [, owner = leadingName(row), task = row] =
+      OWNER_AND_TASK.exec(row) ?? [];
+    const text = asWritten(
+      task.trim().replace(/^["“](.*?)["”]?(\.?)$/, "$1$2"),
       lang,
-      lang,
+      lines,
     );
     const found = await findSources(
       { text, lang },
@@ -69,13 +76,19 @@ export async function rewordNote(
         sources.some(({ at }) => at === said.at) ||
         isForeign(said.lang, lang) ||
         own.some((word) => said.words.includes(word));
-    if (found.fault || !isAboutIt) continue;
+    if (found.fault || !isAboutIt || text.includes("|")) continue;
     const rewritten = {
       ...note,
       text,
       written: true,
       sources: [...new Set([...note.sources, ...sources])],
     };
+    if (
+      kind === "decision" &&
+      !has(said, "decided") &&
+      TENTATIVE.test(text.replace(/\bMay\b/, ""))
+    )
+      Object.assign(rewritten, { kind: "key_point", score: 0 });
     if (KIND_FACTS[kind].isTask) {
       const isAnswered = note.sources.some(
         (source) => source.at > said.at && has(source, "promise"),

@@ -105,16 +105,21 @@ export async function writeOverview({ ai, draft, context, lang }: Writing) {
     context.people,
   );
   if (!sentences.length) return;
+  const fullest = [...sentences]
+    .sort((a, b) => b.text.length - a.text.length)
+    .slice(0, MOST_OVERVIEW_SENTENCES);
   const sphere =
     [...draft.lines, ...draft.notes].find(({ text }) => text)?.sphere ?? "life";
   draft.lines = [
     ...draft.lines.filter(({ role }) => role !== "overview"),
-    ...sentences.slice(0, MOST_OVERVIEW_SENTENCES).map(({ text, sources }) => ({
-      role: "overview" as const,
-      text,
-      sources: sources.flatMap((at) => bases[at].sources),
-      sphere,
-      written: true,
-    })),
+    ...sentences
+      .filter((one) => fullest.includes(one))
+      .map(({ text, sources }) => ({
+        role: "overview" as const,
+        text,
+        sources: sources.flatMap((at) => bases[at].sources),
+        sphere,
+        written: true,
+      })),
   ];
 }

@@ -27,7 +27,7 @@ async function written(replies, lines = PLANNING) {
   const diary = await openBeside(lender);
   const model = installScriptedModel(diary, ({ user }) => {
     const asked =
-      /\n\nIn English, .*?(news|decision|task|topic|fact|discussed)/.exec(
+      /\n\nIn English, .*?(news|decision|task|topic|fact|sum up)/.exec(
         user,
       )?.[1];
     const reply = { ...GOOD, ...replies }[asked] ?? "";
@@ -96,6 +96,14 @@ test.each([
 test("an owner whom the talk does not name is never shown", async () => {
   const { todo } = await written({ task: GOOD.task.replace("Ben", "Carla") });
   expect(todo).toMatchObject({ owner: "Ben", origin: "written" });
+});
+
+test("a reason that was not said is cut off", async () => {
+  const news =
+    "Title: Delivery\nText: The northern warehouse has only one loading dock, as the landlord refused.";
+  expect((await written({ news })).overview).toEqual([
+    ["The northern warehouse has only one loading dock.", 1],
+  ]);
 });
 
 test("one bad sentence of an overview costs only itself", async () => {
