@@ -177,6 +177,12 @@ test("a chat is searched, asked about, recapped, named, exported, deleted and re
     (await run("name", record.speakers[0].id, "Ana Ruiz")).values,
   ).toMatchObject([{ name: "Ana Ruiz" }]);
 
+  expect((await run("share", record.id, "--as", "notes")).values).toEqual([
+    expect.stringMatching(
+      /Present: Ana Ruiz, Ben\n.*☐ Ben: I will bring the tickets/s,
+    ),
+  ]);
+
   expect((await run("export", "diary.zip")).values).toMatchObject([
     { records: 1, segments: 2 },
   ]);
