@@ -52,7 +52,7 @@ test("To-dos gathers the open ones of all records, and a tick moves one to Done"
   await page.getByRole("checkbox", { name: /call Mum/ }).waitFor();
   await page.getByText("Others’").click();
   await page.getByText(/call Mum/).waitFor({ state: "detached" });
-  await page.getByRole("heading", { name: /March 7/ }).waitFor();
+  await page.getByRole("heading", { name: /Mar 7/ }).waitFor();
   await page.getByRole("checkbox", { name: REPORT }).click();
   await page.getByText(REPORT).waitFor({ state: "detached" });
   expect(await app.accessFaults()).toEqual([]);
