@@ -21,5 +21,6 @@ const isGranted = async () =>
 export const createBrowserLocation = (): Location => ({
   // A page is asked about only when it looks.
   requestPermission: async () => Boolean(await locate()) || isGranted(),
+  isAllowed: isGranted,
   current: async () => ((await isGranted()) ? locate() : null),
 });

@@ -10,8 +10,10 @@ import { logged } from "@/utils";
 
 import { FIX_LIMIT_MS, FIX_MAX_AGE_MS, type Location } from "./types";
 
+const isAllowed = async () => (await getForegroundPermissionsAsync()).granted;
+
 async function locate() {
-  if (!(await getForegroundPermissionsAsync()).granted) return null;
+  if (!(await isAllowed())) return null;
   const { coords } =
     (await getLastKnownPositionAsync({ maxAge: FIX_MAX_AGE_MS })) ??
     (await getCurrentPositionAsync({
@@ -24,6 +26,7 @@ async function locate() {
 export const createPhoneLocation = (): Location => ({
   requestPermission: async () =>
     (await requestForegroundPermissionsAsync()).granted,
+  isAllowed,
   current: () =>
     Promise.race([
       locate().catch(logged("location locate", null)),

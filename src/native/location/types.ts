@@ -7,6 +7,8 @@ export interface Coordinates {
 export interface Location {
   /** Asks the user if need be. Call it when a switch that needs a place is turned on. */
   requestPermission(): Promise<boolean>;
+  /** Never asks. */
+  isAllowed(): Promise<boolean>;
   /** Null without permission, or when no fix comes within a few seconds. Never asks and never rejects. */
   current(): Promise<Coordinates | null>;
 }

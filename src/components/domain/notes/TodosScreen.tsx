@@ -113,7 +113,11 @@ export function TodosScreen() {
                   <View key={todo.id}>
                     <NoteRow
                       note={{ ...todo, dueDay: null, startMs: null }}
-                      remark={`${todo.recordTitle} · ${format.day(todo.dayKey)}`}
+                      remark={
+                        todo.dueDay
+                          ? todo.recordTitle
+                          : `${todo.recordTitle} · ${format.day(todo.dayKey)}`
+                      }
                       onPress={() => openSource(todo)}
                       onEdit={() => setEditing(todo)}
                     />

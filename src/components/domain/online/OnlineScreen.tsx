@@ -2,7 +2,6 @@ import CloudSun from "lucide-react-native/icons/cloud-sun";
 import Globe from "lucide-react-native/icons/globe";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Sparkles from "lucide-react-native/icons/sparkles";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "@/components/shared";
@@ -18,10 +17,13 @@ export function OnlineScreen() {
   const { weather, cloudAI, cloudProvider, webLookups, cloudSync } =
     useSettings();
   const [update] = useAction(settings.update);
-  const [lacksLocation, setLacksLocation] = useState(false);
+  const location = useDiaryQuery(["location allowed"], ["settings"], () =>
+    device.location.isAllowed(),
+  );
   const [switchWeather] = useAction(async (on: boolean) => {
     await settings.update({ weather: on });
-    setLacksLocation(on && !(await device.location.requestPermission()));
+    if (on) await device.location.requestPermission();
+    await location.refetch();
   });
   const { data: syncNote } = useDiaryQuery(
     ["sync-note"],
@@ -44,7 +46,7 @@ export function OnlineScreen() {
             onChange={switchWeather}
           />
         </Group>
-        {weather && lacksLocation && (
+        {weather && location.data === false && (
           <Notice tone="caution" text={t("online.weather.noLocation")} />
         )}
       </Section>

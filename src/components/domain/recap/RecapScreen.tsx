@@ -38,7 +38,8 @@ export function RecapScreen() {
   const query = useDiaryQuery(
     ["recap", day],
     ["recap", "record", "people", "words", "settings"],
-    async ({ recaps }) => ({
+    async ({ recaps, device }) => ({
+      mayLocate: await device.location.isAllowed(),
       recap: await recaps.get(day),
       records: await recaps.recordsOn(day),
     }),
@@ -86,7 +87,7 @@ export function RecapScreen() {
       }
     >
       <Loaded query={query}>
-        {({ recap, records }) => {
+        {({ recap, records, mayLocate }) => {
           if (!records.length)
             return (
               <EmptyState
@@ -156,13 +157,16 @@ export function RecapScreen() {
               ))}
               <BodyCard figures={recap.healthJson} />
               <WeatherCard weather={recap.weatherJson} />
-              {recap.weatherJson?.state === "noPlace" && (
-                <Notice
-                  text={t(
-                    hasPlaces ? "recap.locationRefused" : "recap.turnOnPlaces",
-                  )}
-                />
-              )}
+              {recap.weatherJson?.state === "noPlace" &&
+                (!hasPlaces || !mayLocate) && (
+                  <Notice
+                    text={t(
+                      hasPlaces
+                        ? "recap.locationRefused"
+                        : "recap.turnOnPlaces",
+                    )}
+                  />
+                )}
             </>
           );
         }}

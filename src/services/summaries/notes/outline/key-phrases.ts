@@ -55,7 +55,7 @@ function trimmed(phrase: string, lang: string): string {
       ((at === 0 || lang === "en") && stops.has(fold(word))) ||
       (at > 0 &&
         lang === "en" &&
-        /(?:ed|ly|ing|day)$|^(?:to(?:morrow|night)|broke|went|came|took|made|says|shows|costs|down|off|behind)$/.test(
+        /(?:ed|ly|ing|day)$|^(?:to(?:morrow|night)|broke|went|came|took|made|says|shows|costs|down|off|behind|along|near|until|across|around|without)$/.test(
           word,
         )) ||
       (at > 0 && lang === "en" && /[^s]s$/.test(words[at - 1])),
