@@ -42,7 +42,10 @@ export function createTranscripts(deps: TranscriptionDeps) {
         [
           recordWrites.setLanguage(recordId, { forcedLang }),
           recordWrites.setStatus(recordId, "queued"),
-          recordWrites.setProblem(recordId, null),
+          // An import's notice of missing sound still holds.
+          ...(record.status === "failed"
+            ? [recordWrites.setProblem(recordId, null)]
+            : []),
         ],
       );
     },
