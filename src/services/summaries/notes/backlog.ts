@@ -8,14 +8,16 @@ WHERE status = 'ready' AND id != ?1
   AND id NOT IN (SELECT recordId FROM jobs WHERE kind = 'notes')
   AND NOT EXISTS (
     SELECT 1 FROM jobs JOIN live_records other ON other.id = recordId
-    WHERE kind = 'notes' AND state = 'pending' AND recordId != ?1 AND other.status = 'ready')
+    WHERE recordId != ?1 AND state = 'pending' AND (kind IN ('read', 'transcribe')
+      OR (kind IN ('translate', 'notes') AND other.status = 'ready')))
+  AND NOT EXISTS (SELECT 1 FROM records WHERE status = 'recording')
 ORDER BY createdAt DESC LIMIT 1`;
 
 export type Backlog = ReturnType<typeof createBacklog>;
 
 /**
  * The records whose summary is missing, or could now be written or be in the reader's language. They are queued one at
- * a time, the newest first, and only while no other notes are being made, so that they never pile up before a new record.
+ * a time, the newest first, and only while no other record is on its way to its notes, so that they never hold up a new one.
  */
 export function createBacklog({
   database,

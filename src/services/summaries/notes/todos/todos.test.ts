@@ -167,6 +167,12 @@ test("records from before summaries get theirs in the background, the newest fir
   }
   const worked = new Set();
   diary.queue.events.on("step", ({ recordId }) => worked.add(recordId));
+  const { record: fresh } = await storeRecord(diary, [], { status: "queued" });
+  await diary.queue.add(fresh.id, ["transcribe"]);
+  await diary.queue.queueMissing();
+  expect(await diary.queue.jobsOf(ids[1])).toEqual([]);
+
+  await diary.deletion.deleteRecord(fresh.id);
   await diary.queue.queueMissing();
   await diary.queue.run(["notes"]);
   await diary.queue.idle();
