@@ -131,7 +131,7 @@ test("a line is edited, its correction remembered, and the record renamed and sh
   await button(page, "Remember").click();
   await sentence(page, /^We met Catherine/).waitFor();
 
-  await button(page, "Voice note").click();
+  await page.getByRole("heading", { name: "Station, Catherine" }).click();
   await page.getByRole("textbox", { name: "Title" }).fill("<b>Trip</b>");
   await page.keyboard.press("Enter");
   await page.getByRole("heading", { name: "<b>Trip</b>" }).waitFor();
