@@ -290,7 +290,7 @@ test.each([
   [false, ["bytes=0-67108863", "bytes=67108864-"]],
   [true, ["bytes=0-67108863"]],
 ])(
-  "a large file is asked for 64 MB at a time (the host ignores that: %s)",
+  "a phone asks for a large file 64 MB at a time (the host ignores that: %s)",
   async (ignoresRanges, ranges) => {
     const large = Buffer.alloc(2 ** 26 + 5, "large");
     const sha256 = createHash("sha256").update(large).digest("hex");
@@ -299,6 +299,7 @@ test.each([
     ];
     const { models, host } = await openLibrary({
       catalogue: [madeUpModel("large", { downloads })],
+      device: ({ system }) => ({ system: { ...system, isComputer: false } }),
     });
     host.next.push(
       ...ranges.map(() => serveFile({ ignoresRanges, content: () => large })),

@@ -53,6 +53,7 @@ export function createDownloads({
   files,
   settings,
   schedule,
+  system,
   onInstalled,
   lifecycle,
   network,
@@ -107,7 +108,17 @@ export function createDownloads({
       need("download");
       try {
         return await schedule.runDownload(signal, (own) =>
-          install({ files, network, offered, signal: own, report }, model),
+          install(
+            {
+              files,
+              network,
+              inRanges: !system.isComputer,
+              offered,
+              signal: own,
+              report,
+            },
+            model,
+          ),
         );
       } catch (error) {
         if (signal.aborted || !(error instanceof NetworkError)) throw error;

@@ -6,7 +6,8 @@ import type { HostedFile } from "../catalogue/catalogue-model";
 import { DownloadError } from "./problems";
 
 const SILENCE_LIMIT_MS = 30_000;
-/** expo/fetch buffers whatever arrives faster than it is saved, so this bounds the memory. */
+/** expo/fetch buffers whatever arrives faster than it is saved, so on a phone this bounds the memory. A computer
+ * needs no bound, and some proxies take longer over each range the further into the file it lies. */
 const RANGE_BYTES = 64 * 2 ** 20;
 /** The host says 401 of a repository that is gone or private. */
 const REFUSALS = [401, 403, 404, 410, 451];
@@ -33,7 +34,11 @@ function bodyRange({ status, headers }: RemoteStream, { bytes }: HostedFile) {
 
 /** Brings the file at `path` to its full length, going on from what is there. The caller checks its hash. */
 export async function fetchFile(
-  { files, network }: { files: Files; network: Network },
+  {
+    files,
+    network,
+    inRanges,
+  }: { files: Files; network: Network; inRanges: boolean },
   file: HostedFile,
   path: string,
   signal: AbortSignal,
@@ -62,7 +67,8 @@ export async function fetchFile(
   }
 
   while (have < file.bytes) {
-    const last = have + RANGE_BYTES < file.bytes ? have + RANGE_BYTES - 1 : "";
+    const last =
+      inRanges && have + RANGE_BYTES < file.bytes ? have + RANGE_BYTES - 1 : "";
     const headers = {
       "Accept-Encoding": "identity",
       ...((have > 0 || last !== "") && { Range: `bytes=${have}-${last}` }),

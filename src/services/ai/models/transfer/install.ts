@@ -21,6 +21,7 @@ export type InstallStage = "downloading" | "checking" | "preparing";
 export interface Installation {
   files: Files;
   network: Network;
+  inRanges: boolean;
   offered?: OfferedFiles;
   signal: AbortSignal;
   /** `fraction` is of the model's downloads, or of its preparation. */
