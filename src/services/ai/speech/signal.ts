@@ -22,8 +22,6 @@ export const shifted = <Timed extends Span>(
   start: span.start + by,
   end: span.end + by,
 });
-export const overlapOf = (a: Span, b: Span) =>
-  Math.max(0, Math.min(a.end, b.end) - Math.max(a.start, b.start));
 
 const FULL_SCALE = 32_768;
 const WANTED_PEAK = 0.5;
