@@ -97,3 +97,29 @@ test("pasted text becomes a record, and a link in it is not fetched", async () =
   await app.page.getByText("Call the plumber <b>today</b>").last().waitFor();
   expect([...app.errors, ...app.outsideRequests]).toEqual([]);
 });
+
+test("a chat stands under each of its days, and a document's date can be changed", async () => {
+  const app = await openApp({ route: "/import", timeZone: "UTC" });
+  await pick(app, "Files", {
+    "House.txt":
+      "13/01/2024, 09:00 - Ana: Hello there\n20/03/2024, 10:00 - Ben: We sold the house",
+    "2024-05-06 Minutes.txt": "The roof is to be mended.",
+  });
+  await row(app, /House.*Ready to read/).waitFor();
+  await row(app, /Minutes.*Ready to read/).click();
+  await row(app, /More/).click();
+  await app.page.getByText("Change the date").click();
+  await row(app, /May 2, 2024/).click();
+  await app.page
+    .getByText(/May 2, 2024/)
+    .last()
+    .waitFor();
+
+  await app.page.goto(new URL("/", app.page.url()).href);
+  await app.page.getByText(/May 2, 2024/).waitFor();
+  await app.page.getByText(/Mar 20, 2024/).waitFor();
+  await app.page.getByText(/Jan 13, 2024/).waitFor();
+  await app.page.getByText("We sold the house", { exact: true }).click();
+  await app.page.getByText("Hello there").last().waitFor();
+  expect([...app.errors, ...app.outsideRequests]).toEqual([]);
+});

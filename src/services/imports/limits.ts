@@ -2,7 +2,7 @@ import { DiaryError, i18n, type MESSAGES } from "@/localization";
 
 const MB = 1_000_000;
 
-/** The largest file of each kind. Media and archives are streamed; the others are held in memory, where they stay under 400 MB. */
+/** The largest file of each kind. Media and archives are streamed; the others are held in memory, which should stay under 400 MB. */
 export const MOST_BYTES = {
   media: 64_000 * MB,
   zip: 16_000 * MB,

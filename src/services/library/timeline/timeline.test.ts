@@ -51,7 +51,7 @@ test("a chat stands under each day of its messages, in its own zone", async () =
   expect((await diary.timeline.entries(9)).entries).toMatchObject([
     { dayKey: "2026-04-01", firstWords: "Spring!", segmentId: segments[1].id },
     { dayKey: "2026-02-01", segmentId: null },
-    { dayKey: "2026-01-05", segmentId: null },
+    { dayKey: "2026-01-05", firstWords: "Hello.", segmentId: null },
   ]);
   expect(await diary.timeline.daysOf("2026-03")).toEqual([]);
   expect(await diary.timeline.daysOf("2026-04")).toEqual(["2026-04-01"]);

@@ -41,8 +41,8 @@ const NAMES = `${NAME_OF_RECORD} AS title, iif(titleIsDefault AND headline IS NO
 const ENTRIES = `
   SELECT records.id, type, ${NAMES}, createdAt, dayKey, timeZone, durationMs, status, records.problem, placeLabel,
     NULL AS segmentId, jobs.kind AS jobKind, jobs.waitingFor, jobs.progress,
-    (SELECT substr(group_concat(text, ' '), 1, ${PREVIEW_LENGTH}) FROM (
-      SELECT text FROM segments WHERE recordId = records.id ORDER BY startMs, seq LIMIT 4)) AS firstWords
+    (SELECT substr(ifnull(group_concat(text, ' ') FILTER (WHERE sentDay IS NULL OR sentDay = records.dayKey), min(text)), 1, ${PREVIEW_LENGTH}) FROM (
+      SELECT text, sentDay FROM segments WHERE recordId = records.id ORDER BY startMs, seq LIMIT 4)) AS firstWords
   FROM live_records records LEFT JOIN jobs ON jobs.id = (
     SELECT id FROM jobs WHERE recordId = records.id AND kind IN ('read', 'transcribe') ORDER BY kind LIMIT 1)
   WHERE dayKey <= ?
