@@ -32,11 +32,11 @@ const OVER_STOPS = {
       ["menuitem", "record.deleteAudio.action"],
     ],
   },
+  "record-dentist": { owner: [["button", "people.chooseMyVoice"]] },
   "record-meeting": {
-    speaker: [
-      ["tab", "record.transcript"],
-      ["button", /^Lucía$/],
-    ],
+    notes: [["tab", /\d$/]],
+    lines: [["tab", "record.transcript"]],
+    speaker: [["button", /^Lucía$/]],
   },
   "settings-about": { licence: [["button", /^Silero VAD/]] },
 };
@@ -121,8 +121,10 @@ describe.each([
       await inspect(name);
       for (const [over, taps] of Object.entries(OVER_STOPS[name] ?? {})) {
         for (const [role, control] of taps) await tap(role, control);
-        await page.getByRole("dialog").waitFor();
+        const opensDialog = taps.at(-1)[0] !== "tab";
+        if (opensDialog) await page.getByRole("dialog").waitFor();
         await inspect(`${name}-${over}`);
+        if (!opensDialog) continue;
         await page.keyboard.press("Escape");
         await page.getByRole("dialog").waitFor({ state: "detached" });
       }

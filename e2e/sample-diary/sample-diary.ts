@@ -148,6 +148,32 @@ async function storeMeeting(diary: Diary) {
   return meeting;
 }
 
+/** Two voices that nobody has named, so the record asks which one is the owner's. */
+async function storeDentist(diary: Diary) {
+  const visit = await storeRecord(
+    diary,
+    [
+      {
+        speaker: "Me",
+        text: "Take it with food, and come back in three weeks.",
+      },
+      { speaker: "Other person", text: "Is a morning appointment possible?" },
+    ],
+    { title: "At the dentist", durationMs: 761_000, createdAt: at(1, 11, 15) },
+  );
+  await diary.commit(
+    visit.speakers.map(({ id }, index) =>
+      speakersTable.update(id, {
+        labelIsDefault: true,
+        isMe: index === 0,
+        voiceEmbedding: Float32Array.of(index, 1 - index),
+        voiceModel: "made-up",
+      }),
+    ),
+  );
+  return visit;
+}
+
 async function storePhoto(diary: Diary) {
   const id = diary.system.newId();
   const sourcePath = `${recordFolder(id)}/photo.jpg`;
@@ -204,11 +230,7 @@ export async function storeSampleDiary(diary: Diary) {
       createdAt: at(1, 19, 2),
     },
   );
-  await storeRecord(
-    diary,
-    ["Take it with food, and come back in three weeks."],
-    { title: "At the dentist", durationMs: 761_000, createdAt: at(1, 11, 15) },
-  );
+  const dentist = await storeDentist(diary);
   const document = await storeRecord(
     diary,
     [
@@ -271,5 +293,5 @@ export async function storeSampleDiary(diary: Diary) {
   await diary.queue.idle();
   await diary.recaps.generate(meeting.record.dayKey);
   await diary.assistant.ask("Who sends the menu to the printer?");
-  return { meeting, memo, chat, document, photo, waiting, failed };
+  return { meeting, memo, dentist, chat, document, photo, waiting, failed };
 }
