@@ -27,7 +27,7 @@ export function Notice({ text, tone, icon, children, testID }: Props) {
       testID={testID}
       style={[
         styles.notice,
-        { backgroundColor: palette[tone ? (`${tone}Wash` as const) : "fill"] },
+        { backgroundColor: palette[tone ? (`${tone}Wash` as const) : "card"] },
       ]}
     >
       <Icon

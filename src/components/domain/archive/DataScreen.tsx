@@ -20,7 +20,9 @@ export function DataScreen() {
 
   return (
     <Screen title={t("archive.title")}>
-      <Text tone="soft">{t("archive.intro")}</Text>
+      <Text variant="detail" tone="soft">
+        {t("archive.intro")}
+      </Text>
       <Group>
         <Row
           icon={Clock}

@@ -108,6 +108,6 @@ const useStyles = themedStyles((palette) => ({
     width: "100%",
     height: 260,
     borderRadius: corner.card,
-    backgroundColor: palette.fill,
+    backgroundColor: palette.card,
   },
 }));

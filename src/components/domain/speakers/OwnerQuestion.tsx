@@ -42,7 +42,7 @@ export function OwnerQuestion({ record, onPlay }: Props) {
       >
         <Button
           small
-          kind="neutral"
+          kind="secondary"
           label={t("people.chooseMyVoice")}
           busy={claiming}
           onPress={() => setOpen(true)}

@@ -66,7 +66,7 @@ const useStyles = themedStyles((palette) => ({
     maxWidth: 360,
     borderRadius: corner.sheet,
     borderWidth: 1,
-    borderColor: palette.hairline,
+    borderColor: palette.fill,
     backgroundColor: palette.card,
     boxShadow: lift.popover,
   },

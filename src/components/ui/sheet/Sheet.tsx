@@ -85,7 +85,7 @@ const useStyles = themedStyles((palette) => ({
     borderTopRightRadius: corner.sheet,
     borderWidth: 1,
     borderBottomWidth: 0,
-    borderColor: palette.hairline,
+    borderColor: palette.fill,
     backgroundColor: palette.page,
     boxShadow: lift.sheet,
   },
