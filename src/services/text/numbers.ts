@@ -85,7 +85,11 @@ interface Numeral {
 /** The text's runs of numerals, such as "2 million" or 三百五十. */
 function runsOf({ text, lang }: Passage): Numeral[][] {
   const { sure, loose } = spellingsOf(baseLanguage(lang));
-  const tokens = fold(text).replace(/-/g, " ").match(TOKEN) ?? [];
+  const tokens =
+    fold(text)
+      .replace(/-/g, " ")
+      .replace(/\b(hundred|thousand) and /g, "$1 ")
+      .match(TOKEN) ?? [];
   const runs: Numeral[][] = [[]];
   for (let at = 0; at < tokens.length; at++) {
     const numeral: Numeral = { readings: [], isScale: false, sure: true };

@@ -35,7 +35,7 @@ export function itemText({ text, owner, dueDay, isRough }: Item): string {
       }),
     isRough && i18n.t("record.translation.rough"),
   ].filter(Boolean);
-  return `${owner && !text.startsWith(`${owner} `) ? `${owner}: ` : ""}${text}${remarks.length ? ` (${remarks.join(", ")})` : ""}`;
+  return `${owner && !text.replace(/^The /, "").startsWith(`${owner} `) ? `${owner}: ` : ""}${text}${remarks.length ? ` (${remarks.join(", ")})` : ""}`;
 }
 
 export const tickOf = ({

@@ -6,6 +6,13 @@ import { byMeaning } from "../choosing/scorer";
 
 const MOST_NAMES = 24;
 const SURELY_A_PERSON = 0.8;
+const MAYBE_A_PERSON = -1;
+
+/** "Lunch with Oliver". */
+const isMet = (name: string, { text }: Sentence) =>
+  /\b(?:with|told|asked|met|called|con|avec|mit|com) $/.test(
+    text.slice(0, text.indexOf(name)),
+  );
 
 /** The people who are talked about, each with the first sentence that names them. Speakers are left out. */
 export async function mentionsIn(
@@ -44,7 +51,9 @@ export async function mentionsIn(
         people.some(
           (known) => known === name || known.startsWith(`${name} `),
         ) ||
-        (vectors && byMeaning("person", vectors[at]) > SURELY_A_PERSON),
+        (vectors &&
+          byMeaning("person", vectors[at]) >
+            (isMet(name, first.get(name)!) ? MAYBE_A_PERSON : SURELY_A_PERSON)),
     )
     .map((name) => ({ name, sentence: first.get(name)! }));
 }

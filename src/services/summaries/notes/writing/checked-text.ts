@@ -18,6 +18,11 @@ const REASON =
   /^(.+?)(?:,? (?:because|due to|in order to|to (?:address|ensure|avoid|improve)|porque|debido a|parce que|en raison d|weil|aufgrund|devido a|perché|a causa d)|, (?:as|since|leading to|allowing|resulting|ensuring|indicating|suggesting|highlighting))\b(.+)$/;
 const EMPTY_OPENING =
   /^(?:Discussion (?:on|of|about)|Discussing) (?:an? |the )?/;
+const LABEL = /^\s*(?:Diary(?: Entry)?|Text|Summary): /i;
+const ADDED_TIME =
+  / for the (first time)|In the (morning|afternoon|evening), (.)/g;
+/** A sentence about the notes, not about the talk. */
+const ABOUT_ITSELF = /^The (?:topic|fact|text|recording) (?:is|was)/;
 const REASON_SPAN = 2;
 const POINTS_BACK = /^(?:He|She|They|It|This|That)\b/;
 
@@ -34,22 +39,29 @@ const REPORTING: Record<string, string> = {
   ko: "회의 논의",
 };
 
-/** A reply in the reader's script, without the dollar sign that a small model puts before any amount. */
+/** A reply in the reader's script, without a label, and without the dollar signs and times that a small model adds. */
 export function asWritten(
   text: string,
   lang: string,
   lines: SourceLine[],
 ): string {
+  const said = lines.map((line) => line.text.toLowerCase()).join(" ");
   const namesNoCurrency = [...CURRENCY_SIGNS].every((sign) =>
     foreignFact({ text: sign, lang }, lines),
   );
-  return inReadersScript(
-    namesNoCurrency
-      ? text.replace(new RegExp(`[${CURRENCY_SIGNS}]`, "g"), "")
-      : text,
-    lang,
-    lang,
-  );
+  const plain = text
+    .replace(LABEL, "")
+    .replace(new RegExp(`[${CURRENCY_SIGNS}]`, "g"), (sign) =>
+      namesNoCurrency ? "" : sign,
+    )
+    .replace(
+      ADDED_TIME,
+      (whole, first?: string, daytime?: string, next = "") =>
+        said.includes((first ?? daytime)!)
+          ? whole
+          : (next as string).toUpperCase(),
+    );
+  return inReadersScript(plain, lang, lang);
 }
 
 export const reported = (lines: SourceLine[], lang: string) =>
@@ -99,7 +111,9 @@ export async function checkedSentences(
     const { fault, ...found } = await checkWithReason(sentence.trim());
     followsRefused =
       Boolean(fault) || (followsRefused && POINTS_BACK.test(sentence));
-    if (!followsRefused) checked.push(found);
+    const saysSomething =
+      contentWords(sentence, lang).length >= 3 && !ABOUT_ITSELF.test(sentence);
+    if (!followsRefused && saysSomething) checked.push(found);
   }
   return checked;
 }

@@ -23,6 +23,19 @@ const OWNER_AND_TASK = /^([^|]{1,30})\|([^|]+)$/;
 const TENTATIVE =
   /\b(?:consider\w*|explor\w+|suggest\w*|propos\w+|discuss\w*|may|might|could|possib\w+|potential\w*|whether)\b/i;
 
+/** "Ann will book it, and Joe will pay" is two tasks. */
+function tasksIn(row: string): string[] {
+  const parts = row
+    .split(/, (?:and )?(?=[\p{L} -]{2,30} will )/u)
+    .filter((part) => part.includes(" will "));
+  return parts.length < 2
+    ? [row]
+    : parts.map(
+        (part) =>
+          `${part[0].toUpperCase()}${part.slice(1).replace(/\.$/, "")}.`,
+      );
+}
+
 /** Who it is in "Kevin will check it". */
 const leadingName = (text: string) =>
   /^(?:The )?(.{2,26}?) (?:will|should|is|must|to) /.exec(text)?.[1] ?? "";
@@ -45,7 +58,8 @@ export async function rewordNote(
   const rows = reply.text
     .trim()
     .split("\n")
-    .map((row) => row.replace(`${KIND_FACTS[kind].promptWord}: `, ""));
+    .map((row) => row.replace(`${KIND_FACTS[kind].promptWord}: `, ""))
+    .flatMap((row) => (KIND_FACTS[kind].isTask ? tasksIn(row) : row));
 
   const place = talk.findIndex(({ at }) => at === said.at);
   const near = draft.wholeTalk ? talk.slice(0, place + NOTE_SPAN) : talk;
@@ -71,7 +85,7 @@ export async function rewordNote(
     const own = contentWords(row, lang);
     // A further task must be in the sentence itself, or the model is listing the rest of the talk.
     const isAboutIt = written.length
-      ? shareAmong(contentWords(text, lang), new Set(said.words)) >= 0.5
+      ? shareAmong(contentWords(text, lang), new Set(said.words)) >= 0.4
       : said.words.length < 2 ||
         sources.some(({ at }) => at === said.at) ||
         isForeign(said.lang, lang) ||

@@ -5,6 +5,8 @@ import type {
   DraftSummary,
 } from "@/services/ai/summarizer";
 
+import { contentWords } from "@/services/ai/writer";
+
 import { KIND_FACTS } from "../note-kinds";
 
 import { checkedSentences, checkedTitle } from "./checked-text";
@@ -105,8 +107,17 @@ export async function writeOverview({ ai, draft, context, lang }: Writing) {
     context.people,
   );
   if (!sentences.length) return;
+  // What a decision or a to-do says anyway goes first, and the opening sentence last.
+  const inNotes = new Set(
+    draft.notes.flatMap(({ kind, sources }) =>
+      KIND_FACTS[kind].isOutcome ? sources[0].words : [],
+    ),
+  );
+  const worth = ({ text }: { text: string }) =>
+    contentWords(text, lang).filter((word) => !inNotes.has(word)).length +
+    (text === sentences[0].text ? 100 : 0);
   const fullest = [...sentences]
-    .sort((a, b) => b.text.length - a.text.length)
+    .sort((a, b) => worth(b) - worth(a))
     .slice(0, MOST_OVERVIEW_SENTENCES);
   const sphere =
     [...draft.lines, ...draft.notes].find(({ text }) => text)?.sphere ?? "life";
