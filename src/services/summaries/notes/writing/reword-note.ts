@@ -51,6 +51,8 @@ export async function rewordNote(
   } = note;
   if (kind === "key_point" && draft.wholeTalk && isTold(said, draft, lang))
     return;
+  // From "We'll change it", the writer would guess what was decided.
+  if (kind === "decision" && said.words.length < 2) return;
   const talk = draft.wholeTalk ?? note.passage;
   const reply = await ai.writer.write(
     notePrompt(kind, asTalk(talk, context), asPromptLine(said.text), lang),
@@ -101,8 +103,11 @@ export async function rewordNote(
       kind === "decision" &&
       !has(said, "decided") &&
       TENTATIVE.test(text.replace(/\bMay\b/, ""))
-    )
+    ) {
+      // In a short talk the scorer is the surer of the two.
+      if (draft.wholeTalk) continue;
       Object.assign(rewritten, { kind: "key_point", score: 0 });
+    }
     if (KIND_FACTS[kind].isTask) {
       const isAnswered = note.sources.some(
         (source) => source.at > said.at && has(source, "promise"),
