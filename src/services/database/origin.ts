@@ -1,5 +1,3 @@
-import { strFromU8, strToU8 } from "fflate";
-
 import type { Files } from "@/native";
 import { logged } from "@/utils";
 
@@ -18,10 +16,13 @@ export const writeOrigin = (
   files: Files,
   { id, createdAt, timeZone }: DiaryRecord,
 ) =>
-  files.write(originFile(id), strToU8(JSON.stringify({ createdAt, timeZone })));
+  files.write(
+    originFile(id),
+    new TextEncoder().encode(JSON.stringify({ createdAt, timeZone })),
+  );
 
 async function statedOrigin(files: Files, recordId: string): Promise<Origin> {
-  const text = strFromU8(await files.read(originFile(recordId)));
+  const text = new TextDecoder().decode(await files.read(originFile(recordId)));
   const { createdAt, timeZone } = JSON.parse(text) as Origin;
   return { createdAt: new Date(createdAt!).toISOString(), timeZone };
 }

@@ -60,6 +60,8 @@ export async function openStore(device: Device, options: RescueOptions = {}) {
       changes.emit(topic);
   });
 
+  // No screen can show a record of an unknown type or day.
+  lifecycle.onStart(() => rescue.check("records"));
   lifecycle.onStart(() => files.remove(SCRATCH_FOLDER));
   await fillSentDays(database, commit);
 

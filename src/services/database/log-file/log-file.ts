@@ -1,5 +1,4 @@
 import { Mutex } from "async-mutex";
-import { strFromU8, strToU8 } from "fflate";
 
 import type { Files } from "@/native";
 import { followLog } from "@/utils";
@@ -14,14 +13,16 @@ export function keepLog(files: Files) {
   const writing = new Mutex();
 
   async function append(line: string) {
-    const bytes = strToU8(`${line}\n`);
+    const bytes = new TextEncoder().encode(`${line}\n`);
     if (((await files.size(LOG_FILE)) ?? 0) + bytes.length > MOST_LOG_BYTES)
       await files.move(LOG_FILE, OLDER_LOG_FILE);
     await files.append(LOG_FILE, bytes);
   }
 
   const textOf = async (file: string) =>
-    (await files.size(file)) ? strFromU8(await files.read(file)) : "";
+    (await files.size(file))
+      ? new TextDecoder().decode(await files.read(file))
+      : "";
 
   // A line that cannot be written, as on a full disk, has nowhere else to go.
   const stop = followLog(

@@ -10,8 +10,10 @@ import { hasBadValues } from "./values";
 /** Broken pages need a new file. Bad values are mended where they are. */
 export type Damage = "pages" | "values";
 
-/** How much is read: what every start needs, all that the user stored, or the search index and the vectors too. */
-export type Depth = "start" | "stored" | "all";
+/** How much is read: the values of one table, all that the user stored, or the search index and the vectors too. */
+export type Depth = "settings" | "records" | "stored" | "all";
+
+const isOneTable = (depth: Depth) => depth === "settings" || depth === "records";
 
 const SIGNS_OF_DAMAGE =
   /malformed|corrupt|not a database|unsupported file format|readonly database|no such (table|column|module|function)|no column named|already exists|duplicate column|error in (trigger|view)|vtable constructor|invalid fts5/i;
@@ -49,7 +51,7 @@ async function hasBrokenPages(database: Database, depth: Depth) {
     "SELECT sql FROM schema_copy EXCEPT SELECT sql FROM sqlite_schema",
   );
   if (changed.length) return true;
-  if (depth === "start") return false;
+  if (isOneTable(depth)) return false;
   const scopes =
     depth === "all" ? ["1"] : DESCRIBED_TABLES.map(({ name }) => name);
   for (const scope of scopes) {
@@ -68,8 +70,8 @@ export async function findDamage(
   try {
     if (await hasBrokenPages(database, depth)) return "pages";
     const isBad =
-      depth === "start"
-        ? await hasBadValues(database, ["settings"])
+      isOneTable(depth)
+        ? await hasBadValues(database, depth)
         : (await hasBadValues(database)) || (await hasBrokenLinks(database));
     return isBad ? "values" : null;
   } catch (error) {

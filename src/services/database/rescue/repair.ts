@@ -1,5 +1,3 @@
-import { strFromU8, strToU8 } from "fflate";
-
 import { i18n } from "@/localization";
 import type { Settings } from "@/models";
 import { DATABASE_FILE, type Device } from "@/native";
@@ -59,10 +57,10 @@ export async function rebuild(device: Device) {
   const { database, files, system } = device;
   if (!(await isRebuilding(device))) {
     const name = system.now().toISOString().replace(/[:.]/g, "-");
-    await files.write(UNDER_WAY, strToU8(name));
+    await files.write(UNDER_WAY, new TextEncoder().encode(name));
     await files.flush(UNDER_WAY);
   }
-  const folder = `${DAMAGED_FOLDER}/${strFromU8(await files.read(UNDER_WAY))}`;
+  const folder = `${DAMAGED_FOLDER}/${new TextDecoder().decode(await files.read(UNDER_WAY))}`;
   const damaged = `${folder}/${DATABASE_FILE}`;
   await database.close();
   if ((await files.size(damaged)) === null)

@@ -312,6 +312,12 @@ test.each([
   },
 );
 
+test("a large diary's records are checked when it starts", async () => {
+  const sql = "UPDATE records SET type = 'voicd' WHERE title = 'Walk 2'";
+  const diary = await launch(harmed(behindTheApp(sql)), asIfLarge);
+  expect(await diary.records.get(spoken[1])).toMatchObject({ type: "voice", rescued: "partial" });
+});
+
 test("a setting that cannot be read gives way to its default", async () => {
   const sql = "UPDATE settings SET value = '\"dd\"' WHERE name = 'nativeLang'";
   const diary = await launch(harmed(behindTheApp(sql)), asIfLarge);

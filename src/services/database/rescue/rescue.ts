@@ -86,7 +86,7 @@ export async function openWithRescue(
     const bytes = (await files.size(DATABASE_FILE)) ?? 0;
     return findDamage(
       database,
-      bytes > QUICKLY_CHECKED_BYTES ? "start" : "all",
+      bytes > QUICKLY_CHECKED_BYTES ? "settings" : "all",
     );
   }
 

@@ -113,10 +113,10 @@ const rulesOf = async (
 const breaks = ({ sound }: Rule) => `(${sound}) IS NOT TRUE`;
 const breaksAny = (rules: Rule[]) => rules.map(breaks).join(" OR ");
 
-/** In every table, or in those named. */
-export async function hasBadValues(database: Reader, only?: string[]) {
+/** In every table, or in the one named. */
+export async function hasBadValues(database: Reader, only?: string) {
   for (const table of DESCRIBED_TABLES) {
-    if (only && !only.includes(table.name)) continue;
+    if (only && only !== table.name) continue;
     const isBad = breaksAny(await rulesOf(database, table));
     const [bad] = await database.query(
       `SELECT 1 FROM ${table.name} WHERE ${isBad} LIMIT 1`,

@@ -1,5 +1,3 @@
-import { strToU8 } from "fflate";
-
 import {
   describeProblem,
   DiaryError,
@@ -151,7 +149,7 @@ export async function shareDeviceReport(
   { device, files }: CheckDeps,
   report: string,
 ) {
-  await files.write(REPORT_FILE, strToU8(report));
+  await files.write(REPORT_FILE, new TextEncoder().encode(report));
   await device.shareSheet.shareFile(REPORT_FILE, {
     name: "voice-diary-check.txt",
     mimeType: "text/plain",

@@ -1,12 +1,10 @@
-import { strToU8 } from "fflate";
-
 import { DiaryError } from "@/localization";
 import { nameOfRecord } from "@/models";
 import type { RecordAudio } from "@/services/recording/audio";
 import type { Core } from "@/services/pipeline";
 import type { Notes } from "@/services/summaries/notes";
 import {
-  recordScratch,
+  sharedCopyFolder,
   speakersOf,
   type DiaryRecord,
   type Store,
@@ -73,10 +71,13 @@ export async function shareRecord(
   format: ShareFormat,
 ) {
   const { device, files, records, audio } = deps;
-  const copy = `${recordScratch(recordId)}/shared/copy`;
+  const copy = `${sharedCopyFolder(recordId)}/copy`;
 
   async function writeText(as: keyof typeof FILE_TYPES) {
-    await files.write(copy, strToU8(await recordAs(deps, recordId, as)));
+    await files.write(
+      copy,
+      new TextEncoder().encode(await recordAs(deps, recordId, as)),
+    );
     return FILE_TYPES[as];
   }
 

@@ -1,5 +1,3 @@
-import { strToU8 } from "fflate";
-
 import { i18n } from "@/localization";
 import { EXPORT_FOLDER } from "@/services/database";
 
@@ -21,7 +19,10 @@ export async function shareSeveral(
   const texts: string[] = [];
   for (const record of records)
     texts.push(recordAsText(await readContents(deps, record)));
-  await deps.files.write(COPY, strToU8(texts.join(BETWEEN_RECORDS)));
+  await deps.files.write(
+    COPY,
+    new TextEncoder().encode(texts.join(BETWEEN_RECORDS)),
+  );
   const days = new Set([records[0].dayKey, records.at(-1)!.dayKey]);
   await deps.device.shareSheet.shareFile(COPY, {
     name: `${[...days].join(" – ")} ${i18n.t("common.appName")}.txt`,

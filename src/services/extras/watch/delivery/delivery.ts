@@ -1,5 +1,4 @@
 import { Mutex } from "async-mutex";
-import { strFromU8 } from "fflate";
 
 import { queueJobs, type Core } from "@/services/pipeline";
 import { addMarker, recordFolder, recordWrites } from "@/services/database";
@@ -78,7 +77,7 @@ export function createDelivery({
     if (!(await files.size(file))) return null;
     const manifest = unpack(
       Manifest,
-      strFromU8(await files.read(file, 0, MOST_MANIFEST_BYTES)),
+      new TextDecoder().decode(await files.read(file, 0, MOST_MANIFEST_BYTES)),
     );
     return manifest?.recordId === recordId ? manifest : null;
   }

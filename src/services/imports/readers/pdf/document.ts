@@ -1,7 +1,8 @@
-import { unzipSync } from "fflate";
-
 import type { BundledAssets } from "@/native";
 import { pace } from "@/utils";
+import { concatBytes } from "@/utils/concat-bytes";
+
+import { zipEntries } from "../../zip";
 
 type Listener = (event: { data: unknown }) => void;
 
@@ -48,11 +49,16 @@ function bundledData(assets: BundledAssets) {
       if (kind !== "cMapUrl")
         throw new Error(`${filename} is not needed for text`);
       maps ??= assets.read("pdfCharacterMaps");
-      const map = unzipSync(await maps, {
-        filter: ({ name }) => name === filename,
-      })[filename];
-      if (!map) throw new Error(`No character map ${filename}`);
-      return map;
+      const zip = await maps;
+      const read = async (at: number, length: number) =>
+        zip.slice(at, at + length);
+      for await (const entry of zipEntries({ size: zip.length, read })) {
+        if (entry.name !== filename) continue;
+        const pieces: Uint8Array[] = [];
+        await entry.copyTo(async (piece) => pieces.push(piece));
+        return concatBytes(pieces);
+      }
+      throw new Error(`No character map ${filename}`);
     }
   };
 }
