@@ -142,7 +142,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: 52,
     gap: space.sm,
-    paddingHorizontal: space.xl,
+    paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
   small: {

@@ -39,7 +39,7 @@ export function SourcedLine({
         {text}
       </Text>
       {first + source !== "" && (
-        <Text variant="caption" tone="faint" numberOfLines={2} tabular>
+        <Text variant="caption" tone="faint" numberOfLines={2}>
           <Text variant="caption" tone={struck ? "faint" : "accent"}>
             {first}
           </Text>
