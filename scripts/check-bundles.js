@@ -19,7 +19,22 @@ const BARRED = [
   /^(?!node_modules).*(\.(test|web)\.tsx?|\/(node|browser)(-[\w-]+)?\.ts)$/,
   /^node_modules\/(sherpa-onnx-node|node-llama-cpp|onnxruntime-node|sharp|fast-check)\//,
 ];
+/** In megabytes, for each platform. Hermes maps the code at launch, and the assets are fonts, tables and the speech detector. */
+const BUDGETS = { code: 36, assets: 12 };
 const TEST_ONLY_MODELS = /smollm|whisper-(base|tiny)/i;
+
+function assetBytes(platform) {
+  const { fileMetadata } = JSON.parse(
+    fs.readFileSync(`${OUTPUT}/metadata.json`, "utf8"),
+  );
+  const files = new Set(
+    fileMetadata[platform].assets.map((asset) => asset.path),
+  );
+  return [...files].reduce(
+    (sum, file) => sum + fs.statSync(path.join(OUTPUT, file)).size,
+    0,
+  );
+}
 
 function faultsOf(platform) {
   const [map] = fs.globSync(`${OUTPUT}/_expo/static/js/${platform}/*.map`);
@@ -27,10 +42,21 @@ function faultsOf(platform) {
     (source) => source.replace(ROOT, "").replace(/^\//, ""),
   );
   const code = fs.readFileSync(map.replace(/\.map$/, ""), "latin1");
+  const sizes = Object.entries({
+    code: code.length / 1e6,
+    assets: assetBytes(platform) / 1e6,
+  });
+  const worded = ([part, size]) => `${size.toFixed(1)} MB of ${part}`;
   console.log(
-    `${platform}: ${sources.length} modules, ${(code.length / 1e6).toFixed(1)} MB`,
+    `${platform}: ${sources.length} modules, ${sizes.map(worded).join(", ")}`,
   );
   return [
+    ...sizes
+      .filter(([part, size]) => size > BUDGETS[part])
+      .map(
+        (over) =>
+          `has ${worded(over)}, and its budget is ${BUDGETS[over[0]]} MB`,
+      ),
     ...NEEDED.filter(
       (part) => !sources.some((source) => source.startsWith(part)),
     ).map((part) => `lacks ${part}`),
@@ -43,7 +69,7 @@ function faultsOf(platform) {
   ].map((fault) => `The ${platform} bundle ${fault}`);
 }
 
-/** Exports both phone bundles. Each must hold the phone's engines, and nothing of the computer's or the tests'. */
+/** Exports both phone bundles. Each must hold the phone's engines and nothing of the computer's or the tests', within its budget. */
 function checkBundles() {
   process.env.EXPO_OFFLINE = "1";
   tool(

@@ -63,7 +63,7 @@ function PartRow({
       {...row}
       icon={CircleCheck}
       value={t("check.passed")}
-      subtitle={withModel(figures.join(" · "))}
+      subtitle={withModel(figures.join("\n"))}
     />
   );
 }
