@@ -60,11 +60,10 @@ export function distinctNotes(
       const repeats = (other: DraftNote) =>
         (!note.dueDay || !other.dueDay || note.dueDay === other.dueDay) &&
         saysTheSame(passageOf(note), passageOf(other), isMeeting(context));
-      const isSpare =
-        kind === "key_point" &&
-        (note.written || !note.text) &&
-        context.letters <= WHOLE_TALK_LETTERS;
-      if ((isSpare || kept.length < room[kind]) && !kept.some(repeats))
+      // A short talk has only a few key points to begin with.
+      const hasRoom =
+        kind === "key_point" && context.letters <= WHOLE_TALK_LETTERS;
+      if ((hasRoom || kept.length < room[kind]) && !kept.some(repeats))
         kept.push(note);
     }
     return kept;

@@ -121,6 +121,16 @@ export async function writeOverview({ ai, draft, context, lang }: Writing) {
     .slice(0, MOST_OVERVIEW_SENTENCES);
   const sphere =
     [...draft.lines, ...draft.notes].find(({ text }) => text)?.sphere ?? "life";
+  // What the writer left out of a short talk's news stays, as a key point in the speaker's words.
+  for (const line of wholeTalk ? draft.lines : [])
+    if (line.role === "overview")
+      draft.notes.push({
+        ...line,
+        sources: [...line.sources].reverse(),
+        kind: "key_point",
+        score: 1,
+        passage: [],
+      });
   draft.lines = [
     ...draft.lines.filter(({ role }) => role !== "overview"),
     ...sentences
