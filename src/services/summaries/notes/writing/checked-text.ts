@@ -18,7 +18,8 @@ const REASON =
   /^(.+?)(?:,? (?:because|due to|in order to|to (?:address|ensure|avoid|improve)|porque|debido a|parce que|en raison d|weil|aufgrund|devido a|perché|a causa d)|, (?:as|since|leading to|allowing|resulting|ensuring|indicating|suggesting|highlighting))\b(.+)$/;
 const EMPTY_OPENING =
   /^(?:Discussion (?:on|of|about)|Discussing) (?:an? |the )?/;
-const LABEL = /^\s*(?:Diary(?: Entry)?|Text|Summary): /i;
+const LABEL =
+  /^\s*(?:(?:Diary(?: Entry)?|Text|Summary): |The (?:most concrete )?fact is that )(.)/i;
 const ADDED_TIME =
   / for the (first time)|In the (morning|afternoon|evening), (.)/g;
 /** A sentence about the notes, not about the talk. */
@@ -50,7 +51,7 @@ export function asWritten(
     foreignFact({ text: sign, lang }, lines),
   );
   const plain = text
-    .replace(LABEL, "")
+    .replace(LABEL, (_, first: string) => first.toUpperCase())
     .replace(new RegExp(`[${CURRENCY_SIGNS}]`, "g"), (sign) =>
       namesNoCurrency ? "" : sign,
     )

@@ -38,7 +38,9 @@ function tasksIn(row: string): string[] {
 
 /** Who it is in "Kevin will check it". */
 const leadingName = (text: string) =>
-  /^(?:The )?(.{2,26}?) (?:will|should|is|must|to) /.exec(text)?.[1] ?? "";
+  /^(?!An? )(?:The )?(.{2,26}?) (?:will|should|must|is responsible) /.exec(
+    text,
+  )?.[1] ?? "";
 
 export async function rewordNote(
   { ai, draft, context, lang }: Writing,
