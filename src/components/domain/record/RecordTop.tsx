@@ -6,11 +6,13 @@ import { StyleSheet, View } from "react-native";
 import { Chip, Tabs, Wrap } from "@/components/ui";
 import { useDiaryQuery } from "@/hooks";
 import type { Marker } from "@/services/database";
+import { notesToShow } from "@/services/library/sharing";
 import type { RecordView } from "@/services/library/timeline";
 import { space } from "@/theme";
 import { formatDuration } from "@/utils";
 
 import { NotesPanel } from "../notes/NotesPanel";
+import { useNotesFirst } from "../notes/useNotesFirst";
 import { OwnerQuestion } from "../speakers/OwnerQuestion";
 
 import { RecordHeading } from "./RecordHeading";
@@ -44,11 +46,12 @@ export function RecordTop({
 }: Props) {
   const { t } = useTranslation();
   const { record, markers } = view;
+  useNotesFirst(view, onTab);
   const hasForeignLines = view.translationStates.length > 0;
   const { data: noteCount } = useDiaryQuery(
     ["note count", record.id],
     [`record:${record.id}`],
-    async ({ notes }) => (await notes.ofRecord(record.id)).length,
+    async ({ notes }) => notesToShow(await notes.summaryOf(record.id)).length,
   );
 
   const chips = (hasForeignLines || markers.length > 0) && (
