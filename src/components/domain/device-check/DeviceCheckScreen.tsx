@@ -102,7 +102,9 @@ export function DeviceCheckScreen() {
         </Dock>
       }
     >
-      <Text tone="soft">{t("check.about")}</Text>
+      <Text variant="detail" tone="soft">
+        {t("check.about")}
+      </Text>
       {parts.length > 0 && (
         <Group>
           {parts.map((checked, index) => (

@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
   words: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 150,
+    flexBasis: 130,
     paddingVertical: space.sm,
   },
   buttons: {
