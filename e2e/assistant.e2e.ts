@@ -92,3 +92,69 @@ test("acceptance check 8: with the network cut, a question is answered locally b
   expect(app.outsideRequests).toEqual([]);
   expect(app.errors).toEqual([]);
 });
+
+test("a record is searched with Find, and asked about alone", async () => {
+  const app = await openApp({
+    width: 360,
+    async seed(diary) {
+      await storeRecord(diary, ["The gate of the car park is broken."]);
+      const filler = Array.from({ length: 100 }, (_, n) => `Remark ${n}.`);
+      const rough = {
+        lang: "de",
+        translatedText: "I bought the gate.",
+        translatedLang: "en",
+        translationState: "rough",
+      };
+      return storeRecord(
+        diary,
+        [
+          "We painted the garden gate.",
+          ...filler,
+          { text: "Ich habe das Gartentor geliehen.", ...rough },
+        ],
+        { title: "Garden", titleIsDefault: false },
+      );
+    },
+    route: ({ record }) => `/record/${record.id}`,
+  });
+  const { page } = app;
+  const tap = (name) => page.getByRole("button", { name, exact: true }).click();
+  async function choose(name) {
+    await tap("More");
+    await page.getByRole("menuitem", { name }).click();
+  }
+
+  await choose("Find");
+  await page.getByRole("textbox").fill("gate");
+  await page.getByText("1/2").waitFor();
+  await tap("Next match");
+  await page.getByText("2/2").waitFor();
+  await page
+    .getByRole("link", { name: "I bought the gate." })
+    .getByTestId("match")
+    .waitFor();
+  expect(await app.accessFaults()).toEqual([]);
+  await app.screenshot("record-find");
+  await tap("Close");
+
+  await choose("Ask about this");
+  await page.getByText("About “Garden”").waitFor();
+  await tap("Ask about the whole diary");
+  await page.goBack();
+  await choose("Ask about this");
+  const field = page.getByRole("textbox");
+  await field.press("Enter");
+  await page.getByText("Type a question.").waitFor();
+  await field.fill("why ".repeat(300));
+  await tap("Send");
+  await page.getByText("Ask in up to 1000 characters.").waitFor();
+  await field.fill("Who bought the gate?");
+  await tap("Send");
+  const card = page.getByRole("link", {
+    name: /geliehen.*Rough translation.*Garden/,
+  });
+  await card.getByTestId("match").getByText("bought").waitFor();
+  expect(await page.getByText("car park").count()).toBe(0);
+  await app.screenshot("assistant-about-record");
+  expect(app.errors).toEqual([]);
+});

@@ -21,6 +21,11 @@ export function parseDiaryFile(json: unknown) {
     rows[key] = list.flatMap<Row>((row) => schema.safeParse(row).data ?? []);
     isWhole &&= rows[key].length === list.length;
   }
+  // Version 1 kept an answer's remarks as translated text.
+  for (const turn of rows.chatTurns)
+    turn.remarks = [turn.remarks ?? []]
+      .flat()
+      .map((text) => (typeof text === "string" ? { text } : text));
   return { languages, rows, isWhole };
 }
 

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import AudioLines from "lucide-react-native/icons/audio-lines";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Captions from "lucide-react-native/icons/captions";
@@ -5,8 +6,10 @@ import Copy from "lucide-react-native/icons/copy";
 import FileText from "lucide-react-native/icons/file-text";
 import Hash from "lucide-react-native/icons/hash";
 import MapPin from "lucide-react-native/icons/map-pin";
+import MessageCircleQuestion from "lucide-react-native/icons/message-circle-question-mark";
 import Pencil from "lucide-react-native/icons/pencil";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import Search from "lucide-react-native/icons/search";
 import Share from "lucide-react-native/icons/share";
 import Trash from "lucide-react-native/icons/trash";
 import VolumeX from "lucide-react-native/icons/volume-x";
@@ -32,9 +35,11 @@ const DETECT = "detect";
 
 export function RecordActions({
   view,
+  onFind,
   beforeDelete,
 }: {
   view: RecordView;
+  onFind: () => void;
   beforeDelete: () => unknown;
 }) {
   const { t } = useTranslation();
@@ -99,6 +104,20 @@ export function RecordActions({
       )}
       <Menu
         items={[
+          hasText && {
+            label: t("assistant.askAbout"),
+            icon: MessageCircleQuestion,
+            onPress: () =>
+              router.push({
+                pathname: "/assistant",
+                params: { record: record.id },
+              }),
+          },
+          hasText && {
+            label: t("search.find.title"),
+            icon: Search,
+            onPress: onFind,
+          },
           {
             label: t("common.rename"),
             icon: Pencil,

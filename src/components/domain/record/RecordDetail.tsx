@@ -11,6 +11,7 @@ import {
 import { createPlayback } from "@/stores/playback";
 import type { Marker, Segment } from "@/services/database";
 
+import { FindBar, SoughtWords } from "../search/FindBar";
 import { SpeakerSheet } from "../speakers/SpeakerSheet";
 
 import { GapRow, MarkerRow } from "./EventRow";
@@ -51,6 +52,7 @@ export function RecordDetail({ view, opening, loadAll }: Props) {
   });
   const [translated, setTranslated] = useState(true);
   const [pastHeading, setPastHeading] = useState(false);
+  const [sought, setSought] = useState<string | null>(null);
   const [chipLine, setChipLine] = useState<Segment | null>(null);
 
   const translateFirst = useCallback(
@@ -88,6 +90,17 @@ export function RecordDetail({ view, opening, loadAll }: Props) {
     cursor.showSpoken();
   }
 
+  function find() {
+    setTab("lines");
+    loadAll();
+    setSought("");
+  }
+
+  function showFound(segmentId: string) {
+    cursor.choose(segmentId);
+    cursor.goTo(segmentId, { play: false, scroll: true });
+  }
+
   function renderRow({ item: row }: { item: ReadingRow }) {
     if (row.kind === "gap") return <GapRow gap={row} />;
     if (row.kind === "marker")
@@ -115,7 +128,7 @@ export function RecordDetail({ view, opening, loadAll }: Props) {
   }
 
   function controls() {
-    if (tab !== "lines" || !cursor.chosenId) return null;
+    if (tab !== "lines" || !cursor.chosenId || sought !== null) return null;
     const isChosen = ({ id }: { id: string }) => id === cursor.chosenId;
     const close = () => cursor.choose(null);
     const marker = view.markers.find(isChosen);
@@ -134,22 +147,38 @@ export function RecordDetail({ view, opening, loadAll }: Props) {
   }
 
   return (
-    <>
+    <SoughtWords value={sought}>
       <ListScreen
         title={pastHeading ? record.title : undefined}
-        actions={<RecordActions view={view} beforeDelete={playback.release} />}
+        actions={
+          <RecordActions
+            view={view}
+            onFind={find}
+            beforeDelete={playback.release}
+          />
+        }
         floating={controls()}
         dock={
-          record.audioPath && (
-            <Dock>
-              <Player
-                view={view}
-                playback={playback}
-                onPlay={loadAll}
-                onMove={cursor.showSpoken}
-                onLocate={locate}
-              />
-            </Dock>
+          sought !== null ? (
+            <FindBar
+              recordId={record.id}
+              lines={view.segments}
+              words={sought}
+              onWords={setSought}
+              onShow={showFound}
+            />
+          ) : (
+            record.audioPath && (
+              <Dock>
+                <Player
+                  view={view}
+                  playback={playback}
+                  onPlay={loadAll}
+                  onMove={cursor.showSpoken}
+                  onLocate={locate}
+                />
+              </Dock>
+            )
           )
         }
         listRef={list}
@@ -183,6 +212,6 @@ export function RecordDetail({ view, opening, loadAll }: Props) {
           onClose={() => setChipLine(null)}
         />
       )}
-    </>
+    </SoughtWords>
   );
 }

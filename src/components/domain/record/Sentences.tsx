@@ -8,6 +8,7 @@ import { spaceAfter } from "@/services/library/timeline";
 import { themedStyles } from "@/theme";
 
 import { UnclearMark } from "../speakers/UnclearMark";
+import { Findable } from "../search/FindBar";
 
 export interface LineChoice {
   /** The line being played. */
@@ -60,7 +61,11 @@ export function Sentences({
                 line.id === chosenId && styles.chosen,
               ]}
             >
-              {words === UNCLEAR_TEXT ? <UnclearMark /> : words}
+              {words === UNCLEAR_TEXT ? (
+                <UnclearMark />
+              ) : (
+                <Findable text={words} />
+              )}
             </Span>
             {index < lines.length - 1 && spaceAfter(words)}
           </Fragment>

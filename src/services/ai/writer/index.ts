@@ -1,5 +1,5 @@
 export * from "./checks/checks";
-export * from "./checks/claim-check";
+export * from "./checks/negation";
 export * from "./checks/find-sources";
 export * from "@/services/text/content-words";
 export * from "./model-runner";

@@ -207,6 +207,7 @@ describe("with a writer", () => {
 
   test.each([
     ["finds no answer", () => "UNKNOWN", "closest"],
+    ["says so in its own words", () => "The rent is not mentioned.", "closest"],
     ["invents", () => "[1] Anna adores her parrot.\n", "quotes"],
     [
       "is cut off",

@@ -112,13 +112,14 @@ export function createAssistant(deps: RetrievalDeps & AssistantExtras) {
 
     const [{ sentences, isRefused, viaCloud, remarks }, lookup] =
       await Promise.all([
-        quotes.length &&
-        !evidence.isFinal &&
-        basis !== "none" &&
-        basis !== "noTodos"
+        quotes.length && !evidence.isFinal
           ? writeAnswer(
               deps,
-              { ...brief, quotes: inOrderOfTime(quotes), basis },
+              {
+                ...brief,
+                quotes: inOrderOfTime(quotes),
+                isDigest: basis === "list",
+              },
               {
                 signal,
                 onSentences: (some) =>

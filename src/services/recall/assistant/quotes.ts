@@ -1,10 +1,6 @@
-import {
-  NAME_OF_RECORD,
-  type Quote,
-  type QuotedLine,
-  type QuotedNote,
-} from "@/models";
+import { NAME_OF_RECORD, type Quote, type QuotedLine } from "@/models";
 import type { Reader, StoredQuotePart } from "@/services/database";
+import { readNotes } from "@/services/summaries/notes";
 
 import { joinSentences } from "./wording";
 
@@ -20,7 +16,6 @@ type Source = Pick<
 type LineRow = Omit<QuotedLine, "isRough"> &
   Source &
   Pick<Quote, "startMs"> & { isRough: number | null };
-type NoteRow = Omit<QuotedNote, "done"> & { id: string; done: number };
 
 /** SQL that sorts a `line` of `records` by when it was said. */
 export const SAID_AT =
@@ -34,10 +29,6 @@ const LINES = `
   FROM json_each(?) given CROSS JOIN segments line ON line.id = given.value
   CROSS JOIN live_records records ON records.id = line.recordId
   LEFT JOIN speakers ON speakers.id = line.speakerId`;
-const NOTES = `
-  SELECT notes.id, kind, notes.text, done, ifnull(owner, label) AS owner, ifnull(movedTo, dueDay) AS dueDay
-  FROM json_each(?) given CROSS JOIN notes ON notes.id = given.value
-  LEFT JOIN segments ON segments.id = ownerSegmentId LEFT JOIN speakers ON speakers.id = speakerId WHERE notes.text != ''`;
 const RECORDS = `
   SELECT records.id AS recordId, ${NAME_OF_RECORD} AS title, placeLabel, records.type, dayKey, createdAt || ' ~' AS saidAt
   FROM json_each(?) given CROSS JOIN live_records records ON records.id = given.value`;
@@ -73,7 +64,7 @@ export async function readQuotes(
 ): Promise<(Quote | null)[]> {
   async function read<Row>(
     sql: string,
-    column: "segmentId" | "noteId" | "recordId",
+    column: "segmentId" | "recordId",
     keyOf: (row: Row) => string,
   ) {
     const ids = plans.flat().flatMap((part) => part[column] ?? []);
@@ -89,7 +80,14 @@ export async function readQuotes(
     "segmentId",
     (row) => row.segmentId,
   );
-  const noteRows = await read<NoteRow>(NOTES, "noteId", (row) => row.id);
+  const noteIds = plans.flat().flatMap(({ noteId }) => noteId ?? []);
+  const notes = noteIds.length
+    ? await readNotes(
+        database,
+        "notes.id IN (SELECT value FROM json_each(?))",
+        [JSON.stringify(noteIds)],
+      )
+    : [];
   const recordRows = await read<Source>(
     RECORDS,
     "recordId",
@@ -100,7 +98,7 @@ export async function readQuotes(
     const lead = plan.find(({ role }) => !role || role === "later") ?? plan[0];
     const best = lineRows.get(lead.segmentId);
     const source = best ?? recordRows.get(lead.recordId);
-    const note = noteRows.get(lead.noteId);
+    const note = notes.find(({ id }) => id === lead.noteId);
     if (!source || (lead.noteId && !note && !best)) return null;
     const lines = plan.flatMap((part): QuotedLine | [] => {
       const row = lineRows.get(part.segmentId);
@@ -130,7 +128,7 @@ export async function readQuotes(
         ? {
             kind: note.kind,
             text: note.text,
-            done: !!note.done,
+            done: note.done,
             owner: note.owner,
             dueDay: note.dueDay,
           }

@@ -85,7 +85,7 @@ export function markRanges(text: string, ranges: Range[]): TextPart[] {
   return parts;
 }
 
-const markWhole = (text: string, phrases: Term[][]) =>
+export const markWhole = (text: string, phrases: Term[][]) =>
   markRanges(text, matchedRanges(text, phrases));
 
 /** A text cut into matches and the rest, starting shortly before its first match. */

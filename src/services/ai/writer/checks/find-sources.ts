@@ -12,7 +12,7 @@ import { dot, isForeign } from "@/utils";
 import type { Embeddings } from "../../embeddings";
 
 import { isInLanguage, loops, type Fault } from "./checks";
-import { isNegated } from "./claim-check";
+import { isNegated } from "./negation";
 
 const MOST_SOURCES = 4;
 /** Only this many lines are compared by meaning, where words can pick them. */

@@ -25,7 +25,7 @@ export interface Talk {
 }
 
 const MOST_SAMPLES = 60 * SAMPLE_RATE;
-const MOST_QUOTES = 2;
+const MOST_QUOTES = 3;
 
 function answerAtEnd(
   answer: (samples: Int16Array) => Promise<Lines[number]>,
@@ -50,7 +50,7 @@ const ask = ({ assistant, settings }: TalkDeps) =>
     if (!heard) throw new DiaryError("watch.nothingHeard");
     const { text, basis } = await assistant.ask(heard);
     const short =
-      basis === "quotes"
+      basis === "quotes" || basis === "list"
         ? text.split("\n").slice(0, MOST_QUOTES).join("\n")
         : text;
     return { heard, text: short, lang: settings.get().nativeLang, speak: true };

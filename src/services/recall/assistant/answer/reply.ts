@@ -6,9 +6,11 @@ import {
   type SourceLine,
 } from "@/services/ai/writer";
 import { inReadersScript, splitSentences } from "@/services/text";
+import { CJK } from "@/services/text/characters";
 import { hasNumber } from "@/services/text/numbers";
 import { logged } from "@/utils";
 
+import { markKeywords } from "../question/keywords";
 import { dayInWords, joinSentences } from "../wording";
 
 import { NO_ANSWER, type Brief } from "./prompt";
@@ -22,6 +24,21 @@ const MARKUP = /^[ \t]*(?:[-*•]|\d{1,2}\)|#+)[ \t]+|\*\*|^[ \t]*Answer:/gm;
 /** A lone "Yes." can be checked only with the sentence after it. */
 const BARE_REPLY = /^\S{1,5}[.!。！]$/;
 
+/** Models also say in their own words that they found no answer. */
+const DECLINES = new RegExp(
+  [
+    NO_ANSWER,
+    "(?:not|n't) (?:specif|mention|provid|stated)|no (?:information|mention)",
+    "nicht (?:erwähnt|angegeben|genannt)|keine (?:Information|Angabe)|unbekannt",
+    "no (?:se )?(?:menciona|especifica|contienen? información|hay información)|desconocido",
+    "pas (?:mentionné|précisé)|aucune information|non (?:è )?(?:specificat|menzionat)|não (?:é |foi )?(?:mencionad|especificad)",
+    "未知|[未没沒]有?提[到及供]|[无無]法[确確]定|不明|記載されていません|알 수 없|언급되지",
+  ].join("|"),
+  "i",
+);
+const IS_PLAIN_WORD = new RegExp(`^(?:\\p{Ll}{3,}$|[${CJK}])`, "u");
+const YES = /^(?:yes|ja|s[ií]|sì|oui|sim|是的?|はい|네)[,.!，、。]/i;
+
 /** `sentences` passed the checks. `isRefused` means that the model found no answer in the quotes. */
 export interface Written {
   sentences: string[];
@@ -29,11 +46,10 @@ export interface Written {
 }
 
 /** An answer repeats the question's words, as "Sam owes you money" does. Its names and numbers must still be in the diary. */
-function plainWordsAsked({ question, lang, basis }: Brief) {
-  if (basis !== "quotes") return "";
+function plainWordsAsked({ question, lang }: Brief) {
   const words = question
     .split(/[\s,.?!¿¡]+/)
-    .filter((word) => /^\p{Ll}{3,}$/u.test(word));
+    .filter((word) => IS_PLAIN_WORD.test(word));
   return words
     .filter((text) => !hasNumber({ text, lang }) && !isNegated(text))
     .join(" ");
@@ -63,6 +79,17 @@ function sourceLinesOf(
   ];
 }
 
+/** Whether the last of several passages on the question says "not". A small model may stop reading at the first, and say "Yes". */
+function endsInDenial(passages: SourceLine[][], { question, lang }: Brief) {
+  const mark = markKeywords(question, lang);
+  const onTopic = passages
+    .map((lines) =>
+      lines.filter(({ text }) => mark(text).some(({ isMatch }) => isMatch)),
+    )
+    .filter(({ length }) => length);
+  return onTopic.length > 1 && isNegated(onTopic.at(-1)!.at(-1)!.text);
+}
+
 /** A reply's sentences, without whatever citations and markup the model gave them. */
 function sentencesOf(reply: string) {
   const sentences = splitSentences(
@@ -83,10 +110,25 @@ export function createReplyReader(
 ) {
   const { quotes, lang, people } = brief;
   const asked = plainWordsAsked(brief);
-  const findSources = createSourceFinder(
+  const passages = quotes.map((quote) => sourceLinesOf(quote, lang, asked));
+  const amongSentences = createSourceFinder(embeddings, passages.flat());
+  const amongPassages = createSourceFinder(
     embeddings,
-    quotes.flatMap((quote) => sourceLinesOf(quote, lang, asked)),
+    passages.flatMap((lines) =>
+      lines.length
+        ? { ...lines[0], text: joinSentences(lines.map(({ text }) => text)) }
+        : [],
+    ),
   );
+  async function faultOf(text: string) {
+    const options = { people, most: MOST_SOURCES };
+    const { fault } = await amongSentences({ text, lang }, options);
+    // "The 24th" shares no word with the sentence that says "twenty fourth", but may with its passage.
+    return fault === "numbers"
+      ? (await amongPassages({ text, lang }, options)).fault
+      : fault;
+  }
+  const isDeniedLater = endsInDenial(passages, brief);
   const sentences: string[] = [];
   let reply = "";
   let taken = 0;
@@ -94,21 +136,18 @@ export function createReplyReader(
   let checking = Promise.resolve();
 
   async function check(sentence: string) {
-    if (sentence.includes(NO_ANSWER) && !sentences.length) isRefused = true;
+    if (DECLINES.test(sentence) && !sentences.length) isRefused = true;
     const text = inReadersScript(sentence, lang, lang);
     if (
       isRefused ||
-      text.includes(NO_ANSWER) ||
+      DECLINES.test(text) ||
       sentences.includes(text) ||
       sentences.length === MOST_SENTENCES
     )
       return;
     // A sentence that cannot be checked is not shown.
-    const found = await findSources(
-      { text, lang },
-      { people, most: MOST_SOURCES },
-    ).catch(logged("answer check", null));
-    if (!found || found.fault) return;
+    const fault = await faultOf(text).catch(logged("answer check", "meaning"));
+    if (fault || (YES.test(text) && isDeniedLater)) return;
     sentences.push(text);
     onSentences?.([...sentences]);
   }

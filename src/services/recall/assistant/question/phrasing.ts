@@ -6,7 +6,7 @@ export const ASKING_WORDS: Record<string, string> = {
   de: "wann wohin woher worüber warum gesprochen erzählt passiert geredet gemacht heißt",
   pt: "onde quanto quantos quantas porque disse dissemos falou falei falamos aconteceu fiz fizemos fez alguém sobre",
   it: "quando detto parlato successo fatto qualcuno riguardo",
-  zh: "什么 怎么 为什么 多少 哪里 哪个 关于 说 聊 谈 讲 提到 发生 时候 怎么样 过得 一下 吗 呢 谁 做 干",
+  zh: "什么 怎么 为什么 多少 哪里 哪个 关于 说 聊 谈 讲 提到 发生 时候 怎么样 过得 一下 吗 呢 谁 做 干 哪 些 有 还",
   ja: "何 誰 言 話 時 私 僕 彼 彼女",
   ko: "뭐 무엇 무슨 누가 누구 언제 어디 얼마 어떻 말했 했어 했나 했지 얘기 이야 대해 내가 제가 있었",
 };

@@ -104,14 +104,15 @@ export function findCandidates(database: Reader) {
          ORDER BY length(text) DESC LIMIT ${NARROW_NET}`,
         [JSON.stringify(speakers)],
       ),
-    /** A line with up to `reach` of its record's lines on each side, in their order. */
+    /** A line with up to `reach` of its record's lines on each side, in their order. A chat's are all of one day. */
     around: (seq: number, reach: number) =>
       database.query<Neighbour>(
         `WITH RECURSIVE near (seq, step) AS (
            SELECT ?1, 0
            UNION ALL SELECT ${neighbour("<", "DESC")}, step - 1 FROM near JOIN segments line USING (seq) WHERE step BETWEEN 1 - ?2 AND 0
            UNION ALL SELECT ${neighbour(">", "ASC")}, step + 1 FROM near JOIN segments line USING (seq) WHERE step BETWEEN 0 AND ?2 - 1)
-         SELECT seq, id, text, lang FROM near JOIN segments USING (seq) ORDER BY step`,
+         SELECT seq, id, text, lang FROM near JOIN segments USING (seq)
+         WHERE sentDay IS (SELECT sentDay FROM segments WHERE seq = ?1) ORDER BY step`,
         [seq, reach],
       ),
     facts: (given: number[]) =>

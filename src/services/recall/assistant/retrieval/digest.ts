@@ -12,12 +12,12 @@ const MOST_RECORDS = 10;
 const LINES_LOOKED_AT = 30;
 const ALL_DAYS: DaySpan = { from: "0000", to: "9999" };
 
-// The fullest records, in the order of time.
+// The fullest records, in the order of time. A chat counts once for each day.
 const RECORDS_OF_DAYS = `
-  SELECT recordId FROM (
-    SELECT recordId, count(*) AS size, min(dayKey) AS firstDay FROM line_days WHERE dayKey BETWEEN ? AND ?
-    GROUP BY recordId ORDER BY size DESC LIMIT ${MOST_RECORDS})
-  JOIN records ON id = recordId ORDER BY firstDay, createdAt`;
+  SELECT recordId, day AS "from", day AS "to" FROM (
+    SELECT recordId, count(*) AS size, dayKey AS day FROM line_days WHERE dayKey BETWEEN ? AND ?
+    GROUP BY recordId, dayKey ORDER BY size DESC LIMIT ${MOST_RECORDS})
+  JOIN records ON id = recordId ORDER BY day, createdAt`;
 
 // The lines that the record's summaries rest on, then its first.
 const TELLING_LINES = `
@@ -36,15 +36,18 @@ export async function findDigest(
 ): Promise<QuotePlan[]> {
   const { from, to } = question.days ?? ALL_DAYS;
   const records = recordId
-    ? [{ recordId }]
-    : await database.query<{ recordId: string }>(RECORDS_OF_DAYS, [from, to]);
+    ? [{ recordId, from, to }]
+    : await database.query<DaySpan & { recordId: string }>(RECORDS_OF_DAYS, [
+        from,
+        to,
+      ]);
   const plans: QuotePlan[] = [];
   for (const record of records) {
     const allowance = createAllowance(question, 1 / records.length);
     const chosen: (PassageLine & { position: number })[] = [];
     for (const line of await database.query<Neighbour & { position: number }>(
       TELLING_LINES,
-      [record.recordId, from, to],
+      [record.recordId, record.from, record.to],
     )) {
       const isNewQuote = !chosen.length;
       const fitting = [

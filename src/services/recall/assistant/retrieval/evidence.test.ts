@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { notesTable } from "@/services/database";
-import { openBeside } from "@/test-utils/scripted-model";
+import { installScriptedModel, openBeside } from "@/test-utils/scripted-model";
 import { openTestDiary, storeRecord } from "@/test-utils/test-diary";
 import { testModels } from "@/test-utils/test-models/test-models";
 import { wordsOnDisk } from "@/test-utils/words-on-disk";
@@ -203,6 +203,25 @@ describe("a week's diary", () => {
     const [{ text }] = (await other.assistant.history(1))[0].quotes;
     expect(text).toMatch(/^… .{0,150}boiler is serviced in May.{0,220} …$/);
   });
+});
+
+test("a writer's Yes does not stand against a later No, and a day may be written in digits", async () => {
+  const diary = await openTestDiary({ device });
+  await store(diary, "09T10", ["I think I will sell the canoe to Piet."]);
+  await store(diary, "10T10", [
+    "I am not going to sell Piet the canoe.",
+    "We talked for hours.",
+    "Cold out.",
+    "Windy too.",
+    "He leaves on the twenty ninth.",
+  ]);
+  let reply = "Yes, you will sell the canoe.";
+  installScriptedModel(diary, () => reply);
+  expect(
+    (await diary.assistant.ask("Do I think I will sell the canoe?")).basis,
+  ).toBe("quotes");
+  reply = "Piet is going on the 29th.";
+  expect((await diary.assistant.ask("When is Piet going?")).text).toBe(reply);
 });
 
 test("whatever Search finds, the assistant does not deny", async () => {

@@ -20,7 +20,8 @@ const TIE = {
   meaning: 3,
   questionWords: 0.5,
   change: 0.6,
-  enough: 1.9,
+  possible: 0.9,
+  sure: 1.9,
 };
 /** Lines this close in a record are judged together. */
 const NEARBY = 2;
@@ -78,7 +79,7 @@ export async function findLater(
   hit: Candidate,
   passage: PassageLine[],
   ranked: RankedCandidate[],
-): Promise<Candidate[]> {
+): Promise<{ line: Candidate; isSure: boolean }[]> {
   const { embeddings } = deps.ai;
   const find = findCandidates(deps.database);
   const rare = await rareWordsOf(deps, passage, hit);
@@ -141,7 +142,7 @@ export async function findLater(
     };
   });
   return tied
-    .filter(({ alone, tie }) => alone > 0 && tie >= TIE.enough)
-    .sort((a, b) => b.tie + b.alone - a.tie - a.alone)
-    .map(({ line }) => line);
+    .filter(({ alone, tie }) => alone > 0 && tie >= TIE.possible)
+    .sort((a, b) => b.tie - a.tie + (b.alone - a.alone) / 2)
+    .map(({ line, tie }) => ({ line, isSure: tie >= TIE.sure }));
 }

@@ -1,4 +1,5 @@
 import type { NoteKind } from "@/models";
+import { readNotes, type SourcedNote } from "@/services/summaries/notes";
 import { isLargePhone } from "@/utils";
 
 import { searchKey } from "../../search";
@@ -13,20 +14,7 @@ const MOST_LOOKED_AT = 500;
 const MOST_OWN_NOTES = 3;
 const LEAST_COVERAGE = 0.3;
 
-export interface FoundNote {
-  id: string;
-  recordId: string;
-  segmentId: string | null;
-  text: string;
-}
-
-interface ListedNote extends FoundNote {
-  title: string;
-  owner: string | null;
-  isMine: number;
-  dayKey: string;
-  dueDay: string | null;
-}
+type FoundNote = Pick<SourcedNote, "id" | "recordId" | "segmentId" | "text">;
 
 export const planOfNote = ({
   id,
@@ -34,41 +22,37 @@ export const planOfNote = ({
   segmentId,
 }: FoundNote): QuotePlan => [{ noteId: id, recordId, segmentId }];
 
-const LISTED = `
-  SELECT notes.id, notes.recordId, notes.segmentId, notes.text, iif(titleIsDefault, headline, title) AS title,
-    ifnull(owner, label) AS owner, owner IS NULL AND ifnull(speakers.isMe, 1) AS isMine, ifnull(sentDay, dayKey) AS dayKey, ifnull(movedTo, dueDay) AS dueDay
-  FROM notes JOIN live_records records ON records.id = notes.recordId
-  LEFT JOIN segments ON segments.id = ifnull(ownerSegmentId, notes.segmentId) LEFT JOIN speakers ON speakers.id = speakerId
-  WHERE kind = ?1 AND NOT done AND notes.text != '' AND ifnull(notes.recordId = ?2, 1)
-  ORDER BY createdAt DESC, startMs, rank LIMIT ${MOST_LOOKED_AT}`;
+const NEWEST_OPEN = `notes.id IN (
+  SELECT id FROM notes WHERE kind = ? AND NOT done AND ? IN ('', recordId) ORDER BY rowid DESC LIMIT ${MOST_LOOKED_AT})`;
 
 /** The open to-dos or the decisions that a question asks for: those of the person, the days and the topic that it names. */
 export async function listNotes(
   { database }: RetrievalDeps,
-  { intent, speakers, days, isAboutMe }: Question,
+  { intent, speakers, topic, days, isAboutMe }: Question,
   words: WordEvidence,
   recordId: string | null,
 ): Promise<FoundNote[]> {
   const kind: NoteKind = intent === "decisions" ? "decision" : "todo";
   const isInDays = (day: string | null) =>
     !days || (day !== null && day >= days.from && day <= days.to);
-  function isOnTopic({ owner, text, title }: ListedNote) {
+  function isOnTopic({ owner, text, recordTitle }: SourcedNote) {
     // A promise or a decision on some matter is a story, which the passages tell better.
-    const texts = intent === "todos" ? [owner, text, title] : [owner];
-    return words.coverageOf(searchKey(texts.join(" "))) === 1;
+    const texts = intent === "todos" ? [owner, text, recordTitle] : [owner];
+    return !topic.length || words.coverageOf(searchKey(texts.join(" "))) === 1;
   }
   const asked = (
-    await database.query<ListedNote>(LISTED, [kind, recordId])
+    await readNotes(database, NEWEST_OPEN, [kind, recordId ?? ""])
   ).filter(
     (note) =>
-      (!speakers.length || speakers.includes(note.owner!)) &&
+      (!speakers.length ||
+        speakers.includes(note.owner ?? note.speaker ?? "")) &&
       isInDays(
         intent === "todos" ? (note.dueDay ?? note.dayKey) : note.dayKey,
       ) &&
       isOnTopic(note),
   );
   // Until the user has said which voice is theirs, their own to-dos pass for someone else's.
-  if (isAboutMe) asked.sort((a, b) => b.isMine - a.isMine);
+  if (isAboutMe) asked.sort((a, b) => Number(b.isMine) - Number(a.isMine));
   return asked.slice(0, MOST_LISTED);
 }
 

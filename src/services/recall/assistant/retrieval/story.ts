@@ -92,36 +92,39 @@ export async function findStory(
     return true;
   }
 
+  /** Adds what goes on with a passage's matter, in the order of time, and then the likeliest of what only may. */
+  async function followUp(
+    { line: hit, lines }: (typeof finalists)[number],
+    most: number,
+  ) {
+    const found = (await findLater(deps, hit, lines, ranked)).filter(
+      ({ line }) => !recordId || line.recordId === recordId,
+    );
+    const later: (Passage & { saidAt: string })[] = [];
+    for (const { line, isSure } of found)
+      if (
+        isSure &&
+        later.length < most &&
+        !holds([...story, ...later], line.seq)
+      )
+        later.push({
+          ...(await passageAround(line)),
+          isLater: true,
+          saidAt: line.saidAt,
+        });
+    later.sort((a, b) => (a.saidAt < b.saidAt ? -1 : 1)).forEach(add);
+    const possible = found.find(({ line }) => !holds(story, line.seq));
+    if (possible && later.length < most - 1)
+      add(await passageAround(possible.line));
+  }
+
   for (const [place, finalist] of finalists.entries()) {
     const behind = top.score - finalist.score;
     if (behind > MOST_BEHIND) break;
-    if (
-      !add(finalist) ||
-      place >= MOST_LATER ||
-      behind > RIVAL_MARGIN ||
-      !question.topic.length
-    )
-      continue;
-    const later: (Passage & { saidAt: string })[] = [];
-    for (const line of await findLater(
-      deps,
-      finalist.line,
-      finalist.lines,
-      ranked,
-    )) {
-      if (later.length === MOST_LATER - place) break;
-      if (
-        holds([...story, ...later], line.seq) ||
-        (recordId && line.recordId !== recordId)
-      )
-        continue;
-      later.push({
-        ...(await passageAround(line)),
-        isLater: true,
-        saidAt: line.saidAt,
-      });
-    }
-    later.sort((a, b) => (a.saidAt < b.saidAt ? -1 : 1)).forEach(add);
+    const mayAnswer =
+      place < MOST_LATER && behind <= RIVAL_MARGIN && question.topic.length > 0;
+    if (add(finalist) && mayAnswer)
+      await followUp(finalist, MOST_LATER - place);
   }
 
   const { coverage, meaning } = top;
