@@ -43,7 +43,6 @@ test("a damaged diary opens, offers Restore, and lets its damaged copy be delete
   await page.getByText("The diary's database was damaged.").waitFor();
   await page.getByText("River walk").waitFor();
   expect(await app.accessFaults()).toEqual([]);
-  await app.screenshot("rescue-timeline");
 
   await restore(page, app.seeded);
   await page.getByText("Records repaired: 1").waitFor();

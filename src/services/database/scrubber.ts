@@ -19,9 +19,20 @@ interface ScrubberDeps {
 /** Up to this size, rewriting the database is over before anyone misses it. */
 const QUICK_BYTES = 20_000_000;
 
-/** A deleted word stays in the search index's pages until they are merged. */
-const MERGE_SEARCH_INDEX =
-  "INSERT INTO search_text (search_text) VALUES ('optimize')";
+const searchCommand = (name: string) =>
+  `INSERT INTO search_text (search_text) VALUES ('${name}')`;
+
+/**
+ * A deleted word stays in the search index's pages until they are merged. FTS5 keeps even the mark of its deletion
+ * when all parts of the index lie on one level, so a small part is added on another level for a second merge.
+ */
+const MERGE_SEARCH_INDEX = `${searchCommand("optimize")};
+INSERT OR REPLACE INTO search_text (rowid, terms) VALUES (-1, 'x');
+DELETE FROM search_text WHERE rowid = -1;
+${searchCommand("optimize")}`;
+
+/** An index this small stays on one level, so it is made anew. */
+const FEW_INDEX_ROWS = 6;
 
 /**
  * Gives `erase`, a `commit` for writes that remove words, which also takes them out of the files' bytes.
@@ -42,14 +53,21 @@ export function createScrubber(
     return !busy;
   }
 
+  async function rewrite() {
+    await database.script(MERGE_SEARCH_INDEX);
+    const [{ rows }] = await database.query<{ rows: number }>(
+      "SELECT count(*) AS rows FROM search_text_data",
+    );
+    if (rows <= FEW_INDEX_ROWS) await database.script(searchCommand("rebuild"));
+    await database.script("VACUUM");
+  }
+
   async function scrub() {
     if (!settings.get().scrubDue) return;
     try {
       await reserve.spendOn(async () => {
         // A rewrite that fails must not keep the room that it took.
-        await database
-          .script(`${MERGE_SEARCH_INDEX}; VACUUM`)
-          .finally(emptyLog);
+        await rewrite().finally(emptyLog);
         if (await emptyLog()) await settings.update({ scrubDue: false });
       });
     } catch (error) {

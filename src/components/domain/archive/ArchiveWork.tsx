@@ -35,7 +35,7 @@ export function ArchiveWork() {
     >
       <Button
         small
-        kind="secondary"
+        kind="neutral"
         label={t("archive.dismiss")}
         onPress={dismissOutcome}
       />

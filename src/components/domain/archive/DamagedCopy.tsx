@@ -30,7 +30,7 @@ export function DamagedCopy() {
     >
       <Button
         small
-        kind="secondary"
+        kind="neutral"
         label={t("archive.damagedCopy.remove")}
         onPress={remove}
       />

@@ -16,7 +16,7 @@ export function ExportReminder() {
     <Notice tone="caution" text={t("archive.overdue")}>
       <Button
         small
-        kind="secondary"
+        kind="neutral"
         label={t("archive.export")}
         onPress={() => router.push("/settings/data")}
       />

@@ -16,10 +16,10 @@ export function RescueNotice({ bare = false }) {
     <Notice tone="caution" text={t(`archive.rescuedFrom.${rescuedFrom}`)}>
       {!bare && (
         <>
-          <RestoreButton small />
+          <RestoreButton small kind="neutral" />
           <Button
             small
-            kind="plain"
+            kind="neutral"
             label={t("archive.dismiss")}
             onPress={dismiss}
           />

@@ -230,3 +230,13 @@ test("deleted audio stays deleted and its text stays, wherever a kill falls", as
     ]);
   }
 });
+
+test("the search index keeps nothing of a record that was most of the diary", async () => {
+  const diary = await openTestDiary();
+  for (const word of ["bilby", "dingo", "numbat", "quokka"]) {
+    const { record } = await storeRecord(diary, [word]);
+    await diary.search.find({ words: word });
+    await diary.deletion.deleteRecord(record.id);
+    expect(wordsOnDisk(diary.folders.home, [word])).toEqual([]);
+  }
+});
