@@ -11,16 +11,8 @@ import {
   type LibraryStatus,
 } from "@/services/ai/models";
 
+import { JOBS } from "./descriptions";
 import { ModelPanel } from "./ModelPanel";
-
-const JOBS = [
-  "speech",
-  "writer",
-  "translator",
-  "voices",
-  "meaning",
-  "photo",
-] as const;
 
 function Jobs({ status }: { status: LibraryStatus }) {
   const { t } = useTranslation();

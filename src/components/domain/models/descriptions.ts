@@ -13,3 +13,13 @@ const DESCRIPTIONS = {
 /** The key of the text that says what a model is for. */
 export const descriptionOf = (id: string) =>
   DESCRIPTIONS[id as keyof typeof DESCRIPTIONS] ?? "models.about.own";
+
+/** In the order in which they are shown. */
+export const JOBS = [
+  "speech",
+  "writer",
+  "translator",
+  "voices",
+  "meaning",
+  "photo",
+] as const;

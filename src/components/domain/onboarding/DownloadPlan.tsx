@@ -17,7 +17,7 @@ import {
   type ModelStatus,
 } from "@/services/ai/models";
 
-import { descriptionOf } from "../models/descriptions";
+import { descriptionOf, JOBS } from "../models/descriptions";
 import { useStageText } from "../models/DownloadControls";
 
 function Progress({ plan }: { plan: ModelStatus[] }) {
@@ -47,8 +47,12 @@ function Progress({ plan }: { plan: ModelStatus[] }) {
 export function DownloadPlan({ status }: { status: LibraryStatus }) {
   const { t } = useTranslation();
   const stageText = useStageText();
-  const plan = status.models.filter(
-    ({ id, inUse }) => inUse || status.suggested.includes(id),
+  const plan = JOBS.flatMap((job) =>
+    status.models.filter(
+      (model) =>
+        model.job === job &&
+        (model.inUse || status.suggested.includes(model.id)),
+    ),
   );
   const replaced = status.models.filter(({ replacedBy }) => replacedBy);
   const failed = status.models.filter(

@@ -28,26 +28,26 @@ const UNSPACED_OR_ITS_STOP = oneOf(`${UNSPACED}、。，！？「」`);
 
 const isSpoken = ({ startMs, endMs }: Segment) => endMs > startMs;
 
-function continues({ lines }: Paragraph, line: Segment) {
+/** `scale` leaves room for translations. It never looks at them, so that no paragraph is cut anew under the reader as they arrive. */
+function continues(lines: Segment[], line: Segment, scale: number) {
   const last = lines.at(-1)!;
   if (line.lang !== last.lang) return false;
-  if (line.translationState !== last.translationState) return false;
-  // A translation stands under its paragraph, and both should fit on the screen.
-  const length = lines.reduce(
-    (sum, { text, translatedText }) =>
-      sum + text.length + (translatedText?.length ?? 0),
-    0,
-  );
+  const length = scale * lines.reduce((sum, { text }) => sum + text.length, 0);
   if (!ENDS_SENTENCE.test(last.text)) return length < LONGEST;
   return length < (line.startMs - last.endMs < PAUSE_MS ? LONG : SHORT);
 }
 
 /** A record as it is read: speech flows into paragraphs, and a written line is a paragraph already. */
 export function readingRows(
-  transcript: Parameters<typeof transcriptRows>[0],
+  transcript: Parameters<typeof transcriptRows>[0] & {
+    translationStates?: unknown[];
+  },
 ): ReadingRow[] {
   const rows: ReadingRow[] = [];
+  const scale = transcript.translationStates?.length ? 2 : 1;
   let shownMs = 0;
+  /** The last paragraph, which is shown in parts where its translations differ in state. */
+  let run: Segment[] = [];
   for (const row of transcriptRows(transcript)) {
     if (row.kind !== "line") {
       rows.push(row);
@@ -60,7 +60,9 @@ export function readingRows(
       (isSpoken(line)
         ? before.lines[0].speakerId === line.speakerId
         : !row.opensCard);
-    if (sharesCard && isSpoken(line) && continues(before, line)) {
+    const goesOn = sharesCard && isSpoken(line) && continues(run, line, scale);
+    run = goesOn ? [...run, line] : [line];
+    if (goesOn && line.translationState === before.lines[0].translationState) {
       before.lines.push(line);
       continue;
     }
