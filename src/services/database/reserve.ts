@@ -5,6 +5,7 @@ import { isOutOfSpace, logged, messageOf } from "@/utils";
 import { RESERVE_FILE } from "./paths";
 
 const RESERVE_BYTES = 4_000_000;
+const LEFT_FREE_BYTES = 500_000;
 
 /** SQLite calls some failures to grow a file I/O errors. */
 export const isDiskFull = async (files: Files, error: unknown) =>
@@ -17,9 +18,14 @@ export type Reserve = ReturnType<typeof createReserve>;
 /** Deleting has to write before it frees anything, so an empty file holds room for that. */
 export function createReserve(files: Files) {
   async function fill() {
-    if ((await files.size(RESERVE_FILE)) === RESERVE_BYTES) return;
-    if ((await files.freeBytes()) > 2 * RESERVE_BYTES)
-      await files.write(RESERVE_FILE, new Uint8Array(RESERVE_BYTES));
+    const lacking = RESERVE_BYTES - ((await files.size(RESERVE_FILE)) ?? 0);
+    if (lacking <= 0) return;
+    // Part of it serves the next delete, when this one has freed little.
+    const bytes = Math.min(
+      lacking,
+      (await files.freeBytes()) - LEFT_FREE_BYTES,
+    );
+    if (bytes > 0) await files.append(RESERVE_FILE, new Uint8Array(bytes));
   }
 
   return {
