@@ -4,7 +4,6 @@ import type {
   DraftNote,
   DraftSummary,
 } from "@/services/ai/summarizer";
-
 import { contentWords } from "@/services/ai/writer";
 
 import { KIND_FACTS } from "../note-kinds";
