@@ -1,10 +1,10 @@
 import { streamAudioData } from "@siteed/audio-studio";
 import { File } from "expo-file-system";
-import { AppState, Platform } from "react-native";
+import { Platform } from "react-native";
 
 import { SAMPLE_RATE } from "@/constants";
 import { DiaryAudio } from "@/modules/diary-audio";
-import { bytesOf, messageOf, msToSamples, samplesToMs } from "@/utils";
+import { bytesOf, messageOf, msToSamples, pace, samplesToMs } from "@/utils";
 import { createResampler } from "@/utils/resampler";
 import { wavHeader } from "@/utils/wav";
 
@@ -16,8 +16,6 @@ import {
   mediaFault,
   type AudioCodec,
 } from "./types";
-
-const MOST_REST_MS = 1000;
 
 function unreadable(error: unknown): never {
   throw mediaFault("MEDIA_UNREADABLE", messageOf(error));
@@ -43,7 +41,6 @@ async function stream(
 ) {
   // The library would report our own errors, such as a full disk, as the file's.
   let ownError: unknown;
-  let restedAt = Date.now();
   const downmix = createDownmix();
   const resample = createResampler();
   await streamAudioData(
@@ -63,15 +60,7 @@ async function stream(
         } catch (error) {
           throw (ownError = error);
         }
-        // In the background, iOS kills an app that uses most of a core for a minute.
-        if (Platform.OS === "ios" && AppState.currentState === "background")
-          await new Promise((done) =>
-            setTimeout(
-              done,
-              Math.min(3 * (Date.now() - restedAt), MOST_REST_MS),
-            ),
-          );
-        restedAt = Date.now();
+        await pace();
       },
     },
   ).catch((error: unknown) => {

@@ -66,6 +66,7 @@ test("iOS works out of sight only in its processing task, and asks for one when 
       expect(plan).toMatchObject({
         wait: expect.any(String),
         runsDownloads: false,
+        throttles: true,
         wantsTimeLater: true,
       }),
   ));

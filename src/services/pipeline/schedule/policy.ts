@@ -37,6 +37,8 @@ export interface Plan {
   allowsModels: AllowedModels;
   /** Whether large models stay loaded between uses. */
   keepsModels: boolean;
+  /** Whether long work that cannot be put off, such as an export, must leave the processor mostly idle. */
+  throttles: boolean;
   keepsScreenOn: boolean;
   /** What the app stays alive for: with a service on Android, and for half a minute on iOS. */
   activity: "recording" | "paused" | "working" | "waiting" | null;
@@ -97,6 +99,7 @@ export function planFor(now: Situation): Plan {
       !wait || (wait === "recording" && hasService && power !== "low"),
     allowsModels: modelsOf(now, wait),
     keepsModels: inFront || !isPhone || servesWatch || (!wait && now.hasJobs),
+    throttles: platform === "ios" && !inFront && !now.hasTime,
     keepsScreenOn:
       inFront &&
       (needs.has("screen") ||

@@ -4,7 +4,7 @@ import mitt from "mitt";
 import { i18n } from "@/localization";
 import type { ModelMemory } from "@/services/ai/memory/model-memory";
 import type { Store } from "@/services/database";
-import { logEvent, logged } from "@/utils";
+import { logEvent, logged, throttleThread } from "@/utils";
 
 import type { Queue } from "../queue/queue";
 
@@ -93,6 +93,7 @@ export function createSchedule(
     if (!plan.keepsModels)
       memory.releaseLarge().catch(logged("release models"));
     queue.setPaused(plan.wait !== null);
+    throttleThread(plan.throttles);
     keepAlive.follow(plan);
     keepScreenOn(plan.keepsScreenOn);
     if (now.platform !== "computer") {
@@ -183,6 +184,7 @@ export function createSchedule(
     isClosed = true;
     clearTimeout(memoryTimer);
     clearInterval(powerTimer);
+    throttleThread(false);
     keepScreenOn(false);
     return keepAlive.close();
   });
