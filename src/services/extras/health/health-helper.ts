@@ -12,8 +12,6 @@ import { minutesAsleep } from "./sleep";
 const CHECK_EVERY_MS = 5 * 60_000;
 const NOTICE_ID = "health-nudge";
 
-export type HealthHelper = ReturnType<typeof createHealthHelper>;
-
 /** The user may allow one kind of data and not another, so a read that fails counts as no data. */
 const forgiving = (health: Health): Health => ({
   ...health,
