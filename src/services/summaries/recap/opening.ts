@@ -104,6 +104,10 @@ export async function writeOpening(
   return { state: sentences.length ? "written" : "failed", sentences };
 }
 
+/** A chat message may end without a stop. */
+const gapAfter = (text: string, lang: string) =>
+  /[.!?…。！？]$/.test(text) ? (isUnspaced(lang) ? "" : " ") : " — ";
+
 /** The written sentences that still stand, or else one block for each record, in the speakers' own words. */
 export async function readOpening(
   database: Reader,
@@ -142,7 +146,7 @@ export async function readOpening(
       line.speaker &&
       line.speaker !== story[at - 1]?.speaker
         ? `${at ? "\n" : ""}${line.speaker}: ${line.text}`
-        : `${at && !isUnspaced(lang) ? " " : ""}${line.text}`,
+        : `${at ? gapAfter(story[at - 1].text, lang) : ""}${line.text}`,
     );
     return {
       text: texts.join(""),
