@@ -63,7 +63,6 @@ test("a speaker is named, merged and claimed from the transcript", async () => {
 
 test("a first conversation asks who the owner is, a name is corrected there and in earlier records, and unclear speech plays", async () => {
   const app = await openApp({
-    colorScheme: process.env.SCHEME,
     route: ({ record }) => `/record/${record.id}`,
     async seed(diary) {
       await storeRecord(diary, ["Kathryn rang.", "We liked Kathryn Street."], {
