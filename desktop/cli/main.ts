@@ -130,11 +130,22 @@ function describeProgram(buildApp: () => string) {
 
   command("search <words...>", `print the first ${MOST_HITS} hits`).action(
     (words: string[]) =>
-      reading(async ({ search }) =>
-        (
-          await search.find({ words: words.join(" "), limit: MOST_HITS })
-        ).hits.forEach(print),
-      ),
+      reading(async ({ search }) => {
+        const { hits } = await search.find({
+          words: words.join(" "),
+          limit: MOST_HITS,
+        });
+        // A headline is made of its lines' words, so beside one of them it adds nothing.
+        const withLines = new Set(
+          hits.flatMap((hit) => (hit.segmentId ? hit.recordId : [])),
+        );
+        hits
+          .filter(
+            ({ kind, recordId }) =>
+              kind !== "title" || !withLines.has(recordId),
+          )
+          .forEach(print);
+      }),
   );
 
   command(
