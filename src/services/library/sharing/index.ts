@@ -1,4 +1,4 @@
 export { escapeMarkdown, recordAsMarkdown } from "./formats";
 export { recapAsMessage } from "./messages";
 export * from "./share-record";
-export { itemText, notesToShow } from "./summary-text";
+export {  notesToShow } from "./summary-text";

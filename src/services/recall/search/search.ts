@@ -65,14 +65,21 @@ const HITS = `
   LEFT JOIN segments line ON line.seq = ifnull(entry.lineSeq, (SELECT seq FROM segments WHERE id = note.segmentId))
   CROSS JOIN live_records records ON records.id = coalesce(line.recordId, note.recordId, entry.titleOf)
   LEFT JOIN speakers ON speakers.id = line.speakerId
-  WHERE search_text MATCH ?`;
+  WHERE search_text MATCH ?1`;
 
 // A note that only repeats its line would be the same hit twice.
 const NOT_A_REPEAT =
   "(note.id IS NULL OR line.id IS NULL OR NOT instr(line.text, note.text))";
 
-const PLACES_OF_RECORD =
-  "FROM segments CROSS JOIN search_entries ON lineSeq = seq WHERE recordId = ?";
+const placesOf = (recordId: string) =>
+  `FROM segments CROSS JOIN search_entries ON lineSeq = seq WHERE recordId = ${recordId}`;
+const PLACES_OF_RECORD = placesOf("?");
+
+// So would a headline, which is made from the lines, where one of them holds the words.
+const NOT_A_HEADLINES_REPEAT = `(entry.titleOf IS NULL OR headline IS NULL OR NOT titleIsDefault OR NOT EXISTS (
+  SELECT 1 FROM search_text again CROSS JOIN search_entries said ON said.place = again.rowid CROSS JOIN segments own ON own.seq = said.lineSeq
+  WHERE again.terms MATCH ?1 AND own.recordId = records.id
+    AND again.rowid BETWEEN (SELECT min(place) ${placesOf("records.id")}) AND (SELECT max(place) ${placesOf("records.id")})))`;
 
 const NO_KEY_POINTS = "note.kind IS NOT 'key_point'";
 
@@ -120,6 +127,7 @@ export function createSearch(deps: Core & { ai: LocalAI }) {
   const shownHits = [
     HITS,
     NOT_A_REPEAT,
+    NOT_A_HEADLINES_REPEAT,
     ...(isLargePhone(system) ? [] : [NO_KEY_POINTS]),
   ];
   const index = createTextIndex(deps);
