@@ -187,10 +187,6 @@ export function RecordDetail({ view, opening, loadAll }: Props) {
         getItemType={kindOf}
         renderItem={renderRow}
         onLoad={cursor.onLoad}
-        // Translations that arrive above must not push away what is being read.
-        maintainVisibleContentPosition={{
-          disabled: !view.translationStates.length,
-        }}
         onViewableItemsChanged={translateFirst}
         onEndReached={view.isWhole ? undefined : loadAll}
         onEndReachedThreshold={2}
