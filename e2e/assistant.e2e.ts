@@ -68,7 +68,11 @@ test("acceptance check 8: with the network cut, a question is answered locally b
   ]).toEqual([]);
 
   await page.getByRole("button", { name: "Ask by voice" }).click();
-  await page.getByTestId("match").getByText("hiking").waitFor();
+  // The first answer quotes the whole record too.
+  await page
+    .getByRole("link", { name: /hiking/ })
+    .nth(1)
+    .waitFor();
 
   await page.evaluate(`{
     const play = Audio.prototype.play;
@@ -154,7 +158,7 @@ test("a record is searched with Find, and asked about alone", async () => {
     name: /geliehen.*Rough translation.*Garden/,
   });
   await card.getByTestId("match").getByText("bought").waitFor();
-  expect(await page.getByText("car park").count()).toBe(0);
+  expect(await page.getByRole("link", { name: /car park/ }).count()).toBe(0);
   await app.screenshot("assistant-about-record");
   expect(app.errors).toEqual([]);
 });
