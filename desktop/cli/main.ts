@@ -135,16 +135,7 @@ function describeProgram(buildApp: () => string) {
           words: words.join(" "),
           limit: MOST_HITS,
         });
-        // A headline is made of its lines' words, so beside one of them it adds nothing.
-        const withLines = new Set(
-          hits.flatMap((hit) => (hit.segmentId ? hit.recordId : [])),
-        );
-        hits
-          .filter(
-            ({ kind, recordId }) =>
-              kind !== "title" || !withLines.has(recordId),
-          )
-          .forEach(print);
+hits.forEach(print);
       }),
   );
 

@@ -30,6 +30,7 @@ import type { DiaryRecord } from "@/services/database";
 import { ChangeDaySheet } from "../imports/ChangeDaySheet";
 
 import { RenameSheet } from "./RecordHeading";
+import { nameOfRecord } from "@/models";
 
 const DETECT = "detect";
 
@@ -149,7 +150,7 @@ export function RecordActions({
             label: t("common.delete"),
             icon: Trash,
             tone: "danger",
-            onPress: () => remove([record]),
+            onPress: () => remove([{ id: record.id, title: nameOfRecord(record) }]),
           },
         ]}
       />

@@ -22,6 +22,7 @@ import { Player } from "./Player";
 import { RecordActions } from "./RecordActions";
 import { canHaveNotes, RecordTop, type RecordTab } from "./RecordTop";
 import { useLineCursor, type Opening } from "./useLineCursor";
+import { nameOfRecord } from "@/models";
 
 const HEADING_HEIGHT = 44;
 const keyOf = (row: ReadingRow) => row.id;
@@ -149,7 +150,7 @@ export function RecordDetail({ view, opening, loadAll }: Props) {
   return (
     <SoughtWords value={sought}>
       <ListScreen
-        title={pastHeading ? record.title : undefined}
+        title={pastHeading ? nameOfRecord(record) : undefined}
         actions={
           <RecordActions
             view={view}
