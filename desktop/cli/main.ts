@@ -135,7 +135,7 @@ function describeProgram(buildApp: () => string) {
           words: words.join(" "),
           limit: MOST_HITS,
         });
-hits.forEach(print);
+        hits.forEach(print);
       }),
   );
 

@@ -150,7 +150,8 @@ export function RecordActions({
             label: t("common.delete"),
             icon: Trash,
             tone: "danger",
-            onPress: () => remove([{ id: record.id, title: nameOfRecord(record) }]),
+            onPress: () =>
+              remove([{ id: record.id, title: nameOfRecord(record) }]),
           },
         ]}
       />
