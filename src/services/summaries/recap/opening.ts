@@ -1,6 +1,6 @@
 import type { RecapOpening, SummaryState } from "@/models";
 import type { LocalAI } from "@/services/ai/local-ai";
-import { asPromptLine, weightOf } from "@/services/ai/writer";
+import { asPromptLine, contentWords, weightOf } from "@/services/ai/writer";
 import {
   recapLinesTable,
   speakersOf,
@@ -19,6 +19,8 @@ import { hasVoices, storyOf, type Material } from "./day-material";
 const MOST_SENTENCES = 6;
 /** What the one prompt may hold of the day. */
 const PROMPT_LETTERS = 3200;
+/** A sentence that shares this many words with a to-do from the same line tells of that to-do. */
+const WORDS_OF_A_PLAN = 2;
 
 /** The records' stories, cut evenly from their ends until the day fits in a prompt. */
 function fittingStories(material: Material[]) {
@@ -34,6 +36,26 @@ function fittingStories(material: Material[]) {
         (_, at) => at % Math.ceil(letters / PROMPT_LETTERS) === 0,
       );
   }
+}
+
+/** A small model retells a plan as a deed: "will pay" becomes "paid". So it is not given the open to-dos, which the recap lists anyway. */
+function withoutPlans(
+  story: ReturnType<typeof storyOf>,
+  material: Material[],
+  lang: string,
+) {
+  const todos = material
+    .flatMap(({ notes }) => notes)
+    .filter(({ kind, done }) => kind === "todo" && !done);
+  return story.filter((line) => {
+    const words = new Set(contentWords(line.text, lang));
+    return !todos.some(
+      (todo) =>
+        todo.segmentIds.some((id) => line.segmentIds.includes(id)) &&
+        contentWords(todo.text, lang).filter((word) => words.has(word))
+          .length >= WORDS_OF_A_PLAN,
+    );
+  });
 }
 
 /** A few written sentences about the day, from one prompt on what the records' notes already say. */
@@ -55,7 +77,11 @@ export async function writeOpening(
       lines.every(({ origin }) => origin === "written")
     )
       return lines.map(({ text }, at) => ({ text, sources: [at] }));
-    const entries = stories.map((story, at) => {
+    const events = stories
+      .map((story) => withoutPlans(story, material, lang))
+      .filter(({ length }) => length);
+    if (!events.length) return null;
+    const entries = events.map((story, at) => {
       const texts = story.map(({ text, origin, speaker }) =>
         origin === "chosen" && speaker ? `${speaker}: ${text}` : text,
       );
@@ -83,6 +109,7 @@ export async function writeOpening(
     logFailure("recap writer", error);
     return [];
   });
+  if (!written) return { state: "chosen", sentences: [] };
   const storyAt = ({ sources }: { sources: number[] }) =>
     stories.findIndex((story) => story.includes(lines[sources[0]]));
   const sentences = written

@@ -74,6 +74,9 @@ test("with a writer it opens with checked sentences in time order, from one prom
   );
   const recap = await diary.recaps.generate(DAY);
   expect([model.prompts.length, recap.overviewState]).toEqual([1, "written"]);
+  // Given a plan, a real writer tells it as done.
+  expect(model.prompts[0].user).toMatch(/Lisbon/);
+  expect(model.prompts[0].user).not.toMatch(/incident report|call Mum/);
   expect(
     recap.overview.map(({ text, segmentIds }) => [text, segmentIds[0]]),
   ).toEqual([
