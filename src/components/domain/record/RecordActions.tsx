@@ -26,11 +26,11 @@ import { shareRecord, type ShareFormat } from "@/services/library/sharing";
 import { plainTranscript, type RecordView } from "@/services/library/timeline";
 import { askToConfirm, copyText, showMessage } from "@/stores";
 import type { DiaryRecord } from "@/services/database";
+import { nameOfRecord } from "@/models";
 
 import { ChangeDaySheet } from "../imports/ChangeDaySheet";
 
 import { RenameSheet } from "./RecordHeading";
-import { nameOfRecord } from "@/models";
 
 const DETECT = "detect";
 

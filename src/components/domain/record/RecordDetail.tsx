@@ -10,6 +10,7 @@ import {
 } from "@/services/library/timeline";
 import { createPlayback } from "@/stores/playback";
 import type { Marker, Segment } from "@/services/database";
+import { nameOfRecord } from "@/models";
 
 import { FindBar, SoughtWords } from "../search/FindBar";
 import { SpeakerSheet } from "../speakers/SpeakerSheet";
@@ -22,7 +23,6 @@ import { Player } from "./Player";
 import { RecordActions } from "./RecordActions";
 import { canHaveNotes, RecordTop, type RecordTab } from "./RecordTop";
 import { useLineCursor, type Opening } from "./useLineCursor";
-import { nameOfRecord } from "@/models";
 
 const HEADING_HEIGHT = 44;
 const keyOf = (row: ReadingRow) => row.id;
