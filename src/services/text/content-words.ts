@@ -86,7 +86,7 @@ export function contentWords(text: string, lang: string): string[] {
 }
 
 /** A text's length in Latin letters' worth, so that texts in different scripts can be compared. */
-export const weightOf = (text: string) =>
+export const lengthInLetters = (text: string) =>
   text.length +
   1.6 * (text.match(UNSPACED_CHARACTERS)?.length ?? 0) +
   1.3 * (text.match(HANGUL_CHARACTERS)?.length ?? 0);

@@ -39,7 +39,7 @@ const clamp = (value: number, least: number, most: number) =>
   Math.max(least, Math.min(most, value));
 
 /** More characters, read more surely, weigh more. */
-export const weightOf = ({ text, confidence }: Reading) =>
+export const worthOfReading = ({ text, confidence }: Reading) =>
   text.length * confidence ** 4;
 
 async function look(
@@ -97,7 +97,9 @@ async function readWith(
     taller,
     clamp(width, LEAST_PITCH * length, MOST_PITCH * length),
   );
-  return weightOf(second) > weightOf(first) ? { ...second, area } : first;
+  return worthOfReading(second) > worthOfReading(first)
+    ? { ...second, area }
+    : first;
 }
 
 /** Reads one line of a picture. Korean has a reader of its own, which is tried where the usual one is unsure. */
@@ -114,7 +116,8 @@ export async function readLine(
   )
     return usual;
   const korean = await readWith(readers, "koreanReader", picture, area);
-  return HAS_HANGUL.test(korean.text) && weightOf(korean) > weightOf(usual)
+  return HAS_HANGUL.test(korean.text) &&
+    worthOfReading(korean) > worthOfReading(usual)
     ? korean
     : usual;
 }

@@ -11,7 +11,7 @@ import {
   HAS_HANGUL,
   readLine,
   SURE,
-  weightOf,
+  worthOfReading,
   type Readers,
   type Reading,
 } from "./read-line";
@@ -30,7 +30,7 @@ const LEAST_MEAN_CONFIDENCE = 0.85;
 const WHOLE_WORD = new RegExp(`\\p{L}{4}|[${CJK}]{2}`, "u");
 
 const totalWeight = (readings: Reading[]) =>
-  readings.reduce((sum, reading) => sum + weightOf(reading), 0);
+  readings.reduce((sum, reading) => sum + worthOfReading(reading), 0);
 const flipped = (area: Area) => ({ ...area, angle: area.angle + Math.PI });
 const runsDownward = ({ angle }: Area) =>
   Math.abs(Math.sin(angle)) > Math.SQRT1_2;
@@ -99,7 +99,7 @@ async function readAlike(readers: Readers, picture: Picture, areas: Area[]) {
 /** Turns the page so that its heaviest line is level. Columns of Japanese then read from the right, as they should. */
 function runsOf(readings: Reading[]): Run[] {
   const { angle } = readings.reduce((a, b) =>
-    weightOf(b) > weightOf(a) ? b : a,
+    worthOfReading(b) > worthOfReading(a) ? b : a,
   ).area;
   const cos = Math.cos(angle);
   const sin = Math.sin(angle);

@@ -8,7 +8,7 @@ import {
   lastPromptOf,
   passagesOf,
   runModel,
-  weightOf,
+  lengthInLetters,
   type Passage,
 } from "../writer";
 
@@ -40,7 +40,9 @@ const RETRY_TEMPERATURE = 0.5;
 const lengthOf = (lines: EarlierLine[]) =>
   lines.reduce(
     (sum, { text, translation }) =>
-      sum + weightOf(text + (translation?.text ?? "")) + EXCHANGE_OVERHEAD,
+      sum +
+      lengthInLetters(text + (translation?.text ?? "")) +
+      EXCHANGE_OVERHEAD,
     0,
   );
 
@@ -48,7 +50,7 @@ const lengthOf = (lines: EarlierLine[]) =>
 const lastOf = (lines: EarlierLine[]) =>
   lines
     .slice(-CONTEXT_LINES)
-    .filter(({ text }) => weightOf(text) <= PASSAGE_LENGTH);
+    .filter(({ text }) => lengthInLetters(text) <= PASSAGE_LENGTH);
 
 /** A model made for translating, or else the writer. */
 export const translatorAmong = async (installed: ModelLibrary["installed"]) =>
@@ -87,7 +89,8 @@ export function createTranslationAI(
       const earlier = isRetry ? [] : earlierLines(context);
       const reply = await runModel(deps, model, {
         ...style.prompt(source, to, earlier),
-        maxTokens: Math.ceil(weightOf(source.text) * TOKENS_A_LETTER) + 32,
+        maxTokens:
+          Math.ceil(lengthInLetters(source.text) * TOKENS_A_LETTER) + 32,
         // With the same seed, the user's Retry could only fail in the same way.
         ...(isRetry && { temperature: RETRY_TEMPERATURE, seed: ++retries }),
       });

@@ -1,5 +1,5 @@
 import { splitSentences } from "@/services/text";
-import { weightOf } from "@/services/text/content-words";
+import { lengthInLetters } from "@/services/text/content-words";
 
 const CUTS = [
   splitSentences,
@@ -9,11 +9,11 @@ const CUTS = [
 
 /** Cuts a text into passages of at most `limit` weight: between sentences, or else clauses, or else words. */
 export function passagesOf(text: string, limit: number, depth = 0): string[] {
-  if (weightOf(text) <= limit || depth === CUTS.length) return [text];
+  if (lengthInLetters(text) <= limit || depth === CUTS.length) return [text];
   const passages: string[] = [];
   for (const part of CUTS[depth](text))
     for (const piece of passagesOf(part, limit, depth + 1)) {
-      if (passages.length && weightOf(passages.at(-1) + piece) <= limit)
+      if (passages.length && lengthInLetters(passages.at(-1) + piece) <= limit)
         passages[passages.length - 1] += piece;
       else passages.push(piece);
     }

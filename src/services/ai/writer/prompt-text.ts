@@ -24,4 +24,21 @@ const LANGUAGE_NAMES: Record<string, string> = {
 export const englishName = (lang: string) =>
   LANGUAGE_NAMES[lang] ?? LANGUAGE_NAMES[baseLanguage(lang)] ?? lang;
 
+const ANSWER_IN: Record<string, string | undefined> = {
+  en: "Answer in English.",
+  de: "Antworte auf Deutsch.",
+  es: "Responde en español.",
+  fr: "Réponds en français.",
+  it: "Rispondi in italiano.",
+  pt: "Responda em português.",
+  ja: "日本語で答えてください。",
+  ko: "한국어로 답하세요.",
+  zh: "请用中文回答。",
+  "zh-Hant": "請用中文回答。",
+};
+
+/** A small model answers in English unless a prompt's last words ask for the language in that language. */
+export const answerIn = (lang: string) =>
+  ANSWER_IN[lang] ?? ANSWER_IN[baseLanguage(lang)] ?? "";
+
 export const hasEnglishName = (lang: string) => englishName(lang) !== lang;

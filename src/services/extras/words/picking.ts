@@ -5,12 +5,17 @@ import { baseLanguage } from "@/utils";
 import { splitSentences, toSimplified } from "@/services/text";
 import { searchKey, stemOf } from "@/services/recall/search";
 import { fold, stopWords } from "@/services/ai/writer";
+import { HAN, HANGUL, KATAKANA } from "@/services/text/characters";
 
 /** Elsewhere, function words could not be told from the rest. */
 export const WORD_LANGUAGES = INTERFACE_LANGUAGE_CODES.map(baseLanguage);
 
-const JAPANESE_NOUN =
-  /(?:[\u4e00-\u9fff々]{2,4}|[\u30a1-\u30fa][\u30a1-\u30fc]{2,})/g;
+const JAPANESE_NOUN = new RegExp(
+  `[${HAN}々]{2,4}|(?!ー)[${KATAKANA}]{3,}`,
+  "g",
+);
+const HAN_RUN = new RegExp(`[${HAN}]+`, "g");
+const HANGUL_RUN = new RegExp(`[${HANGUL}]+`, "g");
 const JAPANESE_TITLE = /^(?:さん|くん|ちゃん|様|氏)/;
 const KOREAN_PARTICLE =
   /(?:에서는?|에게|으로|부터|까지|[은는이가을를에의와과도로])$/;
@@ -32,7 +37,7 @@ function loadChineseParser() {
 
 function chineseWords(text: string) {
   chineseParser ??= loadChineseParser();
-  return (text.match(/[\u4e00-\u9fff]+/g) ?? []).flatMap((run) => {
+  return (text.match(HAN_RUN) ?? []).flatMap((run) => {
     let at = 0;
     // The parser reads Simplified; the word is taken as it was written.
     return chineseParser!.parse(toSimplified(run)).flatMap((word) => {
@@ -55,7 +60,7 @@ const japaneseWords = (text: string) =>
 
 /** Nouns, which a particle gives away. */
 const koreanWords = (text: string) =>
-  (text.match(/[\uac00-\ud7a3]+/g) ?? []).flatMap((written) => {
+  (text.match(HANGUL_RUN) ?? []).flatMap((written) => {
     const noun = written.replace(KOREAN_PARTICLE, "");
     const isNoun =
       noun !== written && noun.length > 1 && !KOREAN_VERB.test(noun);

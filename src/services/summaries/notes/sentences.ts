@@ -3,7 +3,7 @@ import type { Sentence } from "@/services/ai/summarizer";
 import {
   contentWords,
   passagesOf,
-  weightOf,
+  lengthInLetters,
   type Passage,
 } from "@/services/ai/writer";
 import type { Segment } from "@/services/database";
@@ -56,7 +56,7 @@ const readingOf = (line: Segment): Passage =>
 function continues(earlier: Piece, { text }: Piece): boolean {
   return (
     /^[a-zà-ÿ]/.test(text) &&
-    weightOf(earlier.text + text) < LONGEST / 2 &&
+    lengthInLetters(earlier.text + text) < LONGEST / 2 &&
     !/[.!?。！？]$/.test(earlier.text) &&
     (earlier.text.endsWith(",") ||
       cuesIn(earlier.text, earlier.lang)("unfinished"))

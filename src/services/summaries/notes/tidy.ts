@@ -1,5 +1,5 @@
 import { baseLanguage } from "@/utils";
-import { fold, stopWords, weightOf } from "@/services/ai/writer";
+import { fold, stopWords, lengthInLetters } from "@/services/ai/writer";
 
 import { isUnspaced, lexiconOf } from "./cues/cues";
 
@@ -83,13 +83,16 @@ export function tidy(sentence: string, language: string): string {
 /** Cuts a run-on sentence where a new thought begins, into as few parts as fit. */
 export function cutRunOn(sentence: string, language: string): string[] {
   const joint = patternsOf(baseLanguage(language))?.joint;
-  if (!joint || weightOf(sentence) <= RUN_ON) return [sentence];
+  if (!joint || lengthInLetters(sentence) <= RUN_ON) return [sentence];
   const starts = [...sentence.matchAll(joint)].map(({ index }) => index + 1);
   const parts = [""];
   for (const [at, start] of [0, ...starts].entries()) {
     const clause = sentence.slice(start, starts[at]);
     const last = parts.at(-1)!;
-    if (weightOf(last) > SHORTEST_PART && weightOf(last + clause) > RUN_ON)
+    if (
+      lengthInLetters(last) > SHORTEST_PART &&
+      lengthInLetters(last + clause) > RUN_ON
+    )
       parts.push(clause);
     else parts[parts.length - 1] += clause;
   }

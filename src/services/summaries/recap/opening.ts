@@ -1,6 +1,10 @@
 import type { RecapOpening, SummaryState } from "@/models";
 import type { LocalAI } from "@/services/ai/local-ai";
-import { asPromptLine, contentWords, weightOf } from "@/services/ai/writer";
+import {
+  asPromptLine,
+  contentWords,
+  lengthInLetters,
+} from "@/services/ai/writer";
 import {
   recapLinesTable,
   speakersOf,
@@ -29,7 +33,7 @@ function fittingStories(material: Material[]) {
     const cut = stories.map((story) => story.slice(0, most));
     const letters = cut
       .flat()
-      .reduce((sum, { text }) => sum + weightOf(text), 0);
+      .reduce((sum, { text }) => sum + lengthInLetters(text), 0);
     if (letters <= PROMPT_LETTERS) return cut;
     if (most === 1)
       return cut.filter(

@@ -5,7 +5,7 @@ import {
   hasForeignNumber,
   isInLanguage,
   loops,
-  weightOf,
+  lengthInLetters,
   type Fault,
   type Passage,
 } from "@/services/ai/writer";
@@ -37,14 +37,14 @@ const repeatsEarlier = (
       [text, translation?.text ?? ""].some(
         (piece) =>
           reply.includes(piece) &&
-          weightOf(piece) >
+          lengthInLetters(piece) >
             (reply.startsWith(`${piece} `) ? PHRASE_LENGTH / 2 : PHRASE_LENGTH),
       ),
   );
 
 /** Whether two texts have a run of at least this many Latin letters' worth in common. */
 function shareRun(text: string, other: string, length: number) {
-  const span = Math.ceil((length * text.length) / (weightOf(text) || 1));
+  const span = Math.ceil((length * text.length) / (lengthInLetters(text) || 1));
   for (let at = 0; at + span <= text.length; at++)
     if (other.includes(text.slice(at, at + span))) return true;
   return false;
@@ -74,8 +74,8 @@ export async function checkTranslation(
   source: Passage,
   earlier: EarlierLine[] = [],
 ): Promise<Fault | null> {
-  const length = weightOf(translation.text);
-  const expected = weightOf(source.text);
+  const length = lengthInLetters(translation.text);
+  const expected = lengthInLetters(source.text);
   if (!length || length > expected * 2.2 + 20 || length < expected * 0.4 - 6)
     return "length";
   const isPhrase = expected <= PHRASE_LENGTH;

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { weightOf } from "@/services/text/content-words";
+import { lengthInLetters } from "@/services/text/content-words";
 import { hasForeignName } from "@/services/text/names";
 import { hasForeignNumber } from "@/services/text/numbers";
 
@@ -77,7 +77,9 @@ test("passages keep every character and fit their limit", () => {
       expect(passages.join("").replace(/\s/g, "")).toBe(
         pieces.join("").replace(/\s/g, ""),
       );
-      expect(Math.max(...passages.map(weightOf))).toBeLessThanOrEqual(120);
+      expect(Math.max(...passages.map(lengthInLetters))).toBeLessThanOrEqual(
+        120,
+      );
     }),
     { seed: 1 },
   );

@@ -1,6 +1,7 @@
 import { baseLanguage } from "@/utils";
 import { languageScores } from "@/services/text";
-import { fold, weightOf } from "@/services/text/content-words";
+import { fold, lengthInLetters } from "@/services/text/content-words";
+import { HAN, HANGUL, KANA, oneOf } from "@/services/text/characters";
 
 /** Why generated text may not be shown. */
 export type Fault =
@@ -13,9 +14,9 @@ export type Fault =
   | "remark";
 
 const SCRIPTS = {
-  han: /[\u3400-\u9fff]/g,
-  kana: /[\u3041-\u3096\u30a1-\u30fa]/g,
-  hangul: /[\uac00-\ud7a3]/g,
+  han: oneOf(HAN, "g"),
+  kana: oneOf(KANA, "g"),
+  hangul: oneOf(HANGUL, "g"),
   latin: /[A-Za-zÀ-ž]+/g,
   other: /[\u0370-\u1dff]+/g,
 };
@@ -41,7 +42,7 @@ export function isInLanguage(text: string, lang: string): boolean {
 /** The share of the text that says again what it has already said. */
 function repeatedShare(text: string): number {
   const plain = fold(text);
-  const span = Math.round((12 * plain.length) / (weightOf(plain) || 1));
+  const span = Math.round((12 * plain.length) / (lengthInLetters(plain) || 1));
   const spans = new Set<string>();
   const count = plain.length - span + 1;
   for (let at = 0; at < count; at++) spans.add(plain.slice(at, at + span));

@@ -2,7 +2,7 @@ import {
   contentWords,
   fold,
   shareAmong,
-  weightOf,
+  lengthInLetters,
 } from "@/services/text/content-words";
 import { hasForeignName } from "@/services/text/names";
 import { hasForeignNumber, type Passage } from "@/services/text/numbers";
@@ -165,7 +165,7 @@ export function createSourceFinder(
 
     const passages = cited().flatMap((line) => passagesOf(line, claim.lang));
     const whole = passages.map(({ text }) => text).join("\n");
-    if (weightOf(claim.text) > weightOf(whole) * 1.5 + 80)
+    if (lengthInLetters(claim.text) > lengthInLetters(whole) * 1.5 + 80)
       return refused("length");
     const dropsNegation =
       isNegated(lines[best].text) &&

@@ -29,7 +29,7 @@ async function addWord(diary, term, lang, meaning) {
     term,
     lang,
     meaning,
-    meaningLang: "en",
+    meaningLang: diary.settings.get().nativeLang,
   });
   await diary.commit([wordsTable.insert(word)]);
   return word.id;
@@ -152,6 +152,8 @@ test("a translation that the watch walks away from is saved, and its next piece 
 
 test("words are reviewed and drilled from the watch", async () => {
   const { watch, diary } = await pair("whisper-base");
+  // The book shows no words of the user's own language.
+  await diary.settings.update({ nativeLang: "de" });
   const known = await addWord(diary, "puente", "es", "bridge");
   const wordId = await addWord(diary, "meeting", "en", "a gathering");
   expect((await watch.send({ kind: "words" })).cards).toContainEqual({

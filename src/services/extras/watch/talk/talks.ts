@@ -48,11 +48,12 @@ const ask = ({ assistant, settings }: TalkDeps) =>
   answerAtEnd(async (samples) => {
     const heard = await assistant.hear(samples);
     if (!heard) throw new DiaryError("watch.nothingHeard");
-    const { text, basis } = await assistant.ask(heard);
+    const { text, basis, quotes } = await assistant.ask(heard);
+    // The watch has no quote cards, so the closest passage is read out after the doubt.
+    const rows =
+      basis === "closest" ? [text, quotes[0].text] : text.split("\n");
     const short =
-      basis === "quotes" || basis === "list"
-        ? text.split("\n").slice(0, MOST_QUOTES).join("\n")
-        : text;
+      basis === "written" ? text : rows.slice(0, MOST_QUOTES).join("\n");
     return { heard, text: short, lang: settings.get().nativeLang, speak: true };
   });
 

@@ -1,6 +1,5 @@
 import type { Quote } from "@/models";
-import { asPromptLine } from "@/services/ai/writer";
-import { baseLanguage } from "@/utils";
+import { answerIn, asPromptLine } from "@/services/ai/writer";
 
 import { bySpeaker } from "../quotes";
 import { dayInWords } from "../wording";
@@ -29,18 +28,6 @@ They may put the answer in other words than the question's, or in another langua
 Answer in one short sentence or two, and call the user "you". Keep names, numbers and days as they were said, and add nothing.
 If the entries say nothing about what is asked, write only ${NO_ANSWER}.`;
 
-/** Said in English, this still gets an English answer now and then. */
-const ANSWER_IN: Record<string, string> = {
-  en: "Answer in English.",
-  de: "Antworte auf Deutsch.",
-  es: "Responde en español.",
-  fr: "Réponds en français.",
-  it: "Rispondi in italiano.",
-  pt: "Responda em português.",
-  ja: "日本語で答えてください。",
-  ko: "한국어로 답하세요.",
-  zh: "请用中文回答。",
-};
 const TELL_IN_BRIEF =
   "Tell the main events in their order, in up to four short sentences.";
 
@@ -72,6 +59,6 @@ export const contextOf = ({
       ...(follows ? [`Earlier question: ${asPromptLine(follows)}`] : []),
       `Question: ${asPromptLine(question)}`,
       ...(isDigest ? [TELL_IN_BRIEF] : []),
-      ANSWER_IN[baseLanguage(lang)],
+      answerIn(lang),
     ].join("\n"),
   ].join("\n\n");

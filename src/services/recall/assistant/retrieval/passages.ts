@@ -1,6 +1,6 @@
 import { passagesOf } from "@/services/ai/writer";
 import { splitSentences } from "@/services/text";
-import { weightOf } from "@/services/text/content-words";
+import { lengthInLetters } from "@/services/text/content-words";
 
 import type { QuotePlan } from "../quotes";
 
@@ -53,11 +53,11 @@ export function excerptOf(
   line: Neighbour,
   worth: (sentence: string) => number = () => 0,
 ): PassageLine {
-  if (weightOf(line.text) <= SHORT) return { ...line, excerpt: null };
+  if (lengthInLetters(line.text) <= SHORT) return { ...line, excerpt: null };
   const pieces = piecesOf(line.text);
   const worths = pieces.map(worth);
   const { from, to } = spread(
-    pieces.map(weightOf),
+    pieces.map(lengthInLetters),
     worths.indexOf(Math.max(...worths)),
   );
   const start = pieces.slice(0, from).join("").length;
@@ -84,13 +84,15 @@ export function linesAround(
   isLeading: boolean,
 ): PassageLine[] {
   const at = near.findIndex((line) => line.seq === seq);
-  const sizes = near.map(({ text }) => weightOf(text));
+  const sizes = near.map(({ text }) => lengthInLetters(text));
   const isAllThere = at < REACH && near.length - 1 - at < REACH;
   if (isAllThere && sizes.reduce((a, b) => a + b, 0) <= SHORT)
     return near.map((line) => excerptOf(line));
   const hit = excerptOf(near[at], worth);
   const spreadOut = spread(
-    sizes.map((size, index) => (index === at ? weightOf(hit.text) : size)),
+    sizes.map((size, index) =>
+      index === at ? lengthInLetters(hit.text) : size,
+    ),
     at,
     isLeading ? SHORT : NARROW,
   );

@@ -1,5 +1,5 @@
 import type { Sentence } from "@/services/ai/summarizer";
-import { namesIn, weightOf } from "@/services/ai/writer";
+import { namesIn, lengthInLetters } from "@/services/ai/writer";
 import { weekdaysIn } from "@/services/text/weekdays";
 
 import { isUnspaced } from "../cues/cues";
@@ -77,7 +77,7 @@ export function withExplanation(
     chain.unshift(sentences[at]);
   }
   return chain.some(isBroken) ||
-    (chain.length > 1 && weightOf(joined(chain)) > LONGEST_NOTE)
+    (chain.length > 1 && lengthInLetters(joined(chain)) > LONGEST_NOTE)
     ? null
     : chain;
 }
@@ -104,7 +104,7 @@ export function passageAround(sentences: Sentence[], index: number) {
     ) {
       if (!sentences[at].words.length && !has(sentences[at], "refusal"))
         continue;
-      room -= weightOf(sentences[at].text);
+      room -= lengthInLetters(sentences[at].text);
       if (room > -60) found.push(sentences[at]);
     }
     return found;

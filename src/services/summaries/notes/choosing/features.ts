@@ -1,5 +1,5 @@
 import type { Sentence } from "@/services/ai/summarizer";
-import { hasNumber, weightOf } from "@/services/ai/writer";
+import { hasNumber, lengthInLetters } from "@/services/ai/writer";
 
 import type { Cue } from "../cues/cues";
 import { has, isQuestion, linesApart } from "../sentences";
@@ -118,7 +118,7 @@ export function meetingFeatures(sentences: Sentence[], lineCount: number) {
         place,
         `voices ${Math.min(voices.size, 3)}`,
         `words ${Math.min(8, sentence.words.length)}`,
-        `letters ${Math.min(4, Math.floor(weightOf(sentence.text) / 40))}`,
+        `letters ${Math.min(4, Math.floor(lengthInLetters(sentence.text) / 40))}`,
         `central ${Math.floor(centrality[index] * 6)}`,
         ...named({
           number: sentence.words.length && hasNumber(sentence),

@@ -4,7 +4,7 @@ import {
   fold,
   namesIn,
   stopWords,
-  weightOf,
+  lengthInLetters,
 } from "@/services/ai/writer";
 import { HAN, HANGUL, KATAKANA } from "@/services/text/characters";
 import { baseLanguage } from "@/utils";
@@ -135,7 +135,7 @@ export function keyPhrases(
       words.some((word) => phrase.words.includes(word)),
     );
     const fits =
-      weightOf([...kept, phrase].map(({ text }) => text).join(", ")) <=
+      lengthInLetters([...kept, phrase].map(({ text }) => text).join(", ")) <=
       LONGEST_HEADLINE;
     if (!repeats && fits && kept.length < most) kept.push(phrase);
   }

@@ -1,5 +1,5 @@
 import type { Sentence } from "@/services/ai/summarizer";
-import { hasNumber, namesIn, weightOf } from "@/services/ai/writer";
+import { hasNumber, namesIn, lengthInLetters } from "@/services/ai/writer";
 
 import { centralityOf } from "../choosing/features";
 import { has, isQuestion } from "../sentences";
@@ -12,7 +12,7 @@ const when = (holds: unknown, points: number) => (holds ? points : 0);
 
 function salienceOf(sentence: Sentence, centrality: number): number {
   const { words, text } = sentence;
-  const letters = weightOf(text);
+  const letters = lengthInLetters(text);
   if (words.length < 2 || letters < 20) return 0;
   return (
     1.7 +

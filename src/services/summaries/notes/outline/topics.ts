@@ -1,5 +1,5 @@
 import type { Sentence } from "@/services/ai/summarizer";
-import { shareAmong, weightOf } from "@/services/ai/writer";
+import { shareAmong, lengthInLetters } from "@/services/ai/writer";
 
 import { inOrder } from "../sentences";
 
@@ -11,7 +11,10 @@ const EXCERPT_LETTERS = 800;
 
 /** The indices at which topics start: near even shares of the talk, where the words before and after differ most. */
 export function topicStarts(sentences: Sentence[]): number[] {
-  const letters = sentences.reduce((sum, { text }) => sum + weightOf(text), 0);
+  const letters = sentences.reduce(
+    (sum, { text }) => sum + lengthInLetters(text),
+    0,
+  );
   const count = Math.min(
     MOST_TOPICS,
     Math.max(2, Math.round(letters / LETTERS_A_TOPIC)),
@@ -49,7 +52,8 @@ export function excerptOf(
   return inOrder(
     best
       .filter(
-        (at) => salience[at] > 0 && (room -= weightOf(sentences[at].text)) > 0,
+        (at) =>
+          salience[at] > 0 && (room -= lengthInLetters(sentences[at].text)) > 0,
       )
       .map((at) => sentences[at]),
   );

@@ -5,7 +5,7 @@ import {
   foreignFact,
   isInLanguage,
   shareAmong,
-  weightOf,
+  lengthInLetters,
   type SourceLine,
 } from "@/services/ai/writer";
 import { inReadersScript, splitSentences } from "@/services/text";
@@ -146,7 +146,7 @@ export function checkedTitle(
     );
     return (
       isAboutThem &&
-      weightOf(text) <= LONGEST_TITLE &&
+      lengthInLetters(text) <= LONGEST_TITLE &&
       isInLanguage(text, lang) &&
       !foreignFact({ text, lang }, known)
     );

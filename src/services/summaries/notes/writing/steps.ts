@@ -3,7 +3,7 @@ import type {
   DraftSummary,
   SummaryContext,
 } from "@/services/ai/summarizer";
-import { weightOf } from "@/services/ai/writer";
+import { lengthInLetters } from "@/services/ai/writer";
 import { isForeign } from "@/utils";
 
 import { isQuestion, saysLittle } from "../sentences";
@@ -26,7 +26,7 @@ const isPlain = (
 ) =>
   voices <= 1 &&
   text === sources[0].text &&
-  weightOf(text) <= PLAIN_NOTE_LETTERS &&
+  lengthInLetters(text) <= PLAIN_NOTE_LETTERS &&
   !isQuestion(sources[0]) &&
   !isForeign(sources[0].lang, lang);
 
