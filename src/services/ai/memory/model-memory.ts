@@ -99,9 +99,11 @@ export function createModelMemory(system: System) {
     if (loaded.get(model.engine)?.key === model.key) return;
     for (const held of [...loaded.values()])
       if (mustLeaveFor(model, held)) await unload(held);
-    await model.load().catch(async (error: unknown) => {
+    try {
+      await model.load();
+    } catch (error) {
       throw (await explain()) ?? error;
-    });
+    }
     loaded.set(model.engine, model);
     // Loading takes seconds, in which the phone may have been locked.
     if (isRefused(model)) throw new ModelsPausedError();
