@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import { EVERYDAY_TALK } from "@/test-utils/everyday/everyday";
 import { takeNotes } from "@/test-utils/meetings";
-import { openTestDiary } from "@/test-utils/test-diary";
+import { openTestDiary, storeRecord } from "@/test-utils/test-diary";
 import { testModels } from "@/test-utils/test-models/test-models";
 import { nameOfRecord } from "@/models";
 import { markersTable, segmentsTable } from "@/services/database";
@@ -324,4 +324,25 @@ test("ticks, edits, additions and removals survive regeneration and a new transc
   await expect(diary.notes.edit(idAt(2), " ")).rejects.toThrow(
     "Type something",
   );
+});
+
+test("a task is found by what was said, when its translation blurs it", async () => {
+  const reader = await openTestDiary(await testModels("minilm"));
+  await reader.settings.update({ nativeLang: "de" });
+  const translatedText = "Ich benötige Blumen für die Hochzeit bestellen.";
+  const { record } = await storeRecord(reader, [
+    {
+      text: "Tengo que encargar flores para la boda.",
+      lang: "es",
+      translatedText,
+      translatedLang: "de",
+      translationState: "checked",
+    },
+  ]);
+  await reader.queue.add(record.id, ["notes"]);
+  await reader.queue.run(["notes"]);
+  await reader.queue.idle();
+  expect(await reader.notes.ofRecord(record.id)).toMatchObject([
+    { kind: "todo", text: translatedText },
+  ]);
 });

@@ -29,7 +29,13 @@ const IN_OPENERS: Cue[] = [
 /** What a chat app writes in place of a picture, such as "<Media omitted>". */
 const PLACEHOLDER = /^\P{L}*(?:<[^<>]*>|\[[^[\]]*\])\s*$/u;
 
-type Piece = Omit<Sentence, "words" | "cues">;
+/** These say whether the words shown can stand alone, so a translation's own count. */
+const OF_WORDING: Cue[] = ["unfinished", "pointer"];
+
+type Piece = Omit<Sentence, "words" | "cues"> & {
+  /** What was said, where the text is its translation. A translation can blur "I need to" into something else. */
+  original?: Passage;
+};
 
 export const has = ({ cues }: Sentence, ...wanted: Cue[]) =>
   wanted.some((cue) => cues.includes(cue));
@@ -63,18 +69,21 @@ function continues(earlier: Piece, { text }: Piece): boolean {
   );
 }
 
-function sentenceOf(piece: Piece): Sentence {
+function sentenceOf({ original, ...piece }: Piece): Sentence {
   const { text: said, lang } = piece;
   const text = tidy(said, lang);
   const isTidiedWith = cuesIn(text, lang);
   const isSaidWith = cuesIn(said, lang);
+  const isOriginalWith = original && cuesIn(original.text, original.lang);
   return {
     ...piece,
     text,
     words: contentWords(text.replace(/https?:\S+/g, ""), lang),
     cues: CUES.filter(
       (cue) =>
-        isTidiedWith(cue) || (IN_OPENERS.includes(cue) && isSaidWith(cue)),
+        isTidiedWith(cue) ||
+        (IN_OPENERS.includes(cue) && isSaidWith(cue)) ||
+        (isOriginalWith?.(cue) && !OF_WORDING.includes(cue)),
     ),
   };
 }
@@ -101,12 +110,17 @@ export async function sentencesOf(
     const reading = readingOf(line);
     if (reading.lang !== UNKNOWN_LANGUAGE) lang = reading.lang;
     if (reading !== line && ADDRESSES_MODEL.test(line.text)) return;
+    const originals = reading === line ? [] : sayingsOf(line.text, line.lang);
     sayingsOf(reading.text, lang).forEach((text, index, all) => {
       const piece = {
         ...{ segmentId, speakerId, startMs, lang },
         day: line.sentDay ?? dayKey,
         at: first + lineIndex + index / all.length,
         text: text.trim(),
+        original:
+          originals.length === all.length
+            ? { text: originals[index], lang: line.lang }
+            : undefined,
       };
       const earlier = pieces
         .slice(-1 - INTERJECTIONS)
