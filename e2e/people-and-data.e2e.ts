@@ -107,6 +107,12 @@ test("a first conversation asks who the owner is, a name is corrected there and 
   await expectLabels(["Other person", "Me", "Me"]);
 
   await page.getByRole("tab", { name: "Transcript" }).click();
+  // The chips follow the database a moment later, and until then "Other person" is the second one.
+  await page.waitForFunction(() =>
+    /Other person[^]*Take one tablet[^]*I will ask/.test(
+      document.body.innerText,
+    ),
+  );
   for (const [chip, name] of [
     [/Other person/, "Wendy"],
     [/Wendy/, "Wendy Brown"],

@@ -93,7 +93,7 @@ test("acceptance check 11: a deleted record leaves the Timeline and search, and 
 
   await shown(page, "Opened").click();
   await button(page, "More").click();
-  await page.getByRole("menuitem", { name: "Delete" }).click();
+  await page.getByRole("menuitem", { name: "Delete", exact: true }).click();
   await page
     .getByRole("dialog")
     .getByRole("button", { name: "Delete" })

@@ -59,7 +59,11 @@ export function useLineCursor({
     if (index < 0) return;
     const above = height / 4;
     if (!smoothly)
-      await list.current?.scrollToIndex({ index, viewOffset: -above });
+      await list.current?.scrollToIndex({
+        index,
+        viewOffset: -above,
+        animated: false,
+      });
     // `scrollToIndex` leaves out the room under the last row, so it would stop with that row behind the player.
     list.current?.scrollToOffset({
       offset: Math.max(0, topOf(index) - above),
