@@ -20,7 +20,7 @@ const BARRED = [
   /^node_modules\/(sherpa-onnx-node|node-llama-cpp|onnxruntime-node|sharp|fast-check)\//,
 ];
 /** In megabytes, for each platform. Hermes maps the code at launch, and the assets are fonts, tables and the speech detector. */
-const BUDGETS = { code: 36, assets: 12 };
+const BUDGETS = { code: 22, assets: 7 };
 const TEST_ONLY_MODELS = /smollm|whisper-(base|tiny)/i;
 
 function assetBytes(platform) {
