@@ -6,9 +6,9 @@ const WEDNESDAY = "2027-01-06";
 
 test.each([
   ["en", "Send it by Friday.", "2027-01-08"],
-  ["en", "They can take the car next Tuesday at eight.", "2027-01-12"],
+  ["en", "The roofer can come next Tuesday at eight.", "2027-01-12"],
   ["en", "Pay by Wednesday.", "2027-01-13"],
-  ["en", "I'll drive up on the twenty third and take the kids.", "2027-01-23"],
+  ["en", "We collect the new sofa on the twenty third.", "2027-01-23"],
   ["en", "File it by Friday, March 5th.", "2027-03-05"],
   ["en", "Pay the rent by the 2nd.", "2027-02-02"],
   ["en", "Book a table tomorrow for Saturday.", "2027-01-07"],
