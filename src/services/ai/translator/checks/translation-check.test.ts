@@ -27,6 +27,14 @@ test.each([
   ["es Necesito un traductor jurado.", "en I need a sworn translator.", null],
   ["de Um halb drei.", "en Three thirty.", "numbers"],
   [
+    "en I have to call her tomorrow.",
+    "ja 土曜日に電話する必要があります。",
+    "names",
+  ],
+  ["en We meet on Friday.", "de Wir treffen uns am Wochenende.", "names"],
+  ["en We meet on Friday.", "zh 我们周五见。", null],
+  ["en This is the second time.", "pt Esta é a segunda vez.", null],
+  [
     "en The train leaves at half past six.",
     "de Der Zug fährt um sechs Uhr und fünf Minuten.",
     "numbers",

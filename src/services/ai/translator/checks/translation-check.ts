@@ -1,7 +1,9 @@
-import { dot } from "@/utils";
+import { weekdaysIn } from "@/services/text/weekdays";
+import { baseLanguage, dot } from "@/utils";
 import type { Embeddings } from "@/services/ai/embeddings";
 import {
   fold,
+  hasEnglishName,
   hasForeignNumber,
   isInLanguage,
   loops,
@@ -67,6 +69,12 @@ function changesNumbers(...pair: [Passage, Passage]) {
   return hasForeignNumber(a, [b]) || hasForeignNumber(b, [a]);
 }
 
+/** Whether one text names a day of the week that the other lacks. In Portuguese, those names are also "second" to "sixth". */
+const hasOwnWeekday = (text: Passage, other: Passage) =>
+  baseLanguage(text.lang) !== "pt" &&
+  [text, other].every(({ lang }) => hasEnglishName(lang)) &&
+  weekdaysIn(text).some((day) => !weekdaysIn(other).includes(day));
+
 /** Why a translation may not be shown, or null. `earlier` is what the model was given beside its source. */
 export async function checkTranslation(
   embeddings: Embeddings,
@@ -94,6 +102,8 @@ export async function checkTranslation(
   )
     return "repetition";
   if (changesNumbers(translation, source)) return "numbers";
+  if (hasOwnWeekday(translation, source) || hasOwnWeekday(source, translation))
+    return "names";
   if (isPhrase && length <= PHRASE_LENGTH) return null;
   const vectors = await embeddings.embed([translation.text, source.text]);
   return vectors &&
