@@ -14,6 +14,8 @@ function runJest(args, workers) {
   const options = [
     `--maxWorkers=${workers}`,
     "--passWithNoTests",
+    // With one worker the tests run in jest's own process, which the engines' threads would keep alive.
+    "--forceExit",
     "--json",
     `--outputFile=${RESULTS}`,
   ];
