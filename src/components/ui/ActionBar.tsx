@@ -1,14 +1,32 @@
+import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { corner, lift, space, themedStyles } from "@/theme";
 
-/** A floating pill with what can be done to the chosen thing: small plain buttons, and icon buttons. */
-export function ActionBar({ children }: { children: ReactNode }) {
+import { IconButton } from "./Button";
+
+/** A floating pill with what can be done to the chosen thing: small plain buttons, and Done at its end. */
+export function ActionBar({
+  children,
+  onClose,
+}: {
+  children: ReactNode;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View role="toolbar" style={styles.bar}>
       {children}
+      <IconButton
+        icon={X}
+        size={18}
+        tone="faint"
+        label={t("common.done")}
+        onPress={onClose}
+      />
     </View>
   );
 }

@@ -3,11 +3,10 @@ import Languages from "lucide-react-native/icons/languages";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 import UserRound from "lucide-react-native/icons/user-round";
-import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ActionBar, Button, IconButton, Menu } from "@/components/ui";
+import { ActionBar, Button, Menu } from "@/components/ui";
 import { useAction, useDiary, useSettings } from "@/hooks";
 import type { DiaryRecord, Segment } from "@/services/database";
 import { removeLine } from "@/services/library/edits/edits";
@@ -55,7 +54,7 @@ export function LineControls({ line, record, onPause, onClose }: Props) {
 
   return (
     <>
-      <ActionBar>
+      <ActionBar onClose={onClose}>
         <Button
           small
           kind="plain"
@@ -96,13 +95,6 @@ export function LineControls({ line, record, onPause, onClose }: Props) {
               onPress: remove,
             },
           ]}
-        />
-        <IconButton
-          icon={X}
-          size={18}
-          tone="faint"
-          label={t("common.done")}
-          onPress={onClose}
         />
       </ActionBar>
       {sheet === "edit" && (

@@ -1,10 +1,9 @@
 import Tag from "lucide-react-native/icons/tag";
 import Trash from "lucide-react-native/icons/trash";
-import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ActionBar, Button, IconButton, TextSheet } from "@/components/ui";
+import { ActionBar, Button, TextSheet } from "@/components/ui";
 import { useAction, useDiary } from "@/hooks";
 import type { Marker } from "@/services/database";
 import { labelMarker, removeMarker } from "@/services/library/edits/edits";
@@ -24,7 +23,7 @@ export function MarkerControls({
   const [remove] = useAction(() => removeMarker(diary, marker));
   return (
     <>
-      <ActionBar>
+      <ActionBar onClose={onClose}>
         <Button
           small
           kind="plain"
@@ -38,13 +37,6 @@ export function MarkerControls({
           icon={Trash}
           label={t("record.marker.remove")}
           onPress={remove}
-        />
-        <IconButton
-          icon={X}
-          size={18}
-          tone="faint"
-          label={t("common.done")}
-          onPress={onClose}
         />
       </ActionBar>
       {labelling && (
