@@ -13,6 +13,8 @@ export interface Scan {
   jpeg: Buffer;
   width: number;
   height: number;
+  /** Drawing commands for the page, on which the picture is then small. */
+  beside?: string;
 }
 
 /** Each page is its drawing commands, or a picture that fills it. */
@@ -28,7 +30,13 @@ export function pdf(pages: (string | Scan)[]): Uint8Array {
     const picture = isText
       ? ""
       : `/S ${stream(page.jpeg.toString("latin1"), `/Subtype /Image /Width ${page.width} /Height ${page.height} /ColorSpace /DeviceRGB /BitsPerComponent 8 /Filter /DCTDecode`)}`;
-    const contents = stream(isText ? page : "612 0 0 792 0 0 cm /S Do");
+    const contents = stream(
+      isText
+        ? page
+        : page.beside
+          ? `${page.beside}150 0 0 150 72 72 cm /S Do`
+          : "612 0 0 792 0 0 cm /S Do",
+    );
     return add(
       `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 612 792] /Contents ${contents} /Resources << /Font << /L 3 0 R /J 4 0 R >> /XObject << ${picture} >> >> >>`,
     );

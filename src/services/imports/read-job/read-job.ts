@@ -1,3 +1,4 @@
+import type { Problem } from "@/localization";
 import { RECORD_ABILITIES } from "@/models";
 import type { RecordAudio } from "@/services/recording/audio";
 import type { Core, JobStep, StepOutcome } from "@/services/pipeline";
@@ -24,6 +25,8 @@ export interface ReadCursor {
   tally: Tally;
   unreadPages?: number[];
   hasUnreadCharacters?: boolean;
+  /** What the parts read so far were found to lack. */
+  notices?: Problem[];
 }
 
 export const firstCursor = (keepsTime: boolean): ReadCursor => ({
@@ -134,6 +137,7 @@ export function createReadStep(deps: ReadDeps): JobStep<ReadCursor> {
     const hasUnreadCharacters =
       cursor.hasUnreadCharacters ||
       lines.some(({ text }) => text.includes("\ufffd"));
+    const found = source.notices ?? cursor.notices;
     if (nextPart < source.partCount) {
       const rest = {
         writes,
@@ -143,6 +147,7 @@ export function createReadStep(deps: ReadDeps): JobStep<ReadCursor> {
           tally,
           unreadPages,
           hasUnreadCharacters,
+          notices: found,
         },
         progress: nextPart / source.partCount,
       };
@@ -152,7 +157,7 @@ export function createReadStep(deps: ReadDeps): JobStep<ReadCursor> {
     }
     if (!tally.lines && !isUpdate)
       throw new UnreadableFile(source.whenEmpty ?? "noText");
-    const notices = [...(source.notices ?? [])];
+    const notices = [...(found ?? [])];
     if (hasUnreadCharacters) notices.push(notice("characters"));
     if (unreadPages.length)
       notices.push({

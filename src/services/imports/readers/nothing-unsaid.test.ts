@@ -1,3 +1,5 @@
+import { unzipSync } from "fflate";
+
 import { errorTextOf } from "@/localization";
 import {
   docx,
@@ -5,6 +7,7 @@ import {
   latinAt,
   odt,
   pdf,
+  scanOf,
   wordParagraph,
   zipOf,
 } from "@/test-utils/import-samples/import-samples";
@@ -246,4 +249,28 @@ test.each([
   ["deep.rtf", `{\\rtf1${"{".repeat(5000)}`, "damaged"],
 ])("%s is refused", async (name, content, cause) => {
   expect(errorTextOf(await importFile(diary, name, content))).toContain(cause);
+});
+
+test.each([
+  ["is empty", ""],
+  [
+    "stops halfway",
+    `<w:document><w:body>${wordParagraph("Dear Ana,")}<w:p><w:r><w:t>the`,
+  ],
+])("a document whose main part %s is refused as damaged", async (_, body) => {
+  const parts = unzipSync(docx("", wordParagraph("Page 1")));
+  const file = zipOf({ ...parts, "word/document.xml": body });
+  const record = await importFile(diary, "a.docx", file);
+  expect([record.status, record.problem.code]).toEqual([
+    "failed",
+    "imports.error.damaged",
+  ]);
+});
+
+test("a picture beside a PDF's text is named", async () => {
+  const beside = latinAt(72, 700, "The plan of the garden");
+  const file = pdf([{ ...(await scanOf("Shed")), beside }]);
+  const record = await importFile(diary, "a.pdf", file);
+  expect(record.texts).toEqual(["The plan of the garden"]);
+  expect(errorTextOf(record)).toContain("pictures");
 });

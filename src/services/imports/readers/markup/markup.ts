@@ -29,11 +29,13 @@ export async function startParsing(
 ) {
   const { Parser } = await import("htmlparser2");
   let depth = 0;
+  let hasRoot = false;
   const parser = new Parser(
     {
       onopentag(name, attributes) {
         // Each element costs the parser as much as it is deep.
         if (++depth > MOST_NESTING) throw new UnreadableFile("damaged");
+        hasRoot = true;
         handler.open?.(localName(name), attributes);
       },
       ontext: handler.text,
@@ -51,7 +53,12 @@ export async function startParsing(
         await pace();
       }
     },
-    end: () => parser.end(),
+    end() {
+      // An XML part that is empty or stops halfway has lost words.
+      if (language === "xml" && (depth || !hasRoot))
+        throw new UnreadableFile("damaged");
+      parser.end();
+    },
   };
 }
 

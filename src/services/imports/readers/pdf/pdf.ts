@@ -1,5 +1,7 @@
+import { notice } from "@/localization/import-notices";
 import type { Core } from "@/services/pipeline";
 import { onWhite } from "@/services/ai/photo/pixels";
+import { pace } from "@/utils";
 
 import { MOST_PAGES, parsing, UnreadableFile } from "../../limits";
 import type { PhotoDeps } from "../photo";
@@ -14,9 +16,22 @@ const MOST_STAMP_CHARACTERS = 100;
 const SCAN_SHARE = 0.5;
 const PICTURE_SHARE = 0.02;
 const TAIL_BYTES = 65_536;
+const PICTURE = /\/Subtype\s*\/Image\b/g;
+const SLICE_BYTES = 262_144;
+const OVERLAP_BYTES = 12;
 
-async function load(deps: Core, { files, path }: ImportedFile) {
-  const data = await files.read(path);
+/** A picture is a stream, whose dictionary is never packed or encrypted. Asking PDF.js would decode each one. */
+async function countPictures(data: Uint8Array) {
+  let count = 0;
+  for (let at = 0; at < data.length; at += SLICE_BYTES) {
+    const slice = data.subarray(at, at + SLICE_BYTES + OVERLAP_BYTES);
+    count += new TextDecoder().decode(slice).match(PICTURE)?.length ?? 0;
+    await pace();
+  }
+  return count;
+}
+
+async function load(deps: Core, data: Uint8Array) {
   // PDF.js would make what it can of a cut file, and the missing pages would go unnoticed.
   if (!new TextDecoder().decode(data.subarray(-TAIL_BYTES)).includes("%%EOF"))
     throw new UnreadableFile("damaged");
@@ -67,7 +82,9 @@ export async function openPdf(
   deps: Core & PhotoDeps,
   file: ImportedFile,
 ): Promise<Source> {
-  const pdf = await parsing(() => load(deps, file));
+  const data = await file.files.read(file.path);
+  let picturesUnread = await countPictures(data);
+  const pdf = await parsing(() => load(deps, data));
   const close = () => pdf.loadingTask.destroy();
   if (pdf.numPages > MOST_PAGES) {
     await close();
@@ -79,6 +96,7 @@ export async function openPdf(
     lengthOf(await textOfPage(await pdf.getPage(3))) > MOST_STAMP_CHARACTERS;
 
   const unread = new Set<number>();
+  let hasTextBeside = false;
   const source: Source = {
     type: "document",
     madeAt: await parsing(() => madeAt(pdf)),
@@ -89,6 +107,10 @@ export async function openPdf(
       const number = index + 1;
       const { paragraphs, scans } = await parsing(() => readPage(pdf, number));
       if (!paragraphs) source.whenEmpty = "unknownLetters";
+      picturesUnread -= scans.length;
+      hasTextBeside ||= lengthOf(paragraphs) > 0 && !scans.length;
+      if (hasTextBeside)
+        source.notices = picturesUnread > 0 ? [notice("pictures")] : [];
       let seen: string[] = [];
       for (const { data, width, height } of scans) {
         const text = await deps.ai.ocr(
