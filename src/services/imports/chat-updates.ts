@@ -22,6 +22,7 @@ import {
 
 /** Of the messages from the time that two exports both cover. People delete a few in between. */
 const LEAST_SHARED = 0.7;
+const KEY_LETTERS = 6;
 const SAMPLED_AT_EACH_END = 5;
 
 const exportNumber = (path: string) =>
@@ -41,8 +42,31 @@ async function exportsOf({ files }: Core, { id }: DiaryRecord) {
     }));
 }
 
-/** Without the sender, whose name in the address book may have changed. */
-const keyOf = ({ sentAt = "", text }: SourceLine) => sentAt + text;
+/** Short, since a key is a copy, and two long chats are in memory already. */
+const keyOf = ({ sentAt = "", text }: SourceLine) =>
+  `${sentAt}${text.length}${text.slice(0, KEY_LETTERS)}${text.slice(-KEY_LETTERS)}`;
+
+/** Gives a function that tells whether a message is among these, each of which counts once. A sender's name may have changed. */
+async function createMatcher(lines: SourceLine[]) {
+  const lastWithKey = new Map<string, number>();
+  const before = new Int32Array(lines.length);
+  await eachPaced(lines, (line, at) => {
+    const key = keyOf(line);
+    before[at] = lastWithKey.get(key) ?? -1;
+    lastWithKey.set(key, at);
+  });
+  return (line: SourceLine) => {
+    const key = keyOf(line);
+    let after = -1;
+    let at = lastWithKey.get(key) ?? -1;
+    while (at >= 0 && lines[at].text !== line.text)
+      [after, at] = [at, before[at]];
+    if (at < 0) return false;
+    if (after < 0) lastWithKey.set(key, before[at]);
+    else before[after] = before[at];
+    return true;
+  };
+}
 
 function spanOf(lines: SourceLine[]) {
   let first = "9";
@@ -75,16 +99,10 @@ async function compare(
     for (const zone of file.number <= upToNumber ? zones : []) {
       const source = await openChat(core, file, zone);
       const earlier = source ? await linesOf(source) : [];
-      const unmatched = new Map<string, number>();
-      await eachPaced(earlier, (line) => {
-        const key = keyOf(line);
-        unmatched.set(key, (unmatched.get(key) ?? 0) + 1);
-      });
+      const takeMatch = await createMatcher(earlier);
       let shared = 0;
       await eachPaced(lines, (line, index) => {
-        const key = keyOf(line);
-        if (!unmatched.get(key)) return;
-        unmatched.set(key, unmatched.get(key)! - 1);
+        if (!takeMatch(line)) return;
         isKnown[index] = 1;
         if (line.sentAt) shared++;
       });
