@@ -16,6 +16,10 @@ const setter =
   (id: string, values: Partial<Pick<DiaryRecord, Field>>) =>
     recordsTable.update(id, values);
 
+const NOTICE = `(CASE WHEN NOT json_valid(problem) THEN NULL
+  WHEN problem ->> '$.params.isFailure' THEN problem -> '$.params.next'
+  WHEN problem ->> '$.code' LIKE 'imports.notice.%' THEN problem END)`;
+
 /** Every way in which a record's row is written. */
 export const recordWrites = {
   add: (record: DiaryRecord) => recordsTable.insert(record),
@@ -35,6 +39,16 @@ export const recordWrites = {
     "type" | "title" | "titleIsDefault" | "createdAt" | "dayKey"
   >(),
   setSummary: setter<"headline" | "summaryState" | "summaryLang">(),
+  /** An import's notice of what it lacks outlives a failure: it is told after the cause, and alone again once that is cleared. */
+  setFailure: (id: string, cause: Problem): Statement => ({
+    sql: `UPDATE records SET problem = iif(${NOTICE} IS NULL, ?2, json_object('code', 'imports.notice.both',
+      'params', json_object('first', json(?2), 'next', json(${NOTICE}), 'isFailure', 1))) WHERE id = ?1`,
+    params: [id, JSON.stringify(cause)],
+  }),
+  clearFailure: (id: string): Statement => ({
+    sql: `UPDATE records SET problem = ${NOTICE} WHERE id = ?`,
+    params: [id],
+  }),
   setProblem: (id: string, problem: Problem | null) =>
     recordsTable.update(id, { problem }),
   /** Only `endRecording` takes a record out of "recording". */

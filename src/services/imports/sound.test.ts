@@ -3,6 +3,7 @@ import fs from "node:fs";
 import path from "node:path";
 
 import { errorTextOf } from "@/localization";
+import { failJob } from "@/services/pipeline/queue/job-writes";
 import { importFile } from "@/test-utils/import-samples/import-samples";
 import { openTestDiary, temporaryFolder } from "@/test-utils/test-diary";
 import { msToSamples } from "@/utils";
@@ -88,4 +89,27 @@ test("an Ogg file of Opus is kept under the extension that iOS opens", async () 
     name: "a.ogg",
   });
   expect(record.sourcePath).toMatch(/\.opus$/);
+});
+
+test("the notice of a cut outlives a failure and its retry", async () => {
+  const own = await openTestDiary();
+  const whole = made("b.wav", tone(400, 20));
+  const { id } = await importFile(
+    own,
+    "b.wav",
+    whole.subarray(0, whole.length / 2),
+  );
+  const told = async () => errorTextOf(await own.records.get(id));
+  const notice = await told();
+  own.queue.hold();
+  const job = (await own.queue.jobsOf(id)).find(
+    ({ kind }) => kind === "transcribe",
+  );
+  for (const text of ["The engine stopped.", "It stopped again."]) {
+    await own.commit(failJob(job, { text }));
+    expect(await told()).toBe(`${text} ${notice}`);
+  }
+  await own.queue.retry(id);
+  expect(await told()).toContain("cut short");
+  expect(await told()).toBe(notice);
 });

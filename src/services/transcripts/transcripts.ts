@@ -42,9 +42,8 @@ export function createTranscripts(deps: TranscriptionDeps) {
         [
           recordWrites.setLanguage(recordId, { forcedLang }),
           recordWrites.setStatus(recordId, "queued"),
-          // An import's notice of missing sound still holds.
           ...(record.status === "failed"
-            ? [recordWrites.setProblem(recordId, null)]
+            ? [recordWrites.clearFailure(recordId)]
             : []),
         ],
       );

@@ -56,7 +56,7 @@ export function failJob(job: Job, problem: Problem): Statement[] {
   return [
     failed,
     recordWrites.setStatus(job.recordId, "failed"),
-    recordWrites.setProblem(job.recordId, problem),
+    recordWrites.setFailure(job.recordId, problem),
   ];
 }
 
@@ -65,7 +65,7 @@ export const retryJob = ({ id, recordId, kind }: Job): Statement[] => [
   ...(makesText(kind)
     ? [
         recordWrites.setStatus(recordId, "queued"),
-        recordWrites.setProblem(recordId, null),
+        recordWrites.clearFailure(recordId),
       ]
     : []),
 ];
