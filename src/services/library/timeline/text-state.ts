@@ -12,12 +12,13 @@ export type TextState =
 
 /** Why a record's text is not there to read in full, or null when it is. `job` is the one that makes its text. */
 export function textStateOf(
-  { status }: Pick<DiaryRecord, "status">,
+  { status, rescued }: Pick<DiaryRecord, "status" | "rescued">,
   job: Pick<Job, "kind" | "waitingFor"> | null | undefined,
   hasLines: boolean,
 ): TextState | null {
   if (status === "recording" || status === "failed") return status;
-  if (status === "ready") return hasLines ? null : "noSpeech";
+  // A rescued record may have lost its lines, and says so itself.
+  if (status === "ready") return hasLines || rescued ? null : "noSpeech";
   const isReading = job?.kind === "read";
   if (job?.waitingFor === "model")
     return isReading ? "needsPhotoModel" : "needsSpeechModel";

@@ -19,6 +19,7 @@ export interface TimelineEntry extends Pick<
   | "timeZone"
   | "durationMs"
   | "status"
+  | "rescued"
   | "placeLabel"
 > {
   /** On a chat's other days, the first message of that day. `createdAt` and `dayKey` are then that message's. */
@@ -39,7 +40,7 @@ const LAST_DAY = "9999-12-31";
 const NAMES = `${NAME_OF_RECORD} AS title, iif(titleIsDefault AND headline IS NOT NULL, title, NULL) AS defaultTitle`;
 
 const ENTRIES = `
-  SELECT records.id, type, ${NAMES}, createdAt, dayKey, timeZone, durationMs, status, records.problem, placeLabel,
+  SELECT records.id, type, ${NAMES}, createdAt, dayKey, timeZone, durationMs, status, rescued, records.problem, placeLabel,
     NULL AS segmentId, jobs.kind AS jobKind, jobs.waitingFor, jobs.progress,
     (SELECT substr(ifnull(group_concat(text, ' ') FILTER (WHERE sentDay IS NULL OR sentDay = records.dayKey), min(text)), 1, ${PREVIEW_LENGTH}) FROM (
       SELECT text, sentDay FROM segments WHERE recordId = records.id ORDER BY startMs, seq LIMIT 4)) AS firstWords
@@ -50,7 +51,7 @@ const ENTRIES = `
 
 /** A chat stands under each day on which it has messages. */
 const CHAT_DAYS = `
-  SELECT records.id, type, ${NAMES}, min(sentAt) AS createdAt, sentDay AS dayKey, timeZone, NULL AS durationMs, 'ready' AS status,
+  SELECT records.id, type, ${NAMES}, min(sentAt) AS createdAt, sentDay AS dayKey, timeZone, NULL AS durationMs, 'ready' AS status, rescued,
     NULL AS problem, placeLabel, line.id AS segmentId, NULL AS jobKind, NULL AS waitingFor, NULL AS progress,
     substr(text, 1, ${PREVIEW_LENGTH}) AS firstWords
   FROM segments line CROSS JOIN live_records records ON records.id = recordId
