@@ -4,6 +4,7 @@ import { baseLanguage, dayKeyOf } from "@/utils";
 import type { StoredTurn } from "@/services/database";
 import type { AssistantExtras } from "@/services/pipeline";
 
+import { quotesForPrompt } from "./answer/prompt";
 import { UNWRITTEN, writeAnswer } from "./answer/write";
 import { createHistory, withQuotes } from "./history";
 import { prepareToUnderstand, understand } from "./question/question";
@@ -117,7 +118,10 @@ export function createAssistant(deps: RetrievalDeps & AssistantExtras) {
               deps,
               {
                 ...brief,
-                quotes: inOrderOfTime(quotes),
+                quotes:
+                  basis === "list"
+                    ? inOrderOfTime(quotes)
+                    : quotesForPrompt(quotes, brief),
                 isDigest: basis === "list",
               },
               {

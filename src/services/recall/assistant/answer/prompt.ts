@@ -1,7 +1,8 @@
 import type { Quote } from "@/models";
 import { answerIn, asPromptLine } from "@/services/ai/writer";
 
-import { bySpeaker } from "../quotes";
+import { bySpeaker, inOrderOfTime } from "../quotes";
+import { allowanceToPrompt } from "../retrieval/allowance";
 import { dayInWords } from "../wording";
 
 export const NO_ANSWER = "UNKNOWN";
@@ -41,6 +42,19 @@ function entryOf({ dayKey, placeLabel, note, lines, isLater }: Quote) {
   return [`${heading}:`, ...said, ...(note ? [`Note: ${note.text}`] : [])]
     .map(asPromptLine)
     .join("\n");
+}
+
+/** As many of the quotes, best first, as a prompt has room for, in the order of time. */
+export function quotesForPrompt(
+  quotes: Quote[],
+  { question, follows, lang }: Pick<Brief, "question" | "follows" | "lang">,
+) {
+  const room = allowanceToPrompt({ text: (follows ?? "") + question, lang });
+  const tooMany = quotes.findIndex(
+    ({ lines, note }) =>
+      !room.take(note ? [...lines, { text: note.text, lang }] : lines),
+  );
+  return inOrderOfTime(tooMany < 0 ? quotes : quotes.slice(0, tooMany || 1));
 }
 
 /** All that a model is shown of the diary. */

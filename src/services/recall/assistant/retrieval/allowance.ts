@@ -32,26 +32,32 @@ const wordsOf = ({ text, excerpt }: Said) =>
   (excerpt ? 2 : 0) +
   (text.match(CJK_CHARACTERS)?.length ?? 0) / 2;
 
-export type Allowance = ReturnType<typeof createAllowance>;
+export type Allowance = ReturnType<typeof allowanceOf>;
 
-/** Keeps an answer's quotes within what a person reads, and a small model reads quickly. */
-export function createAllowance(question: Said, share = 1) {
-  let words = MOST_WORDS * share;
-  let tokens =
-    Math.max(FEWEST_TOKENS, MOST_TOKENS - tokensOf(question)) * share;
+function allowanceOf(room: { words: number; tokens: number }) {
   return {
     /** Takes room for these lines if there is enough. */
     take(lines: Said[], { isNewQuote = true } = {}): boolean {
-      let wordsLeft = words;
-      let tokensLeft = tokens - (isNewQuote ? TOKENS_A_HEADING : 0);
+      let { words, tokens } = room;
+      if (isNewQuote) tokens -= TOKENS_A_HEADING;
       for (const line of lines) {
-        wordsLeft -= wordsOf(line);
-        tokensLeft -= tokensOf(line) + TOKENS_A_SPEAKER;
+        words -= wordsOf(line);
+        tokens -= tokensOf(line) + TOKENS_A_SPEAKER;
       }
-      if (wordsLeft < 0 || tokensLeft < 0) return false;
-      words = wordsLeft;
-      tokens = tokensLeft;
+      if (words < 0 || tokens < 0) return false;
+      room = { words, tokens };
       return true;
     },
   };
 }
+
+/** Keeps an answer's quotes within what a person reads. */
+export const allowanceToRead = () =>
+  allowanceOf({ words: MOST_WORDS, tokens: Infinity });
+
+/** Keeps them within what a small model reads quickly, too. */
+export const allowanceToPrompt = (question: Said, share = 1) =>
+  allowanceOf({
+    words: MOST_WORDS * share,
+    tokens: Math.max(FEWEST_TOKENS, MOST_TOKENS - tokensOf(question)) * share,
+  });

@@ -9,7 +9,7 @@ const MOST_HITS = 24;
 /** How much a line must bear on the question: to be quoted beside a better one, to be shown at all, and to be called an answer. */
 const BEARING = { beside: 0.25, alone: 0.36, sure: 0.56 };
 const HITS_JUDGED = 5;
-const MOST_SCORE_BEHIND = 6;
+const MOST_SCORE_BEHIND = 7;
 /** By this much, another speaker's line shows that the question has the wrong person. */
 const WRONG_PERSON_MARGIN = 1.5;
 

@@ -4,7 +4,7 @@ import type { DaySpan } from "../dates/dates";
 import type { Question } from "../question/question";
 import type { QuotePlan } from "../quotes";
 
-import { createAllowance } from "./allowance";
+import { allowanceToPrompt } from "./allowance";
 import type { Neighbour } from "./candidates";
 import { beginningsOf, excerptOf, type PassageLine } from "./passages";
 
@@ -43,7 +43,7 @@ export async function findDigest(
       ]);
   const plans: QuotePlan[] = [];
   for (const record of records) {
-    const allowance = createAllowance(question, 1 / records.length);
+    const allowance = allowanceToPrompt(question, 1 / records.length);
     const chosen: (PassageLine & { position: number })[] = [];
     for (const line of await database.query<Neighbour & { position: number }>(
       TELLING_LINES,

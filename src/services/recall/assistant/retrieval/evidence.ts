@@ -4,7 +4,7 @@ import { LONGEST_SEARCH, searchKey } from "../../search";
 import type { Question } from "../question/question";
 import type { QuotePlan } from "../quotes";
 
-import { createAllowance } from "./allowance";
+import { allowanceToRead } from "./allowance";
 import { findDigest } from "./digest";
 import { findOwnNotes, listNotes, planOfNote } from "./notes";
 import { withOverview } from "./overviews";
@@ -92,10 +92,7 @@ export async function findEvidence(
     }
   }
 
-  const allowance = createAllowance({
-    ...question,
-    text: (question.follows ?? "") + question.text,
-  });
+  const allowance = allowanceToRead();
   const notes = (
     topic.length ? await findOwnNotes(deps, words, recordId) : []
   ).filter(({ text }) => allowance.take([{ text, lang: question.lang }]));

@@ -13,7 +13,7 @@ const MOST_QUOTES = 10;
 const MOST_LATER = 2;
 /** Passages are weighed again as wholes: one that has half of the question's words has less than half of an answer. */
 const PASSAGE_WEIGHTS = { coverage: 2, meaning: 4 };
-const MOST_BEHIND = 6.5;
+const MOST_BEHIND = 8;
 /** A passage this near the best may be the answer, so it is followed up too. */
 const RIVAL_MARGIN = 1.5;
 /** An answer has most of the question's words, or much of its meaning. */
