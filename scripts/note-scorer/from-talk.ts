@@ -2,8 +2,9 @@ import { readFileSync } from "node:fs";
 import path from "node:path";
 
 import type { Diary } from "@/services";
-import { phrasingOf } from "@/services/summaries/notes/choosing/features";
+import { talkFeatures } from "@/services/summaries/notes/choosing/features";
 import {
+  DOERS,
   OUTCOMES,
   type Weights,
 } from "@/services/summaries/notes/choosing/scorer";
@@ -12,8 +13,11 @@ import { sentencesOf } from "@/services/summaries/notes/sentences";
 import names from "./names.json";
 import { fitRegression } from "./regression";
 
-const ROUNDS = 1500;
-const decay = (feature: string) => (feature === "bias" ? 0 : 0.25);
+const ROUNDS = 600;
+const VECTOR_DECAY = 0.15;
+const isTerm = (feature: string) => feature[2] === ":";
+const decay = (feature: string) =>
+  feature === "bias" ? 0 : isTerm(feature) ? 1.5 : 0.25;
 
 async function readExamples({ segments, ai }: Diary) {
   const examples = [];
@@ -34,13 +38,21 @@ async function readExamples({ segments, ai }: Diary) {
     examples.push({
       labels,
       text: sentences[0].text,
-      features: phrasingOf(sentences, 0),
+      features: talkFeatures(sentences, 0),
     });
   }
   const vectors = (await ai.embeddings.embed(
     examples.map(({ text }) => text),
   ))!;
-  return examples.map((example, at) => ({ ...example, vector: vectors[at] }));
+  const counts = new Map<string, number>();
+  for (const feature of examples.flatMap(({ features }) => features))
+    counts.set(feature, (counts.get(feature) ?? 0) + 1);
+  return examples.map((example, at) => ({
+    ...example,
+    // A term of one example says more of its topic than of its kind.
+    features: example.features.filter((one) => counts.get(one)! > 1),
+    vector: vectors[at],
+  }));
 }
 
 function fitMeaning(examples: { vector: Float32Array; isPositive: boolean }[]) {
@@ -77,7 +89,7 @@ export async function learnFromTalk(diary: Diary) {
     work: fitMeaning(
       labelled(
         "work",
-        examples.filter(({ labels }) => labels.length > 1),
+        examples.filter(({ labels }) => /work|life/.test(labels.join())),
       ),
     ),
     person: fitMeaning(
@@ -87,8 +99,11 @@ export async function learnFromTalk(diary: Diary) {
       })),
     ),
   };
+  const settings = { rounds: ROUNDS, decay, vectorDecay: VECTOR_DECAY };
+  const tasks = examples.filter(({ labels }) => labels.includes("todo"));
+  for (const doer of DOERS)
+    scorers[`task ${doer}`] = fitRegression(labelled(doer, tasks), settings);
   for (const kind of OUTCOMES) {
-    const settings = { rounds: ROUNDS, decay, vectorDecay: 0.25 };
     scorers[`talk ${kind}`] = fitRegression(labelled(kind), settings);
     scorers[`talkByPhrasing ${kind}`] = fitRegression(
       labelled(kind).map(({ features, isPositive }) => ({

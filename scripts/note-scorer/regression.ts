@@ -16,7 +16,7 @@ interface Settings {
 }
 
 const STEP = 0.2;
-const LEAST_WEIGHT = 0.02;
+const LEAST_WEIGHT = 0.03;
 const rounded = (weight: number) => Number(weight.toFixed(2));
 
 /** Logistic regression by AdaGrad on all examples at once, so that the same examples always give the same weights. */

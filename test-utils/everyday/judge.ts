@@ -45,6 +45,17 @@ export async function judgeCase(diary: Diary, everyday: EverydayCase) {
     recordId: record.id,
     wanted: checks.length,
     missing: checks.flatMap(([name, holds]) => (holds ? [] : name)),
+    /** Decisions and to-dos that the case does not list. */
+    strays: notes
+      .filter(
+        ({ kind, text }) =>
+          kind !== "key_point" &&
+          ![
+            ...everyday.decisions,
+            ...everyday.todos.map(({ task }) => task),
+          ].some((pattern) => pattern.test(text)),
+      )
+      .map(({ text }) => text),
     falseLines: texts.filter((text) =>
       everyday.falsehoods.some((pattern) => pattern.test(text)),
     ),

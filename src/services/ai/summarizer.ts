@@ -36,6 +36,8 @@ export interface DraftNote extends DraftLine {
   score: number;
   /** The talk around its first source, for the writer to read. */
   passage: Sentence[];
+  /** It was said at a marker. */
+  isMarked?: boolean;
   owner?: Owner | null;
   dueDay?: string | null;
 }
@@ -45,11 +47,15 @@ export type Owner = { name: string } | { segmentId: string };
 
 export interface DraftSummary {
   headline: string | null;
+  /** The headline is the writer's. */
+  isTitled?: boolean;
   notes: DraftNote[];
   /** A topic's sources are its most telling sentences. */
   lines: (DraftLine & { role: SummaryRole; dueDay?: string })[];
   /** All sentences of a record that is short enough for the writer to read whole. */
   wholeTalk: Sentence[] | null;
+  /** A short record's most telling sentences beside its decisions and to-dos, from which the writer makes the overview. */
+  news: DraftNote[];
 }
 
 /** What is known of the whole record of which some lines are summarized. */

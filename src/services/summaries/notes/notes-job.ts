@@ -10,7 +10,7 @@ import type { Backlog } from "./backlog";
 import { saveSummary } from "./saving/save-summary";
 import { distinctNotes } from "./summarizer";
 import {
-  afterWriting,
+  finishWriting,
   writeStep,
   writingSteps,
   type WritingStep,
@@ -65,7 +65,7 @@ async function startOf(
       people: (await peopleTable.select(database)).map(({ name }) => name),
     },
     lang: settings.get().nativeLang,
-    draft: { headline: null, notes: [], lines: [], wholeTalk: null },
+    draft: { headline: null, notes: [], lines: [], wholeTalk: null, news: [] },
     steps: null,
     stepsDone: 0,
   };
@@ -102,6 +102,7 @@ async function readWindow(
         ...found.lines.filter((line) => !dropped.includes(line)),
       ],
       wholeTalk: found.wholeTalk,
+      news: found.news,
     },
   };
 }
@@ -123,7 +124,8 @@ async function write(
 
 function stateOf({ draft, steps }: Cursor, hasWriter: boolean): SummaryState {
   if (!steps?.length) return hasWriter ? "written" : "chosen";
-  return draft.lines.some(({ role, written }) => role === "overview" && written)
+  return draft.isTitled ||
+    draft.lines.some(({ role, written }) => role === "overview" && written)
     ? "written"
     : "failed";
 }
@@ -132,8 +134,8 @@ function stateOf({ draft, steps }: Cursor, hasWriter: boolean): SummaryState {
 export const notesStep =
   (deps: NotesDeps, backlog: Backlog): JobStep<Cursor> =>
   async ({ record, cursor: stored }) => {
-    // A job that version 1 left under way starts again.
-    let cursor = stored?.draft ? stored : await startOf(deps, record);
+    // A job that an earlier release left under way starts again.
+    let cursor = stored?.draft?.news ? stored : await startOf(deps, record);
     const hasWriter = await deps.ai.writer.available();
     if (cursor.context.first < cursor.context.lines) {
       cursor = await readWindow(deps, record.id, cursor);
@@ -153,8 +155,9 @@ export const notesStep =
       };
     }
     const { draft, context, lang } = cursor;
+    finishWriting(cursor);
     const notes = distinctNotes(
-      afterWriting(draft, lang).filter(({ text }) => text),
+      draft.notes.filter(({ text }) => text),
       context,
     );
     return {

@@ -11,8 +11,9 @@ import type {
 import { poolVectors } from "@/utils";
 
 import { joined, passageAround } from "./choosing/explanation";
-import { isMarkedAt, isMeeting, roomFor } from "./choosing/extent";
+import { isMeeting, roomFor } from "./choosing/extent";
 import { answerTo } from "./choosing/features";
+import { oddsInMeeting } from "./choosing/in-meeting";
 import { chooseOutcomes, type Choice } from "./choosing/outcomes";
 import { byMeaning } from "./choosing/scorer";
 import {
@@ -24,9 +25,10 @@ import {
 } from "./choosing/standing";
 import { KIND_FACTS } from "./note-kinds";
 import { keyPhrases } from "./outline/key-phrases";
+import { keyPoints, newsOfTalk } from "./outline/key-points";
 import { mentionsIn } from "./outline/mentions";
 import { bestFirst, overviewOf, ownWords, topicsOf } from "./outline/outline";
-import { KEY_POINT, salienceOfAll } from "./outline/salience";
+import { salienceOfAll, WORTH_TELLING_IN_SHORT } from "./outline/salience";
 import {
   has,
   isQuestion,
@@ -40,11 +42,6 @@ import { newsOfTasks } from "./todos/updates";
 
 /** The writer reads a record of up to about three minutes whole. */
 const WHOLE_TALK_LETTERS = 3000;
-/** Further key points of a short talk, which only the writer may show if its overview leaves them out. */
-const SPARE_POINTS = 2;
-const SPARE_POINT = 2.6;
-const WORTH_TELLING_IN_SHORT = 1.9;
-const MARKED_SCORE = 10;
 
 /** The best notes of each kind, with nothing said twice. */
 export function distinctNotes(
@@ -70,12 +67,19 @@ export function distinctNotes(
   });
 }
 
+/** "Leave that with me." */
+const takesItOn = (answer: Sentence) =>
+  has(answer, "promise", "task") &&
+  has(answer, "self") &&
+  !has(answer, "refusal") &&
+  answer.words.length <= (has(answer, "due") ? 2 : 1);
+
 function outcomeNotes(
   sentences: Sentence[],
   choices: Choice[],
   context: SummaryContext,
 ): DraftNote[] {
-  const notes = choices.map(({ kind, index, score }): DraftNote => {
+  const notes = choices.map(({ kind, index, score, doer }): DraftNote => {
     const sentence = sentences[index];
     const note: DraftNote = {
       ...ownWords(sentences, index),
@@ -85,8 +89,13 @@ function outcomeNotes(
     };
     const answer = answerTo(sentences, index);
     if (KIND_FACTS[kind].isTask) {
-      note.owner = ownerOf(sentence, sentences, context);
+      note.owner = ownerOf(sentence, sentences, context, doer);
       note.dueDay = dueDayOf(sentence, sentence.day);
+      if (answer && takesItOn(answer)) {
+        note.owner = { segmentId: answer.segmentId };
+        note.dueDay = dueDayOf(answer, answer.day) ?? note.dueDay;
+        note.sources.push(answer);
+      }
     } else if (
       note.text &&
       isQuestion(sentence) &&
@@ -122,46 +131,6 @@ function outcomeNotes(
   });
 }
 
-function keyPoints(
-  sentences: Sentence[],
-  salience: number[],
-  context: SummaryContext,
-  isShort: boolean,
-): DraftNote[] {
-  const pointAt = (index: number, score = salience[index]): DraftNote => ({
-    ...ownWords(sentences, index),
-    kind: "key_point",
-    score,
-    passage: passageAround(sentences, index),
-  });
-  const telling = bestFirst(salience, 1);
-  const marked = context.markersMs.flatMap(
-    (markerMs) =>
-      telling.find((index) => isMarkedAt(sentences[index], markerMs)) ?? [],
-  );
-  const room = roomFor(context).key_point - context.markersMs.length;
-  const best = bestFirst(salience, KEY_POINT)
-    .filter((index) => ownWords(sentences, index).text)
-    .slice(0, room);
-  const spare = bestFirst(salience, SPARE_POINT)
-    .filter(
-      (index) =>
-        isShort &&
-        context.voices > 1 &&
-        !best.includes(index) &&
-        !marked.includes(index),
-    )
-    .slice(0, SPARE_POINTS);
-  return [
-    ...marked.map((index) => {
-      const point = pointAt(index, MARKED_SCORE);
-      return { ...point, text: point.text || sentences[index].text };
-    }),
-    ...best.map((index) => pointAt(index)),
-    ...spare.map((index) => ({ ...pointAt(index), text: "" })),
-  ];
-}
-
 /** Files each line under work or life. A line leans the way of its record, unless it is clearly about something else. */
 async function fileLines(
   embeddings: Embeddings,
@@ -190,7 +159,15 @@ export const createSummarizer = ({
   async summarize(segments, context): Promise<DraftSummary> {
     const sentences = await sentencesOf(segments, context);
     const isShort = context.letters <= WHOLE_TALK_LETTERS;
-    const choices = await chooseOutcomes(embeddings, sentences, context);
+    const meeting = isMeeting(context)
+      ? await oddsInMeeting(sentences, context.lines)
+      : null;
+    const choices = await chooseOutcomes(
+      embeddings,
+      sentences,
+      context,
+      meeting,
+    );
     const outcomes = distinctNotes(
       outcomeNotes(sentences, choices, context),
       context,
@@ -198,15 +175,25 @@ export const createSummarizer = ({
 
     // What is a note already, or was taken back, is not told again as a fact.
     const takingBack = sentences.filter(mayTakeBack);
-    const allSalience = salienceOfAll(sentences);
-    const salience = allSalience.map((score, index) =>
-      choices.some((choice) => choice.index === index) ||
-      has(sentences[index], "retraction") ||
-      (score && isTakenBack(sentences, index, takingBack))
-        ? 0
-        : score,
+    const noted = new Set(
+      outcomes.flatMap(({ sources: [said, ...others] }) => [
+        said,
+        ...others.filter(({ at }) => at > said.at),
+      ]),
     );
-    const points = keyPoints(sentences, salience, context, isShort);
+    const isNews = sentences.map(
+      (sentence, index) =>
+        sentence.words.length > 0 &&
+        !noted.has(sentence) &&
+        !choices.some((choice) => choice.index === index) &&
+        !(has(sentence, "retraction") && sentence.words.length < 4) &&
+        !isTakenBack(sentences, index, takingBack),
+    );
+    const allSalience = salienceOfAll(sentences, meeting);
+    const salience = allSalience.map((score, index) =>
+      isNews[index] ? score : 0,
+    );
+    const points = keyPoints(sentences, salience, context);
     const telling = bestFirst(
       salience,
       isShort ? WORTH_TELLING_IN_SHORT : undefined,
@@ -225,15 +212,21 @@ export const createSummarizer = ({
       1,
     );
 
+    const news = isShort ? newsOfTalk(sentences, salience, context) : [];
+
     const notes = [...outcomes, ...points];
-    await fileLines(embeddings, [...notes, ...overview, ...quotes], context);
+    await fileLines(
+      embeddings,
+      [...notes, ...news, ...overview, ...quotes],
+      context,
+    );
     const mentions = await mentionsIn(embeddings, sentences, context);
     return {
       headline: keyPhrases(sentences),
       notes,
       lines: [
         ...overview.map((line) => ({ ...line, role: "overview" as const })),
-        ...(isShort ? [] : topicsOf(sentences, allSalience)),
+        ...(isShort ? [] : topicsOf(sentences, salience)),
         ...quotes.map((line) => ({ ...line, role: "quote" as const })),
         ...mentions.map(({ name, sentence }) => ({
           role: "mention" as const,
@@ -244,6 +237,7 @@ export const createSummarizer = ({
         ...newsOfTasks(sentences),
       ],
       wholeTalk: isShort ? sentences.filter(({ text }) => text) : null,
+      news,
     };
   },
 });

@@ -98,3 +98,11 @@ export function cutRunOn(sentence: string, language: string): string[] {
   }
   return parts;
 }
+
+/** A sentence's clauses: it is cut at commas, and where a new thought begins. */
+export function clausesOf(sentence: string, language: string): string[] {
+  const joint = patternsOf(baseLanguage(language))?.joint;
+  return (joint ? sentence.replace(joint, "\n$&") : sentence)
+    .split(/\n|[,;:] |[，、；]/)
+    .filter((clause) => clause.trim());
+}

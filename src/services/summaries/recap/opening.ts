@@ -1,10 +1,6 @@
 import type { RecapOpening, SummaryState } from "@/models";
 import type { LocalAI } from "@/services/ai/local-ai";
-import {
-  asPromptLine,
-  contentWords,
-  lengthInLetters,
-} from "@/services/ai/writer";
+import { asPromptLine, contentWords } from "@/services/ai/writer";
 import {
   recapLinesTable,
   speakersOf,
@@ -12,46 +8,60 @@ import {
   type RecapSentence,
 } from "@/services/database";
 import type { Core } from "@/services/pipeline";
-import { isLargePhone, logFailure } from "@/utils";
+import { isLargePhone, logged } from "@/utils";
 
 import { isUnspaced } from "../notes/cues/cues";
 import { checkedSentences } from "../notes/writing/checked-text";
-import { dayPrompt } from "../notes/writing/prompts";
+import { UNSAID } from "../notes/writing/faithful";
+import { diaryPrompt } from "../notes/writing/prompts";
 
 import { hasVoices, storyOf, type Material } from "./day-material";
 
-const MOST_SENTENCES = 6;
-/** What the one prompt may hold of the day. */
-const PROMPT_LETTERS = 3200;
+const MOST_SENTENCES = 8;
 /** A sentence that shares this many words with a to-do from the same line tells of that to-do. */
 const WORDS_OF_A_PLAN = 2;
 
-/** The records' stories, cut evenly from their ends until the day fits in a prompt. */
-function fittingStories(material: Material[]) {
-  const stories = material.map(storyOf);
-  for (let most = 4; ; most--) {
-    const cut = stories.map((story) => story.slice(0, most));
-    const letters = cut
-      .flat()
-      .reduce((sum, { text }) => sum + lengthInLetters(text), 0);
-    if (letters <= PROMPT_LETTERS) return cut;
-    if (most === 1)
-      return cut.filter(
-        (_, at) => at % Math.ceil(letters / PROMPT_LETTERS) === 0,
-      );
-  }
+type Deps = Core & { ai: LocalAI };
+type Story = ReturnType<typeof storyOf>;
+
+/** A record's lines, in the order in which they are given up last: how it opens, what was decided, and the rest. */
+function mainLines(own: Material): Story {
+  const [first, ...rest] = storyOf(own);
+  const [decisions, points] = (["decision", "key_point"] as const).map((kind) =>
+    own.notes.filter((note) => note.kind === kind && note.segmentId),
+  );
+  // A long record's overview already tells its decisions.
+  const isLong = own.lines.some(({ role }) => role === "topic");
+  const lines = isLong
+    ? [first, ...rest]
+    : [first, ...decisions, ...rest, ...points];
+  return lines.filter(
+    (line, at) =>
+      line &&
+      !lines.slice(0, at).some((other) => other?.text.includes(line.text)),
+  );
 }
 
-/** A small model retells a plan as a deed: "will pay" becomes "paid". So it is not given the open to-dos, which the recap lists anyway. */
-function withoutPlans(
-  story: ReturnType<typeof storyOf>,
-  material: Material[],
-  lang: string,
-) {
-  const todos = material
-    .flatMap(({ notes }) => notes)
-    .filter(({ kind, done }) => kind === "todo" && !done);
+/** The records' stories, cut evenly until the day is a few sentences. */
+function fitting(stories: Story[]): Story[] {
+  const step = Math.ceil(stories.length / MOST_SENTENCES);
+  const kept = stories.filter((_, at) => at % step === 0);
+  const cutTo = (most: number) => kept.map((story) => story.slice(0, most));
+  let most = MOST_SENTENCES;
+  while (cutTo(most).flat().length > MOST_SENTENCES) most--;
+  // Within one line, the overview keeps its order and the notes follow.
+  const orderOf = (line: Story[0]) =>
+    Math.floor(line.place) + ("kind" in line ? 0.5 : 0);
+  return cutTo(most).map((story) =>
+    story.sort((a, b) => orderOf(a) - orderOf(b)),
+  );
+}
+
+/** A small model retells a plan as a deed: "will pay" becomes "paid". So the opening leaves out the open to-dos, which the recap lists anyway. */
+function withoutPlans(story: Story, { notes }: Material, lang: string) {
+  const todos = notes.filter(({ kind, done }) => kind === "todo" && !done);
   return story.filter((line) => {
+    if (line.origin === "written") return true;
     const words = new Set(contentWords(line.text, lang));
     return !todos.some(
       (todo) =>
@@ -62,76 +72,91 @@ function withoutPlans(
   });
 }
 
-/** A few written sentences about the day, from one prompt on what the records' notes already say. */
+const isReady = (own: Material) =>
+  own.record.summaryState === "written" &&
+  (!hasVoices(own) ||
+    [...own.lines, ...own.notes].some(({ origin }) => origin === "written"));
+
+/** Has the writer tidy these stories into a diary's sentences, in one prompt. */
+async function retell({ ai, database }: Deps, stories: Story[], lang: string) {
+  const lines = stories.flat();
+  if (!lines.length) return [];
+  const entries = stories.map((story) =>
+    asPromptLine(
+      story
+        .map(({ text, origin, speaker }) =>
+          origin === "chosen" && speaker ? `${speaker}: ${text}` : text,
+        )
+        .join(" "),
+    ),
+  );
+  const reply = await ai.writer.write(diaryPrompt(entries.join("\n"), lang));
+  const sources = await Promise.all(
+    lines.map(async ({ text, recordId }) => ({
+      text,
+      lang,
+      known: (await speakersOf(database, recordId))
+        .map(({ label }) => label)
+        .join(", "),
+    })),
+  );
+  const sentences = await checkedSentences(
+    ai.embeddings,
+    { ...reply, lang },
+    sources,
+    { unsaid: UNSAID.talk },
+  );
+  return sentences.map(({ text, sources }) => ({
+    text,
+    recordId: lines[sources[0]].recordId,
+    segmentIds: [...new Set(sources.flatMap((at) => lines[at].segmentIds))],
+  }));
+}
+
+/**
+ * A few sentences about the day. What the writer has been over in a record is taken as it is, since each rewording
+ * is a chance of an error. The other records take one prompt together.
+ */
 export async function writeOpening(
-  { ai, database, settings, system }: Core & { ai: LocalAI },
+  deps: Deps,
   dayKey: string,
   material: Material[],
 ): Promise<{ state: SummaryState; sentences: RecapSentence[] }> {
-  const stories = fittingStories(material).filter(({ length }) => length);
-  const lines = stories.flat();
-  if (!lines.length || !isLargePhone(system) || !(await ai.writer.available()))
-    return { state: "chosen", sentences: [] };
+  const { ai, settings, system } = deps;
   const lang = settings.get().nativeLang;
+  const ready = material.filter(isReady).map(({ record }) => record.id);
+  const isTaken = ([{ recordId }]: Story) => ready.includes(recordId);
+  const stories = fitting(
+    material
+      .map((own) => withoutPlans(mainLines(own), own, lang))
+      .filter(({ length }) => length),
+  );
+  if (
+    !stories.length ||
+    !isLargePhone(system) ||
+    !(await ai.writer.available())
+  )
+    return { state: "chosen", sentences: [] };
 
-  async function write() {
-    // One record's written overview is the day's already.
-    if (
-      stories.length === 1 &&
-      lines.every(({ origin }) => origin === "written")
+  const retold = await retell(
+    deps,
+    stories.filter((story) => !isTaken(story)),
+    lang,
+  ).catch(logged("recap writer", []));
+  const sentences = stories
+    .flatMap((story) =>
+      isTaken(story)
+        ? story
+        : retold.filter(({ recordId }) => recordId === story[0].recordId),
     )
-      return lines.map(({ text }, at) => ({ text, sources: [at] }));
-    const events = stories
-      .map((story) => withoutPlans(story, material, lang))
-      .filter(({ length }) => length);
-    if (!events.length) return null;
-    const entries = events.map((story, at) => {
-      const texts = story.map(({ text, origin, speaker }) =>
-        origin === "chosen" && speaker ? `${speaker}: ${text}` : text,
-      );
-      return `${at + 1}. ${asPromptLine(texts.join(" "))}`;
-    });
-    const reply = await ai.writer.write(dayPrompt(entries.join("\n"), lang));
-    const speakers = (
-      await Promise.all(
-        material.map(({ record }) => speakersOf(database, record.id)),
-      )
-    ).flat();
-    const sources = lines.map(({ text, recordId }) => ({
+    .map(({ text, segmentIds }): RecapSentence => ({
+      dayKey,
+      section: "overview",
+      kind: null,
       text,
-      lang,
-      known: speakers
-        .flatMap((speaker) =>
-          speaker.recordId === recordId ? speaker.label : [],
-        )
-        .join(", "),
+      segmentId: segmentIds[0],
+      segmentIds,
     }));
-    return checkedSentences(ai.embeddings, { ...reply, lang }, sources, []);
-  }
-
-  const written = await write().catch((error: unknown) => {
-    logFailure("recap writer", error);
-    return [];
-  });
-  if (!written) return { state: "chosen", sentences: [] };
-  const storyAt = ({ sources }: { sources: number[] }) =>
-    stories.findIndex((story) => story.includes(lines[sources[0]]));
-  const sentences = written
-    .slice(0, MOST_SENTENCES)
-    .sort((a, b) => storyAt(a) - storyAt(b))
-    .map(({ text, sources }): RecapSentence => {
-      const segmentIds = [
-        ...new Set(sources.flatMap((at) => lines[at].segmentIds)),
-      ];
-      return {
-        dayKey,
-        section: "overview",
-        kind: null,
-        text,
-        segmentId: segmentIds[0],
-        segmentIds,
-      };
-    });
   return { state: sentences.length ? "written" : "failed", sentences };
 }
 

@@ -58,6 +58,9 @@ const passagesOf = (line: SourceLine, lang: string): Passage[] => [
   ...(line.known ? [{ text: line.known, lang }] : []),
 ];
 
+export const namesMoney = ({ text }: Passage) =>
+  CURRENCIES.some((currency) => currency.test(fold(text)));
+
 /** A number, a currency, a name or a weekday that the lines lack. */
 export function foreignFact(
   claim: Passage,

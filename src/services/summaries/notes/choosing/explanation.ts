@@ -1,8 +1,8 @@
 import type { Sentence } from "@/services/ai/summarizer";
-import { namesIn, lengthInLetters } from "@/services/ai/writer";
+import { namesIn, lengthInLetters, type Passage } from "@/services/ai/writer";
 import { weekdaysIn } from "@/services/text/weekdays";
 
-import { isUnspaced } from "../cues/cues";
+import { cuesIn, isUnspaced } from "../cues/cues";
 import { has } from "../sentences";
 
 const LOOK_BACK = 4;
@@ -27,6 +27,15 @@ const namesSomeone = (sentence: Sentence) =>
     (name) => !weekdaysIn({ ...sentence, text: name }).length,
   );
 
+/** Whether a text has a "he" or a "that" and no name before it. */
+export function leansOnOthers(passage: Passage) {
+  const holds = cuesIn(passage.text, passage.lang);
+  const [name] = namesIn(passage);
+  const opensWithName =
+    name && passage.text.indexOf(name) < passage.text.length / 2;
+  return holds("pointer") || (holds("thirdPerson") && !opensWithName);
+}
+
 /** The earlier sentence that says who "he" or what "that" is: -1 when none does, and null when none is needed. */
 function explanationOf(sentences: Sentence[], index: number): number | null {
   const sentence = sentences[index];
@@ -36,19 +45,18 @@ function explanationOf(sentences: Sentence[], index: number): number | null {
         return at;
     return -1;
   };
-  const [name] = namesIn(sentence);
-  const opensWithName =
-    name && sentence.text.indexOf(name) < sentence.text.length / 2;
   if (
     has(sentence, "thirdPerson") &&
     !explainsItself(sentence) &&
-    !(opensWithName && !has(sentence, "pointer"))
+    leansOnOthers(sentence)
   ) {
-    // German "ihn" may be a thing.
+    // German "ihn" and English "they" may be things.
     const isSubject = (earlier: Sentence) =>
       namesSomeone(earlier) && earlier.text.startsWith(namesIn(earlier)[0]);
     const named =
-      sentence.lang === "de"
+      sentence.lang === "de" ||
+      (!/\b(?:s?he|him|her|his)\b/i.test(sentence.text) &&
+        sentence.lang === "en")
         ? -1
         : ([isSubject, namesSomeone].map(nearest).find((at) => at >= 0) ?? -1);
     return named < 0

@@ -1,7 +1,9 @@
 import type { Sentence } from "@/services/ai/summarizer";
 import { hasNumber, lengthInLetters } from "@/services/ai/writer";
+import { toSimplified } from "@/services/text";
+import { baseLanguage } from "@/utils";
 
-import type { Cue } from "../cues/cues";
+import { matchesInsideWords, type Cue } from "../cues/cues";
 import { has, isQuestion, linesApart } from "../sentences";
 
 const REPLY_LINES = 2;
@@ -22,11 +24,13 @@ const REPLIES = ["refusal", "consent", "nod"] as const;
 /** The share of a meeting that is left, at which its last tasks and decisions come. */
 const ENDINGS = [0.03, 0.06, 0.1, 0.2, 0.5, 0.9];
 
-/** What the next speaker said to a sentence. After two more of the speaker's own, a reply is to those. */
+/** What the next speaker said to a sentence. After a question or two more sentences of the speaker's own, a reply is to those. */
 export function answerTo(sentences: Sentence[], index: number) {
   const sentence = sentences[index];
+  const next = sentences[index + 1];
+  const asksMore = next?.speakerId === sentence.speakerId && isQuestion(next);
   return sentences
-    .slice(index + 1, index + 3)
+    .slice(index + 1, index + (asksMore ? 2 : 3))
     .find(
       (other) =>
         other.speakerId !== sentence.speakerId &&
@@ -41,7 +45,7 @@ const named = (facts: Record<string, unknown>) =>
   Object.keys(facts).filter((name) => facts[name]);
 
 /** How a sentence is phrased and answered. Every language has the same features, and none names a topic. */
-export function phrasingOf(sentences: Sentence[], index: number): string[] {
+function phrasingOf(sentences: Sentence[], index: number): string[] {
   const sentence = sentences[index];
   const { text, words, cues } = sentence;
   const reply = replyOf(answerTo(sentences, index));
@@ -64,6 +68,35 @@ export function phrasingOf(sentences: Sentence[], index: number): string[] {
       [`proposal ${reply}`]: reply && has(sentence, "proposal"),
       [`statement ${reply}`]: reply && !asks,
     }),
+  ];
+}
+
+/** A sentence's words and pairs of words, or its runs of up to three characters where words take endings or have no spaces. */
+function termsOf({ text, lang: language }: Sentence): string[] {
+  const lang = baseLanguage(language);
+  const isByCharacter = matchesInsideWords(lang);
+  const lower = (lang === "zh" ? toSimplified(text) : text).toLowerCase();
+  const parts = isByCharacter
+    ? ["^", ...lower, "$"]
+    : ["^", ...(lower.replace(/’/g, "'").match(/[\p{L}']+|\?/gu) ?? [])];
+  const runs = (isByCharacter ? [1, 2, 3] : [1, 2]).flatMap((size) =>
+    parts
+      .slice(size - 1)
+      .map((_, at) =>
+        parts.slice(at, at + size).join(isByCharacter ? "" : " "),
+      ),
+  );
+  return [...new Set(runs)].map((run) => `${lang}:${run}`);
+}
+
+/** What the scorers of everyday talk read of a sentence, beside its vector. */
+export function talkFeatures(sentences: Sentence[], index: number) {
+  const phrasing = phrasingOf(sentences, index);
+  // People say "great" to any news, which does not make it a decision.
+  const isPlain = phrasing.includes("unmarked") && !phrasing.includes("asked");
+  return [
+    ...phrasing.filter((name) => !(isPlain && name.startsWith("statement "))),
+    ...termsOf(sentences[index]),
   ];
 }
 

@@ -4,6 +4,10 @@ import { dot } from "@/utils";
 export const OUTCOMES = ["decision", "todo"] as const;
 export type Outcome = (typeof OUTCOMES)[number];
 
+/** Whose task a sentence gives: the speaker's own, or the listener's. */
+export const DOERS = ["own", "asked"] as const;
+export type Doer = (typeof DOERS)[number];
+
 /** A logistic regression: a weight for each named feature, and for each part of a sentence's vector. */
 export interface Weights {
   features: Record<string, number | undefined>;
@@ -16,6 +20,7 @@ export interface Weights {
  */
 export type ScorerName =
   | `${"talk" | "talkByPhrasing" | "meeting" | "meetingByPhrasing"} ${Outcome}`
+  | `task ${Doer}`
   | "chatter"
   | "work"
   | "person";

@@ -74,7 +74,7 @@ export function isTakenBack(
     linesApart(next, sentence) <= 1 &&
     has(next, "retraction") &&
     !has(next, "request", "promise", "task") &&
-    (next.words.length <= 2 ||
+    (next.words.length <= 1 ||
       (/,/.test(next.text) && overlap(next.words, sentence.words) > 0));
   return (
     isRetracted ||

@@ -37,7 +37,8 @@ export const lexiconOf = (lang: string): Lexicon | undefined =>
 
 export const isUnspaced = (lang: string) => /^(?:zh|ja)/.test(lang);
 /** Korean has spaces, but its cues are the endings of words. */
-const matchesInsideWords = (lang: string) => isUnspaced(lang) || lang === "ko";
+export const matchesInsideWords = (lang: string) =>
+  isUnspaced(lang) || lang === "ko";
 
 const patterns = new Map<string, RegExp>();
 

@@ -13,7 +13,7 @@ export const fr: Lexicon = {
   joint: "mais|parce que|donc|du coup|et (?:puis|je|on)",
 
   task: "rappelle[sz]? moi de|(?:n')?oublie[sz]? pas|(?:ne )?pas oublier|pense[rz]? à \\S+(?:er|ir|re)|^à faire|^tâches?|^actions?|prochaines étapes|assure[sz]? (?:toi|vous)|(?:s'|t'|m')occupe\\S*|(?:se|te|me) charge\\S*|responsable d\\S+",
-  promise: `je (?:dois|vais|devrai) ${ACT}|faut (?:\\S+ )?que (?:je|j'\\S+)|(?:je ${TO_WHOM}|j')\\S+rai|(?:je ${TO_WHOM}|j')(?:envoie|appelle|apporte|ramène|réserve|prépare|achète|rappelle|confirme|vérifie|passe prendre)|j'ai promis|m'a demandé de`,
+  promise: `je m'en (?:occupe|charge)|je (?:dois|vais|devrai) ${ACT}|faut (?:\\S+ )?que (?:je|j'\\S+)|(?:je ${TO_WHOM}|j')\\S+rai|(?:je ${TO_WHOM}|j')(?:envoie|appelle|apporte|ramène|réserve|prépare|achète|rappelle|confirme|vérifie|passe prendre)|j'ai promis|m'a demandé de`,
   request: `(?:peux tu|pourrais tu|pouvez vous|pourriez vous|tu peux|tu pourrais|tu pourras|vous pouvez) ${ACT}|s'il (?:te|vous) plaît|stp|svp|merci de ${ACT}|faut que (?:tu|vous)|(?:envoie|envoyez|passe|dis|rappelle) (?:moi|nous|lui)|^(?:faites|prenez|apportez|appeler|appelle|acheter|achète|envoyer|envoie|payer|réserver|réserve)`,
   duty: `(?:faut|faudra|faudrait|doit|doivent|devons|devez|dois|devra|va|allons|vas|reste à) ${ACT}|faut qu'on|\\S{3,}(?:era|eront|erons|ira|dra)`,
   errand:

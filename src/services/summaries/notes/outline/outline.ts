@@ -3,9 +3,11 @@ import type {
   DraftSummary,
   Sentence,
 } from "@/services/ai/summarizer";
+import { contentWords } from "@/services/ai/writer";
 
 import { joined, withExplanation } from "../choosing/explanation";
 import { inOrder } from "../sentences";
+import { tidy } from "../tidy";
 
 import { keyPhrases } from "./key-phrases";
 import { WORTH_TELLING } from "./salience";
@@ -15,12 +17,22 @@ const MOST_OVERVIEW_LINES = 4;
 
 type Lines = DraftSummary["lines"];
 
+/** "We could, but the rent is high" opens with a reply to something that is not shown. */
+function withoutReply(sentence: Sentence): Sentence {
+  const { text, lang } = sentence;
+  const [, reply = "", rest] =
+    /^([^,]{1,12}), (?:but|pero|mais|aber|mas|ma) (.+)/.exec(text) ?? [];
+  return rest && !contentWords(reply, lang).length
+    ? { ...sentence, text: tidy(rest, lang) }
+    : sentence;
+}
+
 /** A sentence in the speaker's own words, after those that explain it. */
 export function ownWords(sentences: Sentence[], index: number): DraftLine {
   const sentence = sentences[index];
   const chain = withExplanation(sentences, index);
   return {
-    text: chain ? joined(chain) : "",
+    text: chain ? joined(chain.with(0, withoutReply(chain[0]))) : "",
     sources: [sentence, ...(chain?.slice(0, -1) ?? [])],
     sphere: "life",
   };

@@ -2,28 +2,38 @@ import type { Sentence } from "@/services/ai/summarizer";
 import { hasNumber, namesIn, lengthInLetters } from "@/services/ai/writer";
 
 import { centralityOf } from "../choosing/features";
+import type { MeetingOdds } from "../choosing/in-meeting";
 import { has, isQuestion } from "../sentences";
 
 /** From this salience up, a sentence is worth a key point, and from the second, a place in an overview. */
 export const KEY_POINT = 3;
 export const WORTH_TELLING = 2.2;
+export const WORTH_TELLING_IN_SHORT = 1.9;
+
+/** Where a meeting seems to settle something, a sentence is worth telling even if it does not say so outright. */
+const SETTLING = { from: -3.5, share: 0.4 };
 
 const when = (holds: unknown, points: number) => (holds ? points : 0);
 
-function salienceOf(sentence: Sentence, centrality: number): number {
+function salienceOf(
+  sentence: Sentence,
+  centrality: number,
+  isAnswer: boolean,
+): number {
   const { words, text } = sentence;
   const letters = lengthInLetters(text);
-  if (words.length < 2 || letters < 20) return 0;
+  if (words.length < 2 || (letters < 20 && !hasNumber(sentence))) return 0;
   return (
     1.7 +
     1.2 * centrality +
     0.15 * Math.min(new Set(words).size, 8) +
     when(has(sentence, "stress"), 0.6) +
     when(hasNumber(sentence), 0.5) +
+    when(isAnswer, 0.3) +
     when(namesIn(sentence).length, 0.3) -
     when(!/[.!。！]$/.test(text), 0.3) -
     when(isQuestion(sentence), 2) -
-    when(has(sentence, "pointer"), 0.5) -
+    when(has(sentence, "pointer") && !isAnswer, 0.5) -
     when(has(sentence, "hedge"), 0.6) -
     when(has(sentence, "chatter"), 1.5) -
     when(has(sentence, "unfinished"), 1.2) -
@@ -33,7 +43,17 @@ function salienceOf(sentence: Sentence, centrality: number): number {
 }
 
 /** How much each sentence tells: it is about the record's subject, and has facts, in a clean statement. */
-export function salienceOfAll(sentences: Sentence[]): number[] {
+export function salienceOfAll(
+  sentences: Sentence[],
+  meeting?: MeetingOdds | null,
+): number[] {
   const centrality = centralityOf(sentences);
-  return sentences.map((sentence, at) => salienceOf(sentence, centrality[at]));
+  return sentences.map((sentence, at) => {
+    const before = sentences[at - 1];
+    const isAnswer =
+      before && before.speakerId !== sentence.speakerId && isQuestion(before);
+    const own = salienceOf(sentence, centrality[at], isAnswer);
+    const settles = (meeting?.decision[at] ?? -Infinity) - SETTLING.from;
+    return own && own + SETTLING.share * Math.max(0, settles);
+  });
 }

@@ -2,6 +2,7 @@ import type { Owner, Sentence, SummaryContext } from "@/services/ai/summarizer";
 import { fold, namesIn } from "@/services/ai/writer";
 import { weekdaysIn } from "@/services/text/weekdays";
 
+import type { Doer } from "../choosing/scorer";
 import { has } from "../sentences";
 
 /** "Maria, can you…" and "…, Maria?" */
@@ -55,13 +56,16 @@ export function ownerOf(
   sentence: Sentence,
   talk: Sentence[],
   context: Talk,
+  doer?: Doer,
 ): Owner | null {
   const name = namedInSentence(sentence);
   if (name) return ownerNamed(name, talk, context);
   if (!sentence.speakerId) return null;
   const speaker = { segmentId: sentence.segmentId };
   if (context.voices <= 1)
-    return has(sentence, "thirdPerson") && !has(sentence, "promise", "task")
+    return has(sentence, "thirdPerson") &&
+      !has(sentence, "promise", "task") &&
+      (doer !== "own" || namesIn(sentence).length)
       ? null
       : speaker;
   const speaksOfSelf = has(sentence, "self");
@@ -70,7 +74,8 @@ export function ownerOf(
   const isOwn = has(sentence, "promise")
     ? speaksOfSelf || sentence.lang !== "en"
     : speaksOfSelf && has(sentence, "task", "duty", "due");
-  return isOwn ? speaker : null;
+  if (isOwn || doer === "own") return speaker;
+  return doer === "asked" ? addresseeOf(sentence, talk, context) : null;
 }
 
 /** The writer's choice of an owner counts only where the sentence bears it out. */
@@ -91,7 +96,9 @@ export function checkedOwner(
   if (
     isName &&
     isSaid(sentence.text) &&
-    (!isSaid(task) || fold(task).replace(/^the /, "").startsWith(name)) &&
+    (!isSaid(task) ||
+      fold(sentence.text).startsWith(name) ||
+      fold(task).replace(/^the /, "").startsWith(name)) &&
     !promises
   )
     return ownerNamed(proposed.trim(), talk, context);

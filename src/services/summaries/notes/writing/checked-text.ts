@@ -11,6 +11,10 @@ import {
 import { inReadersScript, splitSentences } from "@/services/text";
 import { baseLanguage } from "@/utils";
 
+import { isFaithful } from "./faithful";
+
+const PART_OF_TITLE = /(?=[,，、:]| and | & | - )/;
+const MOST_TITLE_PARTS = 3;
 const LONGEST_TITLE = 60;
 const MOST_SOURCES = 6;
 const CURRENCY_SIGNS = "$€£";
@@ -24,12 +28,14 @@ const ADDED_TIME =
   / for the (first time)|In the (morning|afternoon|evening), (.)/g;
 /** A sentence about the notes, not about the talk. */
 const ABOUT_ITSELF = /^The (?:topic|fact|text|recording) (?:is|was)/;
+const LATER_CLAUSE =
+  /(?<=^[^,:]{30,}), (?=and |as |because |while |with |\w+ing |y |et |und |e )/g;
 const REASON_SPAN = 2;
 const POINTS_BACK = /^(?:He|She|They|It|This|That)\b/;
 
 /** The words in which a summary reports a talk. Nobody needs to have said them. */
 const REPORTING: Record<string, string> = {
-  en: "team group meeting discussion discussed conversation talk focus covered including topics next steps plans update review task decided agreed responsible current total postponed",
+  en: "team group meeting discussion discussed conversation talk focus covered including topics next steps plans update review task decided agreed responsible current total postponed options visit call",
   es: "equipo reunión conversación habló trató temas",
   fr: "équipe réunion discussion discuté sujets",
   de: "Team Besprechung Gespräch besprochen besprach Themen",
@@ -65,27 +71,65 @@ export function asWritten(
   return inReadersScript(plain, lang, lang);
 }
 
-export const reported = (lines: SourceLine[], lang: string) =>
-  lines.map((line) => ({
-    ...line,
-    known: `${line.known ?? ""} ${REPORTING[baseLanguage(lang)] ?? ""}`,
-  }));
+/** The words in which a note says who said a thing, and how. */
+const SAYING: Record<string, string> = {
+  en: "said told stated mentioned noted reported suggested proposed considered decided agreed cost currently",
+  es: "dijo mencionó propuso sugirió decidió cuesta",
+  fr: "dit mentionné proposé suggéré décidé coûte",
+  de: "sagte erwähnte schlägt vor beschlossen entschieden kostet",
+  pt: "disse mencionou propôs sugeriu decidiu custa",
+  it: "detto proposto suggerito deciso costa",
+  zh: "说 提到 建议 决定",
+  ja: "提案 決定",
+  ko: "제안 결정",
+};
+
+const knowing =
+  (words: Record<string, string>) => (lines: SourceLine[], lang: string) =>
+    lines.map((line) => ({
+      ...line,
+      known: `${line.known ?? ""} ${words[baseLanguage(lang)] ?? ""}`,
+    }));
+export const quoted = knowing(SAYING);
+const reported = (lines: SourceLine[], lang: string) =>
+  knowing(REPORTING)(quoted(lines, lang), lang);
+
+/** A sentence, and then its first clause: a small model often ends with a clause of its own. */
+export const beginningsOf = (text: string) => [
+  text,
+  ...[...text.matchAll(LATER_CLAUSE)]
+    .map(({ index }) => `${text.slice(0, index)}.`)
+    .reverse(),
+];
+
+interface Limits {
+  people?: string[];
+  /** The share of a sentence's words that nobody need have said. */
+  unsaid: number;
+  /** How many lines a sentence may rest on. */
+  most?: number;
+}
 
 /** The sentences of a written text that the lines bear out, each with the indices of its sources. */
 export async function checkedSentences(
   embeddings: Embeddings,
   { text, cutOff, lang }: { text: string; cutOff: boolean; lang: string },
   lines: SourceLine[],
-  people: string[],
+  { people, unsaid, most = MOST_SOURCES }: Limits,
 ) {
-  const findSources = createSourceFinder(embeddings, reported(lines, lang));
-  const check = async (sentence: string) => ({
-    text: sentence,
-    ...(await findSources(
-      { text: sentence, lang },
-      { people, most: MOST_SOURCES },
-    )),
-  });
+  const known = reported(lines, lang);
+  const findSources = createSourceFinder(embeddings, known);
+  async function check(sentence: string) {
+    const claim = { text: sentence, lang };
+    const { sources, fault } = await findSources(claim, { people, most });
+    const cited = sources.map((at) => known[at]);
+    return {
+      text: sentence,
+      sources,
+      fault:
+        Boolean(fault) || !isFaithful(claim, cited, { unsaid, settles: false }),
+    };
+  }
 
   /** A small model makes up why things happened. A reason stays only if it was said beside its fact. */
   async function checkWithReason(sentence: string) {
@@ -109,11 +153,13 @@ export async function checkedSentences(
   const checked: { text: string; sources: number[] }[] = [];
   let followsRefused = false;
   for (const sentence of cutOff ? sentences.slice(0, -1) : sentences) {
-    const { fault, ...found } = await checkWithReason(sentence.trim());
-    followsRefused =
-      Boolean(fault) || (followsRefused && POINTS_BACK.test(sentence));
+    let result = await checkWithReason(sentence.trim());
+    for (const beginning of beginningsOf(sentence).slice(1))
+      if (result.fault) result = await check(beginning);
+    const { fault, ...found } = result;
+    followsRefused = fault || (followsRefused && POINTS_BACK.test(sentence));
     const saysSomething =
-      contentWords(sentence, lang).length >= 3 && !ABOUT_ITSELF.test(sentence);
+      contentWords(sentence, lang).length >= 2 && !ABOUT_ITSELF.test(sentence);
     if (!followsRefused && saysSomething) checked.push(found);
   }
   return checked;
@@ -151,5 +197,29 @@ export function checkedTitle(
       !foreignFact({ text, lang }, known)
     );
   }
-  return [plain, plain.split(/,|:| and | & /)[0]].find(isSound) ?? null;
+  // Joining words from two sentences, a small model gives one person's news to another.
+  const isOfOneLine = (part: string) => {
+    const own = contentWords(part, lang).filter((word) => words.has(word));
+    return known.some(
+      (line) =>
+        shareAmong(
+          own,
+          new Set(contentWords(`${line.text} ${line.known}`, lang)),
+        ) === 1,
+    );
+  };
+  const all = plain.split(PART_OF_TITLE);
+  const parts = all.some(isOfOneLine)
+    ? all.filter(isOfOneLine).slice(0, MOST_TITLE_PARTS)
+    : all.slice(0, 1);
+  return (
+    parts
+      .map((_, at) => parts.slice(0, parts.length - at).join(""))
+      .map((text) =>
+        text
+          .replace(/^(?:[,，、:]| and | & | - )\s*/, "")
+          .replace(/^./, (letter) => letter.toUpperCase()),
+      )
+      .find(isSound) ?? null
+  );
 }

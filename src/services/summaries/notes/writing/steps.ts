@@ -1,36 +1,27 @@
-import type {
-  DraftNote,
-  DraftSummary,
-  SummaryContext,
-} from "@/services/ai/summarizer";
-import { lengthInLetters } from "@/services/ai/writer";
+import type { DraftNote, SummaryContext } from "@/services/ai/summarizer";
 import { isForeign } from "@/utils";
 
-import { isQuestion, saysLittle } from "../sentences";
+import { saysLittle } from "../sentences";
 
+import { dropChosenPoints, writeOverview, writeTopic } from "./long-record";
 import { rewordNote } from "./reword-note";
-import { writeOverview, writeTopic } from "./write-overview";
-import { isTold, TOPIC_POINT_SCORE, type Writing } from "./writing";
-
-const PLAIN_NOTE_LETTERS = 90;
+import { outlineFromNews, retellMemo, writeHeadline } from "./short-record";
+import type { Writing } from "./writing";
 
 /** One prompt's worth of work. */
 export type WritingStep =
-  { part: "overview" } | { part: "topic" | "note"; index: number };
+  | { part: "headline" | "memo" | "overview" }
+  | { part: "notes" | "news" | "topic"; index: number };
 
-/** Someone's own short, whole sentence to themselves is best left as it is. */
+/** Someone's own whole sentence to themselves is best left as it is. */
 const isPlain = (
   { text, sources }: DraftNote,
   { voices }: SummaryContext,
   lang: string,
 ) =>
-  voices <= 1 &&
-  text === sources[0].text &&
-  lengthInLetters(text) <= PLAIN_NOTE_LETTERS &&
-  !isQuestion(sources[0]) &&
-  !isForeign(sources[0].lang, lang);
+  voices <= 1 && text === sources[0].text && !isForeign(sources[0].lang, lang);
 
-/** What the writer is to do, in order. A short talk's overview comes first, and a long one's is made from its notes. */
+/** What the writer is to do, in order. A long record's overview is made from its written lines. */
 export function writingSteps({
   draft,
   context,
@@ -39,47 +30,45 @@ export function writingSteps({
   const { wholeTalk } = draft;
   // A few words need no writer, and would only tempt it to invent.
   if (wholeTalk && saysLittle(wholeTalk)) return [];
-  const notes = [...draft.notes.keys()]
-    .filter((index) => {
-      const note = draft.notes[index];
-      const givesWayToTopics =
-        !wholeTalk &&
-        note.kind === "key_point" &&
-        note.score < TOPIC_POINT_SCORE;
-      return !givesWayToTopics && !isPlain(note, context, lang);
-    })
-    .sort(
-      (a, b) =>
-        Number(draft.notes[a].kind === "key_point") -
-        Number(draft.notes[b].kind === "key_point"),
-    )
-    .map((index) => ({ part: "note" as const, index }));
-  const topics = draft.lines.flatMap(({ role }, index) =>
-    role === "topic" ? { part: "topic" as const, index } : [],
+  const notes = draft.notes.flatMap((note, index) =>
+    (note.kind !== "key_point" || note.isMarked) &&
+    !isPlain(note, context, lang)
+      ? { part: "notes" as const, index }
+      : [],
   );
-  return wholeTalk
-    ? [{ part: "overview" }, ...notes]
-    : [...topics, ...notes, { part: "overview" }];
+  if (!wholeTalk) {
+    const topics = draft.lines.flatMap(({ role }, index) =>
+      role === "topic" ? { part: "topic" as const, index } : [],
+    );
+    return [...topics, ...notes, { part: "overview" }];
+  }
+  const news: WritingStep[] =
+    context.voices > 1
+      ? draft.news.map((_, index) => ({ part: "news", index }))
+      : draft.news.slice(0, 1).map(() => ({ part: "memo" }));
+  return [{ part: "headline" }, ...news, ...notes];
 }
 
 /** Runs one prompt, and puts into the draft what passes the checks. Whatever fails stays in the speaker's own words. */
-export function writeStep(writing: Writing, step: WritingStep): Promise<void> {
-  if (step.part === "overview") return writeOverview(writing);
-  return (step.part === "topic" ? writeTopic : rewordNote)(writing, step.index);
+export async function writeStep(writing: Writing, step: WritingStep) {
+  switch (step.part) {
+    case "headline":
+      return writeHeadline(writing);
+    case "memo":
+      return retellMemo(writing);
+    case "overview":
+      return writeOverview(writing);
+    case "topic":
+      return writeTopic(writing, step.index);
+    default: {
+      const list = writing.draft[step.part];
+      const [first, ...more] = await rewordNote(writing, list[step.index]);
+      if (first) list[step.index] = first;
+      list.push(...more);
+    }
+  }
 }
 
-/** The notes to keep once the writer is done: its key points take the place of those in the speakers' words. */
-export function afterWriting(draft: DraftSummary, lang: string): DraftNote[] {
-  const hasWrittenPoints = draft.notes.some(
-    ({ kind, written }) => kind === "key_point" && written,
-  );
-  return draft.notes.filter(
-    (note) =>
-      note.kind !== "key_point" ||
-      note.written ||
-      note.score > TOPIC_POINT_SCORE ||
-      (draft.wholeTalk
-        ? !isTold(note.sources[0], draft, lang)
-        : !hasWrittenPoints),
-  );
-}
+/** Once the writer is done, what it has written takes the place of what was chosen without it. */
+export const finishWriting = (writing: Omit<Writing, "ai">) =>
+  (writing.draft.wholeTalk ? outlineFromNews : dropChosenPoints)(writing);

@@ -4,16 +4,7 @@ import type {
   Sentence,
   SummaryContext,
 } from "@/services/ai/summarizer";
-import {
-  asPromptLine,
-  contentWords,
-  shareAmong,
-  type SourceLine,
-} from "@/services/ai/writer";
-
-const TOLD_ALREADY = 0.6;
-/** A topic's key point goes before those in the speakers' words, and after a marker's. */
-export const TOPIC_POINT_SCORE = 6;
+import { asPromptLine, type SourceLine } from "@/services/ai/writer";
 
 export interface Writing {
   ai: Pick<LocalAI, "writer" | "embeddings">;
@@ -23,7 +14,7 @@ export interface Writing {
   lang: string;
 }
 
-const labelOf = ({ speakerId }: Sentence, { labels }: SummaryContext) =>
+export const labelOf = ({ speakerId }: Sentence, { labels }: SummaryContext) =>
   labels[speakerId ?? ""] ?? "";
 
 export const asTalk = (sentences: Sentence[], context: SummaryContext) =>
@@ -37,31 +28,13 @@ export const asTalk = (sentences: Sentence[], context: SummaryContext) =>
     .join("")
     .trim();
 
-/** Anyone who took part may be named in a sentence about the talk. */
+/** A sentence about a line may name whoever said it. */
 export const asSources = (
-  lines: { text: string; lang: string }[],
-  { labels }: SummaryContext,
+  sentences: Sentence[],
+  context: SummaryContext,
 ): SourceLine[] =>
-  lines.map(({ text, lang }) => ({
-    text,
-    lang,
-    known: Object.values(labels).join(", "),
+  sentences.map((sentence) => ({
+    text: sentence.text,
+    lang: sentence.lang,
+    known: labelOf(sentence, context),
   }));
-
-/** Whether the written lines already say what a sentence says. */
-export function isTold(
-  { words }: Sentence,
-  { lines, notes }: DraftSummary,
-  lang: string,
-): boolean {
-  const written = [
-    ...lines.filter(({ role }) => role === "overview"),
-    ...notes,
-  ].filter((line) => line.written);
-  return (
-    shareAmong(
-      words,
-      new Set(written.flatMap(({ text }) => contentWords(text, lang))),
-    ) >= TOLD_ALREADY
-  );
-}

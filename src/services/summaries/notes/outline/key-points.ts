@@ -1,0 +1,74 @@
+import type {
+  DraftNote,
+  Sentence,
+  SummaryContext,
+} from "@/services/ai/summarizer";
+
+import { passageAround, withExplanation } from "../choosing/explanation";
+import { isMarkedAt, roomFor } from "../choosing/extent";
+import { has } from "../sentences";
+
+import { bestFirst, ownWords } from "./outline";
+import { KEY_POINT } from "./salience";
+
+const MARKED_SCORE = 10;
+/** Four for the overview, and the rest for key points. */
+const LEAST_NEWS = 5;
+/** Lower than without a writer, who can make a sentence clear that is not so alone. */
+const WORTH_REWORDING = 1.4;
+
+const pointAt = (
+  sentences: Sentence[],
+  index: number,
+  score: number,
+): DraftNote => ({
+  ...ownWords(sentences, index),
+  kind: "key_point",
+  score,
+  passage: passageAround(sentences, index),
+});
+
+/** What was said at each marker, and the most telling sentences that are clear in the speakers' own words. */
+export function keyPoints(
+  sentences: Sentence[],
+  salience: number[],
+  context: SummaryContext,
+): DraftNote[] {
+  const telling = bestFirst(salience, 1);
+  const marked = context.markersMs.flatMap(
+    (markerMs) =>
+      telling.find((index) => isMarkedAt(sentences[index], markerMs)) ?? [],
+  );
+  const best = bestFirst(salience, KEY_POINT)
+    .filter((index) => ownWords(sentences, index).text)
+    .slice(0, roomFor(context).key_point - context.markersMs.length);
+  return [
+    ...marked.map((index) => {
+      const point = pointAt(sentences, index, MARKED_SCORE);
+      const text = point.text || sentences[index].text;
+      return { ...point, text, isMarked: true };
+    }),
+    ...best.map((index) => pointAt(sentences, index, salience[index])),
+  ];
+}
+
+/** A short talk's most telling sentences, in its order. One person's come with those that explain them, to be retold together. */
+export function newsOfTalk(
+  sentences: Sentence[],
+  salience: number[],
+  context: SummaryContext,
+): DraftNote[] {
+  const best = bestFirst(salience, WORTH_REWORDING)
+    .filter((index) => !has(sentences[index], "chatter"))
+    .slice(0, LEAST_NEWS + roomFor(context).key_point)
+    .flatMap((index) =>
+      context.voices > 1
+        ? sentences[index]
+        : (withExplanation(sentences, index) ?? sentences[index]),
+    );
+  return sentences.flatMap((sentence, index) =>
+    best.includes(sentence) && salience[index]
+      ? pointAt(sentences, index, salience[index])
+      : [],
+  );
+}
