@@ -1,12 +1,7 @@
 import mitt from "mitt";
 
 import { hasGigabytes, isLargePhone, logged } from "@/utils";
-import {
-  describeProblem,
-  DiaryError,
-  problemOf,
-  type Problem,
-} from "@/localization";
+import { DiaryError } from "@/localization";
 import type { InstalledModel, ModelFamily, ModelJob } from "@/models";
 import type { Files } from "@/native";
 import type { Network } from "@/services/network";
@@ -17,26 +12,15 @@ import { CATALOGUE, SPEECH_DETECTOR } from "./catalogue/catalogue";
 import {
   forPhones,
   expectedFiles,
-  totalBytes,
   type CatalogueModel,
   type ModelDescription,
 } from "./catalogue/catalogue-model";
 import { createDownloads } from "./downloads/downloads";
 import { openOfferedFiles, type OfferedFiles } from "./own-files/offered-files";
 import { copyOwnModel, findOwnModels } from "./own-files/own-models";
-import {
-  createInstalledModels,
-  folderBytes,
-  matchesPin,
-  modelFolder,
-} from "./installed";
-import {
-  bestState,
-  stateOf,
-  type LibraryStatus,
-  type ModelStage,
-  type ModelStatus,
-} from "./status";
+import { createInstalledModels, matchesPin, modelFolder } from "./installed";
+import { bestState, type LibraryStatus } from "./status";
+import { createStatusReader, damageTo } from "./read-status";
 import { suggest } from "./suggestions";
 import { DownloadError } from "./transfer/problems";
 
@@ -44,9 +28,6 @@ export interface ModelOptions {
   /** In place of the users' catalogue, for tests. */
   catalogue?: CatalogueModel[];
 }
-
-const damageTo = (name: string) =>
-  new DiaryError("models.damagedOnDevice", { name });
 
 export type ModelLibrary = ReturnType<typeof createModelLibrary>;
 
@@ -138,63 +119,15 @@ export function createModelLibrary(
     });
   }
 
-  /** Why a model is not ready, and which one is taken in its place. */
-  async function troubleOf({ id, title }: ModelDescription) {
-    const failure = downloads.failureOf(id);
-    if (!failure) {
-      const isDamaged =
-        !settings.get().wantedModels.includes(id) &&
-        (await onDevice.isDamaged(id));
-      return isDamaged ? { problem: problemOf(damageTo(title)) } : null;
-    }
-    let standIn = failure.next;
-    while (standIn && downloads.failureOf(standIn))
-      standIn = downloads.failureOf(standIn)!.next;
-    const problem: Problem =
-      failure.next && !standIn
-        ? { code: "models.noStandIn", params: { reason: failure.problem } }
-        : failure.problem;
-    return { problem, standIn };
-  }
-
-  async function statusOf(description: ModelDescription): Promise<ModelStatus> {
-    const { id, job, family, title } = description;
-    const model = modelOf(id);
-    const downloadBytes = totalBytes(model?.downloads ?? []);
-    const storedBytes = await folderBytes(files, modelFolder(id));
-    const inUse = (await installed(job))?.id === id;
-    const isReady = await onDevice.has(id);
-    const activity = downloads.activityOf(id);
-    const trouble = isReady ? null : await troubleOf(description);
-    let stage: ModelStage = storedBytes ? "paused" : "absent";
-    if (isReady) stage = "ready";
-    else if (trouble) stage = "error";
-    else if (settings.get().wantedModels.includes(id))
-      stage = activity?.stage ?? "queued";
-    const stored = isReady ? 1 : Math.min(1, storedBytes / downloadBytes);
-    return {
-      id,
-      job,
-      family,
-      title,
-      licence: model?.licence ?? null,
-      downloadBytes,
-      storedBytes,
-      state: stateOf(stage),
-      stage,
-      progress: stage === "preparing" ? activity!.fraction : stored,
-      errorText: trouble && describeProblem(trouble.problem),
-      replacedBy: trouble?.standIn ?? null,
-      inUse,
-      needsGigabytes: model?.needsGigabytes ?? null,
-      fits: isReady ? canRun(id) : fits(id),
-      isSpare:
-        stage === "absent" &&
-        catalogue.some(
-          (other) => other.nextInLine === id && other.family === family,
-        ),
-    };
-  }
+  const statusOf = createStatusReader({
+    ...deps,
+    catalogue,
+    onDevice,
+    downloads,
+    installed,
+    fits,
+    canRun,
+  });
 
   async function status(): Promise<LibraryStatus> {
     const own = [...(await onDevice.all()).values()].filter(
