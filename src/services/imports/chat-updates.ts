@@ -10,19 +10,14 @@ import { eachPaced } from "@/utils";
 
 import { extensionOf } from "./file-kind";
 import { openChat } from "./readers/open-source";
-import {
-  linesOf,
-  sourceOf,
-  type Source,
-  type SourceLine,
-} from "./readers/source";
+import { linesOf, sourceOf, type Source } from "./readers/source";
 
 // A newer export of a chat adds its new messages to the chat's record, and is kept as source-2, source-3 and so on.
 // It is compared with the earlier files, not with the stored lines, so that a line that the user changed or removed stays so.
 
 /** Of the messages from the time that two exports both cover. People delete a few in between. */
 const LEAST_SHARED = 0.7;
-const KEY_LETTERS = 6;
+
 const SAMPLED_AT_EACH_END = 5;
 
 const exportNumber = (path: string) =>
@@ -42,88 +37,103 @@ async function exportsOf({ files }: Core, { id }: DiaryRecord) {
     }));
 }
 
-/** Short, since a key is a copy, and two long chats are in memory already. */
-const keyOf = ({ sentAt = "", text }: SourceLine) =>
-  `${sentAt}${text.length}${text.slice(0, KEY_LETTERS)}${text.slice(-KEY_LETTERS)}`;
-
-/** Gives a function that tells whether a message is among these, each of which counts once. A sender's name may have changed. */
-async function createMatcher(lines: SourceLine[]) {
-  const lastWithKey = new Map<string, number>();
-  const before = new Int32Array(lines.length);
-  await eachPaced(lines, (line, at) => {
-    const key = keyOf(line);
-    before[at] = lastWithKey.get(key) ?? -1;
-    lastWithKey.set(key, at);
-  });
-  return (line: SourceLine) => {
-    const key = keyOf(line);
-    let after = -1;
-    let at = lastWithKey.get(key) ?? -1;
-    while (at >= 0 && lines[at].text !== line.text)
-      [after, at] = [at, before[at]];
-    if (at < 0) return false;
-    if (after < 0) lastWithKey.set(key, before[at]);
-    else before[after] = before[at];
-    return true;
-  };
+/** What is compared of a message, so that two long chats are never in memory at once. A sender's name may have changed, and is left out. */
+interface Trace {
+  sentAt: string;
+  hash: number;
 }
 
-function spanOf(lines: SourceLine[]) {
+/** 53 bits, from two multiplicative hashes. */
+function hashOf(text: string) {
+  let low = 0x811c9dc5;
+  let high = text.length;
+  for (let at = 0; at < text.length; at++) {
+    const code = text.charCodeAt(at);
+    low = Math.imul(low ^ code, 0x01000193);
+    high = Math.imul(high ^ (high >>> 15) ^ code, 0x9e3779b1);
+  }
+  return (high >>> 11) * 2 ** 32 + (low >>> 0);
+}
+
+async function tracesOf(source: Source | null) {
+  const traces: Trace[] = [];
+  await eachPaced(
+    source ? await linesOf(source) : [],
+    ({ sentAt = "", text }) => void traces.push({ sentAt, hash: hashOf(text) }),
+  );
+  return traces;
+}
+
+const keyOf = ({ sentAt, hash }: Trace) => `${sentAt} ${hash}`;
+
+function spanOf(traces: Trace[]) {
   let first = "9";
   let last = "";
-  for (const { sentAt } of lines) {
+  for (const { sentAt } of traces) {
     if (sentAt && sentAt < first) first = sentAt;
     if (sentAt && sentAt > last) last = sentAt;
   }
   return { first, last };
 }
 
-function countWithin(lines: SourceLine[], other: SourceLine[]) {
+function countWithin(traces: Trace[], other: Trace[]) {
   const { first, last } = spanOf(other);
-  return lines.filter(({ sentAt = "" }) => sentAt >= first && sentAt <= last)
+  return traces.filter(({ sentAt }) => sentAt >= first && sentAt <= last)
     .length;
 }
 
-/** Compares lines with the record's exports up to this number. */
+/** Compares a file's messages with the record's exports up to this number. */
 async function compare(
   core: Core,
   record: DiaryRecord,
   upToNumber: number,
-  lines: SourceLine[],
+  traces: Trace[],
 ) {
-  const isKnown = new Uint8Array(lines.length);
+  const isKnown = new Uint8Array(traces.length);
   let mostShared = 0;
   // Stamps name no zone, and the phone may have travelled since.
   const zones = new Set([record.timeZone, core.system.timeZone()]);
   for (const file of await exportsOf(core, record))
     for (const zone of file.number <= upToNumber ? zones : []) {
-      const source = await openChat(core, file, zone);
-      const earlier = source ? await linesOf(source) : [];
-      const takeMatch = await createMatcher(earlier);
+      const earlier = await openChat(core, file, zone).then(tracesOf);
+      const unmatched = new Map<string, number>();
+      await eachPaced(earlier, (trace) => {
+        const key = keyOf(trace);
+        unmatched.set(key, (unmatched.get(key) ?? 0) + 1);
+      });
       let shared = 0;
-      await eachPaced(lines, (line, index) => {
-        if (!takeMatch(line)) return;
+      await eachPaced(traces, (trace, index) => {
+        const key = keyOf(trace);
+        if (!unmatched.get(key)) return;
+        unmatched.set(key, unmatched.get(key)! - 1);
         isKnown[index] = 1;
-        if (line.sentAt) shared++;
+        if (trace.sentAt) shared++;
       });
       const covered = Math.max(
-        countWithin(lines, earlier),
-        countWithin(earlier, lines),
+        countWithin(traces, earlier),
+        countWithin(earlier, traces),
       );
       if (shared >= covered * LEAST_SHARED)
         mostShared = Math.max(mostShared, shared);
     }
-  return { shared: mostShared, fresh: lines.filter((_, at) => !isKnown[at]) };
+  return { shared: mostShared, isKnown };
 }
 
-/** The messages of the record's newest export that no earlier one has. */
+/** The messages of the record's newest export that no earlier one has. The file is opened twice, and not held meanwhile. */
 export async function onlyNewMessages(
   core: Core,
   record: DiaryRecord,
-  source: Source,
+  open: () => Promise<Source>,
 ): Promise<Source> {
   const before = exportNumber(record.sourcePath!) - 1;
-  const { fresh } = await compare(core, record, before, await linesOf(source));
+  const { isKnown } = await compare(
+    core,
+    record,
+    before,
+    await open().then(tracesOf),
+  );
+  const source = await open();
+  const fresh = (await linesOf(source)).filter((_, at) => !isKnown[at]);
   return sourceOf(fresh, { type: "chat", notices: source.notices });
 }
 
@@ -131,10 +141,10 @@ export async function onlyNewMessages(
 async function likelyChats(
   { database }: Core,
   chats: DiaryRecord[],
-  lines: SourceLine[],
+  traces: Trace[],
 ) {
-  const times = new Set(lines.map(({ sentAt }) => sentAt));
-  const texts = new Set(lines.map(({ text }) => text));
+  const times = new Set(traces.map(({ sentAt }) => sentAt));
+  const hashes = new Set(traces.map(({ hash }) => hash));
   const atEnd = (order: string) =>
     `SELECT * FROM (SELECT sentAt, text FROM segments WHERE recordId = ?1
      ORDER BY startMs ${order}, seq ${order} LIMIT ${SAMPLED_AT_EACH_END})`;
@@ -144,7 +154,11 @@ async function likelyChats(
       `${atEnd("ASC")} UNION ALL ${atEnd("DESC")}`,
       [chat.id],
     );
-    if (ends.some(({ sentAt, text }) => times.has(sentAt) || texts.has(text)))
+    if (
+      ends.some(
+        ({ sentAt, text }) => times.has(sentAt) || hashes.has(hashOf(text)),
+      )
+    )
       likely.push(chat);
   }
   return likely;
@@ -159,16 +173,23 @@ export async function findSameChat(
     core.database,
     `WHERE sourceHash IS NOT NULL AND type IN ${typesWith("isDatedByLines", true)} AND status = 'ready' AND sourcePath IS NOT NULL`,
   );
-  const source =
-    chats.length && (await openChat(core, file, core.system.timeZone()));
-  if (!source) return null;
-  const lines = await linesOf(source);
-  for (const record of await likelyChats(core, chats, lines)) {
+  if (!chats.length) return null;
+  const { title, traces } = await openChat(
+    core,
+    file,
+    core.system.timeZone(),
+  ).then(async (source) => ({
+    title: file.title ?? source?.title,
+    traces: await tracesOf(source),
+  }));
+  for (const record of traces.length
+    ? await likelyChats(core, chats, traces)
+    : []) {
     const newest = exportNumber(record.sourcePath!);
-    const { shared, fresh } = await compare(core, record, newest, lines);
+    const { shared, isKnown } = await compare(core, record, newest, traces);
     // One greeting may have gone to several people in the same minute.
-    const needed = record.title === (file.title ?? source.title) ? 1 : 2;
-    if (shared >= needed) return { record, hasNews: fresh.length > 0 };
+    const needed = record.title === title ? 1 : 2;
+    if (shared >= needed) return { record, hasNews: isKnown.includes(0) };
   }
   return null;
 }

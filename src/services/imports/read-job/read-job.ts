@@ -95,10 +95,12 @@ export function createReadStep(deps: ReadDeps): JobStep<ReadCursor> {
     const isUpdate = holdsNewerExport(record);
     if (open?.recordId !== record.id) {
       await close();
-      const whole = await openSource(deps, record, cursor.keepsTime);
+      const openWhole = () => openSource(deps, record, cursor.keepsTime);
       open = {
         recordId: record.id,
-        source: isUpdate ? await onlyNewMessages(deps, record, whole) : whole,
+        source: await (isUpdate
+          ? onlyNewMessages(deps, record, openWhole)
+          : openWhole()),
       };
     }
     const { source } = open;
