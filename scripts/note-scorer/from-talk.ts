@@ -101,6 +101,7 @@ export async function learnFromTalk(diary: Diary) {
   };
   const settings = { rounds: ROUNDS, decay, vectorDecay: VECTOR_DECAY };
   const tasks = examples.filter(({ labels }) => labels.includes("todo"));
+  scorers.objection = fitRegression(labelled("objection"), settings);
   for (const doer of DOERS)
     scorers[`task ${doer}`] = fitRegression(labelled(doer, tasks), settings);
   for (const kind of OUTCOMES) {

@@ -7,6 +7,7 @@ import {
   type RecapSection,
 } from "@/models";
 import type { DiaryRecord } from "@/services/database";
+import { joinSentences } from "@/services/text";
 
 import { factsOf, PLAIN_TEXT, type RecordContents } from "./formats";
 import { formats, itemText, summaryBlocks, tickOf } from "./summary-text";
@@ -69,7 +70,7 @@ export function recapAsMessage(
   return joinBlocks([
     format.fullDay(dayKey),
     ...(overviewState === "written"
-      ? [overview.map(itemText).join(" ")]
+      ? [joinSentences(overview.map(itemText))]
       : blocks),
     ...RECAP_SECTIONS.flatMap((section) => {
       const text = sectionText(section, sectionsJson[section] ?? []);

@@ -7,6 +7,7 @@ import {
   KIND_FACTS,
   type RecordSummary,
 } from "@/services/summaries/notes";
+import { joinSentences } from "@/services/text";
 import { formatDuration } from "@/utils";
 
 /** How a kind of document writes a summary's parts. Every string that it gets is the user's, and must stay text. */
@@ -67,7 +68,9 @@ export function summaryBlocks(
     ({ origin }) => origin === "written",
   );
   return [
-    ...(overview.length ? [write.plain(overview.map(itemText).join(" "))] : []),
+    ...(overview.length
+      ? [write.plain(joinSentences(overview.map(itemText)))]
+      : []),
     ...list(
       i18n.t("notes.topics"),
       topics.map(({ text, startMs }) =>

@@ -3,6 +3,7 @@ import type { ChatTurn, Quote } from "@/models";
 import { baseLanguage, dayKeyOf } from "@/utils";
 import type { StoredTurn } from "@/services/database";
 import type { AssistantExtras } from "@/services/pipeline";
+import { joinSentences } from "@/services/text";
 
 import { quotesForPrompt } from "./answer/prompt";
 import { UNWRITTEN, writeAnswer } from "./answer/write";
@@ -11,7 +12,6 @@ import { prepareToUnderstand, understand } from "./question/question";
 import { inOrderOfTime, readQuotes } from "./quotes";
 import { findEvidence } from "./retrieval/evidence";
 import type { RetrievalDeps } from "./retrieval/retrieval";
-import { joinSentences } from "./wording";
 
 const LONGEST_QUESTION = 1000;
 const TURNS_REMEMBERED = 6;

@@ -1,8 +1,7 @@
 import { NAME_OF_RECORD, type Quote, type QuotedLine } from "@/models";
 import type { Reader, StoredQuotePart } from "@/services/database";
 import { readNotes } from "@/services/summaries/notes";
-
-import { joinSentences } from "./wording";
+import { joinSentences } from "@/services/text";
 
 /** Where a quote's words are: its lines in their order, its note, or its record alone. */
 export type QuotePlan = Partial<

@@ -7,8 +7,8 @@ import type { Core, JobStep } from "@/services/pipeline";
 import { logFailure } from "@/utils";
 
 import type { Backlog } from "./backlog";
+import { distinctNotes } from "./choosing/distinct-notes";
 import { saveSummary } from "./saving/save-summary";
-import { distinctNotes } from "./summarizer";
 import {
   finishWriting,
   writeStep,

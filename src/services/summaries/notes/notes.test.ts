@@ -171,6 +171,36 @@ describe("chosen notes", () => {
   });
 
   test.each([
+    [
+      [
+        "Shall we go with the oak?",
+        "Yes, oak. Actually no, that's too heavy for the floor.",
+      ],
+    ],
+    [
+      [
+        "I'll drive Dad to the station on Friday.",
+        "Don't bother, he's taking a taxi.",
+      ],
+    ],
+    [["We'll book the Tuesday flight.", "It's sold out."]],
+  ])("what a reply undoes is no note: %j", async (talk) =>
+    expect(outcomesOf((await takeNotes(diary, turns(...talk))).notes)).toEqual(
+      [],
+    ),
+  );
+
+  test("a task goes to whoever takes it on", async () => {
+    const talk = turns(
+      "The seed order has to go in by Friday.",
+      "Leave that with me.",
+    );
+    expect(outcomesOf((await takeNotes(diary, talk)).notes)).toMatchObject([
+      { kind: "todo", owner: "Ben" },
+    ]);
+  });
+
+  test.each([
     "<attached: 0042-PHOTO.jpg>",
     "Item | Owner | Deadline",
     "We're out of light bulbs.",

@@ -5,13 +5,17 @@ import {
   isNegated,
   type SourceLine,
 } from "@/services/ai/writer";
-import { inReadersScript, splitSentences } from "@/services/text";
+import {
+  inReadersScript,
+  joinSentences,
+  splitSentences,
+} from "@/services/text";
 import { CJK } from "@/services/text/characters";
 import { hasNumber } from "@/services/text/numbers";
 import { logged } from "@/utils";
 
 import { markKeywords } from "../question/keywords";
-import { dayInWords, joinSentences } from "../wording";
+import { dayInWords } from "../wording";
 
 import { NO_ANSWER, type Brief } from "./prompt";
 

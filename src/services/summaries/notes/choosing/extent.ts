@@ -1,6 +1,8 @@
 import type { NoteKind } from "@/models";
 import type { Sentence, SummaryContext } from "@/services/ai/summarizer";
 
+/** The writer reads a record of up to about three minutes whole. */
+const WHOLE_TALK_LETTERS = 3000;
 /** About five minutes of talk. */
 const MEETING_LETTERS = 5000;
 const TWO_HOURS_LETTERS = 120_000;
@@ -8,6 +10,9 @@ const MOST_OF_A_KIND = 10;
 const LETTERS_A_KEY_POINT = 250;
 /** A marker is mostly set just after what it marks. */
 const AROUND_MARKER_MS = { before: 20_000, after: 5000 };
+
+export const isShortTalk = ({ letters }: SummaryContext) =>
+  letters <= WHOLE_TALK_LETTERS;
 
 export const isMeeting = ({ letters, voices, isSpoken }: SummaryContext) =>
   isSpoken && voices > 1 && letters > MEETING_LETTERS;

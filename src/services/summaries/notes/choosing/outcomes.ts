@@ -5,7 +5,7 @@ import { lexiconOf } from "../cues/cues";
 import { has } from "../sentences";
 
 import { isNearMarker } from "./extent";
-import { talkFeatures } from "./features";
+import { answerTo, talkFeatures } from "./features";
 import { isRemark, meetingBar, type MeetingOdds } from "./in-meeting";
 import {
   byMeaning,
@@ -60,6 +60,21 @@ const saysWhat = (kind: Outcome, sentence: Sentence) =>
 const talkBar = ({ letters }: SummaryContext) =>
   TALK_BAR + BAR_A_DOUBLING * Math.max(0, Math.log2(letters / BRIEF_LETTERS));
 
+/** Whether the reply undoes it, as "Don't bother" and "It's sold out" do. */
+async function isObjectedTo(
+  embeddings: Embeddings,
+  sentences: Sentence[],
+  index: number,
+) {
+  const answer = sentences[index + 1];
+  if (!answer?.text || answer !== answerTo(sentences, index)) return false;
+  const [vector] = (await embeddings.embed([answer.text])) ?? [];
+  return (
+    Boolean(vector) &&
+    logOdds("objection", talkFeatures(sentences, index + 1), vector) > 0
+  );
+}
+
 /** The sentences that decide or assign something, and that nothing later takes back. Best first. */
 export async function chooseOutcomes(
   embeddings: Embeddings,
@@ -78,7 +93,20 @@ export async function chooseOutcomes(
   const shortlist = [...sentences.entries()]
     .filter(
       ([, one]) =>
-        one.text && !(has(one, "retraction") && one.words.length < 2),
+        one.text &&
+        !(
+          has(one, "retraction") &&
+          (one.words.length < 2 ||
+            !has(
+              one,
+              "decided",
+              "resolve",
+              "proposal",
+              "promise",
+              "request",
+              "task",
+            ))
+        ),
     )
     .map(([index]) => {
       const features = talkFeatures(sentences, index);
@@ -117,7 +145,13 @@ export async function chooseOutcomes(
         saysWhat(kind, sentence) &&
         !isTakenBack(sentences, index, takingBack),
     );
-  return chosen
-    .filter((one) => !meeting || !isRemark(one, chosen, context))
-    .sort((a, b) => b.score - a.score);
+  const standing: Choice[] = [];
+  for (const one of chosen)
+    if (
+      !(meeting
+        ? isRemark(one, chosen, context)
+        : await isObjectedTo(embeddings, sentences, one.index))
+    )
+      standing.push(one);
+  return standing.sort((a, b) => b.score - a.score);
 }

@@ -21,6 +21,7 @@ export interface Weights {
 export type ScorerName =
   | `${"talk" | "talkByPhrasing" | "meeting" | "meetingByPhrasing"} ${Outcome}`
   | `task ${Doer}`
+  | "objection"
   | "chatter"
   | "work"
   | "person";

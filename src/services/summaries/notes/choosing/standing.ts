@@ -60,6 +60,16 @@ export function saysTheSame(
     : shared === 1;
 }
 
+const SAYS_NO = /\b(?:no|nein|nee|non|não)\b|(?:^|, )(?:that|it)\b/i;
+
+const retracts = (next: Sentence, sentence: Sentence) =>
+  has(next, "retraction") &&
+  !has(next, "request", "promise", "task") &&
+  (next.words.length <= 1 ||
+    has(next, "refusal") ||
+    SAYS_NO.test(next.text) ||
+    (/,/.test(next.text) && overlap(next.words, sentence.words) > 0));
+
 /** Whether something said later takes back the decision or task in `sentences[index]`. */
 export function isTakenBack(
   sentences: Sentence[],
@@ -67,15 +77,20 @@ export function isTakenBack(
   takingBack: Sentence[],
 ): boolean {
   const sentence = sentences[index];
-  // "Then the bus. No, wait."
-  const next = sentences[index + 1];
-  const isRetracted =
-    next?.speakerId === sentence.speakerId &&
-    linesApart(next, sentence) <= 1 &&
-    has(next, "retraction") &&
-    !has(next, "request", "promise", "task") &&
-    (next.words.length <= 1 ||
-      (/,/.test(next.text) && overlap(next.words, sentence.words) > 0));
+  // "Then the bus. No, wait." A proposal may first be agreed to, and then taken back by whoever agreed.
+  const following = sentences.slice(index + 1, index + 3);
+  const isAgreed =
+    following.length > 1 &&
+    following[0].speakerId !== sentence.speakerId &&
+    has(following[0], "consent", "nod");
+  const isRetracted = following.some(
+    (one) =>
+      (one === following[0]
+        ? one.speakerId === sentence.speakerId
+        : isAgreed) &&
+      linesApart(one, sentence) <= 2 &&
+      retracts(one, sentence),
+  );
   return (
     isRetracted ||
     takingBack.some(

@@ -3,6 +3,7 @@ import type {
   Sentence,
   SummaryContext,
 } from "@/services/ai/summarizer";
+import { hasNumber } from "@/services/ai/writer";
 
 import { passageAround, withExplanation } from "../choosing/explanation";
 import { isMarkedAt, roomFor } from "../choosing/extent";
@@ -52,6 +53,13 @@ export function keyPoints(
   ];
 }
 
+/** "A pity, but fine." */
+const isAside = (sentence: Sentence, { voices }: SummaryContext) =>
+  voices > 1 &&
+  sentence.words.length <= 2 &&
+  !hasNumber(sentence) &&
+  !has(sentence, "pointer");
+
 /** A short talk's most telling sentences, in its order. One person's come with those that explain them, to be retold together. */
 export function newsOfTalk(
   sentences: Sentence[],
@@ -59,7 +67,11 @@ export function newsOfTalk(
   context: SummaryContext,
 ): DraftNote[] {
   const best = bestFirst(salience, WORTH_REWORDING)
-    .filter((index) => !has(sentences[index], "chatter"))
+    .filter(
+      (index) =>
+        !has(sentences[index], "chatter") &&
+        !isAside(sentences[index], context),
+    )
     .slice(0, LEAST_NEWS + roomFor(context).key_point)
     .flatMap((index) =>
       context.voices > 1

@@ -11,6 +11,9 @@ const CALLED =
 const TAKES_IT_ON =
   /^(?:should|will|'ll|can|must|needs|has|is|to|va|debe|tiene|doit|wird|soll|muss|vai|deve|tem)\b/;
 
+const NOBODY =
+  /^(?:you|(?:every|some|any|no)(?:one|body)|all|they|(?:the )?team|alguien|jemand|quelqu|alguem|qualcuno)$/;
+
 type Talk = Pick<SummaryContext, "labels" | "voices">;
 
 /** A speaker by that name, so that the owner follows a renaming, or else the name as it was said. */
@@ -47,7 +50,9 @@ function namedInSentence(sentence: Sentence): string | undefined {
     return called;
   return namesIn(sentence).find(
     (name) =>
-      text.startsWith(name) && TAKES_IT_ON.test(text.slice(name.length).trim()),
+      !NOBODY.test(fold(name)) &&
+      text.startsWith(name) &&
+      TAKES_IT_ON.test(text.slice(name.length).trim()),
   );
 }
 
@@ -69,7 +74,11 @@ export function ownerOf(
       ? null
       : speaker;
   const speaksOfSelf = has(sentence, "self");
-  if (has(sentence, "request") || (has(sentence, "addressee") && !speaksOfSelf))
+  if (
+    has(sentence, "request") ||
+    (has(sentence, "addressee") &&
+      (!speaksOfSelf || doer === "asked" || /^You /.test(sentence.text)))
+  )
     return addresseeOf(sentence, talk, context);
   const isOwn = has(sentence, "promise")
     ? speaksOfSelf || sentence.lang !== "en"
@@ -90,8 +99,7 @@ export function checkedOwner(
   const isSaid = (text: string) =>
     name.length > 2 &&
     ` ${fold(text).replace(/[^\p{L}\d]+/gu, " ")} `.includes(` ${name} `);
-  const isName =
-    !/^(?:you|everyone|everybody|all|they|someone|team|the team)$/.test(name);
+  const isName = !NOBODY.test(name);
   const promises = has(sentence, "promise") && has(sentence, "self");
   if (
     isName &&

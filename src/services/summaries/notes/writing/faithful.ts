@@ -1,5 +1,6 @@
 import {
   contentWords,
+  hasForeignNumber,
   hasNumber,
   isNegated,
   type Passage,
@@ -94,8 +95,8 @@ function isHastened(claim: Passage, clause: Passage) {
 }
 
 /**
- * Whether a written sentence keeps to what its sources say: it adds few words or none, and of each clause that it tells
- * it keeps the negation, the doubt and the time. Words alone cannot judge a source in another language.
+ * Whether a written sentence keeps to what its sources say: it adds few words and no decision, and of each clause that it tells
+ * it keeps the number, the negation, the doubt and the time. Words alone cannot judge a source in another language.
  */
 export function isFaithful(
   claim: Passage,
@@ -124,11 +125,24 @@ export function isFaithful(
   if (added.length > allowed || added.some((word) => ofExamples.includes(word)))
     return false;
 
+  const decides = ({ text, lang }: Passage) =>
+    (["decided", "resolve"] as const).some(cuesIn(text, lang));
+  if (
+    !settles &&
+    cuesIn(claim.text, claim.lang)("decided") &&
+    !sources.some(decides)
+  )
+    return false;
+
   return clauses
     .filter((clause) => wordsOf(clause).length > 1 && tells(claim, clause))
     .every(
       (clause) =>
         !isHastened(claim, clause) &&
+        // A number from another sentence may have taken the place of its own.
+        !(
+          hasForeignNumber(clause, [claim]) && hasForeignNumber(claim, [clause])
+        ) &&
         (!isNegated(clause.text) || isNegated(claim.text)) &&
         (settles || !isTentative(clause) || isTentative(claim)),
     );

@@ -4,7 +4,8 @@ import { hasNumber } from "@/services/ai/writer";
 
 import { KIND_FACTS } from "../note-kinds";
 
-import { checkedSentences, checkedTitle } from "./checked-text";
+import { checkedSentences } from "./checked-text";
+import { checkedTitle } from "./checked-title";
 import { UNSAID } from "./faithful";
 import {
   overviewPrompt,
@@ -12,7 +13,7 @@ import {
   readTitled,
   titlePrompt,
 } from "./prompts";
-import { asSources, asTalk, type Writing } from "./writing";
+import { asSources, asTalk, ownerName, type Writing } from "./writing";
 
 const MOST_OVERVIEW_SENTENCES = 4;
 const MOST_TOPICS = 12;
@@ -74,34 +75,35 @@ const notesForOverview = ({ notes }: DraftSummary) =>
       .slice(0, most),
   );
 
-/** A line, with the name of whoever it was given to. */
-function rowOf({ text, owner }: Pick<DraftNote, "text" | "owner">) {
-  return owner && "name" in owner && !text.includes(owner.name)
-    ? `${owner.name} | ${text}`
-    : text;
+/** A note with its kind, and the name of whoever it was given to. */
+function rowOf(note: DraftNote, writing: Writing) {
+  const name = ownerName(note, writing);
+  return `${KIND_FACTS[note.kind].promptWord}: ${name ? `${name} | ` : ""}${note.text}`;
 }
 
 /** A long record's headline and overview, from its topics and notes. */
-export async function writeOverview({ ai, draft, context, lang }: Writing) {
+export async function writeOverview(writing: Writing) {
+  const { ai, draft, context, lang } = writing;
   const topics = draft.lines
     .filter(({ role, written }) => role === "topic" && written)
     .slice(0, MOST_TOPICS);
   const notes = notesForOverview(draft);
   if (!notes.length) return;
+  const rows = notes.map((note) => rowOf(note, writing));
   const reply = await ai.writer.write(
     overviewPrompt(
-      [
-        `Topics: ${topics.map(({ text }) => text).join("; ")}`,
-        ...notes.map(
-          (note) => `${KIND_FACTS[note.kind].promptWord}: ${rowOf(note)}`,
-        ),
-      ].join("\n"),
+      [`Topics: ${topics.map(({ text }) => text).join("; ")}`, ...rows].join(
+        "\n",
+      ),
       lang,
       context.voices > 1,
     ),
   );
   const bases = [...notes, ...topics];
-  const lines = bases.map((line) => ({ text: rowOf(line), lang }));
+  const lines = [...rows, ...topics.map(({ text }) => text)].map((text) => ({
+    text,
+    lang,
+  }));
   const { title, text } = readTitled(reply.text);
   draft.headline = checkedTitle(title, lang, lines) ?? draft.headline;
   const sentences = await checkedSentences(

@@ -1,111 +1,21 @@
-import type { NoteKind } from "@/models";
-import type {
-  DraftNote,
-  DraftSummary,
-  Sentence,
-  SummaryContext,
-} from "@/services/ai/summarizer";
-import {
-  asPromptLine,
-  contentWords,
-  createSourceFinder,
-  fold,
-  hasForeignNumber,
-  namesIn,
-  namesMoney,
-  shareAmong,
-  type Passage,
-} from "@/services/ai/writer";
+import type { DraftNote } from "@/services/ai/summarizer";
+import { asPromptLine, fold, namesIn } from "@/services/ai/writer";
 import { weekdaysIn } from "@/services/text/weekdays";
 import { isForeign } from "@/utils";
 
 import { KIND_FACTS } from "../note-kinds";
 import { has } from "../sentences";
-import { clausesOf } from "../tidy";
 import { daysNamed, dueDayOf } from "../todos/due-day";
 import { checkedOwner } from "../todos/owner";
 
-import { asWritten, beginningsOf, quoted } from "./checked-text";
-import { isFaithful, isTentative, tells, UNSAID, wordsOf } from "./faithful";
+import { createCheck, losesPart, sentencesFor } from "./check-note";
+import { asWritten, beginningsOf } from "./checked-text";
+import { isTentative, wordsOf } from "./faithful";
 import { namePrompt, notePrompt } from "./prompts";
-import { asSources, asTalk, labelOf, type Writing } from "./writing";
+import { asTalk, ownerName, type Writing } from "./writing";
 
-/** A note's sources lie this few sentences from each other. */
-const NOTE_SPAN = 5;
 const SECOND_TRY_TEMPERATURE = 0.8;
-const LEAST_PART = 4;
 const OWNER_AND_TASK = /^([^|]{1,30})\|([^|]+)$/;
-
-/** A fact keeps its numbers, its days and half of its words. A task or a decision may be put more briefly, but keeps any sum of money. */
-const keepsSubstance = (claim: Passage, said: Sentence, kind: NoteKind) =>
-  KIND_FACTS[kind].isOutcome
-    ? !(namesMoney(said) && hasForeignNumber(said, [claim]))
-    : !hasForeignNumber(said, [claim]) &&
-      tells(claim, said) &&
-      daysNamed(said, said.day).every((day) =>
-        daysNamed(claim, said.day).includes(day),
-      );
-
-/** The sentences that a note's rewording may draw on: those near it, apart from what other to-dos are made of. */
-function sentencesFor(note: DraftNote, { wholeTalk, notes }: DraftSummary) {
-  const [{ at: place }] = note.sources;
-  const talk = wholeTalk ?? note.passage;
-  const isOthers = ({ at }: Sentence) =>
-    !note.sources.some((source) => source.at === at) &&
-    notes.some(
-      ({ kind, sources }) => KIND_FACTS[kind].isTask && sources[0].at === at,
-    );
-  return talk
-    .slice(0, talk.findIndex(({ at }) => at === place) + NOTE_SPAN)
-    .filter((sentence) => !isOthers(sentence));
-}
-
-/** Gives the sources of a rewording of the note, or null if they do not bear it out. */
-function createCheck({ ai, draft, context, lang }: Writing, note: DraftNote) {
-  const {
-    kind,
-    sources: [said],
-  } = note;
-  const near = sentencesFor(note, draft);
-  const lines = quoted(asSources(near, context), lang);
-  const place = near.findIndex(({ at }) => at === said.at);
-  const findSources = createSourceFinder(ai.embeddings, lines);
-  const leeway = {
-    unsaid: draft.wholeTalk ? UNSAID.talk : UNSAID.meeting,
-    settles: KIND_FACTS[kind].isOutcome,
-  };
-  return async (text: string, isFurther: boolean) => {
-    const claim = { text, lang };
-    const { fault, sources } = await findSources(claim, {
-      people: context.people,
-      within: draft.wholeTalk ? Infinity : NOTE_SPAN,
-    });
-    const words = contentWords(text, lang);
-    // A further task must be in the sentence itself, or the model is listing the rest of the talk.
-    const isAboutIt = isFurther
-      ? shareAmong(words, new Set(said.words)) >= 0.4
-      : said.words.length < 2 ||
-        sources.includes(place) ||
-        isForeign(said.lang, lang) ||
-        note.sources.some((one) =>
-          words.some((word) => one.words.includes(word)),
-        );
-    const cited = [...new Set([place, ...sources])].map((at) => lines[at]);
-    const label = labelOf(said, context);
-    const isMisgiven =
-      KIND_FACTS[kind].isTask &&
-      label.length > 2 &&
-      text.includes(label) &&
-      !has(said, "self");
-    return !fault &&
-      isAboutIt &&
-      !isMisgiven &&
-      isFaithful(claim, cited, leeway) &&
-      (isFurther || keepsSubstance(claim, said, kind))
-      ? sources.map((at) => near[at])
-      : null;
-  };
-}
 
 /** A reworded task's owner and day. Null if it names a day that was not said. */
 function taskDetails(
@@ -129,17 +39,10 @@ function taskDetails(
 }
 
 /** Who may own a task: whoever the rules found, and anyone whom its sentence names. */
-function ownersFor(
-  { owner, sources: [said] }: DraftNote,
-  talk: Sentence[],
-  context: SummaryContext,
-) {
-  const line =
-    owner &&
-    "segmentId" in owner &&
-    talk.find(({ segmentId }) => segmentId === owner.segmentId);
-  const found =
-    owner && "name" in owner ? owner.name : line && labelOf(line, context);
+function ownersFor(note: DraftNote, writing: Writing) {
+  const { context } = writing;
+  const [said] = note.sources;
+  const found = ownerName(note, writing);
   const labels = Object.values(context.labels).filter((label) =>
     fold(said.text).includes(fold(label)),
   );
@@ -172,7 +75,7 @@ async function tryRewording(
   const reply = await ai.writer.write({
     ...(isOwn
       ? namePrompt(...asked)
-      : notePrompt(...asked, { kind, owners: ownersFor(note, talk, context) })),
+      : notePrompt(...asked, { kind, owners: ownersFor(note, writing) })),
     temperature,
   });
   const rows = reply.text
@@ -207,14 +110,7 @@ async function tryRewording(
       break;
     }
   }
-  // "Book a test, and call if you feel dizzy" must not lose its second half.
-  const told = { text: written.map(({ text }) => text).join(" "), lang };
-  const losesPart = clausesOf(said.text, said.lang).some(
-    (text) =>
-      contentWords(text, said.lang).length >= LEAST_PART &&
-      !tells(told, { ...said, text }),
-  );
-  if (isTask && draft.wholeTalk && losesPart) return [];
+  if (isTask && draft.wholeTalk && losesPart(said, written, lang)) return [];
   const isUnsettled = ({ text }: DraftNote) =>
     kind === "decision" && !has(said, "decided") && isTentative({ text, lang });
   // A "decision" that the writer finds unsettled is only a point that was raised. In a short talk the scorer is the surer of the two.

@@ -16,14 +16,15 @@ import { cuesIn } from "../cues/cues";
 import { KEY_POINT } from "../outline/salience";
 import { has } from "../sentences";
 
-import { checkedSentences, checkedTitle } from "./checked-text";
+import { checkedSentences } from "./checked-text";
+import { checkedTitle } from "./checked-title";
 import { tells, UNSAID } from "./faithful";
 import { diaryPrompt, readTitled, titlePrompt } from "./prompts";
 import { asSources, asTalk, labelOf, type Writing } from "./writing";
 
 const MOST_OVERVIEW_SENTENCES = 4;
 /** A written sentence takes the place of one of whose words it has this share. */
-const RETOLD = 0.7;
+const RETOLD = 0.8;
 
 export async function writeHeadline({ ai, draft, context, lang }: Writing) {
   const talk = draft.wholeTalk!;
@@ -116,7 +117,15 @@ const isDetailed = (said: Sentence) => hasNumber(said) || has(said, "due");
 /** The most telling of the news becomes the overview, and the rest key points. */
 export function outlineFromNews({ draft, context }: Omit<Writing, "ai">) {
   if (!draft.news.some(({ written }) => written)) return;
-  const news = draft.news.filter(({ text }) => text);
+  const all = draft.news.filter(({ text }) => text);
+  // A written "it" whose explanation is not among the news would hang in the air.
+  const news = all.filter(
+    (line) =>
+      !line.written ||
+      line.sources.length === 1 ||
+      !leansOnOthers({ text: line.text, lang: line.sources[0].lang }) ||
+      explaining(line, all).length,
+  );
   const needs = new Map(news.map((line) => [line, explaining(line, news)]));
   // A line in the speaker's words begins with what explains it, which is not to be told twice.
   const alone = (line: DraftNote) =>

@@ -254,3 +254,16 @@ test("SmolLM2's nonsense, through the real engine, never reaches the screen", as
   expect(outcomes[0].text).toContain("Speedline");
   expect(outcomes[1].text).toMatch(/contract.*lawyer/);
 });
+
+test.each([
+  ["Each chair may cost at most 40 euros to make.", true],
+  ["Each chair may cost at most 90 euros to make.", false],
+  ["We decided to sell the chairs for 90 euros.", false],
+])("“%s” keeps to its sources: %s", (text, holds) => {
+  const sources = [
+    "Each chair may cost at most forty euros to make.",
+    "We'd like to sell the chairs for ninety euros.",
+  ].map((said) => ({ text: said, lang: "en" }));
+  const leeway = { unsaid: 0.3, settles: false };
+  expect(isFaithful({ text, lang: "en" }, sources, leeway)).toBe(holds);
+});

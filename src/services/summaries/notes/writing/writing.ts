@@ -1,5 +1,6 @@
 import type { LocalAI } from "@/services/ai/local-ai";
 import type {
+  DraftNote,
   DraftSummary,
   Sentence,
   SummaryContext,
@@ -38,3 +39,15 @@ export const asSources = (
     lang: sentence.lang,
     known: labelOf(sentence, context),
   }));
+
+/** The name or the label of a task's owner, where it has one. */
+export function ownerName(
+  { owner, passage }: DraftNote,
+  { draft, context }: Omit<Writing, "ai">,
+) {
+  if (!owner || "name" in owner) return owner?.name;
+  const line = (draft.wholeTalk ?? passage).find(
+    ({ segmentId }) => segmentId === owner.segmentId,
+  );
+  return line && labelOf(line, context);
+}
