@@ -15,6 +15,20 @@ const ROUTES = globSync("**/[!_+]*.tsx", { cwd: "app" })
 // With TOUR_PICTURES=FOLDER, every screen is also saved in both schemes.
 const PICTURES = process.env.TOUR_PICTURES;
 
+/** What a stop goes on to without a dialog, after all that opens over it. */
+const AFTER_STOPS = {
+  "record-memo": {
+    find: [
+      ["button", "common.more"],
+      ["menuitem", "search.find.title"],
+    ],
+  },
+  onboarding: {
+    models: [["button", "common.continue"]],
+    microphone: [["button", "common.continue"]],
+  },
+};
+
 /** What can be opened over a stop, as the controls to tap: a role, and a text's key or the name itself. */
 const OVER_STOPS = {
   timeline: {
@@ -38,6 +52,7 @@ const OVER_STOPS = {
     lines: [["tab", "record.transcript"]],
     speaker: [["button", /^Lucía$/]],
   },
+
   "settings-about": { licence: [["button", /^Silero VAD/]] },
 };
 
@@ -127,6 +142,12 @@ describe.each([
         if (!opensDialog) continue;
         await page.keyboard.press("Escape");
         await page.getByRole("dialog").waitFor({ state: "detached" });
+      }
+      for (const [next, taps] of Object.entries(AFTER_STOPS[name] ?? {})) {
+        for (const [role, control] of taps) await tap(role, control);
+        await page.getByRole("dialog").waitFor({ state: "detached" });
+        if (next === "find") await page.locator("input").fill("back");
+        await inspect(`${name}-${next}`);
       }
     }
     expect(faults).toEqual([]);
