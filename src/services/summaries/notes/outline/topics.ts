@@ -7,7 +7,7 @@ const LETTERS_A_TOPIC = 6000;
 const MOST_TOPICS = 6;
 const COMPARED_SENTENCES = 20;
 /** What the writer reads of one topic. */
-const EXCERPT_LETTERS = 800;
+const EXCERPT_LETTERS = 1100;
 
 /** The indices at which topics start: near even shares of the talk, where the words before and after differ most. */
 export function topicStarts(sentences: Sentence[]): number[] {

@@ -26,6 +26,7 @@ export const UNSAID = { talk: 0.19, meeting: 0.25 };
 
 /** Forms of one word that a stemmer leaves apart, such as "broke" and "broken", share this many letters. */
 const SAME_START = 5;
+const NEARLY_WHOLE = 0.7;
 const MOST_UNSAID = 2;
 const IS_HAN = /^\p{Script=Han}+$/u;
 /** How a writer reports that a thing is not settled. */
@@ -141,7 +142,9 @@ export function isFaithful(
         !isHastened(claim, clause) &&
         // A number from another sentence may have taken the place of its own.
         !(
-          hasForeignNumber(clause, [claim]) && hasForeignNumber(claim, [clause])
+          tells(claim, clause, NEARLY_WHOLE) &&
+          hasForeignNumber(clause, [claim]) &&
+          hasForeignNumber(claim, [clause])
         ) &&
         (!isNegated(clause.text) || isNegated(claim.text)) &&
         (settles || !isTentative(clause) || isTentative(claim)),

@@ -20,7 +20,7 @@ const MOST_TOPICS = 12;
 
 const OVERVIEW_NOTES: Record<NoteKind, number> = {
   decision: 3,
-  key_point: 2,
+  key_point: 4,
   todo: 3,
 };
 

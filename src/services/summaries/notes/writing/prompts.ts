@@ -19,7 +19,7 @@ const FOR_TALKS_TITLE = "write a title of two to five words.";
 const FOR_DIARY =
   "copy the sentences that tell the news, word for word. Only drop filler, and complete each sentence.";
 const FOR_POINTS =
-  "copy the two sentences that tell the most, word for word. Only drop filler, and complete each sentence.";
+  "copy the two or three sentences that tell the most, word for word. Only drop filler, and complete each sentence.";
 const FOR_OVERVIEW = `${FOR_TITLE} Then sum up in three or four short sentences: what was discussed, what was decided, and what comes next.`;
 const forName = (sentence: string) =>
   `copy only this sentence word for word, with the name in place of "he" or "she": "${sentence}"`;
@@ -185,8 +185,8 @@ export const pointsPrompt = (excerpt: string, lang: string) =>
   prompt(
     "topic",
     asking(excerpt, FOR_POINTS, lang),
-    90,
-    `sentence (" " sentence)?\n${SENTENCE}`,
+    120,
+    `sentence (" " sentence){0,2}\n${SENTENCE}`,
   );
 
 /** Left to open a meeting's overview itself, the model copies the first note. */
