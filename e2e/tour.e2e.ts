@@ -25,7 +25,7 @@ const AFTER_STOPS = {
   },
   onboarding: {
     models: [["button", "common.continue"]],
-    microphone: [["button", "common.continue"]],
+    microphone: [["button", "common.notNow"]],
   },
 };
 
