@@ -221,6 +221,32 @@ describe("with a writer", () => {
     expect([turn.basis, quoted(turn)[0]]).toEqual([basis, RENT]);
   });
 
+  test("a reply that only turns the question round is no answer", async () => {
+    reply = () => 'The landlord is called "Landlord".';
+    const turn = await diary.assistant.ask("What is the landlord called?", {
+      afresh: true,
+    });
+    expect(turn.basis).toBe("closest");
+  });
+
+  test.each([
+    ["Die Miete steigt im Juni auf 1400 Euro.", "written"],
+    [
+      "Die Miete steigt im Juni auf 1900 Euro.",
+      expect.not.stringMatching("written"),
+    ],
+  ])(
+    "an answer in another language is checked too: %s",
+    async (text, basis) => {
+      reply = () => text;
+      const turn = await diary.assistant.ask(
+        "Wie hoch wird die Miete im Juni sein?",
+        { afresh: true },
+      );
+      expect(turn.basis).toEqual(basis);
+    },
+  );
+
   test("a stopped answer keeps its quotes", async () => {
     const stopper = new AbortController();
     reply = () => (stopper.abort(), `[1] ${TRUE}\n`);

@@ -1,26 +1,16 @@
-import type { Quote } from "@/models";
 import type { Embeddings } from "@/services/ai/embeddings";
-import {
-  createSourceFinder,
-  isNegated,
-  type SourceLine,
-} from "@/services/ai/writer";
 import {
   inReadersScript,
   joinSentences,
   splitSentences,
 } from "@/services/text";
 import { CJK } from "@/services/text/characters";
-import { hasNumber } from "@/services/text/numbers";
 import { logged } from "@/utils";
 
-import { markKeywords } from "../question/keywords";
-import { dayInWords } from "../wording";
-
+import { createAnswerCheck } from "./check";
 import { NO_ANSWER, type Brief } from "./prompt";
 
 const MOST_SENTENCES = 4;
-const MOST_SOURCES = 8;
 const LOOKAHEAD = 12;
 const CITATION =
   /[ \t]*(?:\[\^?\d[\d,;\s–-]*\]|【[^】\n]{1,20}】|\((?:entry|quote|source)s? [\d,\s]+\))/gi;
@@ -40,58 +30,11 @@ const DECLINES = new RegExp(
   ].join("|"),
   "i",
 );
-const IS_PLAIN_WORD = new RegExp(`^(?:\\p{Ll}{3,}$|[${CJK}])`, "u");
-const YES = /^(?:yes|ja|s[ií]|sì|oui|sim|是的?|はい|네)[,.!，、。]/i;
-
+const ENGLISH_YES_OR_NO = new RegExp(`^(?:yes|no), (?=[${CJK}])`, "i");
 /** `sentences` passed the checks. `isRefused` means that the model found no answer in the quotes. */
 export interface Written {
   sentences: string[];
   isRefused: boolean;
-}
-
-/** An answer repeats the question's words, as "Sam owes you money" does. Its names and numbers must still be in the diary. */
-function plainWordsAsked({ question, lang }: Brief) {
-  const words = question
-    .split(/[\s,.?!¿¡]+/)
-    .filter((word) => IS_PLAIN_WORD.test(word));
-  return words
-    .filter((text) => !hasNumber({ text, lang }) && !isNegated(text))
-    .join(" ");
-}
-
-function sourceLinesOf(
-  { lines, note, dayKey, title, placeLabel }: Quote,
-  answerLang: string,
-  asked: string,
-): SourceLine[] {
-  const known = [dayInWords(dayKey, answerLang), title, placeLabel, asked].join(
-    " ",
-  );
-  return [
-    ...lines.flatMap(
-      ({ text, lang, speaker, translatedText, translatedLang }) =>
-        splitSentences(text).map((sentence) => ({
-          text: sentence,
-          lang,
-          translation: translatedText
-            ? { text: translatedText, lang: translatedLang! }
-            : null,
-          known: `${speaker ?? ""} ${known}`,
-        })),
-    ),
-    ...(note ? [{ text: note.text, lang: answerLang, known }] : []),
-  ];
-}
-
-/** Whether the last of several passages on the question says "not". A small model may stop reading at the first, and say "Yes". */
-function endsInDenial(passages: SourceLine[][], { question, lang }: Brief) {
-  const mark = markKeywords(question, lang);
-  const onTopic = passages
-    .map((lines) =>
-      lines.filter(({ text }) => mark(text).some(({ isMatch }) => isMatch)),
-    )
-    .filter(({ length }) => length);
-  return onTopic.length > 1 && isNegated(onTopic.at(-1)!.at(-1)!.text);
 }
 
 /** A reply's sentences, without whatever citations and markup the model gave them. */
@@ -112,27 +55,8 @@ export function createReplyReader(
   brief: Brief,
   onSentences?: (sentences: string[]) => void,
 ) {
-  const { quotes, lang, people } = brief;
-  const asked = plainWordsAsked(brief);
-  const passages = quotes.map((quote) => sourceLinesOf(quote, lang, asked));
-  const amongSentences = createSourceFinder(embeddings, passages.flat());
-  const amongPassages = createSourceFinder(
-    embeddings,
-    passages.flatMap((lines) =>
-      lines.length
-        ? { ...lines[0], text: joinSentences(lines.map(({ text }) => text)) }
-        : [],
-    ),
-  );
-  async function faultOf(text: string) {
-    const options = { people, most: MOST_SOURCES };
-    const { fault } = await amongSentences({ text, lang }, options);
-    // "The 24th" shares no word with the sentence that says "twenty fourth", but may with its passage.
-    return fault === "numbers"
-      ? (await amongPassages({ text, lang }, options)).fault
-      : fault;
-  }
-  const isDeniedLater = endsInDenial(passages, brief);
+  const { lang } = brief;
+  const judge = createAnswerCheck(embeddings, brief);
   const sentences: string[] = [];
   let reply = "";
   let taken = 0;
@@ -140,8 +64,12 @@ export function createReplyReader(
   let checking = Promise.resolve();
 
   async function check(sentence: string) {
-    if (DECLINES.test(sentence) && !sentences.length) isRefused = true;
-    const text = inReadersScript(sentence, lang, lang);
+    const text = inReadersScript(
+      sentence.replace(ENGLISH_YES_OR_NO, ""),
+      lang,
+      lang,
+    );
+    if (DECLINES.test(text) && !sentences.length) isRefused = true;
     if (
       isRefused ||
       DECLINES.test(text) ||
@@ -150,8 +78,9 @@ export function createReplyReader(
     )
       return;
     // A sentence that cannot be checked is not shown.
-    const fault = await faultOf(text).catch(logged("answer check", "meaning"));
-    if (fault || (YES.test(text) && isDeniedLater)) return;
+    const verdict = await judge(text).catch(logged("answer check", "unsound"));
+    if (verdict === "empty" && !sentences.length) isRefused = true;
+    if (verdict !== "sound") return;
     sentences.push(text);
     onSentences?.([...sentences]);
   }

@@ -45,7 +45,12 @@ export async function weighKeywords(
         ...numberSpellings(word),
         root,
         ...(mayBeInside(word) ? [INSIDE + word] : []),
-        ...relatives.filter((other) => stem(other) === root),
+        // "Dach" is in "Dachdecker".
+        ...relatives.filter(
+          (other) =>
+            stem(other) === root ||
+            (lang === "de" && mayBeInside(word) && other.startsWith(word)),
+        ),
       ]),
     ];
   }
