@@ -3,3 +3,4 @@ export * from "./notes";
 export { createSummarizer } from "./summarizer";
 export type { TodoUpdate } from "./todos/updates";
 export * from "./read-notes";
+export { cuesIn } from "./cues/cues";

@@ -18,6 +18,7 @@ import { markKeywords } from "../question/keywords";
 import { dayInWords } from "../wording";
 
 import type { Brief } from "./prompt";
+import { isTakenBack } from "./taken-back";
 
 const MOST_SOURCES = 8;
 const LEAST_COSINE_ABROAD = 0.33;
@@ -147,7 +148,9 @@ export function createAnswerCheck(embeddings: Embeddings, brief: Brief) {
       );
       return repeated > 0.5 ? "empty" : "unsound";
     }
-    return (await faultOf(text)) || (YES.test(text) && isDeniedLater)
+    return (await faultOf(text)) ||
+      (YES.test(text) && isDeniedLater) ||
+      isTakenBack(text, passages, brief)
       ? "unsound"
       : "sound";
   };
