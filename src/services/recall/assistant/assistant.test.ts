@@ -247,6 +247,20 @@ describe("with a writer", () => {
     },
   );
 
+  test("an old entry's “last week” is not given as the answer", async () => {
+    await storeRecord(diary, ["I joined the rowing club last week."], {
+      createdAt: "2026-01-05T10:00:00Z",
+    });
+    reply = () => "You joined the rowing club last week.";
+    const turn = await diary.assistant.ask("When did I join the rowing club?", {
+      afresh: true,
+    });
+    expect([turn.basis, turn.quotes[0].dayKey]).toEqual([
+      "quotes",
+      "2026-01-05",
+    ]);
+  });
+
   test("a stopped answer keeps its quotes", async () => {
     const stopper = new AbortController();
     reply = () => (stopper.abort(), `[1] ${TRUE}\n`);

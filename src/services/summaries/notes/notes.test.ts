@@ -190,6 +190,15 @@ describe("chosen notes", () => {
     ),
   );
 
+  test("a proposal gives way to the decision that answers it", async () => {
+    const talk = turns(
+      "Let's rent a bigger hall.",
+      "Too dear. We'll hold two sittings in the old one.",
+    );
+    const { notes } = await takeNotes(diary, talk);
+    expect(textsOf(notes, "decision").join()).not.toContain("bigger hall");
+  });
+
   test("a task goes to whoever takes it on", async () => {
     const talk = turns(
       "The seed order has to go in by Friday.",

@@ -15,6 +15,7 @@ import { hasNumber } from "@/services/text/numbers";
 import { baseLanguage, dot, isForeign } from "@/utils";
 
 import { markKeywords } from "../question/keywords";
+import { RELATIVE_TIME } from "../question/phrasing";
 import { dayInWords } from "../wording";
 
 import type { Brief } from "./prompt";
@@ -94,6 +95,19 @@ function addsNothing(
   );
 }
 
+/** "Last week", copied from an old entry, would be read from today. */
+function isOutOfTime(text: string, { question, quotes, todayKey }: Brief) {
+  return (
+    RELATIVE_TIME.test(text) &&
+    !RELATIVE_TIME.test(question) &&
+    !/\d{4}/.test(text) &&
+    quotes.some(
+      ({ dayKey, text: said }) =>
+        dayKey !== todayKey && RELATIVE_TIME.test(said),
+    )
+  );
+}
+
 /** Gives a function that tells whether the quotes bear out a sentence. An "empty" one only turns the question round. */
 export function createAnswerCheck(embeddings: Embeddings, brief: Brief) {
   const { quotes, lang, people, question } = brief;
@@ -150,7 +164,8 @@ export function createAnswerCheck(embeddings: Embeddings, brief: Brief) {
     }
     return (await faultOf(text)) ||
       (YES.test(text) && isDeniedLater) ||
-      isTakenBack(text, passages, brief)
+      isTakenBack(text, passages, brief) ||
+      isOutOfTime(text, brief)
       ? "unsound"
       : "sound";
   };

@@ -53,3 +53,7 @@ export const SAME_PERSON =
 /** How people say that something no longer holds. */
 export const CHANGE_OF_PLAN =
   /\b(?:instead|after all|now|no longer|chang(?:e of plan|ed)|moved|postponed|cancel\w*|resched\w*|(?:is|called) off|doch|jetzt|statt\w*|verschoben|abgesagt|al final|ahora|ya no|en (?:vez|lugar) de|aplaz\w*|finalement|plutôt|annul\w*|reporté|afinal|agora|adiad[oa]|invece|alla fine|rimandat[oa])(?![a-z])|改|取消|推[迟遲]|延期|変更|中止|やっぱり|취소|변경|대신/i;
+
+/** Times that count from the day on which they are said. */
+export const RELATIVE_TIME =
+  /\b(?:yesterday|tomorrow|(?:last|next) (?:week|month|year)|gestern|(?:letzte|nächste)[nr]? (?:woche|monat)|ayer|(?:semana|mes) (?:pasad[oa]|que viene)|hier soir|demain|(?:semaine|mois) (?:dernier|dernière|prochaine?)|ontem|ieri|domani)\b|昨[天日]|明[天日]|[上下]个?月|[先来][週月]|어제|내일/i;

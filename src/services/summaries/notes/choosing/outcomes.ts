@@ -75,6 +75,29 @@ async function isObjectedTo(
   );
 }
 
+/** A proposal that nobody agreed to, and that the next speaker answers with a decision of their own. */
+function isCountered(
+  { kind, index }: Choice,
+  all: Choice[],
+  sentences: Sentence[],
+) {
+  const answer = answerTo(sentences, index);
+  if (
+    kind !== "decision" ||
+    !answer ||
+    has(sentences[index], "decided") ||
+    has(answer, "consent", "nod")
+  )
+    return false;
+  return all.some(
+    (other) =>
+      other.kind === kind &&
+      sentences[other.index].speakerId === answer.speakerId &&
+      other.index > index &&
+      other.index <= index + 2,
+  );
+}
+
 /** The sentences that decide or assign something, and that nothing later takes back. Best first. */
 export async function chooseOutcomes(
   embeddings: Embeddings,
@@ -150,7 +173,8 @@ export async function chooseOutcomes(
     if (
       !(meeting
         ? isRemark(one, chosen, context)
-        : await isObjectedTo(embeddings, sentences, one.index))
+        : isCountered(one, chosen, sentences) ||
+          (await isObjectedTo(embeddings, sentences, one.index)))
     )
       standing.push(one);
   return standing.sort((a, b) => b.score - a.score);
