@@ -35,11 +35,16 @@ function mainLines(own: Material): Story {
   const lines = isLong
     ? [first, ...rest]
     : [first, ...decisions, ...rest, ...points];
-  return lines.filter(
-    (line, at) =>
-      line &&
-      !lines.slice(0, at).some((other) => other?.text.includes(line.text)),
-  );
+  // A key point may begin with the sentence of the overview that explains it.
+  const told: Story = [];
+  for (const line of lines.filter(Boolean)) {
+    const text = told
+      .reduce((rest, other) => rest.replace(other.text, ""), line.text)
+      .trim();
+    if (text && !told.some((other) => other.text.includes(text)))
+      told.push({ ...line, text });
+  }
+  return told;
 }
 
 /** The records' stories, cut evenly until the day is a few sentences. */

@@ -67,7 +67,10 @@ function sentencesOf(
   opening: RecapOpening[],
   lang: string,
 ) {
-  const told = new Set(opening.flatMap(({ text }) => contentWords(text, lang)));
+  const inOpening = new Set(
+    opening.flatMap(({ text }) => contentWords(text, lang)),
+  );
+  const told = new Set(inOpening);
   function isNew({ text }: { text: string }) {
     const words = contentWords(text, lang);
     if (shareAmong(words, told) >= TOLD_ALREADY) return false;
@@ -100,7 +103,9 @@ function sentencesOf(
         (line) =>
           line.role === "quote" &&
           !isIn(lines, line) &&
-          (hasVoices(own) || !isIn(opening, line)),
+          (hasVoices(own) ||
+            shareAmong(contentWords(line.text, lang), inOpening) <
+              TOLD_ALREADY),
       )
       .slice(0, 1),
   );

@@ -10,12 +10,12 @@ import { isMarkedAt, roomFor } from "../choosing/extent";
 import { has } from "../sentences";
 
 import { bestFirst, ownWords } from "./outline";
-import { KEY_POINT } from "./salience";
+import { KEY_POINT, WORTH_TELLING_IN_SHORT } from "./salience";
 
 const MARKED_SCORE = 10;
 /** Four for the overview, and the rest for key points. */
 const LEAST_NEWS = 5;
-/** Lower than without a writer, who can make a sentence clear that is not so alone. */
+/** For a conversation, whose sentences the writer makes clear one by one. */
 const WORTH_REWORDING = 1.4;
 
 const pointAt = (
@@ -66,7 +66,10 @@ export function newsOfTalk(
   salience: number[],
   context: SummaryContext,
 ): DraftNote[] {
-  const best = bestFirst(salience, WORTH_REWORDING)
+  const best = bestFirst(
+    salience,
+    context.voices > 1 ? WORTH_REWORDING : WORTH_TELLING_IN_SHORT,
+  )
     .filter(
       (index) =>
         !has(sentences[index], "chatter") &&
