@@ -113,12 +113,16 @@ export function createAnswerCheck(embeddings: Embeddings, brief: Brief) {
   const { quotes, lang, people, question } = brief;
   const asked = plainWordsAsked(brief);
   const passages = quotes.map((quote) => sourceLinesOf(quote, lang, asked));
-  const amongSentences = createSourceFinder(embeddings, passages.flat());
+  const lines = passages.flat();
+  const amongSentences = createSourceFinder(embeddings, lines);
   const amongPassages = createSourceFinder(
     embeddings,
-    passages.flatMap((lines) =>
-      lines.length
-        ? { ...lines[0], text: joinSentences(lines.map(({ text }) => text)) }
+    passages.flatMap((passage) =>
+      passage.length
+        ? {
+            ...passage[0],
+            text: joinSentences(passage.map(({ text }) => text)),
+          }
         : [],
     ),
   );
@@ -127,7 +131,6 @@ export function createAnswerCheck(embeddings: Embeddings, brief: Brief) {
 
   /** Words cannot tie an answer to lines in another language, so its facts are sought in all of them, and its meaning in one. */
   async function faultAbroad(text: string) {
-    const lines = passages.flat();
     // German gives every noun a capital, as if it were a name.
     const claim = {
       text: baseLanguage(lang) === "de" ? text.toLowerCase() : text,
@@ -144,7 +147,7 @@ export function createAnswerCheck(embeddings: Embeddings, brief: Brief) {
   }
 
   async function faultOf(text: string) {
-    if (passages.flat().every(isAbroad)) return faultAbroad(text);
+    if (lines.every(isAbroad)) return faultAbroad(text);
     const options = { people, most: MOST_SOURCES };
     const { fault } = await amongSentences({ text, lang }, options);
     // "The 24th" shares no word with the sentence that says "twenty fourth", but may with its passage.
@@ -155,7 +158,7 @@ export function createAnswerCheck(embeddings: Embeddings, brief: Brief) {
   const isDeniedLater = endsInDenial(passages, brief);
 
   return async (text: string): Promise<"sound" | "unsound" | "empty"> => {
-    if (addsNothing(text, passages.flat(), brief)) {
+    if (addsNothing(text, lines, brief)) {
       const repeated = shareAmong(
         contentWords(question, lang),
         new Set(contentWords(text, lang)),

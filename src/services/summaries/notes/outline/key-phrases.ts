@@ -9,6 +9,7 @@ import {
 import { HAN, HANGUL, KATAKANA } from "@/services/text/characters";
 import { baseLanguage } from "@/utils";
 
+import { capitalized } from "../capitalized";
 import { cuesIn, isUnspaced } from "../cues/cues";
 import { has } from "../sentences";
 import { daysNamed } from "../todos/due-day";
@@ -143,5 +144,5 @@ export function keyPhrases(
     .sort((a, b) => a.order - b.order)
     .map(({ text }) => text)
     .join(isUnspaced(sentences[0].lang) ? "、" : ", ");
-  return headline ? headline[0].toUpperCase() + headline.slice(1) : null;
+  return headline ? capitalized(headline) : null;
 }

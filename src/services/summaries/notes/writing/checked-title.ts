@@ -8,6 +8,7 @@ import {
 } from "@/services/ai/writer";
 import { inReadersScript } from "@/services/text";
 
+import { capitalized } from "../capitalized";
 import { isUnspaced } from "../cues/cues";
 
 import { reported } from "./reporting-words";
@@ -25,16 +26,21 @@ export function checkedTitle(
   lines: SourceLine[],
 ): string | null {
   const known = reported(lines, lang);
-  const whole = known.map((line) => `${line.text} ${line.known}`).join(" ");
+  const texts = known.map((line) => `${line.text} ${line.known}`);
+  const wordsByLine = texts.map((text) => new Set(contentWords(text, lang)));
+  const whole = texts.join(" ");
   const words = new Set(contentWords(whole, lang));
   const said = new Set(whole.match(/\p{L}+/gu));
   // A word that the talk has in lower case is no name.
-  const plain = inReadersScript(title, lang, lang)
-    .replace(EMPTY_OPENING, "")
-    .replace(/\p{Lu}\p{Ll}+/gu, (word) =>
-      lang !== "de" && said.has(word.toLowerCase()) ? word.toLowerCase() : word,
-    )
-    .replace(/^./, (letter) => letter.toUpperCase());
+  const plain = capitalized(
+    inReadersScript(title, lang, lang)
+      .replace(EMPTY_OPENING, "")
+      .replace(/\p{Lu}\p{Ll}+/gu, (word) =>
+        lang !== "de" && said.has(word.toLowerCase())
+          ? word.toLowerCase()
+          : word,
+      ),
+  );
 
   function isSound(text: string) {
     // German joins words, so that a title's may be found only in parts.
@@ -57,13 +63,7 @@ export function checkedTitle(
   // Joining words from two sentences, a small model gives one person's news to another.
   const isOfOneLine = (part: string) => {
     const own = contentWords(part, lang).filter((word) => words.has(word));
-    return known.some(
-      (line) =>
-        shareAmong(
-          own,
-          new Set(contentWords(`${line.text} ${line.known}`, lang)),
-        ) === 1,
-    );
+    return wordsByLine.some((line) => shareAmong(own, line) === 1);
   };
   const all = plain.split(PART_OF_TITLE);
   const parts = all.some(isOfOneLine)
@@ -73,9 +73,7 @@ export function checkedTitle(
     parts
       .map((_, at) => parts.slice(0, parts.length - at).join(""))
       .map((text) =>
-        text
-          .replace(/^(?:[,，、:]| and | & | - )\s*/, "")
-          .replace(/^./, (letter) => letter.toUpperCase()),
+        capitalized(text.replace(/^(?:[,，、:]| and | & | - )\s*/, "")),
       )
       .find(isSound) ?? null
   );

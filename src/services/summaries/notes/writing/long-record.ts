@@ -13,9 +13,14 @@ import {
   readTitled,
   titlePrompt,
 } from "./prompts";
-import { asSources, asTalk, ownerName, type Writing } from "./writing";
+import {
+  asSources,
+  asTalk,
+  MOST_OVERVIEW_SENTENCES,
+  ownerName,
+  type Writing,
+} from "./writing";
 
-const MOST_OVERVIEW_SENTENCES = 4;
 const MOST_TOPICS = 12;
 
 const OVERVIEW_NOTES: Record<NoteKind, number> = {

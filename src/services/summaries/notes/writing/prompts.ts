@@ -1,6 +1,7 @@
 import type { NoteKind } from "@/models";
 import { answerIn, englishName, type WriteRequest } from "@/services/ai/writer";
 
+import { capitalized } from "../capitalized";
 import { KIND_FACTS } from "../note-kinds";
 
 // Asked to sum up a talk, a small model changes what was said. Asked to copy from it, it mostly keeps to it.
@@ -11,7 +12,7 @@ const SYSTEM = `You edit transcripts into notes. Keep the speakers' exact words,
 
 const asking = (text: string, request: string, lang: string) =>
   lang === "en"
-    ? `${text}\n\n${request[0].toUpperCase()}${request.slice(1)}`
+    ? `${text}\n\n${capitalized(request)}`
     : `${text}\n\nIn ${englishName(lang)}, ${request}\n${answerIn(lang)}`;
 
 const FOR_TITLE = "name the subject in two to five words.";

@@ -3,6 +3,7 @@ import { asPromptLine, fold, namesIn } from "@/services/ai/writer";
 import { weekdaysIn } from "@/services/text/weekdays";
 import { isForeign } from "@/utils";
 
+import { capitalized } from "../capitalized";
 import { KIND_FACTS } from "../note-kinds";
 import { has } from "../sentences";
 import { daysNamed, dueDayOf } from "../todos/due-day";
@@ -87,11 +88,7 @@ async function tryRewording(
   const written: DraftNote[] = [];
   for (const row of reply.cutOff ? rows.slice(0, -1) : rows) {
     const [, owner = "", task = row] = OWNER_AND_TASK.exec(row) ?? [];
-    const whole = asWritten(
-      task.trim().replace(/^./, (letter) => letter.toUpperCase()),
-      lang,
-      talk,
-    );
+    const whole = asWritten(capitalized(task.trim()), lang, talk);
     if (whole.includes("|")) continue;
     const isFurther = written.length > 0;
     for (const text of isOutcome ? [whole] : beginningsOf(whole)) {

@@ -20,9 +20,14 @@ import { checkedSentences } from "./checked-text";
 import { checkedTitle } from "./checked-title";
 import { tells, UNSAID } from "./faithful";
 import { diaryPrompt, readTitled, titlePrompt } from "./prompts";
-import { asSources, asTalk, labelOf, type Writing } from "./writing";
+import {
+  asSources,
+  asTalk,
+  labelOf,
+  MOST_OVERVIEW_SENTENCES,
+  type Writing,
+} from "./writing";
 
-const MOST_OVERVIEW_SENTENCES = 4;
 /** A written sentence takes the place of one of whose words it has this share. */
 const RETOLD = 0.8;
 

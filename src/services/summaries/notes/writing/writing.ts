@@ -7,6 +7,8 @@ import type {
 } from "@/services/ai/summarizer";
 import { asPromptLine, type SourceLine } from "@/services/ai/writer";
 
+export const MOST_OVERVIEW_SENTENCES = 4;
+
 export interface Writing {
   ai: Pick<LocalAI, "writer" | "embeddings">;
   /** Changed in place. */
