@@ -7,6 +7,7 @@ import { isHeldOut, readMeetings } from "@/test-utils/meetings";
 import { cleanUp, openTestDiary } from "@/test-utils/test-diary";
 import { testModels } from "@/test-utils/test-models/test-models";
 
+import { describeLabelled, learnFromLabels } from "./from-labels";
 import { learnFromMeetings, prepareMeetings } from "./from-meetings";
 import { learnFromTalk } from "./from-talk";
 
@@ -18,17 +19,22 @@ async function main() {
     ...(JSON.parse(readFileSync(WEIGHTS, "utf8")) as object),
     ...(await learnFromTalk(diary)),
   };
+  // The meetings' scorers build on these.
+  writeFileSync(WEIGHTS, JSON.stringify(scorers));
   const meetings = await prepareMeetings(
     diary,
     readMeetings("more-meetings").filter((meeting) => !isHeldOut(meeting)),
   );
-  for (const kind of meetings.length ? OUTCOMES : []) {
-    scorers[`meeting ${kind}`] = learnFromMeetings(meetings, kind, true);
-    scorers[`meetingByPhrasing ${kind}`] = learnFromMeetings(
-      meetings,
-      kind,
-      false,
-    );
+  for (const way of meetings.length ? ["", "ByPhrasing"] : []) {
+    for (const kind of OUTCOMES)
+      scorers[`meeting${way} ${kind}`] = learnFromMeetings(
+        meetings,
+        kind,
+        !way,
+      );
+    const rows = await describeLabelled(diary, meetings, !way);
+    for (const [kind, weights] of learnFromLabels(rows))
+      scorers[`minutes${way} ${kind}`] = weights;
   }
   writeFileSync(WEIGHTS, JSON.stringify(scorers));
   await cleanUp();

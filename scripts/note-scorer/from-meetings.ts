@@ -1,4 +1,5 @@
 import type { Diary } from "@/services";
+import type { Sentence } from "@/services/ai/summarizer";
 import {
   meetingFeatures,
   wordingOf,
@@ -24,6 +25,9 @@ const WORD_DECAY: Record<Outcome, Record<string, number | undefined>> = {
 
 export interface Prepared {
   meeting: Meeting;
+  all: Sentence[];
+  isCommon: (term: string) => boolean;
+  /** Those that have a word of substance. */
   sentences: { turn: number; features: string[]; wording: string[] }[];
 }
 
@@ -31,7 +35,7 @@ export async function prepareMeetings(
   { segments }: Diary,
   meetings: Meeting[],
 ) {
-  const prepared: Prepared[] = [];
+  const prepared: Omit<Prepared, "isCommon">[] = [];
   for (const meeting of meetings) {
     const lines = meeting.turns.map(({ speaker, text }) =>
       segments.draft({ recordId: "", speakerId: speaker, text, lang: "en" }),
@@ -40,6 +44,7 @@ export async function prepareMeetings(
     const featuresAt = meetingFeatures(sentences, lines.length);
     prepared.push({
       meeting,
+      all: sentences,
       sentences: sentences.flatMap((sentence, index) =>
         sentence.words.length
           ? {
@@ -64,12 +69,11 @@ export async function prepareMeetings(
   const corpora = [...new Set(meetings.map(({ corpus }) => corpus))].map(
     commonIn,
   );
+  const isCommon = (term: string) => corpora.every((has) => has(term));
   for (const { sentences } of prepared)
     for (const sentence of sentences)
-      sentence.wording = sentence.wording.filter((term) =>
-        corpora.every((isCommon) => isCommon(term)),
-      );
-  return prepared;
+      sentence.wording = sentence.wording.filter(isCommon);
+  return prepared.map((one): Prepared => ({ ...one, isCommon }));
 }
 
 /** The corpora mark whole turns, whose sentences share the mark. The turns beside one are neither right nor wrong. */

@@ -9,7 +9,8 @@ import { poolVectors } from "@/utils";
 
 import { distinctNotes } from "./choosing/distinct-notes";
 import { isMeeting, isShortTalk } from "./choosing/extent";
-import { oddsInMeeting } from "./choosing/in-meeting";
+import { weighMeeting } from "./choosing/in-meeting";
+import { weighTalk } from "./choosing/in-talk";
 import { outcomeNotes } from "./choosing/outcome-notes";
 import { chooseOutcomes } from "./choosing/outcomes";
 import { byMeaning } from "./choosing/scorer";
@@ -18,7 +19,11 @@ import { keyPhrases } from "./outline/key-phrases";
 import { keyPoints, newsOfTalk } from "./outline/key-points";
 import { mentionsIn } from "./outline/mentions";
 import { bestFirst, overviewOf, topicsOf } from "./outline/outline";
-import { salienceOfAll, WORTH_TELLING_IN_SHORT } from "./outline/salience";
+import {
+  salienceInMeeting,
+  salienceOfAll,
+  WORTH_TELLING_IN_SHORT,
+} from "./outline/salience";
 import { has, saysLittle, sentencesOf } from "./sentences";
 import { newsOfTasks } from "./todos/updates";
 
@@ -51,13 +56,13 @@ export const createSummarizer = ({
     const sentences = await sentencesOf(segments, context);
     const isShort = isShortTalk(context);
     const meeting = isMeeting(context)
-      ? await oddsInMeeting(sentences, context.lines)
+      ? await weighMeeting(embeddings, sentences, context)
       : null;
     const choices = await chooseOutcomes(
       embeddings,
       sentences,
+      meeting ?? (await weighTalk(embeddings, sentences, context)),
       context,
-      meeting,
     );
     const outcomes = distinctNotes(
       outcomeNotes(sentences, choices, context),
@@ -80,7 +85,14 @@ export const createSummarizer = ({
         !(has(sentence, "retraction") && sentence.words.length < 4) &&
         !isTakenBack(sentences, index, takingBack),
     );
-    const allSalience = salienceOfAll(sentences, meeting);
+    const allSalience = meeting
+      ? salienceInMeeting(
+          sentences,
+          new Map(
+            meeting.map(({ index, margins }) => [index, margins.key_point]),
+          ),
+        )
+      : salienceOfAll(sentences);
     const salience = allSalience.map((score, index) =>
       isNews[index] ? score : 0,
     );

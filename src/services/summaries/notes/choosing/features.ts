@@ -10,7 +10,7 @@ const REPLY_LINES = 2;
 const NEIGHBOURS = 3;
 const NEIGHBOURS_SHARE = 0.7;
 /** Phrases that give a task or a decision. A sentence with none of them is seldom either. */
-export const MARKS: Cue[] = [
+const MARKS: Cue[] = [
   "task",
   "promise",
   "request",
@@ -167,11 +167,17 @@ export function meetingFeatures(sentences: Sentence[], lineCount: number) {
 const englishWords = ({ text, lang }: Sentence) =>
   lang === "en" ? (text.toLowerCase().match(/[a-z']+/g) ?? []) : [];
 
-/** An English sentence's words and pairs of words, and its neighbours' words. Only common ones have weights, so that no topic is learned. */
-export function wordingOf(sentences: Sentence[], index: number): string[] {
-  const words = englishWords(sentences[index]);
-  if (!words.length) return [];
+/** An English sentence's words and pairs of words. Only common ones have weights, so that no topic is learned. */
+export function ownWording(sentence: Sentence): string[] {
+  const words = englishWords(sentence);
   const pairs = words.slice(1).map((word, at) => `${words[at]} ${word}`);
+  return [...new Set([...words, ...pairs])].map((term) => `"${term}`);
+}
+
+/** Those, and its neighbours' words. */
+export function wordingOf(sentences: Sentence[], index: number): string[] {
+  const own = ownWording(sentences[index]);
+  if (!own.length) return [];
   const nearby = sentences
     .slice(Math.max(0, index - NEIGHBOURS), index + NEIGHBOURS + 1)
     .flatMap((other) =>
@@ -179,12 +185,7 @@ export function wordingOf(sentences: Sentence[], index: number): string[] {
         ? []
         : englishWords(other),
     );
-  return [
-    ...new Set([
-      ...[...words, ...pairs].map((term) => `"${term}`),
-      ...nearby.map((word) => `~${word}`),
-    ]),
-  ];
+  return [...own, ...new Set(nearby.map((word) => `~${word}`))];
 }
 
 /** Tasks and decisions come in runs, so each sentence gets some of its neighbours' score. */

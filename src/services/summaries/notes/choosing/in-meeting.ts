@@ -1,118 +1,183 @@
+import { NOTE_KINDS, type NoteKind } from "@/models";
+import type { Embeddings } from "@/services/ai/embeddings";
 import type { Sentence, SummaryContext } from "@/services/ai/summarizer";
 import { fold } from "@/services/ai/writer";
-import { eachPaced } from "@/utils";
+import { dot } from "@/utils";
 
-import { has, isQuestion, linesApart } from "../sentences";
+import { salienceOfAll } from "../outline/salience";
+import { has, isQuestion } from "../sentences";
+import { dueDayOf } from "../todos/due-day";
 
-import { MARKS, meetingFeatures, withNeighbours, wordingOf } from "./features";
-import { logOdds, OUTCOMES, type Outcome } from "./scorer";
+import { markerBonus } from "./extent";
+import { meetingFeatures, ownWording, talkFeatures } from "./features";
+import { onlyRetracts, talkOdds, type Weighed } from "./in-talk";
+import { oddsInMeeting, type MeetingOdds } from "./meeting-odds";
+import { byMeaning, logOdds, OUTCOMES, type Outcome } from "./scorer";
 
-/** The bar is zero at the meeting's odds `even`, rises by `steepness` as they fall, and never goes below `lowest`. */
-const BARS: Record<Outcome, Record<"lowest" | "even" | "steepness", number>> = {
-  todo: { lowest: -3, even: -2.5, steepness: 5 },
-  decision: { lowest: 1, even: -0.7, steepness: 2.5 },
+/** How many sentences are looked at again: by each kind's odds, and of those that sound like one wherever they stand. */
+const SHORTLIST = { todo: 14, decision: 16, key_point: 26, outright: 8 };
+/** The log-odds from which a sentence is a note. */
+const BARS: Record<NoteKind, number> = {
+  todo: -1,
+  decision: -0.5,
+  key_point: -0.2,
 };
+/** The odds as everyday talk that a sentence said outright must have. */
+const OUTRIGHT_BAR: Record<Outcome, number> = { todo: 1.5, decision: 1 };
+/** It ranks below what the scorer is sure of. */
+const MOST_OUTRIGHT_MARGIN = 1;
+const NAMING = ["after naming", "naming", "before naming"];
+const LOWEST_ODDS = -8;
+/** Gives each measure about the same spread, so that the fit holds them back alike. */
+const SCALES = { meeting: 0.5, talk: 0.3, centre: 4, meaning: 3 };
 
-/** For a sentence that has no phrase of a task, and names nobody who is there. */
-const UNPHRASED_BAR = 1;
-const BESIDE_LINES = 3;
+export interface WeighedInMeeting extends Weighed {
+  margins: Record<NoteKind, number>;
+}
 
-/** For each sentence, the log-odds that a meeting settles or assigns something there. */
-export type MeetingOdds = Record<Outcome, number[]>;
+/** The corpora's meetings are seldom so plain, so the scorers give too little to a task with its day, and to "Agreed". */
+const isOutright = (kind: Outcome, sentence: Sentence) =>
+  !has(sentence, "stumble", "unfinished", "hedge", "chatter") &&
+  (kind === "todo"
+    ? has(sentence, "task", "due") || dueDayOf(sentence, sentence.day) !== null
+    : has(sentence, "decided") &&
+      sentence.words.length > 2 &&
+      !has(sentence, "pointer", "void") &&
+      !isQuestion(sentence));
 
-export async function oddsInMeeting(
+function shortlistOf(
   sentences: Sentence[],
-  lineCount: number,
-): Promise<MeetingOdds> {
-  const featuresAt = meetingFeatures(sentences, lineCount);
-  const substantial = [...sentences.keys()].filter(
-    (index) => sentences[index].words.length,
-  );
-  const own: MeetingOdds = { decision: [], todo: [] };
-  await eachPaced(substantial, (index) => {
-    const wording = wordingOf(sentences, index);
-    const features = [...featuresAt(index), ...wording];
-    const scorer = wording.length ? "meeting" : "meetingByPhrasing";
-    for (const kind of OUTCOMES)
-      own[kind].push(logOdds(`${scorer} ${kind}`, features));
-  });
-  function spread(scores: number[]) {
-    const odds = sentences.map(() => -Infinity);
-    withNeighbours(scores).forEach(
-      (score, at) => (odds[substantial[at]] = score),
-    );
-    return odds;
-  }
-  return {
-    decision: spread(own.decision),
-    todo: spread(own.todo),
-  };
-}
-
-/** A remark beside a task or a decision shares its odds, but is neither. */
-function saysEnough(kind: Outcome, sentence: Sentence) {
-  if (has(sentence, "chatter") || has(sentence, "question")) return false;
-  const words = has(sentence, "promise", "addressee", "resolve", "decided")
-    ? 1
-    : 3;
-  return (
-    sentence.words.length >= words &&
-    (kind === "todo" || !(has(sentence, "hedge") || isQuestion(sentence)))
-  );
-}
-
-const namesSomeoneThere = ({ text }: Sentence, { labels }: SummaryContext) =>
-  Object.values(labels).some(
-    (label) => label.length > 2 && fold(text).includes(fold(label)),
-  );
-
-/** What is said outright counts wherever in the meeting it comes. */
-function outrightBar(kind: Outcome, sentence: Sentence) {
-  if (kind === "decision") return has(sentence, "decided") ? 1 : Infinity;
-  if (has(sentence, "task")) return 2;
-  if (has(sentence, "due")) return 3;
-  return has(sentence, "errand") ? 5 : Infinity;
-}
-
-/**
- * The odds that a meeting's sentence must have as everyday talk. In a meeting much sounds like a task or a decision, so
- * the bar is high, except where the meeting's own odds say that things are being settled or assigned.
- */
-export function meetingBar(
-  kind: Outcome,
-  sentence: Sentence,
-  odds: number,
+  odds: MeetingOdds,
   context: SummaryContext,
 ) {
-  if (!saysEnough(kind, sentence)) return Infinity;
-  const { lowest, even, steepness } = BARS[kind];
-  const isPhrased =
-    (kind === "todo" && namesSomeoneThere(sentence, context)) ||
-    has(sentence, ...MARKS, "errand", "addressee");
-  return Math.min(
-    outrightBar(kind, sentence),
-    Math.max(
-      isPhrased ? lowest : Math.max(lowest, UNPHRASED_BAR),
-      (even - odds) * steepness,
+  const salience = salienceOfAll(sentences);
+  const rated = [...sentences.entries()]
+    .filter(
+      ([, one]) =>
+        one.words.length && !onlyRetracts(one) && !has(one, "question"),
+    )
+    .map(([index, sentence]) => {
+      const features = talkFeatures(sentences, index);
+      const bonus = markerBonus(sentence, context);
+      const [decision, todo] = OUTCOMES.map(
+        (kind) => talkOdds(kind, sentence, features) + bonus,
+      );
+      return {
+        index,
+        todo: odds.todo[index] + todo / 2,
+        decision: odds.decision[index] + decision / 2,
+        key_point: salience[index] + bonus,
+        outright: Math.max(
+          isOutright("decision", sentence) ? decision : -Infinity,
+          isOutright("todo", sentence) ? todo : -Infinity,
+        ),
+      };
+    });
+  return [
+    ...new Set(
+      (Object.keys(SHORTLIST) as (keyof typeof SHORTLIST)[]).flatMap((way) =>
+        rated
+          .sort((a, b) => b[way] - a[way])
+          .slice(0, SHORTLIST[way])
+          .map(({ index }) => index),
+      ),
     ),
+  ];
+}
+
+/** What the `minutes` scorers read of these sentences. Their vectors count less their mean, which is the meeting's topic. */
+export function describeSentences(
+  sentences: Sentence[],
+  indices: number[],
+  vectors: Float32Array[] | null,
+  odds: MeetingOdds,
+  { lines, labels }: Pick<SummaryContext, "lines" | "labels">,
+) {
+  const featuresAt = meetingFeatures(sentences, lines);
+  const names = Object.values(labels)
+    .filter(({ length }) => length > 2)
+    .map(fold);
+  const namesSomeoneThere = (sentence?: Sentence) =>
+    sentence && names.some((name) => fold(sentence.text).includes(name));
+  const salience = salienceOfAll(sentences);
+  const mean = vectors?.[0]?.map(
+    (_, part) =>
+      vectors.reduce((sum, vector) => sum + vector[part], 0) / vectors.length,
   );
+  function meaningOf(vector?: Float32Array) {
+    if (!vector || !mean) return [];
+    const own = vector.map((value, part) => value - mean[part]);
+    return [
+      (SCALES.centre * dot(own, mean)) / Math.sqrt(dot(mean, mean)),
+      SCALES.talk * byMeaning("chatter", vector),
+      ...own.map((value) => SCALES.meaning * value),
+    ];
+  }
+  return indices.map((index, at) => {
+    const features = talkFeatures(sentences, index);
+    const asTalk = OUTCOMES.map((kind) =>
+      talkOdds(kind, sentences[index], features, vectors?.[at]),
+    );
+    return {
+      asTalk,
+      features: [
+        ...featuresAt(index),
+        ...NAMING.filter((_, step) =>
+          namesSomeoneThere(sentences[index + step - 1]),
+        ),
+      ],
+      wording: ownWording(sentences[index]),
+      measures: Float32Array.from([
+        ...OUTCOMES.map(
+          (kind) =>
+            SCALES.meeting *
+            (Math.max(LOWEST_ODDS, odds[kind][index]) - LOWEST_ODDS / 2),
+        ),
+        ...asTalk.map((one) => SCALES.talk * one),
+        salience[index] - 3,
+        ...meaningOf(vectors?.[at]),
+      ]),
+    };
+  });
 }
 
-interface Weighed {
-  sentence: Sentence;
-  /** Its odds as everyday talk. */
-  odds: number;
-}
-
-/** A sentence that does not sound like a task, beside one that sounds more so, is only a remark on that. */
-export const isRemark = (
-  { sentence, odds }: Weighed,
-  all: Weighed[],
+/** In a meeting much sounds like a task or a decision, so the likeliest sentences are weighed again, by scorers learned from meetings. */
+export async function weighMeeting(
+  embeddings: Embeddings,
+  sentences: Sentence[],
   context: SummaryContext,
-) =>
-  odds < 0 &&
-  !namesSomeoneThere(sentence, context) &&
-  all.some(
-    (other) =>
-      other.odds > odds && linesApart(other.sentence, sentence) <= BESIDE_LINES,
+): Promise<WeighedInMeeting[]> {
+  const odds = await oddsInMeeting(sentences, context.lines);
+  const indices = shortlistOf(sentences, odds, context);
+  const vectors = await embeddings.embed(
+    indices.map((index) => sentences[index].text),
   );
+  return describeSentences(sentences, indices, vectors, odds, context).map(
+    ({ asTalk, features, wording, measures }, at) => {
+      const index = indices[at];
+      const scorer = wording.length ? "minutes" : "minutesByPhrasing";
+      const margins = Object.fromEntries(
+        NOTE_KINDS.map((kind) => [
+          kind,
+          logOdds(`${scorer} ${kind}`, [...features, ...wording], measures) -
+            BARS[kind] +
+            markerBonus(sentences[index], context),
+        ]),
+      ) as Record<NoteKind, number>;
+      const chatter = vectors
+        ? Math.max(0, byMeaning("chatter", vectors[at]))
+        : 0;
+      OUTCOMES.forEach((kind, place) => {
+        if (isOutright(kind, sentences[index]))
+          margins[kind] = Math.max(
+            margins[kind],
+            Math.min(
+              MOST_OUTRIGHT_MARGIN,
+              asTalk[place] - chatter - OUTRIGHT_BAR[kind],
+            ),
+          );
+      });
+      return { index, vector: vectors?.[at], margins };
+    },
+  );
+}

@@ -1,3 +1,4 @@
+import type { NoteKind } from "@/models";
 import { dot } from "@/utils";
 
 /** What the scorer chooses. */
@@ -16,10 +17,11 @@ export interface Weights {
 
 /**
  * `talk` is learned from everyday sentences, with and without their vectors, and `meeting` from real meetings,
- * with and without their English wording.
+ * with and without their English wording. `minutes` looks again at the likeliest sentences of a meeting.
  */
 export type ScorerName =
   | `${"talk" | "talkByPhrasing" | "meeting" | "meetingByPhrasing"} ${Outcome}`
+  | `${"minutes" | "minutesByPhrasing"} ${NoteKind}`
   | `task ${Doer}`
   | "objection"
   | "chatter"

@@ -6,7 +6,7 @@ import type {
 import { hasNumber } from "@/services/ai/writer";
 
 import { passageAround, withExplanation } from "../choosing/explanation";
-import { isMarkedAt, roomFor } from "../choosing/extent";
+import { isMarkedAt, isShortTalk, roomFor } from "../choosing/extent";
 import { has } from "../sentences";
 
 import { bestFirst, ownWords } from "./outline";
@@ -40,16 +40,20 @@ export function keyPoints(
     (markerMs) =>
       telling.find((index) => isMarkedAt(sentences[index], markerMs)) ?? [],
   );
-  const best = bestFirst(salience, KEY_POINT)
-    .filter((index) => ownWords(sentences, index).text)
-    .slice(0, roomFor(context).key_point - context.markersMs.length);
+  // One that is not clear alone waits for the writer, and takes no room from those that are.
+  const room = roomFor(context).key_point - context.markersMs.length;
+  const best = bestFirst(salience, KEY_POINT);
+  const clear = best.filter((index) => ownWords(sentences, index).text);
+  const waiting = isShortTalk(context) ? [] : best.slice(0, room);
   return [
     ...marked.map((index) => {
       const point = pointAt(sentences, index, MARKED_SCORE);
       const text = point.text || sentences[index].text;
       return { ...point, text, isMarked: true };
     }),
-    ...best.map((index) => pointAt(sentences, index, salience[index])),
+    ...[...new Set([...clear.slice(0, room), ...waiting])].map((index) =>
+      pointAt(sentences, index, salience[index]),
+    ),
   ];
 }
 

@@ -2,7 +2,6 @@ import type { Sentence } from "@/services/ai/summarizer";
 import { hasNumber, namesIn, lengthInLetters } from "@/services/ai/writer";
 
 import { centralityOf } from "../choosing/features";
-import type { MeetingOdds } from "../choosing/in-meeting";
 import { has, isQuestion } from "../sentences";
 
 /** From this salience up, a sentence is worth a key point, and from the second, a place in an overview. */
@@ -10,8 +9,8 @@ export const KEY_POINT = 3;
 export const WORTH_TELLING = 2.2;
 export const WORTH_TELLING_IN_SHORT = 1.9;
 
-/** Where a meeting seems to settle something, a sentence is worth telling even if it does not say so outright. */
-const SETTLING = { from: -3.5, share: 0.4 };
+/** In a meeting, the scorer's margin decides on key points, and a sentence that it did not weigh stays below them. */
+const IN_MEETING = { margin: 0.3, unweighed: 0.65 };
 
 const when = (holds: unknown, points: number) => (holds ? points : 0);
 
@@ -43,17 +42,23 @@ function salienceOf(
 }
 
 /** How much each sentence tells: it is about the record's subject, and has facts, in a clean statement. */
-export function salienceOfAll(
-  sentences: Sentence[],
-  meeting?: MeetingOdds | null,
-): number[] {
+export function salienceOfAll(sentences: Sentence[]): number[] {
   const centrality = centralityOf(sentences);
   return sentences.map((sentence, at) => {
     const before = sentences[at - 1];
     const isAnswer =
       before && before.speakerId !== sentence.speakerId && isQuestion(before);
-    const own = salienceOf(sentence, centrality[at], isAnswer);
-    const settles = (meeting?.decision[at] ?? -Infinity) - SETTLING.from;
-    return own && own + SETTLING.share * Math.max(0, settles);
+    return salienceOf(sentence, centrality[at], isAnswer);
   });
 }
+
+/** The same for a meeting, given by how much some of its sentences clear the bar of a key point. */
+export const salienceInMeeting = (
+  sentences: Sentence[],
+  margins: Map<number, number>,
+) =>
+  salienceOfAll(sentences).map((own, index) =>
+    own && margins.has(index)
+      ? KEY_POINT + IN_MEETING.margin * margins.get(index)!
+      : own * IN_MEETING.unweighed,
+  );

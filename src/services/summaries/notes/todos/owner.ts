@@ -11,6 +11,13 @@ const CALLED =
 const TAKES_IT_ON =
   /^(?:should|will|'ll|can|must|needs|has|is|to|va|debe|tiene|doit|wird|soll|muss|vai|deve|tem)\b/;
 
+/** What follows the name of someone who is given a task, and what comes before that of someone who is only spoken of. */
+const OWN_VERB =
+  /^(?:(?!(?:i|we|and|that|which)\b)[a-z]+ )*(?:will|gonna|going to|ha[sv]e? to)\b/;
+const WORDS_TO_VERB = 5;
+const ABOUT_SOMEONE =
+  /\b(?:to|with|on|at|of|from|about|if|when|whether|once)(?: the| our)?$/;
+
 const NOBODY =
   /^(?:you|(?:every|some|any|no)(?:one|body)|all|they|(?:the )?team|alguien|jemand|quelqu|alguem|qualcuno)$/;
 
@@ -56,6 +63,22 @@ function namedInSentence(sentence: Sentence): string | undefined {
   );
 }
 
+/** The speakers of whom a sentence says that they will do something, in its order: "The designer here is gonna draw it." */
+function speakersTasked({ text }: Sentence, { labels }: Talk): string[] {
+  const said = ` ${fold(text)}`;
+  const placeOf = (label: string) => said.indexOf(` ${fold(label)} `);
+  return Object.values(labels)
+    .filter((label) => {
+      if (label.length <= 2 || placeOf(label) < 0) return false;
+      const next = said.slice(placeOf(label) + label.length + 2).split(" ");
+      return (
+        OWN_VERB.test(next.slice(0, WORDS_TO_VERB).join(" ")) &&
+        !ABOUT_SOMEONE.test(said.slice(0, placeOf(label)))
+      );
+    })
+    .sort((a, b) => placeOf(a) - placeOf(b));
+}
+
 /** Who is to do the task in a sentence, where the talk says so. */
 export function ownerOf(
   sentence: Sentence,
@@ -63,7 +86,8 @@ export function ownerOf(
   context: Talk,
   doer?: Doer,
 ): Owner | null {
-  const name = namedInSentence(sentence);
+  const name =
+    speakersTasked(sentence, context)[0] ?? namedInSentence(sentence);
   if (name) return ownerNamed(name, talk, context);
   if (!sentence.speakerId) return null;
   const speaker = { segmentId: sentence.segmentId };
@@ -101,6 +125,8 @@ export function checkedOwner(
     ` ${fold(text).replace(/[^\p{L}\d]+/gu, " ")} `.includes(` ${name} `);
   const isName = !NOBODY.test(name);
   const promises = has(sentence, "promise") && has(sentence, "self");
+  if (speakersTasked(sentence, context).map(fold).includes(name))
+    return ownerNamed(proposed.trim(), talk, context);
   if (
     isName &&
     isSaid(sentence.text) &&

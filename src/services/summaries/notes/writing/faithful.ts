@@ -46,6 +46,12 @@ export const wordsOf = ({ text, lang }: Passage) => [
   ),
 ];
 
+let exampleWords: string[] | undefined;
+export const isOfExamples = (word: string) =>
+  (exampleWords ??= wordsOf({ text: EXAMPLE_WORDS, lang: "en" })).includes(
+    word,
+  );
+
 /** "Ran" is "run". */
 const withoutVowels = (word: string) => word.replace(/[aeiou]/g, "_");
 
@@ -80,6 +86,10 @@ export function isTentative({ text, lang }: Passage) {
     TENTATIVE.test(text.replace(/\bMay\b/, ""))
   );
 }
+
+export const claimsDecision = ({ text, lang }: Passage) =>
+  cuesIn(text, lang)("decided") ||
+  /\b(?:decid\w+|decisions?|agreed)\b/i.test(text);
 
 /** What was still to do is told as done. */
 function isHastened(claim: Passage, clause: Passage) {
@@ -122,18 +132,12 @@ export function isFaithful(
     settles && words.length > 2 ? 1 : 0,
     Math.min(MOST_UNSAID, unsaid * words.length),
   );
-  const ofExamples = wordsOf({ text: EXAMPLE_WORDS, lang: "en" });
-  if (added.length > allowed || added.some((word) => ofExamples.includes(word)))
-    return false;
+
+  if (added.length > allowed || added.some(isOfExamples)) return false;
 
   const decides = ({ text, lang }: Passage) =>
     (["decided", "resolve"] as const).some(cuesIn(text, lang));
-  if (
-    !settles &&
-    cuesIn(claim.text, claim.lang)("decided") &&
-    !sources.some(decides)
-  )
-    return false;
+  if (!settles && claimsDecision(claim) && !sources.some(decides)) return false;
 
   return clauses
     .filter((clause) => wordsOf(clause).length > 1 && tells(claim, clause))

@@ -1,131 +1,137 @@
-import type { NoteKind } from "@/models";
-import type { DraftNote, DraftSummary } from "@/services/ai/summarizer";
-import { hasNumber } from "@/services/ai/writer";
+import type { DraftSummary } from "@/services/ai/summarizer";
+import { asPromptLine, contentWords } from "@/services/ai/writer";
 
-import { KIND_FACTS } from "../note-kinds";
+import { isMeeting } from "../choosing/extent";
+import { isUnspaced } from "../cues/cues";
 
-import { checkedSentences } from "./checked-text";
+import { checkedAccount } from "./checked-account";
 import { checkedTitle } from "./checked-title";
-import { UNSAID } from "./faithful";
-import {
-  overviewPrompt,
-  pointsPrompt,
-  readTitled,
-  titlePrompt,
-} from "./prompts";
-import {
-  asSources,
-  asTalk,
-  MOST_OVERVIEW_SENTENCES,
-  ownerName,
-  type Writing,
-} from "./writing";
+import { accountPrompt, readTitled, titlePrompt } from "./prompts";
+import { tellerOf } from "./teller";
+import { asSources, MOST_OVERVIEW_SENTENCES, type Writing } from "./writing";
 
-const MOST_TOPICS = 12;
+const GROUP = "The group";
+/** From the second time on. */
+const GROUP_AGAIN = ["They then", "They also"];
 
-const OVERVIEW_NOTES: Record<NoteKind, number> = {
-  decision: 3,
-  key_point: 4,
-  todo: 3,
-};
+/** With this margin, a meeting's decision or to-do stays even in the speaker's words. */
+const SURE = 0.8;
 
-/** Names a topic, and makes key points of the two that the writer picks from its most telling sentences. */
+/** A title without what earlier topics are named for, since the model names the whole meeting's subject each time. */
+function newSubjects(
+  title: string,
+  earlier: DraftSummary["lines"],
+  lang: string,
+) {
+  const names = earlier.flatMap(({ role, text }) =>
+    role === "topic" ? text : [],
+  );
+  const named = new Set(contentWords(names.join(" "), lang));
+  const subjects = title
+    .split(/[,，、] ?/)
+    .filter((subject) =>
+      contentWords(subject, lang).some((word) => !named.has(word)),
+    );
+  if (subjects.length) return subjects.join(isUnspaced(lang) ? "、" : ", ");
+  return names.includes(title) ? "" : title;
+}
+
+/** Names a topic, and tells in one sentence of the overview what was said in it. */
 export async function writeTopic(
   { ai, draft, context, lang }: Writing,
   index: number,
 ) {
   const topic = draft.lines[index];
   const excerpt = topic.sources.slice(1);
-  const talk = asTalk(excerpt, context);
   const lines = asSources(excerpt, context);
-  const { title } = readTitled(
-    (await ai.writer.write(titlePrompt("topic", talk, lang))).text,
-  );
-  const reply = await ai.writer.write(pointsPrompt(talk, lang));
-  const checked = checkedTitle(title, lang, lines);
-  if (checked && !draft.lines.some(({ text }) => text === checked))
-    Object.assign(topic, { text: checked, written: true });
-  const points = await checkedSentences(
-    ai.embeddings,
-    { ...reply, lang },
-    lines,
-    { people: context.people, unsaid: UNSAID.meeting, most: 3 },
-  );
-  for (const point of points)
-    draft.notes.push({
-      kind: "key_point",
-      text: point.text,
-      sources: point.sources.map((at) => excerpt[at]),
+  // Shown who said what, a small model gives one person's words to another.
+  const teller = tellerOf(excerpt, context, lang);
+  const talk = [
+    ...(teller.isNamed ? [`${teller.words}:`] : []),
+    ...excerpt.map(({ text }) => text),
+  ]
+    .map(asPromptLine)
+    .join(" ");
+  const reply = await ai.writer.write(accountPrompt(talk, lang, teller));
+  const { title, text } = readTitled(reply.text);
+
+  const checked =
+    !reply.cutOff &&
+    checkedTitle(
+      newSubjects(title, draft.lines.slice(0, index), lang),
+      lang,
+      lines,
+    );
+  if (checked) Object.assign(topic, { text: checked, written: true });
+
+  // A reply that was cut off before its title may end in half a sentence.
+  const account =
+    title &&
+    (await checkedAccount(
+      ai.embeddings,
+      { text, lang },
+      lines,
+      context.people,
+    ));
+  if (account)
+    draft.lines.push({
+      role: "overview",
+      text: account.text,
+      sources: account.sources.map((at) => excerpt[at]),
       sphere: draft.notes[0]?.sphere ?? topic.sphere,
       written: true,
-      score: hasNumber({ text: point.text, lang }) ? 2 : 1,
-      passage: [],
     });
 }
 
-/** The writer's key points take the place of those in the speakers' words. */
-export function dropChosenPoints({ draft }: Omit<Writing, "ai">) {
-  const isChosen = ({ kind, isMarked, written }: DraftNote) =>
-    kind === "key_point" && !isMarked && !written;
-  if (draft.notes.some(({ kind, written }) => kind === "key_point" && written))
-    draft.notes = draft.notes.filter((note) => !isChosen(note));
+/** The accounts that make the overview: all of them, or some from the start to the end. */
+function accountsOf({ draft }: Omit<Writing, "ai">) {
+  const all = draft.lines.filter(
+    ({ role, written }) => role === "overview" && written,
+  );
+  const step = (all.length - 1) / (MOST_OVERVIEW_SENTENCES - 1);
+  return step <= 1
+    ? all
+    : Array.from(
+        { length: MOST_OVERVIEW_SENTENCES },
+        (_, at) => all[Math.round(at * step)],
+      );
 }
 
-/** The notes that the overview is made of: the best of each kind, and of the key points those with a number first. */
-const notesForOverview = ({ notes }: DraftSummary) =>
-  Object.entries(OVERVIEW_NOTES).flatMap(([kind, most]) =>
-    notes
-      .filter((note) => note.kind === kind && note.written)
-      .sort((a, b) => b.score - a.score)
-      .slice(0, most),
-  );
-
-/** A note with its kind, and the name of whoever it was given to. */
-function rowOf(note: DraftNote, writing: Writing) {
-  const name = ownerName(note, writing);
-  return `${KIND_FACTS[note.kind].promptWord}: ${name ? `${name} | ` : ""}${note.text}`;
+export async function writeLongHeadline(writing: Writing) {
+  const { ai, draft, lang } = writing;
+  const lines = accountsOf(writing).map(({ text }) => ({ text, lang }));
+  if (!lines.length) return;
+  const told = lines.map(({ text }) => text).join(" ");
+  const reply = await ai.writer.write(titlePrompt("topic", told, lang));
+  draft.headline =
+    checkedTitle(readTitled(reply.text).title, lang, lines) ?? draft.headline;
 }
 
-/** A long record's headline and overview, from its topics and notes. */
-export async function writeOverview(writing: Writing) {
-  const { ai, draft, context, lang } = writing;
-  const topics = draft.lines
-    .filter(({ role, written }) => role === "topic" && written)
-    .slice(0, MOST_TOPICS);
-  const notes = notesForOverview(draft);
-  if (!notes.length) return;
-  const rows = notes.map((note) => rowOf(note, writing));
-  const reply = await ai.writer.write(
-    overviewPrompt(
-      [`Topics: ${topics.map(({ text }) => text).join("; ")}`, ...rows].join(
-        "\n",
-      ),
-      lang,
-      context.voices > 1,
-    ),
+/** The writer's overview and key points take the place of those in the speakers' words. */
+export function outlineFromTopics(writing: Omit<Writing, "ai">) {
+  const { draft, context } = writing;
+  let repeats = 0;
+  const accounts = accountsOf(writing).map((line, at, all) =>
+    [line, all[at - 1]].every((one) => one?.text.startsWith(GROUP))
+      ? {
+          ...line,
+          text: line.text.replace(
+            GROUP,
+            GROUP_AGAIN[repeats++ % GROUP_AGAIN.length],
+          ),
+        }
+      : line,
   );
-  const bases = [...notes, ...topics];
-  const lines = [...rows, ...topics.map(({ text }) => text)].map((text) => ({
-    text,
-    lang,
-  }));
-  const { title, text } = readTitled(reply.text);
-  draft.headline = checkedTitle(title, lang, lines) ?? draft.headline;
-  const sentences = await checkedSentences(
-    ai.embeddings,
-    { ...reply, text, lang },
-    lines,
-    { people: context.people, unsaid: UNSAID.talk },
-  );
-  if (!sentences.length) return;
+  if (!accounts.length) return;
   draft.lines = [
     ...draft.lines.filter(({ role }) => role !== "overview"),
-    ...sentences.slice(0, MOST_OVERVIEW_SENTENCES).map(({ text, sources }) => ({
-      role: "overview" as const,
-      text,
-      sources: sources.flatMap((at) => bases[at].sources),
-      sphere: notes[0].sphere,
-      written: true,
-    })),
+    ...accounts,
   ];
+  // What the writer could not make clear is seldom a note.
+  draft.notes = draft.notes.filter(
+    ({ kind, score, isMarked, written }) =>
+      written ||
+      isMarked ||
+      (kind !== "key_point" && (score >= SURE || !isMeeting(context))),
+  );
 }

@@ -1,8 +1,15 @@
 import type { NoteKind } from "@/models";
-import { answerIn, englishName, type WriteRequest } from "@/services/ai/writer";
+import {
+  answerIn,
+  asPromptLine,
+  englishName,
+  type WriteRequest,
+} from "@/services/ai/writer";
 
 import { capitalized } from "../capitalized";
 import { KIND_FACTS } from "../note-kinds";
+
+import type { Teller } from "./teller";
 
 // Asked to sum up a talk, a small model changes what was said. Asked to copy from it, it mostly keeps to it.
 // Each job has examples of its own, since the model mixes the forms of all that it is shown.
@@ -19,9 +26,10 @@ const FOR_TITLE = "name the subject in two to five words.";
 const FOR_TALKS_TITLE = "write a title of two to five words.";
 const FOR_DIARY =
   "copy the sentences that tell the news, word for word. Only drop filler, and complete each sentence.";
-const FOR_POINTS =
-  "copy the two or three sentences that tell the most, word for word. Only drop filler, and complete each sentence.";
-const FOR_OVERVIEW = `${FOR_TITLE} Then sum up in three or four short sentences: what was discussed, what was decided, and what comes next.`;
+const forAccount = (teller: string) =>
+  `say in one sentence what ${teller} presented or discussed, with the particulars but no figures. Then name the two most particular subjects.`;
+const FOR_STATEMENT =
+  "copy the main statement word for word, as one clean sentence. Only drop filler, false starts and asides.";
 const forName = (sentence: string) =>
   `copy only this sentence word for word, with the name in place of "he" or "she": "${sentence}"`;
 function forNote(kind: NoteKind, sentence: string) {
@@ -73,29 +81,46 @@ const EXAMPLES = {
       "Fact: The posters are ruined.",
     ],
   ),
-  topic: shown(
+  statement: shown(
     [
-      "Ola: I have a slide here. Like, sixty percent of the guests said breakfast, it ends too early.\nYusuf: That's sort of what we talked about. Maybe we could keep it open till eleven, or.",
-      FOR_POINTS,
-      "60% of the guests said breakfast ends too early. We could keep breakfast open till eleven.",
+      "As you can see here, like, sixty percent of the guests said breakfast, it ends too early, so that's a big one for us",
+      FOR_STATEMENT,
+      "60% of the guests said breakfast ends too early.",
     ],
-    ["", FOR_TITLE, "Subject: Breakfast hours"],
     [
-      "Bea: I looked at a few things. I also found that tiles are, they're cheaper than wood.\nOla: There's lots to think about. I reckon one problem with tiles is the noise.",
-      FOR_POINTS,
-      "Tiles are cheaper than wood. One problem with tiles is the noise.",
+      "I looked at tiles. I also found that they're, they're ch cheaper than wood, but I don't know",
+      FOR_STATEMENT,
+      "Tiles are cheaper than wood.",
+    ],
+    [
+      "My point is I think we could maybe keep the, keep breakfast open till till eleven or something like that",
+      FOR_STATEMENT,
+      "We could maybe keep breakfast open till eleven.",
+    ],
+    [
+      "Like I said we're not gonna we've decided not to do the posters, because of the rain and and stuff, which is",
+      FOR_STATEMENT,
+      "We've decided not to do the posters, because of the rain.",
     ],
   ),
-  overview: shown([
-    "Topics: Breakfast hours; Floor\nFact: 60% of the guests said that breakfast ends too early.\nDecision: We decided on tiles.\nTask: Bea | Do the plan.",
-    FOR_OVERVIEW,
-    "Subject: Breakfast and floor\nText: The group discussed breakfast hours and the floor. 60% of the guests find that breakfast ends too early. The group decided on tiles. Next, Bea will do the plan.",
-  ]),
+  topic: shown(
+    [
+      "Ola: I have a slide here. Like, sixty percent of the guests said breakfast, it ends too early. So that's the survey. Maybe we could keep it open till eleven, or.",
+      forAccount("Ola"),
+      "Text: Ola presented the findings of the guest survey, and suggested that breakfast stay open longer.\nSubject: Guest survey, breakfast hours",
+    ],
+    [
+      "For the floor, tiles are, they're cheaper than wood. I reckon one problem with tiles is the noise. And when would they lay it?",
+      forAccount("the group"),
+      "Text: The group discussed the cost and the noise of tiles and wood, and when to lay the floor.\nSubject: Tiles or wood, noise",
+    ],
+    ["", FOR_TITLE, "Subject: Breakfast and floor"],
+  ),
 };
 
 /** A small model now and then carries a word of its examples into a reply. */
 export const EXAMPLE_WORDS =
-  "Ola Yusuf Bea Ida Oslo tiles floor wood posters rain breakfast guests jelly kilometres";
+  "Ola Yusuf Bea Ida Oslo tiles floor wood posters rain breakfast guests  jelly kilometres";
 
 /** A sentence that may hand out several tasks. */
 const SEVERAL = /(?:.*\b(?:will|you|gonna|going to)\b){2}|, and /;
@@ -105,11 +130,14 @@ const SUBJECT = titled("Subject");
 /** One sentence, or the model goes on to sum up the whole talk. */
 const SENTENCE = String.raw`sentence ::= ([^\n.。;|"] | "." [0-9] | "Mr." | "Dr.")+ [.。]`;
 
+const inGrammar = (words: string) =>
+  `"${words.replace(/[^\p{L}\d '、-]/gu, "")}"`;
+
 /** A task opens with one of those who may own it, after whom the model writes an order and not a report. */
 function noteGrammar(kind: NoteKind, sentence: string, owners: string[]) {
   const { promptWord, isTask } = KIND_FACTS[kind];
   if (!isTask) return `"${promptWord}: " sentence\n${SENTENCE}`;
-  const names = owners.map((name) => `"${name.replace(/[^\p{L}\d ]/gu, "")}"`);
+  const names = owners.map(inGrammar);
   return String.raw`task ${SEVERAL.test(sentence) ? String.raw`("\n" task){0,2}` : ""}
 task ::= "${promptWord}: " (${names.join(" | ")}) " | " sentence
 ${SENTENCE}`;
@@ -132,13 +160,11 @@ const prompt = (
 
 /** The title and the text of a reply, where it has them. */
 export function readTitled(reply: string) {
-  const [title = "", ...rows] = reply
-    .trim()
-    .split("\n")
-    .map((row) => row.replace(/^(?:Subject|Title|Text): /, "").trim());
+  const [, text = "", rest] = /^\s*(?:Text: (.*)\s*)?(.*)/.exec(reply)!;
+  const title = rest.replace(/^(?:Subject|Title): /, "").trim();
   return {
     title: title.replace(/^["“「]|[."”」。]+$/g, ""),
-    text: rows.join(" "),
+    text: text.trim(),
   };
 }
 
@@ -182,19 +208,24 @@ export const namePrompt = (talk: string, sentence: string, lang: string) =>
     `sentence\n${SENTENCE}`,
   );
 
-export const pointsPrompt = (excerpt: string, lang: string) =>
+/** Cleans up broken speech. Shown the talk around it, the model would work that in. */
+export const statementPrompt = (said: string, lang: string) =>
   prompt(
-    "topic",
-    asking(excerpt, FOR_POINTS, lang),
-    120,
-    `sentence (" " sentence){0,2}\n${SENTENCE}`,
+    "statement",
+    asking(said, FOR_STATEMENT, lang),
+    80,
+    `sentence\n${SENTENCE}`,
   );
 
-/** Left to open a meeting's overview itself, the model copies the first note. */
-export const overviewPrompt = (notes: string, lang: string, isGroup: boolean) =>
+export const accountPrompt = (
+  excerpt: string,
+  lang: string,
+  { words, opening }: Teller,
+) =>
   prompt(
-    "overview",
-    asking(notes, FOR_OVERVIEW, lang),
+    "topic",
+    asking(excerpt, forAccount(asPromptLine(words)), lang),
     150,
-    String.raw`${SUBJECT} "\nText: ${isGroup && lang === "en" ? "The group discussed " : ""}" ${LINE}`,
+    String.raw`"Text: " ${inGrammar(opening)} sentence "\n" ${SUBJECT}
+${SENTENCE}`,
   );

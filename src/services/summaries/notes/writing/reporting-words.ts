@@ -3,7 +3,7 @@ import { baseLanguage } from "@/utils";
 
 /** The words in which a summary reports a talk. Nobody needs to have said them. */
 const REPORTING: Record<string, string> = {
-  en: "team group meeting discussion discussed conversation talk focus covered including topics next steps plans update review task decided agreed responsible current total postponed options visit call",
+  en: "team group meeting discussion discussed presented considering potential importance speaker text conversation talk focus covered including topics next steps plans update review task decided agreed responsible current total postponed options visit call",
   es: "equipo reunión conversación habló trató temas",
   fr: "équipe réunion discussion discuté sujets",
   de: "Team Besprechung Gespräch besprochen besprach Themen",

@@ -1,19 +1,20 @@
-import type { DraftNote } from "@/services/ai/summarizer";
+import type { DraftNote, Sentence } from "@/services/ai/summarizer";
 import { asPromptLine, fold, namesIn } from "@/services/ai/writer";
 import { weekdaysIn } from "@/services/text/weekdays";
 import { isForeign } from "@/utils";
 
 import { capitalized } from "../capitalized";
+import { leansOnOthers } from "../choosing/explanation";
 import { KIND_FACTS } from "../note-kinds";
-import { has } from "../sentences";
+import { has, isQuestion } from "../sentences";
 import { daysNamed, dueDayOf } from "../todos/due-day";
 import { checkedOwner } from "../todos/owner";
 
 import { createCheck, losesPart, sentencesFor } from "./check-note";
 import { asWritten, beginningsOf } from "./checked-text";
 import { isTentative, wordsOf } from "./faithful";
-import { namePrompt, notePrompt } from "./prompts";
-import { asTalk, ownerName, type Writing } from "./writing";
+import { namePrompt, notePrompt, statementPrompt } from "./prompts";
+import { asTalk, attributed, ownerName, type Writing } from "./writing";
 
 const SECOND_TRY_TEMPERATURE = 0.8;
 const OWNER_AND_TASK = /^([^|]{1,30})\|([^|]+)$/;
@@ -58,12 +59,32 @@ function ownersFor(note: DraftNote, writing: Writing) {
     : [...new Set([found || "Someone", ...named])];
 }
 
+function promptFor(note: DraftNote, talk: Sentence[], writing: Writing) {
+  const { draft, context, lang } = writing;
+  const {
+    kind,
+    text,
+    sources: [said],
+  } = note;
+  const { isTask, isOutcome } = KIND_FACTS[kind];
+  const asked = [asTalk(talk, context), asPromptLine(said.text), lang] as const;
+  if (
+    context.voices <= 1 &&
+    !isForeign(said.lang, lang) &&
+    (isOutcome || draft.wholeTalk)
+  )
+    return namePrompt(...asked);
+  return draft.wholeTalk || isTask
+    ? notePrompt(...asked, { kind, owners: ownersFor(note, writing) })
+    : statementPrompt(asPromptLine(text || said.text), lang);
+}
+
 async function tryRewording(
   writing: Writing,
   note: DraftNote,
   temperature: number,
 ): Promise<DraftNote[]> {
-  const { ai, draft, context, lang } = writing;
+  const { ai, draft, lang } = writing;
   const {
     kind,
     sources: [said],
@@ -71,12 +92,8 @@ async function tryRewording(
   const { promptWord, isTask, isOutcome } = KIND_FACTS[kind];
 
   const talk = draft.wholeTalk ?? sentencesFor(note, draft);
-  const asked = [asTalk(talk, context), asPromptLine(said.text), lang] as const;
-  const isOwn = context.voices <= 1 && !isForeign(said.lang, lang);
   const reply = await ai.writer.write({
-    ...(isOwn
-      ? namePrompt(...asked)
-      : notePrompt(...asked, { kind, owners: ownersFor(note, writing) })),
+    ...promptFor(note, talk, writing),
     temperature,
   });
   const rows = reply.text
@@ -135,6 +152,15 @@ export async function rewordNote(writing: Writing, note: DraftNote) {
     wordsOf({ text, lang: writing.lang }).filter(
       (word) => !weekdaysIn({ text: word, lang: writing.lang }).length,
     ).length > 1;
+  if (!writing.draft.wholeTalk && !KIND_FACTS[kind].isTask)
+    return written
+      .filter(
+        (one) =>
+          isClear(one) &&
+          !isQuestion({ ...sources[0], text: one.text }) &&
+          !leansOnOthers({ text: one.text, lang: writing.lang }),
+      )
+      .map((one) => attributed(one, writing.context));
   if (!KIND_FACTS[kind].isOutcome || written.some(isClear)) return written;
   // A second try costs little, since the engine has read the prompt.
   const again = await tryRewording(writing, note, SECOND_TRY_TEMPERATURE);

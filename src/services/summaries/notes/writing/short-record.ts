@@ -1,8 +1,4 @@
-import type {
-  DraftNote,
-  Sentence,
-  SummaryContext,
-} from "@/services/ai/summarizer";
+import type { DraftNote, Sentence } from "@/services/ai/summarizer";
 import {
   contentWords,
   hasForeignNumber,
@@ -12,7 +8,6 @@ import {
 import { splitSentences } from "@/services/text";
 
 import { joined, leansOnOthers } from "../choosing/explanation";
-import { cuesIn } from "../cues/cues";
 import { KEY_POINT } from "../outline/salience";
 import { has } from "../sentences";
 
@@ -23,7 +18,7 @@ import { diaryPrompt, readTitled, titlePrompt } from "./prompts";
 import {
   asSources,
   asTalk,
-  labelOf,
+  attributed,
   MOST_OVERVIEW_SENTENCES,
   type Writing,
 } from "./writing";
@@ -91,16 +86,6 @@ export async function retellMemo({ ai, draft, context, lang }: Writing) {
     return { ...line, text, sources, written: true };
   });
   draft.news = lines.filter(({ written }, at) => written || !joinedIn.has(at));
-}
-
-/** An overview is nobody's turn to speak, so someone else's "I" gets their name. */
-function attributed(line: DraftNote, context: SummaryContext): DraftNote {
-  const [said] = line.sources;
-  const label = labelOf(said, context);
-  const isOthers = context.voices > 1 && label && label !== "Me";
-  return isOthers && cuesIn(line.text, said.lang)("self")
-    ? { ...line, text: `${label}: ${line.text}` }
-    : line;
 }
 
 /** The earlier lines without which a line's "he" or "that" is unclear. */

@@ -1,16 +1,21 @@
 import type { DraftNote, SummaryContext } from "@/services/ai/summarizer";
 import { isForeign } from "@/utils";
 
+import { KIND_FACTS } from "../note-kinds";
 import { saysLittle } from "../sentences";
 
-import { dropChosenPoints, writeOverview, writeTopic } from "./long-record";
+import {
+  outlineFromTopics,
+  writeLongHeadline,
+  writeTopic,
+} from "./long-record";
 import { rewordNote } from "./reword-note";
 import { outlineFromNews, retellMemo, writeHeadline } from "./short-record";
 import type { Writing } from "./writing";
 
 /** One prompt's worth of work. */
 export type WritingStep =
-  | { part: "headline" | "memo" | "overview" }
+  | { part: "headline" | "memo" }
   | { part: "notes" | "news" | "topic"; index: number };
 
 /** Someone's own whole sentence to themselves is best left as it is. */
@@ -21,7 +26,7 @@ const isPlain = (
 ) =>
   voices <= 1 && text === sources[0].text && !isForeign(sources[0].lang, lang);
 
-/** What the writer is to do, in order. A long record's overview is made from its written lines. */
+/** What the writer is to do, in order.  A long record's headline is made from its overview. */
 export function writingSteps({
   draft,
   context,
@@ -31,8 +36,9 @@ export function writingSteps({
   // A few words need no writer, and would only tempt it to invent.
   if (wholeTalk && saysLittle(wholeTalk)) return [];
   const notes = draft.notes.flatMap((note, index) =>
-    (note.kind !== "key_point" || note.isMarked) &&
-    !isPlain(note, context, lang)
+    (note.kind === "key_point" && !wholeTalk) ||
+    ((note.kind !== "key_point" || note.isMarked) &&
+      !isPlain(note, context, lang))
       ? { part: "notes" as const, index }
       : [],
   );
@@ -40,7 +46,14 @@ export function writingSteps({
     const topics = draft.lines.flatMap(({ role }, index) =>
       role === "topic" ? { part: "topic" as const, index } : [],
     );
-    return [...topics, ...notes, { part: "overview" }];
+    // Prompts with the same examples go together, so that the engine reads those once.
+    const isTask = ({ index }: { index: number }) =>
+      Number(KIND_FACTS[draft.notes[index].kind].isTask);
+    return [
+      ...topics,
+      { part: "headline" },
+      ...notes.sort((a, b) => isTask(a) - isTask(b)),
+    ];
   }
   const news: WritingStep[] =
     context.voices > 1
@@ -53,11 +66,12 @@ export function writingSteps({
 export async function writeStep(writing: Writing, step: WritingStep) {
   switch (step.part) {
     case "headline":
-      return writeHeadline(writing);
+      return (writing.draft.wholeTalk ? writeHeadline : writeLongHeadline)(
+        writing,
+      );
     case "memo":
       return retellMemo(writing);
-    case "overview":
-      return writeOverview(writing);
+
     case "topic":
       return writeTopic(writing, step.index);
     default: {
@@ -71,4 +85,4 @@ export async function writeStep(writing: Writing, step: WritingStep) {
 
 /** Once the writer is done, what it has written takes the place of what was chosen without it. */
 export const finishWriting = (writing: Omit<Writing, "ai">) =>
-  (writing.draft.wholeTalk ? outlineFromNews : dropChosenPoints)(writing);
+  (writing.draft.wholeTalk ? outlineFromNews : outlineFromTopics)(writing);

@@ -7,6 +7,8 @@ import type {
 } from "@/services/ai/summarizer";
 import { asPromptLine, type SourceLine } from "@/services/ai/writer";
 
+import { cuesIn } from "../cues/cues";
+
 export const MOST_OVERVIEW_SENTENCES = 4;
 
 export interface Writing {
@@ -52,4 +54,17 @@ export function ownerName(
     ({ segmentId }) => segmentId === owner.segmentId,
   );
   return line && labelOf(line, context);
+}
+
+/** A line of the notes is nobody's turn to speak, so someone else's "I" gets their name. */
+export function attributed(
+  line: DraftNote,
+  context: SummaryContext,
+): DraftNote {
+  const [said] = line.sources;
+  const label = labelOf(said, context);
+  const isOthers = context.voices > 1 && label && label !== "Me";
+  return isOthers && cuesIn(line.text, said.lang)("self")
+    ? { ...line, text: `${label}: ${line.text}` }
+    : line;
 }
