@@ -20,6 +20,8 @@ async function openLlama() {
     build: "never",
     skipDownload: true,
     gpu: false,
+    // With a limit, the embedder keeps half of the threads for a while after each call, and the next prompt is read at half speed.
+    maxThreads: 0,
     logLevel: LlamaLogLevel.disabled,
     progressLogs: false,
   });
