@@ -10,6 +10,8 @@ test.each([
   ["en", "last month", "02-01", "02-28"],
   ["en", "in January", "01-01", "01-31"],
   ["en", "on 3 February", "02-03"],
+  ["en", "on the Monday before February 24, 2026", "02-24"],
+  ["en", "the first weekend of February 2026", "02-01", "02-28"],
   ["de", "Was war gestern?", "03-11"],
   ["de", "letzte Woche", "03-02", "03-08"],
   ["fr", "mardi dernier", "03-10"],

@@ -148,9 +148,10 @@ export function readDays(
     })),
   ];
   for (const { reader, text, words } of readings)
-    for (const result of reader.casual.parse(text, today, {
-      forwardDate: isAhead,
-    })) {
+    // "The weekend before 4 May" is found by its date, which has more words.
+    for (const result of reader.casual
+      .parse(text, today, { forwardDate: isAhead })
+      .sort((a, b) => b.text.length - a.text.length)) {
       const [from, to] =
         daysOf(result, today, isAhead)?.map((day) =>
           lightFormat(day, "yyyy-MM-dd"),

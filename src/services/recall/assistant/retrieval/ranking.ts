@@ -14,21 +14,25 @@ export interface MeasuredCandidate extends Candidate {
   cosine: number;
 }
 
-/** What each sign that a line answers the question counts for: fitted on one LoCoMo conversation, and rounded. */
+/** What each sign that a line answers the question counts for: fitted on five LoCoMo conversations, and rounded. */
 const WEIGHTS = {
-  words: 3,
+  words: 2.5,
   wordsNearby: 4.5,
   wordsOfPrompt: 1.5,
   meaning: 4.5,
-  meaningBefore: 1,
-  meaningAfter: 1.5,
+  meaningBefore: 1.5,
+  meaningAfter: 1,
   meaningOfPrompt: 1.5,
+  record: 2,
   speaker: 3,
-  mention: 1,
-  day: 4,
-  fullness: 1.5,
-  asks: -1.5,
+  mention: 0.5,
+  day: 4.5,
+  fullness: 1,
+  detail: 1,
+  asks: -1.2,
 };
+/** A number, or a name inside a sentence. */
+const DETAIL = /\d|\p{Ll} \p{Lu}\p{Ll}/u;
 
 type Signs = Record<keyof typeof WEIGHTS, number>;
 
@@ -63,10 +67,28 @@ export function nearnessInTime(dayKey: string, days: DaySpan | null) {
   return day < from ? 0.5 ** (from - day) : 1;
 }
 
+const fitOf = ({ shares, cosine }: MeasuredCandidate) =>
+  0.6 * sum(shares) + 0.9 * cosine;
+
+/** Gives a function that tells how well the rest of a line's record fits the question. */
+export function recordFits(lines: MeasuredCandidate[]) {
+  const bestTwo = new Map<string, MeasuredCandidate[]>();
+  for (const line of [...lines].sort((a, b) => fitOf(b) - fitOf(a)))
+    bestTwo.set(
+      line.recordId,
+      [...(bestTwo.get(line.recordId) ?? []), line].slice(0, 2),
+    );
+  return (line: MeasuredCandidate) => {
+    const other = bestTwo.get(line.recordId)?.find((one) => one !== line);
+    return Math.max(fitOf(line) / 2, other ? fitOf(other) : 0);
+  };
+}
+
 export function signsOf(
   line: MeasuredCandidate,
   lines: Map<number, MeasuredCandidate>,
   question: Question,
+  recordFit: number,
 ): Signs {
   const [before, after] = [line.before, line.after].map((seq) =>
     lines.get(seq!),
@@ -95,6 +117,7 @@ export function signsOf(
     meaningBefore: before?.cosine ?? line.cosine / 2,
     meaningAfter: after?.cosine ?? line.cosine / 2,
     meaningOfPrompt: prompt?.cosine ?? 0,
+    record: recordFit,
     speaker: question.speakers.includes(line.speaker!)
       ? 1
       : question.isAboutMe && line.isMe
@@ -103,6 +126,7 @@ export function signsOf(
     mention: Number(question.names.some((name) => speaksOf(line, name))),
     day: nearnessInTime(line.dayKey, question.days),
     fullness: Math.log(Math.min(300, withoutEndings(line.terms).length + 20)),
+    detail: Number(DETAIL.test(line.text)),
     asks: Number(isQuestion(line)),
   };
 }

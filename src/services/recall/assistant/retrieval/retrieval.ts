@@ -8,6 +8,7 @@ import type { Question } from "../question/question";
 import { findCandidates, WIDE_NET, type Candidate } from "./candidates";
 import {
   nearnessInTime,
+  recordFits,
   scoreOf,
   signsOf,
   type MeasuredCandidate,
@@ -111,9 +112,10 @@ export async function rankLines(
   const neighbours = await measure(neighboursOf(await measure(seeds)));
   const judged = [...lines.values()];
   await measure(neighboursOf(neighbours));
+  const recordFitOf = recordFits(judged);
   return judged
     .map((line) => {
-      const signs = signsOf(line, lines, question);
+      const signs = signsOf(line, lines, question, recordFitOf(line));
       return { line, signs, score: scoreOf(signs) };
     })
     .sort((a, b) => b.score - a.score);
