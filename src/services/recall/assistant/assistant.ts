@@ -6,6 +6,7 @@ import type { AssistantExtras } from "@/services/pipeline";
 import { joinSentences } from "@/services/text";
 
 import { quotesForPrompt } from "./answer/prompt";
+import { unwrittenAnswer } from "./answer/unwritten";
 import { UNWRITTEN, writeAnswer } from "./answer/write";
 import { createHistory, withQuotes } from "./history";
 import { prepareToUnderstand, understand } from "./question/question";
@@ -111,7 +112,7 @@ export function createAssistant(deps: RetrievalDeps & AssistantExtras) {
     const quotes = found.filter((quote) => quote !== null);
     onProgress?.({ text: "", quotes });
 
-    const [{ sentences, isRefused, viaCloud, remarks }, lookup] =
+    const [{ sentences, isRefused, failure, viaCloud, remarks }, lookup] =
       await Promise.all([
         quotes.length && !evidence.isFinal
           ? writeAnswer(
@@ -139,13 +140,17 @@ export function createAssistant(deps: RetrievalDeps & AssistantExtras) {
     const isWritten =
       sentences.length > 0 &&
       found.every((quote, at) => wordsOf(quote) === wordsOf(now[at]));
-    const unwrittenBasis = isRefused && basis === "quotes" ? "closest" : basis;
+    const unwritten = unwrittenAnswer(basis, quotes, { isRefused, failure });
+    const leadsAt = isWritten ? -1 : found.indexOf(unwritten.lead!);
+    const shown = [...now.keys()]
+      .filter((at) => now[at])
+      .sort((a, b) => Number(b === leadsAt) - Number(a === leadsAt));
     const answer = draftTurn({
       role: "assistant",
       replyTo: question.id,
       aboutRecordId,
       text: isWritten ? joinSentences(sentences) : "",
-      basis: isWritten ? "written" : unwrittenBasis,
+      basis: isWritten ? "written" : unwritten.basis,
       viaCloud,
       remarks: [
         ...remarks,
@@ -162,11 +167,11 @@ export function createAssistant(deps: RetrievalDeps & AssistantExtras) {
       await history.save(
         question,
         answer,
-        evidence.plans.filter((_, at) => now[at]),
+        shown.map((at) => evidence.plans[at]),
       );
     return withQuotes(
       answer,
-      now.filter((quote) => quote !== null),
+      shown.map((at) => now[at]!),
     );
   }
 

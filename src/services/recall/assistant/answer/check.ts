@@ -18,8 +18,11 @@ import { markKeywords } from "../question/keywords";
 import { RELATIVE_TIME } from "../question/phrasing";
 import { dayInWords } from "../wording";
 
+import { calendarWordsOf } from "./calendar-words";
+import { datesIn } from "./dated";
+import { pointedPassage } from "./pointed";
 import type { Brief } from "./prompt";
-import { isTakenBack } from "./taken-back";
+import { overridingPassage } from "./taken-back";
 
 const MOST_SOURCES = 8;
 const LEAST_COSINE_ABROAD = 0.33;
@@ -53,7 +56,16 @@ function sourceLinesOf(
           translation: translatedText
             ? { text: translatedText, lang: translatedLang! }
             : null,
-          known: `${speaker ?? ""} ${known}`,
+          known: [
+            speaker,
+            known,
+            ...datesIn({ text: sentence, lang }, dayKey, answerLang).map(
+              ({ date }) => date,
+            ),
+            isForeign(lang, answerLang)
+              ? calendarWordsOf({ text: sentence, lang }, answerLang)
+              : "",
+          ].join(" "),
         })),
     ),
     ...(note ? [{ text: note.text, lang: answerLang, known }] : []),
@@ -108,7 +120,15 @@ function isOutOfTime(text: string, { question, quotes, todayKey }: Brief) {
   );
 }
 
-/** Gives a function that tells whether the quotes bear out a sentence. An "empty" one only turns the question round. */
+/** What the quotes make of a written sentence. */
+export type Verdict =
+  | { is: "sound" | "unsound" }
+  /** It only turns the question round. */
+  | { is: "empty" }
+  /** It cannot be shown, but `quote` holds what it meant to say, or what has since taken its place. */
+  | { is: "misworded" | "outdated"; quote: Quote };
+
+/** Gives a function that tells whether the quotes bear out a sentence. */
 export function createAnswerCheck(embeddings: Embeddings, brief: Brief) {
   const { quotes, lang, people, question } = brief;
   const asked = plainWordsAsked(brief);
@@ -157,19 +177,20 @@ export function createAnswerCheck(embeddings: Embeddings, brief: Brief) {
   }
   const isDeniedLater = endsInDenial(passages, brief);
 
-  return async (text: string): Promise<"sound" | "unsound" | "empty"> => {
-    if (addsNothing(text, lines, brief)) {
-      const repeated = shareAmong(
-        contentWords(question, lang),
-        new Set(contentWords(text, lang)),
-      );
-      return repeated > 0.5 ? "empty" : "unsound";
-    }
-    return (await faultOf(text)) ||
-      (YES.test(text) && isDeniedLater) ||
-      isTakenBack(text, passages, brief) ||
-      isOutOfTime(text, brief)
-      ? "unsound"
-      : "sound";
+  return async (text: string): Promise<Verdict> => {
+    const later = overridingPassage(text, passages, brief);
+    const isBare = addsNothing(text, lines, brief);
+    if (!isBare && later !== null)
+      return { is: "outdated", quote: quotes[later] };
+    if (YES.test(text) && isDeniedLater) return { is: "unsound" };
+    if (!isBare && !isOutOfTime(text, brief) && !(await faultOf(text)))
+      return { is: "sound" };
+    const pointed = later ?? pointedPassage(text, passages, brief);
+    if (pointed !== null) return { is: "misworded", quote: quotes[pointed] };
+    const repeated = shareAmong(
+      contentWords(question, lang),
+      new Set(contentWords(text, lang)),
+    );
+    return { is: isBare && repeated > 0.5 ? "empty" : "unsound" };
   };
 }

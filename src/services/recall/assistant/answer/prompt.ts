@@ -1,9 +1,12 @@
 import type { Quote } from "@/models";
 import { answerIn, asPromptLine } from "@/services/ai/writer";
 
+import { ASKS_WHEN } from "../question/phrasing";
 import { bySpeaker, inOrderOfTime } from "../quotes";
 import { allowanceToPrompt } from "../retrieval/allowance";
 import { dayInWords } from "../wording";
+
+import { datesIn } from "./dated";
 
 export const NO_ANSWER = "UNKNOWN";
 
@@ -32,13 +35,25 @@ If the entries say nothing about what is asked, write only ${NO_ANSWER}.`;
 const TELL_IN_BRIEF =
   "Tell the main events in their order, in up to four short sentences.";
 
-function entryOf({ dayKey, placeLabel, note, lines, isLater }: Quote) {
+/** Asked when, the model is given the dates in place of "yesterday" and the like. */
+const withDates = (line: Quote["lines"][number], dayKey: string) => ({
+  ...line,
+  text: datesIn(line, dayKey, "en").reduce(
+    (text, { words, date }) => text.replace(words, date),
+    line.text,
+  ),
+});
+
+function entryOf(
+  { dayKey, placeLabel, note, lines, isLater }: Quote,
+  asksWhen: boolean,
+) {
   const heading = [isLater && "Update", dayInWords(dayKey, "en"), placeLabel]
     .filter(Boolean)
     .join(", ");
-  const said = bySpeaker(lines).map(({ speaker, text }) =>
-    speaker ? `${speaker}: ${text}` : text,
-  );
+  const said = bySpeaker(
+    asksWhen ? lines.map((line) => withDates(line, dayKey)) : lines,
+  ).map(({ speaker, text }) => (speaker ? `${speaker}: ${text}` : text));
   return [`${heading}:`, ...said, ...(note ? [`Note: ${note.text}`] : [])]
     .map(asPromptLine)
     .join("\n");
@@ -67,7 +82,7 @@ export const contextOf = ({
   isDigest,
 }: Brief) =>
   [
-    ...quotes.map(entryOf),
+    ...quotes.map((quote) => entryOf(quote, ASKS_WHEN.test(question))),
     [
       `Today is ${dayInWords(todayKey, "en")}.`,
       ...(follows ? [`Earlier question: ${asPromptLine(follows)}`] : []),

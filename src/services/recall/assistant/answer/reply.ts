@@ -1,4 +1,5 @@
 import type { Embeddings } from "@/services/ai/embeddings";
+import { isNegated } from "@/services/ai/writer";
 import {
   inReadersScript,
   joinSentences,
@@ -7,7 +8,7 @@ import {
 import { CJK } from "@/services/text/characters";
 import { logged } from "@/utils";
 
-import { createAnswerCheck } from "./check";
+import { createAnswerCheck, type Verdict } from "./check";
 import { NO_ANSWER, type Brief } from "./prompt";
 
 const MOST_SENTENCES = 4;
@@ -30,11 +31,17 @@ const DECLINES = new RegExp(
   ].join("|"),
   "i",
 );
+const ABOUT_THE_DIARY =
+  /\b(?:entries|diary|mention|specif|eintr[aä]g|tagebuch|erwähn|entradas|diario|mencion|menzion|entrées)|[记記][录錄]|日[记記]|提[到及]|記載|언급/i;
+const declines = (text: string) =>
+  DECLINES.test(text) || (isNegated(text) && ABOUT_THE_DIARY.test(text));
 const ENGLISH_YES_OR_NO = new RegExp(`^(?:yes|no), (?=[${CJK}])`, "i");
 /** `sentences` passed the checks. `isRefused` means that the model found no answer in the quotes. */
 export interface Written {
   sentences: string[];
   isRefused: boolean;
+  /** Why its first sentence is not shown. */
+  failure?: Verdict;
 }
 
 /** A reply's sentences, without whatever citations and markup the model gave them. */
@@ -61,6 +68,7 @@ export function createReplyReader(
   let reply = "";
   let taken = 0;
   let isRefused = false;
+  let failure: Verdict | undefined;
   let checking = Promise.resolve();
 
   async function check(sentence: string) {
@@ -69,18 +77,23 @@ export function createReplyReader(
       lang,
       lang,
     );
-    if (DECLINES.test(text) && !sentences.length) isRefused = true;
+    if (declines(text) && !sentences.length) isRefused = true;
     if (
       isRefused ||
-      DECLINES.test(text) ||
+      declines(text) ||
       sentences.includes(text) ||
       sentences.length === MOST_SENTENCES
     )
       return;
     // A sentence that cannot be checked is not shown.
-    const verdict = await judge(text).catch(logged("answer check", "unsound"));
-    if (verdict === "empty" && !sentences.length) isRefused = true;
-    if (verdict !== "sound") return;
+    const verdict = await judge(text).catch(
+      logged<Verdict>("answer check", { is: "unsound" }),
+    );
+    if (verdict.is === "empty" && !sentences.length) isRefused = true;
+    if (verdict.is !== "sound") {
+      failure ??= verdict;
+      return;
+    }
     sentences.push(text);
     onSentences?.([...sentences]);
   }
@@ -105,6 +118,7 @@ export function createReplyReader(
       // The writer is stopped at its word for "no answer", which leaves its reply empty.
       return {
         sentences,
+        failure,
         isRefused: isRefused || (!wasCutOff && !reply.trim()),
       };
     },

@@ -1,4 +1,4 @@
-import { isTakenBack } from "./taken-back";
+import { overridingPassage } from "./taken-back";
 
 const VENUE = [
   ["The quiz is at Nora's flat."],
@@ -21,6 +21,15 @@ test.each([
     ],
     true,
   ],
+  [
+    "Who feeds the hens in May?",
+    "Omar feeds the hens in May.",
+    [
+      ["Omar will feed the hens in May."],
+      ["Omar is in Peru for all of May.", "Liv will feed the hens."],
+    ],
+    true,
+  ],
   ["What did we eat?", "You had curry.", MEAL, true],
   ["What did we eat?", "You had soup.", MEAL, false],
   [
@@ -38,5 +47,5 @@ test.each([
     lang: "en",
     quotes: said.map(() => ({ isLater: false })),
   };
-  expect(isTakenBack(text, passages, brief)).toBe(expected);
+  expect(overridingPassage(text, passages, brief) !== null).toBe(expected);
 });

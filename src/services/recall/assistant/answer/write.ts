@@ -7,6 +7,7 @@ import { createReplyReader, type Written } from "./reply";
 
 const MOST_TOKENS = 130;
 export const UNWRITTEN = {
+  failure: undefined,
   sentences: [],
   isRefused: false,
   viaCloud: false,
@@ -46,18 +47,30 @@ export async function writeAnswer(
     return reader.end(false);
   }
 
-  async function locally() {
-    if (signal?.aborted || !(await ai.writer.available())) return null;
-    const reader = createReplyReader(ai.embeddings, brief, onSentences);
+  async function onPhone(told: Brief) {
+    const reader = createReplyReader(ai.embeddings, told, onSentences);
     const { cutOff } = await ai.writer.write({
       system: INSTRUCTIONS,
-      user: contextOf(brief),
+      user: contextOf(told),
       stop: ["\n\n", NO_ANSWER],
       maxTokens: MOST_TOKENS,
       onText: reader.read,
       signal,
     });
     return reader.end(cutOff);
+  }
+
+  async function locally() {
+    if (signal?.aborted || !(await ai.writer.available())) return null;
+    const written = await onPhone(brief);
+    const { sentences, failure } = written;
+    if (sentences.length || failure?.is !== "outdated") return written;
+    // It stopped at an entry that no longer holds, so it is asked again without that.
+    const quotes = brief.quotes.slice(brief.quotes.indexOf(failure.quote));
+    const again =
+      quotes.length < brief.quotes.length &&
+      (await onPhone({ ...brief, quotes }));
+    return again && again.sentences.length ? again : written;
   }
 
   const state = await cloud.state().catch(remark("assistant.cloudFailed"));

@@ -57,3 +57,6 @@ export const CHANGE_OF_PLAN =
 /** Times that count from the day on which they are said. */
 export const RELATIVE_TIME =
   /\b(?:yesterday|tomorrow|(?:last|next) (?:week|month|year)|gestern|(?:letzte|nächste)[nr]? (?:woche|monat)|ayer|(?:semana|mes) (?:pasad[oa]|que viene)|hier soir|demain|(?:semaine|mois) (?:dernier|dernière|prochaine?)|ontem|ieri|domani)\b|昨[天日]|明[天日]|[上下]个?月|[先来][週月]|어제|내일/i;
+
+export const ASKS_WHEN =
+  /\b(?:when|(?:what|which) (?:day|date|month|year)|wann|cu[aá]ndo|quand|quando)\b|什[么麼][时時]候|哪[天一]|いつ|언제/i;
