@@ -97,6 +97,19 @@ describe("chosen notes", () => {
     expect(notes.map(({ kind }) => kind).join()).toMatch(/^(key_point)?$/);
   });
 
+  test("a proposal that is agreed to and taken back in one breath is no decision", async () => {
+    const { notes } = await takeNotes(
+      diary,
+      turns(
+        "Let's put the rate up to a hundred and ten a night.",
+        "Yes... wait, no, the neighbours charge ninety. Let's say ninety-five.",
+        "Fine, we'll go with ninety-five.",
+      ),
+    );
+    expect(textsOf(notes, "decision").join()).toMatch(/ninety-five/);
+    expect(textsOf(notes, "decision").join()).not.toMatch(/hundred/);
+  });
+
   test("a later reversal overrides an earlier decision, and what is said twice is noted once", async () => {
     const { notes } = await takeNotes(
       diary,

@@ -86,7 +86,7 @@ export function isTakenBack(
   const isRetracted = following.some(
     (one) =>
       (one === following[0]
-        ? one.speakerId === sentence.speakerId
+        ? one.speakerId === sentence.speakerId || has(one, "consent", "nod")
         : isAgreed) &&
       linesApart(one, sentence) <= 2 &&
       retracts(one, sentence),

@@ -54,6 +54,20 @@ To-dos
 ☐ Carmen should book the plumber.`);
 });
 
+test("a task that is told of another speaker is theirs, whatever the teller adds of themselves", async () => {
+  const { notes } = await takeNotes(
+    diary,
+    talk(
+      "Ben: The hall is ready.",
+      "Cleo: The chairs came too.",
+      "Ana: In the meantime Ben over here is going to work on the seating plan, which I'll presume is easy.",
+    ),
+  );
+  expect(
+    notes.filter(({ kind }) => kind === "todo").map(({ owner }) => owner),
+  ).toEqual(["Ben"]);
+});
+
 test("a chat's to-do counts from the day on which it was sent", async () => {
   const { notes } = await takeNotes(
     diary,

@@ -103,6 +103,7 @@ async function tryRewording(
 
   const check = createCheck(writing, note);
   const written: DraftNote[] = [];
+  const owners = new Set<string>();
   for (const row of reply.cutOff ? rows.slice(0, -1) : rows) {
     const [, owner = "", task = row] = OWNER_AND_TASK.exec(row) ?? [];
     const whole = asWritten(capitalized(task.trim()), lang, talk);
@@ -120,7 +121,15 @@ async function tryRewording(
             isAlone: rows.length === 1,
           })
         : {};
-      if (details) written.push({ ...reworded, ...details });
+      // Where one sentence gives tasks to several people, the model hands a task of nobody's to one of them.
+      const isTaken = owners.has(owner) && owners.size > 1;
+      owners.add(owner);
+      if (details)
+        written.push({
+          ...reworded,
+          ...details,
+          ...(isTaken && { owner: null }),
+        });
       break;
     }
   }
