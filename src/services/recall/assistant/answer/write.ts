@@ -47,11 +47,12 @@ export async function writeAnswer(
     return reader.end(false);
   }
 
-  async function onPhone(told: Brief) {
-    const reader = createReplyReader(ai.embeddings, told, onSentences);
+  /** Whichever quotes the writer is shown, its reply is checked against all of them. */
+  async function onPhone(quotes: Brief["quotes"]) {
+    const reader = createReplyReader(ai.embeddings, brief, onSentences);
     const { cutOff } = await ai.writer.write({
       system: INSTRUCTIONS,
-      user: contextOf(told),
+      user: contextOf({ ...brief, quotes }),
       stop: ["\n\n", NO_ANSWER],
       maxTokens: MOST_TOKENS,
       onText: reader.read,
@@ -62,14 +63,13 @@ export async function writeAnswer(
 
   async function locally() {
     if (signal?.aborted || !(await ai.writer.available())) return null;
-    const written = await onPhone(brief);
+    const written = await onPhone(brief.quotes);
     const { sentences, failure } = written;
     if (sentences.length || failure?.is !== "outdated") return written;
     // It stopped at an entry that no longer holds, so it is asked again without that.
     const quotes = brief.quotes.slice(brief.quotes.indexOf(failure.quote));
     const again =
-      quotes.length < brief.quotes.length &&
-      (await onPhone({ ...brief, quotes }));
+      quotes.length < brief.quotes.length && (await onPhone(quotes));
     return again && again.sentences.length ? again : written;
   }
 

@@ -10,6 +10,7 @@ import {
   GOES_ON,
   INTENTS,
   OWED_TO_ME,
+  RELATIVE_TIME,
   SAME_PERSON,
   SAME_SUBJECT,
   type Intent,
@@ -107,17 +108,21 @@ function readQuestion(
       isOwed && lang === "en" ? words.replace(OWED_TO_ME.asked, "lent") : words,
       lang,
     ).slice(0, MOST_KEYWORDS);
+  const topic = keywordsIn(
+    intent ? subject.replace(new RegExp(INTENTS[intent], "gi"), " ") : subject,
+  );
+  // "In August" may be when a thing was said, or what was said of a plan.
+  const saidAhead =
+    date && !/\d/.test(date.words) && !RELATIVE_TIME.test(date.words)
+      ? keywordsIn(date.words)
+      : [];
   return {
     text,
     lang,
     subject: isOwed ? OWED_TO_ME.said : subject.replace(/\s+/g, " ").trim(),
-    keywords: keywordsIn(subject),
+    keywords: [...keywordsIn(subject), ...(topic.length ? saidAhead : [])],
     intent,
-    topic: keywordsIn(
-      intent
-        ? subject.replace(new RegExp(INTENTS[intent], "gi"), " ")
-        : subject,
-    ),
+    topic,
     follows: null,
     speakers: named.map(({ label }) => label),
     names: named.map((name) => name.terms.map((term) => term.text)),
