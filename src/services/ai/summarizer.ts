@@ -38,6 +38,8 @@ export interface DraftNote extends DraftLine {
   passage: Sentence[];
   /** It was said at a marker. */
   isMarked?: boolean;
+  /** The writer tried it, and wrote nothing that passed. */
+  isUnclear?: boolean;
   owner?: Owner | null;
   dueDay?: string | null;
 }

@@ -4,18 +4,15 @@ import type { Sentence, SummaryContext } from "@/services/ai/summarizer";
 import { fold } from "@/services/ai/writer";
 import { dot } from "@/utils";
 
-import { salienceOfAll } from "../outline/salience";
-import { has, isQuestion } from "../sentences";
-import { dueDayOf } from "../todos/due-day";
+import { KEY_POINT, salienceOfAll } from "../outline/salience";
 
 import { markerBonus } from "./extent";
 import { meetingFeatures, ownWording, talkFeatures } from "./features";
-import { onlyRetracts, talkOdds, type Weighed } from "./in-talk";
+import { talkOdds, type Weighed } from "./in-talk";
 import { oddsInMeeting, type MeetingOdds } from "./meeting-odds";
 import { byMeaning, logOdds, OUTCOMES, type Outcome } from "./scorer";
+import { isOutright, shortlistOf } from "./shortlist";
 
-/** How many sentences are looked at again: by each kind's odds, and of those that sound like one wherever they stand. */
-const SHORTLIST = { todo: 14, decision: 16, key_point: 26, outright: 8 };
 /** The log-odds from which a sentence is a note. */
 const BARS: Record<NoteKind, number> = {
   todo: -1,
@@ -33,56 +30,6 @@ const SCALES = { meeting: 0.5, talk: 0.3, centre: 4, meaning: 3 };
 
 export interface WeighedInMeeting extends Weighed {
   margins: Record<NoteKind, number>;
-}
-
-/** The corpora's meetings are seldom so plain, so the scorers give too little to a task with its day, and to "Agreed". */
-const isOutright = (kind: Outcome, sentence: Sentence) =>
-  !has(sentence, "stumble", "unfinished", "hedge", "chatter") &&
-  (kind === "todo"
-    ? has(sentence, "task", "due") || dueDayOf(sentence, sentence.day) !== null
-    : has(sentence, "decided") &&
-      sentence.words.length > 2 &&
-      !has(sentence, "pointer", "void") &&
-      !isQuestion(sentence));
-
-function shortlistOf(
-  sentences: Sentence[],
-  odds: MeetingOdds,
-  context: SummaryContext,
-) {
-  const salience = salienceOfAll(sentences);
-  const rated = [...sentences.entries()]
-    .filter(
-      ([, one]) =>
-        one.words.length && !onlyRetracts(one) && !has(one, "question"),
-    )
-    .map(([index, sentence]) => {
-      const features = talkFeatures(sentences, index);
-      const bonus = markerBonus(sentence, context);
-      const [decision, todo] = OUTCOMES.map(
-        (kind) => talkOdds(kind, sentence, features) + bonus,
-      );
-      return {
-        index,
-        todo: odds.todo[index] + todo / 2,
-        decision: odds.decision[index] + decision / 2,
-        key_point: salience[index] + bonus,
-        outright: Math.max(
-          isOutright("decision", sentence) ? decision : -Infinity,
-          isOutright("todo", sentence) ? todo : -Infinity,
-        ),
-      };
-    });
-  return [
-    ...new Set(
-      (Object.keys(SHORTLIST) as (keyof typeof SHORTLIST)[]).flatMap((way) =>
-        rated
-          .sort((a, b) => b[way] - a[way])
-          .slice(0, SHORTLIST[way])
-          .map(({ index }) => index),
-      ),
-    ),
-  ];
 }
 
 /** What the `minutes` scorers read of these sentences. Their vectors count less their mean, which is the meeting's topic. */
@@ -134,7 +81,7 @@ export function describeSentences(
             (Math.max(LOWEST_ODDS, odds[kind][index]) - LOWEST_ODDS / 2),
         ),
         ...asTalk.map((one) => SCALES.talk * one),
-        salience[index] - 3,
+        salience[index] - KEY_POINT,
         ...meaningOf(vectors?.[at]),
       ]),
     };

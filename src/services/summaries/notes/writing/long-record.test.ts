@@ -78,6 +78,22 @@ test("a task that names nobody is not handed to someone who is named for another
   ]);
 });
 
+test("a writer that breaks down after the overview costs no note", async () => {
+  const lines = [
+    ...MEETING,
+    { speaker: "Ana", text: "I'll send the figures to the council by Friday." },
+  ];
+  const textsOf = ({ notes }) => notes.map(({ text }) => text);
+  const chosen = await takeNotes(await openBeside(lender), lines);
+  const broken = await written(({ user }) => {
+    if (!user.includes("what Ana")) throw new Error("Out of memory");
+    return "Text: Ana discussed the parcel depot.\nSubject: Parcel depot";
+  }, lines);
+  expect(broken.overview).toHaveLength(1);
+  expect(textsOf(chosen)).toContain(lines.at(-1).text);
+  expect(textsOf(broken)).toEqual(textsOf(chosen));
+});
+
 const TOLD = "The group discussed the price of the chairs";
 test.each([
   [`${TOLD}.`, `${TOLD}.`],

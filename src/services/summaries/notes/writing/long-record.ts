@@ -44,8 +44,8 @@ export async function writeTopic(
   const topic = draft.lines[index];
   const excerpt = topic.sources.slice(1);
   const lines = asSources(excerpt, context);
-  // Shown who said what, a small model gives one person's words to another.
   const teller = tellerOf(excerpt, context, lang);
+  // Shown who said what, a small model gives one person's words to another.
   const talk = [
     ...(teller.isNamed ? [`${teller.words}:`] : []),
     ...excerpt.map(({ text }) => text),
@@ -129,8 +129,8 @@ export function outlineFromTopics(writing: Omit<Writing, "ai">) {
   ];
   // What the writer could not make clear is seldom a note.
   draft.notes = draft.notes.filter(
-    ({ kind, score, isMarked, written }) =>
-      written ||
+    ({ kind, score, isMarked, isUnclear }) =>
+      !isUnclear ||
       isMarked ||
       (kind !== "key_point" && (score >= SURE || !isMeeting(context))),
   );

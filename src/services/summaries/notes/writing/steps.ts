@@ -26,7 +26,7 @@ const isPlain = (
 ) =>
   voices <= 1 && text === sources[0].text && !isForeign(sources[0].lang, lang);
 
-/** What the writer is to do, in order.  A long record's headline is made from its overview. */
+/** What the writer is to do, in order. A long record's headline is made from its overview. */
 export function writingSteps({
   draft,
   context,
@@ -35,12 +35,13 @@ export function writingSteps({
   const { wholeTalk } = draft;
   // A few words need no writer, and would only tempt it to invent.
   if (wholeTalk && saysLittle(wholeTalk)) return [];
+  // A short talk's key points are reworded as its news.
+  const isReworded = (note: DraftNote) =>
+    note.kind === "key_point"
+      ? !wholeTalk || (note.isMarked && !isPlain(note, context, lang))
+      : !isPlain(note, context, lang);
   const notes = draft.notes.flatMap((note, index) =>
-    (note.kind === "key_point" && !wholeTalk) ||
-    ((note.kind !== "key_point" || note.isMarked) &&
-      !isPlain(note, context, lang))
-      ? { part: "notes" as const, index }
-      : [],
+    isReworded(note) ? { part: "notes" as const, index } : [],
   );
   if (!wholeTalk) {
     const topics = draft.lines.flatMap(({ role }, index) =>
@@ -77,7 +78,7 @@ export async function writeStep(writing: Writing, step: WritingStep) {
     default: {
       const list = writing.draft[step.part];
       const [first, ...more] = await rewordNote(writing, list[step.index]);
-      if (first) list[step.index] = first;
+      list[step.index] = first ?? { ...list[step.index], isUnclear: true };
       list.push(...more);
     }
   }
