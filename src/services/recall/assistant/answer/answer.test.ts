@@ -57,6 +57,14 @@ test("when the second answer is outdated too, the later entry is shown", async (
   expect(turn.text).toContain("Liv will feed the hens.");
 });
 
+test("a writer that takes the way out is asked once more without it", async () => {
+  const text = "You donated the old piano.";
+  const turn = await ask("What did I donate?", ({ grammar }) =>
+    grammar ? text : "",
+  );
+  expect(turn).toMatchObject({ basis: "written", text });
+});
+
 test("an answer that fails the checks gives way to the passage that it meant", async () => {
   const turn = await ask(
     "Where do we go in August?",

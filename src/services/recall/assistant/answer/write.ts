@@ -6,6 +6,7 @@ import { contextOf, INSTRUCTIONS, NO_ANSWER, type Brief } from "./prompt";
 import { createReplyReader, type Written } from "./reply";
 
 const MOST_TOKENS = 130;
+const NOT_THE_WAY_OUT = String.raw`root ::= [^${NO_ANSWER[0]} \n] [^\n]+`;
 export const UNWRITTEN = {
   failure: undefined,
   sentences: [],
@@ -48,23 +49,29 @@ export async function writeAnswer(
   }
 
   /** Whichever quotes the writer is shown, its reply is checked against all of them. */
-  async function onPhone(quotes: Brief["quotes"]) {
+  async function onPhone(quotes: Brief["quotes"], grammar?: string) {
     const reader = createReplyReader(ai.embeddings, brief, onSentences);
-    const { cutOff } = await ai.writer.write({
+    const { text, cutOff } = await ai.writer.write({
       system: INSTRUCTIONS,
       user: contextOf({ ...brief, quotes }),
       stop: ["\n\n", NO_ANSWER],
+      grammar,
       maxTokens: MOST_TOKENS,
       onText: reader.read,
       signal,
     });
-    return reader.end(cutOff);
+    return { ...(await reader.end(cutOff)), isEmpty: !text.trim() };
   }
 
   async function locally() {
     if (signal?.aborted || !(await ai.writer.available())) return null;
     const written = await onPhone(brief.quotes);
-    const { sentences, failure } = written;
+    const { sentences, failure, isRefused, isEmpty } = written;
+    // A small model takes the way out even where the answer is plain. Made to say more, it answers or says what is missing.
+    if (isRefused && isEmpty) {
+      const again = await onPhone(brief.quotes, NOT_THE_WAY_OUT);
+      return again.sentences.length ? again : written;
+    }
     if (sentences.length || failure?.is !== "outdated") return written;
     // It stopped at an entry that no longer holds, so it is asked again without that.
     const quotes = brief.quotes.slice(brief.quotes.indexOf(failure.quote));
