@@ -93,6 +93,8 @@ test.each([
   ["We move next month.", "en", ["in April 2026"]],
   ["It was three days ago.", "en", ["on March 9, 2026"]],
   ["Gestern war ich beim Arzt.", "de", ["on March 11, 2026"]],
+  ["We met a few years ago.", "en", []],
+  ["We sailed the next day.", "en", []],
   ["The last bus leaves on Friday.", "en", []],
 ])("“%s”, said on 12 March, has its dates", (text, lang, dates) =>
   expect(

@@ -9,6 +9,10 @@ import { RELATIVE_TIME } from "../question/phrasing";
 
 const COUNTED_FROM_THEN = /\b(?:last \w+|next \w+|ago)\b/i;
 
+/** These give no exact time, or count from some day of a story. */
+const INEXACT =
+  /\b(?:(?:few|several|couple|some|about)(?: \S+){1,2} ago|the (?:next|last) (?:day|morning|night|week|month|year))\b/i;
+
 function spanInWords({ from, to }: DaySpan, lang: string) {
   const inWords = (day: string, parts: Intl.DateTimeFormatOptions) =>
     parseISO(day).toLocaleDateString(lang, { year: "numeric", ...parts });
@@ -30,6 +34,7 @@ export const datesIn = (
       RELATIVE_TIME.test(words) || COUNTED_FROM_THEN.test(words);
     const found =
       isRelative(sentence) &&
+      !INEXACT.test(sentence) &&
       readDays(sentence, baseLanguage(lang), saidOn, {
         isAhead: /\bnext\b/i.test(sentence),
       });

@@ -6,6 +6,7 @@ import { contextOf, INSTRUCTIONS, NO_ANSWER, type Brief } from "./prompt";
 import { createReplyReader, type Written } from "./reply";
 
 const MOST_TOKENS = 130;
+/** A grammar for any reply that does not begin as the word for no answer does. */
 const NOT_THE_WAY_OUT = String.raw`root ::= [^${NO_ANSWER[0]} \n] [^\n]+`;
 export const UNWRITTEN = {
   failure: undefined,

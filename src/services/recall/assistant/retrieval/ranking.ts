@@ -67,6 +67,7 @@ export function nearnessInTime(dayKey: string, days: DaySpan | null) {
   return day < from ? 0.5 ** (from - day) : 1;
 }
 
+/** Words and meaning count about as they do for the line itself. */
 const fitOf = ({ shares, cosine }: MeasuredCandidate) =>
   0.6 * sum(shares) + 0.9 * cosine;
 
