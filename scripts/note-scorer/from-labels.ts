@@ -9,6 +9,7 @@ import {
   weigh,
   type Weights,
 } from "@/services/summaries/notes/choosing/scorer";
+import { salienceOfAll } from "@/services/summaries/notes/outline/salience";
 
 import { learnFromMeetings, type Prepared } from "./from-meetings";
 import { fitRegression, type Example } from "./regression";
@@ -62,6 +63,7 @@ export async function describeLabelled(
       const indices = [...all.keys()].filter(letterAt);
       const described = describeSentences(
         all,
+        salienceOfAll(all),
         indices,
         await ai.embeddings.embed(indices.map((index) => all[index].text)),
         await oddsInMeeting(all, meeting.turns.length, (name, features) =>

@@ -55,8 +55,9 @@ export const createSummarizer = ({
   async summarize(segments, context): Promise<DraftSummary> {
     const sentences = await sentencesOf(segments, context);
     const isShort = isShortTalk(context);
+    const ownSalience = salienceOfAll(sentences);
     const meeting = isMeeting(context)
-      ? await weighMeeting(embeddings, sentences, context)
+      ? await weighMeeting(embeddings, sentences, ownSalience, context)
       : null;
     const choices = await chooseOutcomes(
       embeddings,
@@ -87,12 +88,12 @@ export const createSummarizer = ({
     );
     const allSalience = meeting
       ? salienceInMeeting(
-          sentences,
+          ownSalience,
           new Map(
             meeting.map(({ index, margins }) => [index, margins.key_point]),
           ),
         )
-      : salienceOfAll(sentences);
+      : ownSalience;
     const salience = allSalience.map((score, index) =>
       isNews[index] ? score : 0,
     );

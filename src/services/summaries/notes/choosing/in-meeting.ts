@@ -4,7 +4,7 @@ import type { Sentence, SummaryContext } from "@/services/ai/summarizer";
 import { fold } from "@/services/ai/writer";
 import { dot } from "@/utils";
 
-import { KEY_POINT, salienceOfAll } from "../outline/salience";
+import { KEY_POINT } from "../outline/salience";
 
 import { markerBonus } from "./extent";
 import { meetingFeatures, ownWording, talkFeatures } from "./features";
@@ -35,6 +35,7 @@ export interface WeighedInMeeting extends Weighed {
 /** What the `minutes` scorers read of these sentences. Their vectors count less their mean, which is the meeting's topic. */
 export function describeSentences(
   sentences: Sentence[],
+  salience: number[],
   indices: number[],
   vectors: Float32Array[] | null,
   odds: MeetingOdds,
@@ -46,7 +47,7 @@ export function describeSentences(
     .map(fold);
   const namesSomeoneThere = (sentence?: Sentence) =>
     sentence && names.some((name) => fold(sentence.text).includes(name));
-  const salience = salienceOfAll(sentences);
+
   const mean = vectors?.[0]?.map(
     (_, part) =>
       vectors.reduce((sum, vector) => sum + vector[part], 0) / vectors.length,
@@ -92,39 +93,45 @@ export function describeSentences(
 export async function weighMeeting(
   embeddings: Embeddings,
   sentences: Sentence[],
+  salience: number[],
   context: SummaryContext,
 ): Promise<WeighedInMeeting[]> {
   const odds = await oddsInMeeting(sentences, context.lines);
-  const indices = shortlistOf(sentences, odds, context);
+  const indices = shortlistOf(sentences, salience, odds, context);
   const vectors = await embeddings.embed(
     indices.map((index) => sentences[index].text),
   );
-  return describeSentences(sentences, indices, vectors, odds, context).map(
-    ({ asTalk, features, wording, measures }, at) => {
-      const index = indices[at];
-      const scorer = wording.length ? "minutes" : "minutesByPhrasing";
-      const margins = Object.fromEntries(
-        NOTE_KINDS.map((kind) => [
-          kind,
-          logOdds(`${scorer} ${kind}`, [...features, ...wording], measures) -
-            BARS[kind] +
-            markerBonus(sentences[index], context),
-        ]),
-      ) as Record<NoteKind, number>;
-      const chatter = vectors
-        ? Math.max(0, byMeaning("chatter", vectors[at]))
-        : 0;
-      OUTCOMES.forEach((kind, place) => {
-        if (isOutright(kind, sentences[index]))
-          margins[kind] = Math.max(
-            margins[kind],
-            Math.min(
-              MOST_OUTRIGHT_MARGIN,
-              asTalk[place] - chatter - OUTRIGHT_BAR[kind],
-            ),
-          );
-      });
-      return { index, vector: vectors?.[at], margins };
-    },
-  );
+  return describeSentences(
+    sentences,
+    salience,
+    indices,
+    vectors,
+    odds,
+    context,
+  ).map(({ asTalk, features, wording, measures }, at) => {
+    const index = indices[at];
+    const scorer = wording.length ? "minutes" : "minutesByPhrasing";
+    const margins = Object.fromEntries(
+      NOTE_KINDS.map((kind) => [
+        kind,
+        logOdds(`${scorer} ${kind}`, [...features, ...wording], measures) -
+          BARS[kind] +
+          markerBonus(sentences[index], context),
+      ]),
+    ) as Record<NoteKind, number>;
+    const chatter = vectors
+      ? Math.max(0, byMeaning("chatter", vectors[at]))
+      : 0;
+    OUTCOMES.forEach((kind, place) => {
+      if (isOutright(kind, sentences[index]))
+        margins[kind] = Math.max(
+          margins[kind],
+          Math.min(
+            MOST_OUTRIGHT_MARGIN,
+            asTalk[place] - chatter - OUTRIGHT_BAR[kind],
+          ),
+        );
+    });
+    return { index, vector: vectors?.[at], margins };
+  });
 }

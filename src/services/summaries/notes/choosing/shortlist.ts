@@ -1,6 +1,5 @@
 import type { Sentence, SummaryContext } from "@/services/ai/summarizer";
 
-import { salienceOfAll } from "../outline/salience";
 import { has, isQuestion } from "../sentences";
 import { dueDayOf } from "../todos/due-day";
 
@@ -26,10 +25,10 @@ export const isOutright = (kind: Outcome, sentence: Sentence) =>
 /** The indices of a meeting's likeliest notes. */
 export function shortlistOf(
   sentences: Sentence[],
+  salience: number[],
   odds: MeetingOdds,
   context: SummaryContext,
 ) {
-  const salience = salienceOfAll(sentences);
   const rated = [...sentences.entries()]
     .filter(
       ([, one]) =>

@@ -54,10 +54,10 @@ export function salienceOfAll(sentences: Sentence[]): number[] {
 
 /** The same for a meeting, given by how much some of its sentences clear the bar of a key point. */
 export const salienceInMeeting = (
-  sentences: Sentence[],
+  salience: number[],
   margins: Map<number, number>,
 ) =>
-  salienceOfAll(sentences).map((own, index) =>
+  salience.map((own, index) =>
     own && margins.has(index)
       ? KEY_POINT + IN_MEETING.margin * margins.get(index)!
       : own * IN_MEETING.unweighed,

@@ -120,7 +120,7 @@ const EXAMPLES = {
 
 /** A small model now and then carries a word of its examples into a reply. */
 export const EXAMPLE_WORDS =
-  "Ola Yusuf Bea Ida Oslo tiles floor wood posters rain breakfast guests  jelly kilometres";
+  "Ola Yusuf Bea Ida Oslo tiles floor wood posters rain breakfast guests jelly kilometres";
 
 /** A sentence that may hand out several tasks. */
 const SEVERAL = /(?:.*\b(?:will|you|gonna|going to)\b){2}|, and /;
