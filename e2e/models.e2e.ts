@@ -49,7 +49,7 @@ test("onboarding: languages, a download that waits for Wi-Fi and goes on past a 
   await page.getByText("Whisper small · 968 MB").waitFor();
   await page.getByText(/Translates into your language/).waitFor();
   await app.screenshot("onboarding-offer");
-  await tap("Download (2.4 GB)");
+  await tap("Download (2.9 GB)");
   await page.getByText("Waiting for Wi-Fi").first().waitFor();
   expect(host.requests).toEqual([]);
   link.connection = "wifi";

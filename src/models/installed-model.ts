@@ -4,6 +4,7 @@ interface Families {
   writer: "qwen3.5" | "chat";
   translator: "hy-mt2" | "chat";
   meaning: "minilm";
+  relevance: "cross-encoder";
   voices: "campplus";
   photo: "ppocr";
   detector: "silero";

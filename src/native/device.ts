@@ -13,6 +13,7 @@ import type { Location } from "./location/types";
 import type { Microphone } from "./microphone/types";
 import type { Notifier } from "./notifier/types";
 import type { PhotoEngine } from "./photo-engine/types";
+import type { Ranker } from "./ranker/types";
 import type { Secrets } from "./secrets/types";
 import type { ShareSheet } from "./share-sheet/types";
 import type { SpeechEngine } from "./speech-engine/types";
@@ -38,6 +39,7 @@ export interface Device {
   microphone: Microphone;
   notifier: Notifier;
   photoEngine: PhotoEngine;
+  ranker: Ranker;
   secrets: Secrets;
   shareSheet: ShareSheet;
   speechEngine: SpeechEngine;

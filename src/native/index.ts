@@ -5,6 +5,7 @@ export * from "./bundled-assets/types";
 export * from "./database/types";
 export * from "./diagnostics/types";
 export * from "./embedder/types";
+export * from "./ranker/types";
 export * from "./files/types";
 export * from "./health/types";
 export * from "./http/types";

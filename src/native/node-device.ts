@@ -16,6 +16,7 @@ import { createNodeLocation } from "./location/node";
 import { createNodeMicrophone } from "./microphone/node";
 import { createNodeNotifier } from "./notifier/node";
 import { createNodePhotoEngine } from "./photo-engine/node";
+import { createNodeRanker } from "./ranker/node";
 import { createNodeSecrets } from "./secrets/node";
 import { createNodeShareSheet } from "./share-sheet/node";
 import { createNodeSpeechEngine } from "./speech-engine/node";
@@ -43,6 +44,7 @@ export const createNodeDevice = (folders: NodeFolders): Device => ({
   microphone: createNodeMicrophone(),
   notifier: createNodeNotifier(),
   photoEngine: createNodePhotoEngine(folders),
+  ranker: createNodeRanker(folders),
   secrets: createNodeSecrets(folders),
   shareSheet: createNodeShareSheet(),
   speechEngine: createNodeSpeechEngine(folders),

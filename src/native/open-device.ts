@@ -14,6 +14,7 @@ import { createPhoneLocation } from "./location/phone";
 import { createPhoneMicrophone } from "./microphone/phone";
 import { createPhoneNotifier } from "./notifier/phone";
 import { createPhonePhotoEngine } from "./photo-engine/phone";
+import { createPhoneRanker } from "./ranker/phone";
 import { createPhoneSecrets } from "./secrets/phone";
 import { createPhoneShareSheet } from "./share-sheet/phone";
 import { createPhoneSpeechEngine } from "./speech-engine/phone";
@@ -39,6 +40,7 @@ export const openDevice = async (): Promise<Device> => ({
   microphone: createPhoneMicrophone(),
   notifier: createPhoneNotifier(),
   photoEngine: createPhonePhotoEngine(),
+  ranker: createPhoneRanker(),
   secrets: createPhoneSecrets(),
   shareSheet: createPhoneShareSheet(),
   speechEngine: createPhoneSpeechEngine(),

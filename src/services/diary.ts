@@ -12,6 +12,7 @@ import { createImports } from "./imports";
 import { createInterpreter } from "./extras/interpreter";
 import type { LocalAI } from "./ai/local-ai";
 import { createEmbeddings } from "./ai/embeddings";
+import { createRelevance } from "./ai/relevance";
 import {
   createModelLibrary,
   type ModelLibrary,
@@ -63,6 +64,7 @@ function createLocalAI(
   const writer = createWriter(deps);
   return {
     embeddings,
+    relevance: createRelevance(deps),
     writer,
     can: (ability) => hasAbility(deps.models, ability),
     ...createSpeechAI(deps),

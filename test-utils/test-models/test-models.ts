@@ -20,6 +20,7 @@ const TEST_MODELS = {
   "whisper-small": { id: "whisper-small" },
   "whisper-base": { id: "whisper-base" },
   minilm: { id: "minilm-source" },
+  ranker: { id: "mmarco" },
   voices: { id: "campplus", shared: "voices.onnx" },
   photo: { id: "ppocr", shared: "photo-reader.onnx" },
   granite: { id: "granite" },

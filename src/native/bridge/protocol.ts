@@ -15,6 +15,7 @@ export const BRIDGED = [
   "http",
   "languageModel",
   "photoEngine",
+  "ranker",
   "secrets",
   "speechEngine",
   "voiceEngine",

@@ -30,7 +30,7 @@ const table = (entries: string) =>
   );
 
 const SCALES = table(
-  "hundred=100 thousand=1e3 k=1e3 mil=1e3 mille=1e3 mila=1e3 tausend=1e3 m=1e6 million=1e6 millions=1e6 millón=1e6 millones=1e6 millionen=1e6 mio=1e6 milhão=1e6 milhões=1e6 milione=1e6 milioni=1e6 bn=1e9 billion=1e9 milliard=1e9 milliards=1e9 milliarde=1e9 milliarden=1e9 bilhão=1e9 bilhões=1e9 miliardo=1e9 miliardi=1e9 十=10 百=100 千=1e3 万=1e4 萬=1e4 亿=1e8 億=1e8 trillion=1e12 billones=1e12 billionen=1e12 trilhões=1e12 兆=1e12 조=1e12 십=10 백=100 천=1e3 만=1e4 억=1e8",
+  "hundred=100 thousand=1e3 k=1e3 mil=1e3 mille=1e3 mila=1e3 hundert=100 tausend=1e3 m=1e6 million=1e6 millions=1e6 millón=1e6 millones=1e6 millionen=1e6 mio=1e6 milhão=1e6 milhões=1e6 milione=1e6 milioni=1e6 bn=1e9 billion=1e9 milliard=1e9 milliards=1e9 milliarde=1e9 milliarden=1e9 bilhão=1e9 bilhões=1e9 miliardo=1e9 miliardi=1e9 十=10 百=100 千=1e3 万=1e4 萬=1e4 亿=1e8 億=1e8 trillion=1e12 billones=1e12 billionen=1e12 trilhões=1e12 兆=1e12 조=1e12 십=10 백=100 천=1e3 만=1e4 억=1e8",
 );
 /** These can stand for a number, but are too often other words to count as one. */
 const LOOSE = table(
@@ -38,6 +38,9 @@ const LOOSE = table(
 );
 const TOKEN =
   /\d{1,3}(?:[.,' ]\d{3})+(?!\d)|\d+(?:[.,]\d+)?|[a-zß]+|다섯|여섯|일곱|여덟|아홉|스무|스물|서른|마흔|\S/g;
+/** German and Italian write "three thousand two hundred" as one word. */
+const JOINED_SCALE =
+  /(?<!jahr)(?:hundert|tausend)|(?<=due|tre|tro|que|sei|tte|tto|ove|[cdt]i|nta|nto)mila/g;
 const CLOCK = /\d ?(?:[ap]\.? ?m|h|uhr|heures?)\b|\d[:.h]\d\d|[時点點시]/i;
 const LONGEST_SPELLING = 5;
 
@@ -53,7 +56,9 @@ function spellingsOf(lang: string) {
       const word = key(speller.toCardinal(value));
       (value < 3 || LOOSE.has(word) ? loose : sure).set(word, value);
       if (value < 1 || value > 31) continue;
-      loose.set(key(speller.toOrdinal(value)), value);
+      const ordinal = key(speller.toOrdinal(value));
+      for (const ending of lang === "de" ? ["", "n", "r"] : [""])
+        loose.set(ordinal + ending, value);
       if (value > 12) continue;
       const month = new Date(2000, value - 1, 15);
       loose.set(key(month.toLocaleDateString(lang, { month: "long" })), value);
@@ -88,6 +93,7 @@ function runsOf({ text, lang }: Passage): Numeral[][] {
   const tokens =
     fold(text)
       .replace(/-/g, " ")
+      .replace(JOINED_SCALE, " $& ")
       .replace(/\b(hundred|thousand) and /g, "$1 ")
       .match(TOKEN) ?? [];
   const runs: Numeral[][] = [[]];
@@ -134,16 +140,31 @@ function totalsOf(run: Numeral[]): number[] {
   return [sum, Number(terms.join("")), Number(terms.join("."))];
 }
 
-function valuesOf(passage: Passage): number[] {
-  return runsOf(passage).flatMap((run) =>
-    run.flatMap(({ readings }, at) => [
+function valuesIn(run: Numeral[]): number[] {
+  const scaleAt = run.findIndex(({ isScale }) => isScale);
+  // "Two thousand six hundred" does not say 2,000.
+  if (scaleAt >= 0 && run.length > 2 && run.some(({ sure }) => sure))
+    return run
+      .slice(0, scaleAt || 1)
+      .flatMap(({ readings }, at) => [
+        ...(at < scaleAt - 1 ? readings : []),
+        ...totalsOf(run.slice(at)),
+      ]);
+  const [scale, last] = run.slice(-2).map(({ readings }) => readings[0]);
+  // 一千七 is 1,700.
+  const isClipped = run.at(-2)?.isScale && scale >= 100 && last < 10;
+  return [
+    ...(isClipped ? [totalsOf(run.slice(0, -1))[0] + (last * scale) / 10] : []),
+    ...run.flatMap(({ readings }, at) => [
       ...readings,
       ...[2, 3, 4, 6, 8].flatMap((count) =>
         totalsOf(run.slice(at, at + count)),
       ),
     ]),
-  );
+  ];
 }
+
+const valuesOf = (passage: Passage) => runsOf(passage).flatMap(valuesIn);
 
 /** Whether `passage` has a number, in digits or in words, that none of `sources` gives in any form. */
 export function hasForeignNumber(passage: Passage, sources: Passage[]) {
@@ -175,6 +196,9 @@ export function hasForeignNumber(passage: Passage, sources: Passage[]) {
     );
   });
 }
+
+/** Also counts words such as "one" or "half", which are often no number. */
+export const mayHaveNumber = (passage: Passage) => valuesOf(passage).length > 0;
 
 export const hasNumber = (passage: Passage) => hasForeignNumber(passage, []);
 

@@ -4,6 +4,7 @@ const DESCRIPTIONS = {
   campplus: "models.about.voices",
   minilm: "models.about.meaning",
   "minilm-source": "models.about.meaningSource",
+  mmarco: "models.about.relevance",
   "qwen3.5": "models.about.writer",
   granite: "models.about.writerSource",
   "hy-mt2": "models.about.translator",
@@ -21,5 +22,6 @@ export const JOBS = [
   "translator",
   "voices",
   "meaning",
+  "relevance",
   "photo",
 ] as const;

@@ -88,9 +88,9 @@ test("acceptance check 12: a record waits for the model, and is transcribed afte
 });
 
 test.each([
-  [3.6, ["whisper-small", "campplus", "minilm", "hy-mt2", "ppocr"]],
-  [5.5, ["whisper-small", "campplus", "minilm", "qwen3.5", "ppocr"]],
-  [7.4, ["whisper-small", "campplus", "minilm", "qwen3.5", "ppocr"]],
+  [3.6, ["whisper-small", "campplus", "minilm", "mmarco", "hy-mt2", "ppocr"]],
+  [5.5, ["whisper-small", "campplus", "minilm", "mmarco", "qwen3.5", "ppocr"]],
+  [7.4, ["whisper-small", "campplus", "minilm", "mmarco", "qwen3.5", "ppocr"]],
 ])("a phone that reports %f GiB is offered %j", async (gibibytes, ids) => {
   const { models } = await openTestDiary(withMemory(gibibytes));
   expect((await models.status()).suggested).toEqual(ids);

@@ -31,12 +31,20 @@ const verdicts = (report) => report.match(/^(PASS|FAIL) \w+/gm);
 test("each installed model passes on its sample, with a speed and the memory, and nothing is left behind", async () => {
   const shared = ["voices", "photo"].filter(hasTestModel);
   const { diary, microphone, check } = await open(
-    await testModels("whisper-base", "minilm", ...shared),
+    await testModels("whisper-base", "minilm", "ranker", ...shared),
   );
   await storeRecord(diary, ["My locker code is quokka."], { title: "Wombat" });
   const report = await check();
   expect(verdicts(report).sort()).toEqual(
-    ["audioFiles", "detector", "meaning", "microphone", "speech", ...shared]
+    [
+      "audioFiles",
+      "detector",
+      "meaning",
+      "microphone",
+      "relevance",
+      "speech",
+      ...shared,
+    ]
       .sort()
       .map((part) => `PASS ${part}`),
   );

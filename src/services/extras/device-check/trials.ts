@@ -143,6 +143,18 @@ export const MODEL_TRIALS: Record<
     expectThat(lead > 0.2, lead.toFixed(2));
     return { value: ms / texts.length, unit: "msEach" };
   },
+  async relevance({ ai }) {
+    const passages = ["My cat likes fish.", SAID];
+    const { result, ms } = await timed(() =>
+      ai.relevance.of("Why was the meeting moved?", passages),
+    );
+    const [other, answer] = result;
+    expectThat(
+      answer > 0 && other < -5,
+      `${answer.toFixed(1)} ${other.toFixed(1)}`,
+    );
+    return { value: ms / passages.length, unit: "msEach" };
+  },
   async translator({ ai }) {
     expectWords(
       await ai.translate("Necesito comprar pan y leche.", "es", "en"),

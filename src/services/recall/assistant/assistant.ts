@@ -5,12 +5,12 @@ import type { StoredTurn } from "@/services/database";
 import type { AssistantExtras } from "@/services/pipeline";
 import { joinSentences } from "@/services/text";
 
-import { quotesForPrompt } from "./answer/prompt";
+import { forPrompt } from "./answer/prompt";
 import { unwrittenAnswer } from "./answer/unwritten";
 import { UNWRITTEN, writeAnswer } from "./answer/write";
 import { createHistory, withQuotes } from "./history";
 import { prepareToUnderstand, understand } from "./question/question";
-import { inOrderOfTime, readQuotes } from "./quotes";
+import { readQuotes, withLaterMark } from "./quotes";
 import { findEvidence } from "./retrieval/evidence";
 import type { RetrievalDeps } from "./retrieval/retrieval";
 
@@ -52,7 +52,11 @@ export function createAssistant(deps: RetrievalDeps & AssistantExtras) {
   });
 
   /** Reads the last of these questions, and finds its evidence. */
-  async function gather(questions: string[], recordId: string | null) {
+  async function gather(
+    questions: string[],
+    recordId: string | null,
+    onProgress: AskOptions["onProgress"],
+  ) {
     const { nativeLang } = settings.get();
     const todayKey = dayKeyOf(system.now(), system.timeZone());
     const named = await database.query<{ label: string }>(
@@ -63,7 +67,14 @@ export function createAssistant(deps: RetrievalDeps & AssistantExtras) {
     await prepareToUnderstand();
     const alone = understand(questions.slice(-1), setting);
     let question = understand(questions, setting);
-    let evidence = await findEvidence(deps, question, recordId);
+    let evidence = await findEvidence(deps, question, recordId, async (plans) =>
+      onProgress?.({
+        text: "",
+        quotes: (await readQuotes(database, plans)).filter(
+          (quote) => quote !== null,
+        ),
+      }),
+    );
     // The "it" of "Did it snow?" points at nothing, which shows when the earlier subject has no answer.
     if (question.follows && alone.topic.length && evidence.basis !== "quotes") {
       const own = await findEvidence(deps, alone, recordId);
@@ -106,24 +117,21 @@ export function createAssistant(deps: RetrievalDeps & AssistantExtras) {
     const { evidence, brief } = await gather(
       asked.map(({ text }) => text),
       aboutRecordId,
+      onProgress,
     );
-    const { basis } = evidence;
+
     const found = await readQuotes(database, evidence.plans);
     const quotes = found.filter((quote) => quote !== null);
     onProgress?.({ text: "", quotes });
 
-    const [{ sentences, isRefused, failure, viaCloud, remarks }, lookup] =
+    const [{ sentences, viaCloud, remarks, ...outcome }, lookup] =
       await Promise.all([
         quotes.length && !evidence.isFinal
           ? writeAnswer(
               deps,
               {
                 ...brief,
-                quotes:
-                  basis === "list"
-                    ? inOrderOfTime(quotes)
-                    : quotesForPrompt(quotes, brief),
-                isDigest: basis === "list",
+                ...forPrompt(quotes, evidence, brief),
               },
               {
                 signal,
@@ -135,16 +143,26 @@ export function createAssistant(deps: RetrievalDeps & AssistantExtras) {
         online.lookUp(question.text),
       ]);
 
+    const { lead, later, ...unwritten } = unwrittenAnswer(
+      evidence,
+      quotes,
+      outcome,
+    );
+    const first = sentences.length
+      ? []
+      : [lead, later].flatMap((quote) => quote ?? []);
+    const order = [...new Set([...first, ...quotes])];
+    const plans = order.map((quote) => {
+      const plan = evidence.plans[found.indexOf(quote)];
+      return first.includes(quote)
+        ? withLaterMark(plan, quote === later)
+        : plan;
+    });
     // A line may have been edited or deleted while the answer was written.
-    const now = await readQuotes(database, evidence.plans);
+    const now = await readQuotes(database, plans);
     const isWritten =
       sentences.length > 0 &&
-      found.every((quote, at) => wordsOf(quote) === wordsOf(now[at]));
-    const unwritten = unwrittenAnswer(basis, quotes, { isRefused, failure });
-    const leadsAt = isWritten ? -1 : found.indexOf(unwritten.lead!);
-    const shown = [...now.keys()]
-      .filter((at) => now[at])
-      .sort((a, b) => Number(b === leadsAt) - Number(a === leadsAt));
+      order.every((quote, at) => wordsOf(quote) === wordsOf(now[at]));
     const answer = draftTurn({
       role: "assistant",
       replyTo: question.id,
@@ -167,11 +185,11 @@ export function createAssistant(deps: RetrievalDeps & AssistantExtras) {
       await history.save(
         question,
         answer,
-        shown.map((at) => evidence.plans[at]),
+        plans.filter((_, at) => now[at]),
       );
     return withQuotes(
       answer,
-      shown.map((at) => now[at]!),
+      now.filter((quote) => quote !== null),
     );
   }
 

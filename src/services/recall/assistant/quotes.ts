@@ -146,6 +146,14 @@ export async function readQuotes(
   });
 }
 
+/** The plan, marked as going on with the quote before it, or without that mark. */
+export const withLaterMark = (plan: QuotePlan, isLater: boolean): QuotePlan =>
+  plan.map((part) =>
+    !part.role || part.role === "later"
+      ? { ...part, role: isLater ? "later" : null }
+      : part,
+  );
+
 /** A note comes after its record's lines, which it may correct. */
 export const inOrderOfTime = (quotes: Quote[]) =>
   [...quotes].sort((a, b) => (a.saidAt < b.saidAt ? -1 : 1));

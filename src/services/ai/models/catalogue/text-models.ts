@@ -61,6 +61,43 @@ export const TEXT_MODELS: CatalogueModel[] = [
     },
   },
   {
+    id: "mmarco",
+    job: "relevance",
+    family: "cross-encoder",
+    title: "mMARCO MiniLM",
+    licence: "Apache-2.0",
+    roles: { model: "model.gguf" },
+    downloads: hosted(
+      "cross-encoder/mmarco-mMiniLMv2-L12-H384-v1",
+      "1427fd652930e4ba29e8149678df786c240d8825",
+      [
+        [
+          "model.safetensors",
+          470_592_698,
+          "5daeca2481a76b5976a2bdc32f0a78532b6716da4f8cd3ff59460ef8d2f359b4",
+        ],
+        [
+          "config.json",
+          891,
+          "cc2cfe51aa3fd759d21d21acf5dfd6994aa67a3c9210636d22e143699d336c77",
+        ],
+        [
+          "tokenizer.json",
+          17_082_660,
+          "62c24cdc13d4c9952d63718d6c9fa4c287974249e16b7ade6d5a85e7bbb75626",
+        ],
+      ],
+    ),
+    prepared: {
+      load: () => require("../gguf/bert").prepareCrossEncoder,
+      outputs: pins([
+        "model.gguf",
+        132_582_336,
+        "012bb012ffb7150027faaf9fdf0e5c5c31f03d3f62285ad36c6227fd76abd458",
+      ]),
+    },
+  },
+  {
     id: "qwen3.5",
     job: "writer",
     family: "qwen3.5",

@@ -24,6 +24,14 @@ test.each([
   ["en 97 chairs", "fr quatre-vingt-dix-sept chaises"],
   ["en at 6", "ko 여섯 시에"],
   ["es 10.000 dólares", "en 10,000 dollars"],
+  ["de für 3200 Euro", "de für dreitausendzweihundert Euro"],
+  ["de 120 Gäste", "de hundertzwanzig Gäste"],
+  ["de sechshundertfünfzig", "en 650"],
+  ["en 1,700 yuan", "zh 一千七"],
+  ["en in 2019", "en in two thousand and nineteen"],
+  ["de am 24. April", "de am vierundzwanzigsten April"],
+  ["it 3200 euro", "it tremiladuecento euro"],
+  ["de im letzten Jahrhundert", "en in the last century"],
 ])("%s has the same number as %s", (claim, source) => {
   expect(hasForeignNumber(passage(claim), [passage(source)])).toBe(false);
 });
@@ -33,6 +41,10 @@ test.each([
   ["en We need thirty chairs.", "en We need thirteen chairs."],
   ["en 15 million", "en 15 thousand"],
   ["en Buy 15 apples", "en Buy 3 apples"],
+  ["de 2000 Euro", "de zweitausendsechshundert Euro"],
+  ["en 3,000 pounds", "en three thousand four hundred pounds"],
+  ["de viertausendzweihundert Euro", "de dreitausendzweihundert Euro"],
+  ["de sechsundfünfhundertfünfzig Euro", "de sechshundertfünfzig Euro"],
   ["zh 预算是五十万", "en The budget is 300,000."],
 ])("%s has a number that %s lacks", (claim, source) => {
   expect(hasForeignNumber(passage(claim), [passage(source)])).toBe(true);

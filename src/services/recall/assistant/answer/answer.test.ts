@@ -81,6 +81,25 @@ test.each([
   expect(turn.basis).toBe("closest");
 });
 
+test.each([
+  ["How much did the old piano cost?", "You donated it."],
+  ["What is the old piano called?", "It is called the donated piano."],
+])("“%s” is not answered by “%s”", async (question, text) => {
+  expect((await ask(question, () => text)).basis).toBe("closest");
+});
+
+test.each([
+  ["Das alte Klavier.", "written"],
+  ["Einen Kühlschrank.", "closest"],
+])(
+  "asked in German about an English entry, “%s” gives %s",
+  async (text, basis) => {
+    expect((await ask("Was habe ich gespendet?", () => text)).basis).toBe(
+      basis,
+    );
+  },
+);
+
 test("asked when, the writer gets the date of a line's “yesterday”, and may give it", async () => {
   const text = "You donated the piano on March 9, 2026.";
   const turn = await ask("When did I donate the piano?", () => text);

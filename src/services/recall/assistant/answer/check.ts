@@ -3,31 +3,39 @@ import type { Embeddings } from "@/services/ai/embeddings";
 import {
   contentWords,
   createSourceFinder,
+  fold,
   foreignFact,
   isInLanguage,
   isNegated,
   shareAmong,
+  stopWords,
   type SourceLine,
 } from "@/services/ai/writer";
 import { joinSentences, splitSentences } from "@/services/text";
 import { CJK } from "@/services/text/characters";
-import { hasNumber } from "@/services/text/numbers";
+import { hasNumber, mayHaveNumber } from "@/services/text/numbers";
 import { baseLanguage, dot, isForeign } from "@/utils";
 
 import { markKeywords } from "../question/keywords";
-import { RELATIVE_TIME } from "../question/phrasing";
+import {
+  ASKS_AMOUNT,
+  ASKS_NAME,
+  RELATIVE_TIME,
+  YES,
+  YES_OR_NO,
+} from "../question/phrasing";
 import { dayInWords } from "../wording";
 
 import { calendarWordsOf } from "./calendar-words";
 import { datesIn } from "./dated";
 import { pointedPassage } from "./pointed";
 import type { Brief } from "./prompt";
-import { overridingPassage } from "./taken-back";
+import { overridingPassage, sourcePassage } from "./taken-back";
 
 const MOST_SOURCES = 8;
-const LEAST_COSINE_ABROAD = 0.33;
+/** How near in meaning an answer in another language must be to a line, and by how much nearer than its question alone. */
+const ABROAD = { cosine: 0.33, gain: 0.095 };
 const IS_PLAIN_WORD = new RegExp(`^(?:\\p{Ll}{3,}$|[${CJK}])`, "u");
-const YES = /^(?:yes|ja|s[ií]|sì|oui|sim|是的?|はい|네)[,.!，、。]/i;
 
 /** An answer repeats the question's words, as "Sam owes you money" does. Its names and numbers must still be in the diary. */
 function plainWordsAsked({ question, lang }: Brief) {
@@ -92,9 +100,8 @@ function addsNothing(
   const own = lines.filter((line) => !isForeign(line.lang, lang));
   if (
     own.length < lines.length ||
-    YES.test(text) ||
+    YES_OR_NO.test(text) ||
     isNegated(text) ||
-    /^(?:no|nein|non|não)\b/i.test(text) ||
     hasNumber({ text, lang })
   )
     return false;
@@ -102,8 +109,22 @@ function addsNothing(
   const said = new Set(
     own.flatMap((line) => contentWords(`${line.text} ${line.known}`, lang)),
   );
-  return !contentWords(text, lang).some(
-    (word) => said.has(word) && !asked.includes(word),
+  const told = contentWords(text, lang);
+  return (
+    told.length > 0 &&
+    !told.some((word) => said.has(word) && !asked.includes(word))
+  );
+}
+
+/** Asked for an amount or a name that was never said, a small model tells something else from the entry. */
+function lacksWhatIsAsked(text: string, { question, lang }: Brief) {
+  if (ASKS_AMOUNT.test(question)) return !mayHaveNumber({ text, lang });
+  const capitalized = text.match(/\p{Lu}\p{L}+/gu) ?? [];
+  return (
+    ASKS_NAME.test(question) &&
+    capitalized.every(
+      (word) => question.includes(word) || stopWords(lang).has(fold(word)),
+    )
   );
 }
 
@@ -121,12 +142,14 @@ function isOutOfTime(text: string, { question, quotes, todayKey }: Brief) {
 }
 
 /** What the quotes make of a written sentence. */
-export type Verdict =
+type Finding =
   | { is: "sound" | "unsound" }
-  /** It only turns the question round. */
+  /** It only turns the question round, or tells something else. */
   | { is: "empty" }
   /** It cannot be shown, but `quote` holds what it meant to say, or what has since taken its place. */
   | { is: "misworded" | "outdated"; quote: Quote };
+
+export type Verdict = Finding & { source?: Quote };
 
 /** Gives a function that tells whether the quotes bear out a sentence. */
 export function createAnswerCheck(embeddings: Embeddings, brief: Brief) {
@@ -159,14 +182,34 @@ export function createAnswerCheck(embeddings: Embeddings, brief: Brief) {
     if (!isInLanguage(text, lang)) return "script";
     const fault = foreignFact(claim, lines, people);
     if (fault) return fault;
-    const [own, ...others] =
-      (await embeddings.embed([text, ...lines.map((line) => line.text)])) ?? [];
-    return others.some((other) => dot(own, other) >= LEAST_COSINE_ABROAD)
+    const [asking, answered, ...said] =
+      (await embeddings.embed([
+        question,
+        `${question} ${text}`,
+        ...lines.map((line) => line.text),
+      ])) ?? [];
+    const [nearest] = said.sort((a, b) => dot(b, answered) - dot(a, answered));
+    if (!nearest || dot(nearest, answered) < ABROAD.cosine) return "meaning";
+    const isExact =
+      hasNumber(claim) ||
+      (text.match(/\p{Lu}\p{Ll}{3,}/gu) ?? []).some(
+        (name) =>
+          !question.includes(name) &&
+          lines.some((line) => line.text.includes(name)),
+      );
+    return isExact ||
+      dot(nearest, answered) - dot(nearest, asking) >= ABROAD.gain
       ? null
       : "meaning";
   }
 
   async function faultOf(text: string) {
+    const copied = fold(text).replace(/[.!。！]$/, "");
+    const original = lines.find(
+      (line) => !isNegated(line.text) && fold(line.text).includes(copied),
+    );
+    // A word or two say too little for their meaning to be compared.
+    if (original) return foreignFact({ text, lang }, [original], people);
     if (lines.every(isAbroad)) return faultAbroad(text);
     const options = { people, most: MOST_SOURCES };
     const { fault } = await amongSentences({ text, lang }, options);
@@ -177,7 +220,8 @@ export function createAnswerCheck(embeddings: Embeddings, brief: Brief) {
   }
   const isDeniedLater = endsInDenial(passages, brief);
 
-  return async (text: string): Promise<Verdict> => {
+  async function findingOf(text: string): Promise<Finding> {
+    if (lacksWhatIsAsked(text, brief)) return { is: "empty" };
     const later = overridingPassage(text, passages, brief);
     const isBare = addsNothing(text, lines, brief);
     if (!isBare && later !== null)
@@ -192,5 +236,10 @@ export function createAnswerCheck(embeddings: Embeddings, brief: Brief) {
       new Set(contentWords(text, lang)),
     );
     return { is: isBare && repeated > 0.5 ? "empty" : "unsound" };
-  };
+  }
+
+  return async (text: string): Promise<Verdict> => ({
+    ...(await findingOf(text)),
+    source: quotes[sourcePassage(text, passages, brief)],
+  });
 }

@@ -1,3 +1,4 @@
+import type { Quote } from "@/models";
 import type { Embeddings } from "@/services/ai/embeddings";
 import { isNegated } from "@/services/ai/writer";
 import {
@@ -23,11 +24,11 @@ const BARE_REPLY = /^\S{1,5}[.!。！]$/;
 const DECLINES = new RegExp(
   [
     NO_ANSWER,
-    "(?:not|n't) (?:specif|mention|provid|stated)|no (?:information|mention)",
-    "nicht (?:erwähnt|angegeben|genannt)|keine (?:Information|Angabe)|unbekannt",
-    "no (?:se )?(?:menciona|especifica|contienen? información|hay información)|desconocido",
+    "(?:not|n't) (?:specif|mention|provid|stated|indicat|know)|(?:no|have) (?:information|mention)",
+    "nicht (?:erwähnt|angegeben|genannt)|keine (?:Information|Angabe)|unbekannt|weiß (?:es )?nicht",
+    "no (?:se )?(?:menciona|especifica|indica|lo sé|contienen? información|hay información)|desconocido",
     "pas (?:mentionné|précisé)|aucune information|non (?:è )?(?:specificat|menzionat)|não (?:é |foi )?(?:mencionad|especificad)",
-    "未知|[未没沒]有?提[到及供]|[无無]法[确確]定|不明|記載されていません|알 수 없|언급되지",
+    "未知|[没沒]有相[关關]|不[详詳]|不清楚|不知道|[未没沒]有?提[到及供]|[无無]法[确確]定|不明|記載されていません|알 수 없|언급되지",
   ].join("|"),
   "i",
 );
@@ -42,6 +43,8 @@ export interface Written {
   isRefused: boolean;
   /** Why its first sentence is not shown. */
   failure?: Verdict;
+  /** The quote that its first sentence rests on, whether or not that still holds. */
+  source?: Quote;
 }
 
 /** A reply's sentences, without whatever citations and markup the model gave them. */
@@ -69,6 +72,7 @@ export function createReplyReader(
   let taken = 0;
   let isRefused = false;
   let failure: Verdict | undefined;
+  let source: Quote | undefined;
   let checking = Promise.resolve();
 
   async function check(sentence: string) {
@@ -89,6 +93,7 @@ export function createReplyReader(
     const verdict = await judge(text).catch(
       logged<Verdict>("answer check", { is: "unsound" }),
     );
+    source ??= verdict.source;
     if (verdict.is === "empty" && !sentences.length) isRefused = true;
     if (verdict.is !== "sound") {
       failure ??= verdict;
@@ -119,6 +124,7 @@ export function createReplyReader(
       return {
         sentences,
         failure,
+        source,
         isRefused: isRefused || (!wasCutOff && !reply.trim()),
       };
     },

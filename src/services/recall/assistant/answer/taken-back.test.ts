@@ -30,6 +30,21 @@ test.each([
     ],
     true,
   ],
+  [
+    "What is Ida allergic to?",
+    "Sesame.",
+    [
+      ["Ida is allergic to sesame."],
+      ["Ida's friend writes the music.", "We are done."],
+    ],
+    false,
+  ],
+  [
+    "When is the quiz?",
+    "On the fourth.",
+    [["The quiz is on the fourth."], ["The quiz slips to the ninth of May."]],
+    true,
+  ],
   ["What did we eat?", "You had curry.", MEAL, true],
   ["What did we eat?", "You had soup.", MEAL, false],
   [

@@ -1,8 +1,9 @@
 import { contentWords, shareAmong, type Passage } from "@/services/ai/writer";
 import { cuesIn } from "@/services/summaries/notes";
 
-import { CHANGE_OF_PLAN } from "../question/phrasing";
+import { ASKS_WHEN, CHANGE_OF_PLAN } from "../question/phrasing";
 
+import { calendarWordsOf } from "./calendar-words";
 import type { Brief } from "./prompt";
 
 /** "No, wait" comes this few sentences after what it takes back. */
@@ -10,16 +11,12 @@ const RETRACTION_SPAN = 3;
 
 const wordsOf = ({ text, lang }: Passage) => contentWords(text, lang);
 
-/**
- * Where a later line overrides the one that an answer rests on, and the answer says nothing of it: the index of that
- * line's passage, or null. A small model often stops at the first line that answers. `passages` are the quotes'
- * sentences, in the order of time.
- */
-export function overridingPassage(
+/** An answer's words that are not the question's, and the sentence that has most of them. */
+function originOf(
   text: string,
   passages: Passage[][],
-  { question, lang, quotes }: Brief,
-): number | null {
+  { question, lang }: Brief,
+) {
   const asked = contentWords(question, lang);
   const own = contentWords(text, lang).filter((word) => !asked.includes(word));
   const sentences = passages.flatMap((lines, passage) =>
@@ -35,7 +32,29 @@ export function overridingPassage(
     }),
   );
   const most = Math.max(0, ...sentences.map(({ holds }) => holds));
-  const source = sentences.findLast(({ holds }) => most && holds === most);
+  // A change of plan names the old plan too, so of equals the first is the source.
+  const source = sentences.find(({ holds }) => most && holds === most);
+  return { asked, own, source };
+}
+
+/** The index of the passage that an answer rests on. It is -1 where words cannot tell. */
+export const sourcePassage = (
+  text: string,
+  passages: Passage[][],
+  brief: Brief,
+) => originOf(text, passages, brief).source?.passage ?? -1;
+
+/**
+ * Where a later line overrides the one that an answer rests on, and the answer says nothing of it: the index of that
+ * line's passage, or null. `passages` are the quotes' sentences, in the order of time.
+ */
+export function overridingPassage(
+  text: string,
+  passages: Passage[][],
+  brief: Brief,
+): number | null {
+  const { question, lang, quotes } = brief;
+  const { asked, own, source } = originOf(text, passages, brief);
   if (!source) return null;
 
   const earlier = passages[source.passage].slice(0, source.at + 1);
@@ -50,17 +69,14 @@ export function overridingPassage(
       .some((word) => !old.has(word) && own.includes(word));
   const change = passages.findLastIndex((lines, at) => {
     const words = new Set(lines.flatMap(wordsOf));
-    // A change without a word for it still names what no longer holds: "Bea will be away. Luis will water them."
+    const isOnTheMatter = quotes[at].isLater || shareAmong(asked, words) >= 0.5;
+    // A change without a word for it still names what no longer holds, as "Bea will be away. Luis will water them." does, or another day.
     const mayChange =
-      quotes[at].isLater ||
       lines.some((line) => CHANGE_OF_PLAN.test(line.text)) ||
-      (lines.length > 1 && shareAmong(own, words) >= 0.5);
-    return (
-      at > source.passage &&
-      mayChange &&
-      shareAmong(asked, words) >= 0.5 &&
-      isUntold(lines)
-    );
+      (lines.length > 1 && shareAmong(own, words) >= 0.5) ||
+      (ASKS_WHEN.test(question) &&
+        lines.some((line) => calendarWordsOf(line, lang)));
+    return at > source.passage && isOnTheMatter && mayChange && isUntold(lines);
   });
   if (change >= 0) return change;
   return retraction >= 0 && isUntold(after.slice(retraction))

@@ -60,3 +60,15 @@ export const RELATIVE_TIME =
 
 export const ASKS_WHEN =
   /\b(?:when|(?:what|which) (?:day|date|month|year)|wann|cu[aá]ndo|quand|quando)\b|什[么麼][时時]候|哪[天一]|いつ|언제/i;
+
+export const ASKS_AMOUNT =
+  /\b(?:how (?:much|many|old)|wie ?viele?|wie (?:alt|teuer|hoch)|cu[aá]nt[oa]s?|combien|quant[oaie]s?)\b(?! (?:de )?t[ie]*mp)|多少|几[岁个]|幾[歲個]|いくら|いくつ|얼마|몇/i;
+
+export const ASKS_NAME =
+  /\b(?:what(?:['’]s| is| was) .*\b(?:name|called)|se llama|s['’]appelle|se chama|si chiama)\b/i;
+
+export const YES = /^(?:yes|ja|s[ií]|sì|oui|sim|是的?|はい|네)[,.!，、。]/i;
+export const YES_OR_NO = new RegExp(
+  `${YES.source}|^(?:no|nein|non|não|不是?|いいえ|아니요)[,.!，、。]`,
+  "i",
+);

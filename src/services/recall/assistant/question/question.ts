@@ -38,6 +38,10 @@ export interface Question {
   follows: string | null;
 }
 
+/** The question as it was typed, after the one that it leans on. */
+export const inFull = ({ follows, text }: Question) =>
+  follows ? `${follows} ${text}` : text;
+
 interface Setting {
   nativeLang: string;
   todayKey: string;

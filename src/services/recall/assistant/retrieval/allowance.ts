@@ -32,12 +32,17 @@ const wordsOf = ({ text, excerpt }: Said) =>
   (excerpt ? 2 : 0) +
   (text.match(CJK_CHARACTERS)?.length ?? 0) / 2;
 
-export type Allowance = ReturnType<typeof allowanceOf>;
+export interface Allowance {
+  /** Takes room for these lines if there is enough. */
+  take(lines: Said[], options?: { isNewQuote?: boolean }): boolean;
+  /** Another allowance, of the room that is left. */
+  copy(): Allowance;
+}
 
-function allowanceOf(room: { words: number; tokens: number }) {
+function allowanceOf(room: { words: number; tokens: number }): Allowance {
   return {
-    /** Takes room for these lines if there is enough. */
-    take(lines: Said[], { isNewQuote = true } = {}): boolean {
+    copy: () => allowanceOf(room),
+    take(lines, { isNewQuote = true } = {}) {
       let { words, tokens } = room;
       if (isNewQuote) tokens -= TOKENS_A_HEADING;
       for (const line of lines) {
@@ -56,8 +61,13 @@ export const allowanceToRead = () =>
   allowanceOf({ words: MOST_WORDS, tokens: Infinity });
 
 /** Keeps them within what a small model reads quickly, too. */
-export const allowanceToPrompt = (question: Said, share = 1) =>
+export const allowanceToPrompt = (
+  question: Said,
+  { share = 1, tokensTaken = 0 },
+) =>
   allowanceOf({
     words: MOST_WORDS * share,
-    tokens: Math.max(FEWEST_TOKENS, MOST_TOKENS - tokensOf(question)) * share,
+    tokens:
+      Math.max(FEWEST_TOKENS, MOST_TOKENS - tokensTaken - tokensOf(question)) *
+      share,
   });

@@ -34,7 +34,10 @@ function bearingOf(
   return cosine + Math.max(words, lift) + signs.day * 0.15;
 }
 
-function hasWrongPerson(lines: RankedCandidate[], { speakers }: Question) {
+export function hasWrongPerson(
+  lines: RankedCandidate[],
+  { speakers }: Question,
+) {
   const bestOf = (some: RankedCandidate[]) =>
     Math.max(
       ...some.map(({ signs }) => scoreOf({ ...signs, speaker: 0, mention: 0 })),

@@ -27,7 +27,8 @@ export interface Candidate {
   after: number | null;
 }
 
-export type Neighbour = Pick<Candidate, "seq" | "id" | "text" | "lang">;
+export type Neighbour = Pick<Candidate, "seq" | "id" | "text" | "lang"> &
+  Partial<Pick<Candidate, "speaker">>;
 type CandidateFacts = Pick<Candidate, "seq" | "speaker" | "dayKey">;
 
 const neighbour = (side: "<" | ">", order: "ASC" | "DESC") => `ifnull(
@@ -111,7 +112,8 @@ export function findCandidates(database: Reader) {
            SELECT ?1, 0
            UNION ALL SELECT ${neighbour("<", "DESC")}, step - 1 FROM near JOIN segments line USING (seq) WHERE step BETWEEN 1 - ?2 AND 0
            UNION ALL SELECT ${neighbour(">", "ASC")}, step + 1 FROM near JOIN segments line USING (seq) WHERE step BETWEEN 0 AND ?2 - 1)
-         SELECT seq, id, text, lang FROM near JOIN segments USING (seq)
+         SELECT seq, segments.id, text, lang, label AS speaker
+         FROM near JOIN segments USING (seq) LEFT JOIN speakers ON speakers.id = speakerId
          WHERE sentDay IS (SELECT sentDay FROM segments WHERE seq = ?1) ORDER BY step`,
         [seq, reach],
       ),

@@ -43,7 +43,9 @@ export async function findDigest(
       ]);
   const plans: QuotePlan[] = [];
   for (const record of records) {
-    const allowance = allowanceToPrompt(question, 1 / records.length);
+    const allowance = allowanceToPrompt(question, {
+      share: 1 / records.length,
+    });
     const chosen: (PassageLine & { position: number })[] = [];
     for (const line of await database.query<Neighbour & { position: number }>(
       TELLING_LINES,

@@ -10,7 +10,7 @@ import { findOwnNotes, listNotes, planOfNote } from "./notes";
 import { withOverview } from "./overviews";
 import { excerptOf, planOf } from "./passages";
 import type { RetrievalDeps } from "./retrieval";
-import { findStory } from "./story";
+import { findStory, type Story } from "./story";
 import { weighKeywords, type WordEvidence } from "./word-evidence";
 
 const SEARCH_HITS = 3;
@@ -19,9 +19,15 @@ const SURE_NOTE = 0.6;
 export interface Evidence {
   /** Best first. */
   plans: QuotePlan[];
+  /** How many of the first plans an answer is written from, where that is not all. */
+  toRead?: number;
+  /** How many of the next ones may change that answer. */
+  toCheck?: number;
   /** What the answer is, unless one is written. */
   basis: Exclude<AnswerBasis, "written">;
-  /** The answer is the app's own list or summary, which a writer could only spoil. */
+  /** The closest passages count as the answer if the writer sees one in them. */
+  isPlausible?: boolean;
+  /** A writer could only spoil it: the answer is the app's own list or summary, or would have to be made up. */
   isFinal?: boolean;
   /** An answer that is already written. */
   sentences?: string[];
@@ -69,6 +75,8 @@ export async function findEvidence(
   deps: RetrievalDeps,
   question: Question,
   recordId: string | null,
+  /** Gets the likely quotes early, where a slower reading follows. */
+  onGlance?: (plans: QuotePlan[]) => Promise<void>,
 ): Promise<Evidence> {
   const { database } = deps;
   const { intent, topic, days, speakers } = question;
@@ -92,31 +100,48 @@ export async function findEvidence(
     }
   }
 
-  const allowance = allowanceToRead();
+  const forNotes = allowanceToRead();
   const notes = (
     topic.length ? await findOwnNotes(deps, words, recordId) : []
-  ).filter(({ text }) => allowance.take([{ text, lang: question.lang }]));
-  const { story, coverage, isSure } = await findStory(deps, question, {
-    words,
-    allowance,
-    recordId,
-  });
-  const passages = story.map(planOf);
-  // The user's own note leads where it says as much as the best passage.
-  const noteLeads =
-    notes.length > 0 && (!isSure || notes[0].coverage >= coverage);
+  ).filter(({ text }) => forNotes.take([{ text, lang: question.lang }]));
   const notePlans = notes.map((note) =>
     planOfNote({ ...note, segmentId: null }),
   );
-  const plans = noteLeads
-    ? [...notePlans, ...passages]
-    : [...passages, ...notePlans];
-  if (plans.length) {
+
+  function evidenceOf({
+    passages,
+    toRead,
+    toCheck,
+    coverage,
+    chance,
+  }: Story): Evidence {
+    const isSure = chance === "sure";
+    const plans = passages.map(planOf);
+    // The user's own note leads where it says as much as the best passage.
+    const noteLeads = !isSure || notes[0]?.coverage >= coverage;
+    plans.splice(noteLeads ? 0 : toRead, 0, ...notePlans);
     const isClear =
       (isSure && (topic.length > 0 || !intent)) ||
       notes[0]?.coverage >= SURE_NOTE;
-    return { plans, basis: isClear ? "quotes" : "closest" };
+    return {
+      plans,
+      toRead: toRead + notes.length,
+      toCheck,
+      basis: isClear ? "quotes" : "closest",
+      isPlausible: chance === "fair",
+      isFinal: chance === "remote" && !notes.length,
+    };
   }
+
+  const evidence = evidenceOf(
+    await findStory(deps, question, {
+      words,
+      newAllowance: forNotes.copy,
+      recordId,
+      onGlance: async (story) => onGlance?.(evidenceOf(story).plans),
+    }),
+  );
+  if (evidence.plans.length) return evidence;
   const found = await searchFor(deps, question, words, recordId);
   return { plans: found, basis: found.length ? "closest" : "none" };
 }

@@ -30,6 +30,20 @@ const COUNTS = `
   SELECT (SELECT count(*) FROM (SELECT 1 FROM search_text WHERE search_text MATCH given.value LIMIT ${COMMON})) AS count
   FROM json_each(?) given`;
 
+export const linkOf = (
+  tie: number,
+  least: Record<"sure" | "possible", number>,
+): LaterLine["link"] =>
+  (["sure", "possible"] as const).find((link) => tie >= least[link]) ?? null;
+
+export interface LaterLine {
+  line: Candidate;
+  /** Whether it goes on with the matter. */
+  link: "sure" | "possible" | null;
+  /** The worth of the rare words that it, and the lines beside it, have in common with the earlier passage. */
+  shared: number;
+}
+
 /** The passage's words that are rare in the diary, each with its forms and what it counts for. */
 async function rareWordsOf(
   { database }: RetrievalDeps,
@@ -71,7 +85,7 @@ async function rareWordsOf(
 }
 
 /**
- * The lines that were said after a hit and go on with its matter, likeliest first. A change of plan seldom has the
+ * The lines that were said after a hit and may go on with its matter, likeliest first. A change of plan seldom has the
  * question's words, but it has the hit's: its names, its dates, its meaning.
  */
 export async function findLater(
@@ -79,7 +93,7 @@ export async function findLater(
   hit: Candidate,
   passage: PassageLine[],
   ranked: RankedCandidate[],
-): Promise<{ line: Candidate; isSure: boolean }[]> {
+): Promise<LaterLine[]> {
   const { embeddings } = deps.ai;
   const find = findCandidates(deps.database);
   const rare = await rareWordsOf(deps, passage, hit);
@@ -132,17 +146,20 @@ export async function findLater(
         other.line.recordId === line.recordId &&
         Math.abs(other.line.seq - line.seq) <= NEARBY,
     );
+    const inCommon = weigh(beside.flatMap((other) => other.shared));
+    const isChange = beside.some((other) => other.isChange);
     return {
       line,
+      shared: inCommon,
       alone: own + weigh(shared),
-      tie:
-        own +
-        weigh(beside.flatMap((other) => other.shared)) +
-        (beside.some(({ isChange }) => isChange) ? TIE.change : 0),
+      tie: own + inCommon + (isChange ? TIE.change : 0),
     };
   });
   return tied
-    .filter(({ alone, tie }) => alone > 0 && tie >= TIE.possible)
     .sort((a, b) => b.tie - a.tie + (b.alone - a.alone) / 2)
-    .map(({ line, tie }) => ({ line, isSure: tie >= TIE.sure }));
+    .map(({ line, shared, alone, tie }) => ({
+      line,
+      shared,
+      link: alone > 0 ? linkOf(tie, TIE) : null,
+    }));
 }

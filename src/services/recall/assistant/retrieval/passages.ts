@@ -1,5 +1,5 @@
 import { passagesOf } from "@/services/ai/writer";
-import { splitSentences } from "@/services/text";
+import { joinSentences, splitSentences } from "@/services/text";
 import { lengthInLetters } from "@/services/text/content-words";
 
 import type { QuotePlan } from "../quotes";
@@ -112,3 +112,16 @@ export const planOf = ({ best, lines, isLater }: Passage): QuotePlan =>
     excerpt,
     role: seq !== best ? "context" : isLater ? "later" : null,
   }));
+
+export const holds = (passages: Passage[], seq: number) =>
+  passages.some(({ lines }) => lines.some((line) => line.seq === seq));
+
+/** A passage's text, with who speaks. */
+export const wordsOf = ({ lines }: Passage) =>
+  joinSentences(
+    lines.map(({ speaker, text }, at) =>
+      speaker && speaker !== lines[at - 1]?.speaker
+        ? `${speaker}: ${text}`
+        : text,
+    ),
+  );
