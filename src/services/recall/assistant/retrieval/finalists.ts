@@ -122,7 +122,10 @@ export function createChooser(
         finalists: finalists
           .map((one, at) => ({ ...one, score: one.score + scores[at] }))
           .sort(bestFirst),
-        chance: chances.find((chance) => most >= RELEVANCE[chance]) ?? "remote",
+        // The model can miss an answer that words and meaning are sure of.
+        chance:
+          chances.find((chance) => most >= RELEVANCE[chance]) ??
+          (isSure ? "slim" : "remote"),
       };
     },
   };
