@@ -61,6 +61,7 @@ test("a Chinese reader with no text model is offered one, and rough English mean
     .waitFor({ timeout: 200_000 });
   await page
     .getByText(/morning|family|city/)
+    .filter({ visible: true })
     .first()
     .waitFor();
   await button(page, "Download: Qwen3.5 2B").waitFor();

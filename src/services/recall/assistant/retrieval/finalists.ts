@@ -11,6 +11,8 @@ import type { RetrievalDeps } from "./retrieval";
 import type { WordEvidence } from "./word-evidence";
 
 const MOST_FINALISTS = 10;
+/** The relevance model spreads the scores further apart. */
+const MOST_BEHIND = { atAGlance: 8, byReading: 16 };
 /** Passages are weighed again as wholes: one that has half of the question's words has less than half of an answer. */
 const PASSAGE_WEIGHTS = { coverage: 2, meaning: 4 };
 /** An answer has most of the question's words, or much of its meaning. */
@@ -33,6 +35,8 @@ export interface Choice {
   /** Best first. */
   finalists: Finalist[];
   chance: Chance;
+  /** How far a passage may score behind the best, and still be quoted. */
+  mostBehind: number;
 }
 
 const bestFirst = (a: Finalist, b: Finalist) => b.score - a.score;
@@ -97,6 +101,7 @@ export function createChooser(
       const [{ coverage, meaning } = { coverage: 0, meaning: 0 }] = finalists;
       return {
         finalists,
+        mostBehind: MOST_BEHIND.atAGlance,
         chance:
           isSure && (coverage >= SURE.coverage || meaning >= SURE.meaning)
             ? "sure"
@@ -114,7 +119,7 @@ export function createChooser(
       );
       const most = Math.max(...scores);
       if (!hits.length && most < RELEVANCE.remote)
-        return { finalists: [], chance: "remote" };
+        return { finalists: [], chance: "remote", mostBehind: 0 };
       const chances: Chance[] = hasWrongPerson(ranked, question)
         ? ["slim"]
         : ["sure", "fair", "slim"];
@@ -122,6 +127,7 @@ export function createChooser(
         finalists: finalists
           .map((one, at) => ({ ...one, score: one.score + scores[at] }))
           .sort(bestFirst),
+        mostBehind: MOST_BEHIND.byReading,
         // The model can miss an answer that words and meaning are sure of.
         chance:
           chances.find((chance) => most >= RELEVANCE[chance]) ??

@@ -17,8 +17,8 @@ import type { WordEvidence } from "./word-evidence";
 
 const MOST_QUOTES = 10;
 const MOST_LATER = 2;
-/** How far a passage may score behind the best: to be followed up too, to be shown to the writer, and to be quoted. */
-const MOST_BEHIND = { followed: 1.5, read: 3, quoted: 8 };
+/** How far a passage may score behind the best: to be followed up too, and to be shown to the writer. */
+const MOST_BEHIND = { followed: 1.5, read: 3 };
 /** A small model answers worse with each passage that is beside the point. */
 const MOST_READ = 3;
 
@@ -57,7 +57,7 @@ export async function findStory(
   const hasTopic = question.topic.length > 0;
 
   async function storyOf(
-    { finalists, chance }: Choice,
+    { finalists, chance, mostBehind }: Choice,
     findLinks: (finalist: Finalist) => Promise<LaterLine[]>,
   ): Promise<Story> {
     const allowance = newAllowance();
@@ -95,7 +95,7 @@ export async function findStory(
     }
 
     const behind = ({ score }: Finalist) => finalists[0].score - score;
-    const quoted = finalists.filter((one) => behind(one) <= MOST_BEHIND.quoted);
+    const quoted = finalists.filter((one) => behind(one) <= mostBehind);
     const read = hasTopic
       ? quoted
           .slice(0, MOST_READ)
