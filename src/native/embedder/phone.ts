@@ -1,6 +1,6 @@
-import { initLlama, type LlamaContext } from "llama.rn";
+import type { LlamaContext } from "llama.rn";
 
-import { phonePath } from "../files/phone";
+import { loadEncoder } from "../llama/phone";
 
 import { EMBEDDER_CONTEXT, type Embedder } from "./types";
 
@@ -9,17 +9,10 @@ export function createPhoneEmbedder(): Embedder {
 
   return {
     async load(modelPath, threads) {
-      context = await initLlama({
-        model: phonePath(modelPath),
-        embedding: true,
-        pooling_type: "mean",
-        n_ctx: EMBEDDER_CONTEXT,
-        n_batch: EMBEDDER_CONTEXT,
-        n_parallel: 1,
-        n_threads: threads,
-        // It also runs under the lock screen, where iOS forbids GPU work.
-        n_gpu_layers: 0,
-        no_gpu_devices: true,
+      context = await loadEncoder(modelPath, {
+        pooling: "mean",
+        contextTokens: EMBEDDER_CONTEXT,
+        threads,
       });
     },
     async embed(passages) {

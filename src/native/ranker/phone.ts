@@ -1,6 +1,6 @@
-import { initLlama, type LlamaContext } from "llama.rn";
+import type { LlamaContext } from "llama.rn";
 
-import { phonePath } from "../files/phone";
+import { loadEncoder } from "../llama/phone";
 
 import { RANKER_CONTEXT, type Ranker } from "./types";
 
@@ -9,16 +9,10 @@ export function createPhoneRanker(): Ranker {
 
   return {
     async load(modelPath, threads) {
-      context = await initLlama({
-        model: phonePath(modelPath),
-        embedding: true,
-        pooling_type: "rank",
-        n_ctx: RANKER_CONTEXT,
-        n_batch: RANKER_CONTEXT,
-        n_parallel: 1,
-        n_threads: threads,
-        n_gpu_layers: 0,
-        no_gpu_devices: true,
+      context = await loadEncoder(modelPath, {
+        pooling: "rank",
+        contextTokens: RANKER_CONTEXT,
+        threads,
       });
     },
     async score(question, passages) {

@@ -9,6 +9,7 @@ import {
 import { joinSentences } from "@/services/text";
 
 import { CHANGE_OF_PLAN, YES_OR_NO } from "../question/phrasing";
+import { inFull } from "../question/question";
 
 import {
   contextOf,
@@ -95,9 +96,10 @@ export async function writeOnPhone(
       doubtful.includes(quote) || (source && CHANGE_OF_PLAN.test(quote.text))
     );
   });
+  const asked = inFull({ follows, text: question });
   for (const quote of later.slice(-MOST_UPDATES)) {
     const old = joinSentences(written.sentences) || written.text;
-    const asked = follows ? `${follows} ${question}` : question;
+
     const entry = rowsOf(quote, question).join(" ");
     const update = await ask(updateOf(asked, old, entry), [quote]);
     // Stopped here, it has not shown that the answer still holds.

@@ -39,7 +39,10 @@ export interface Question {
 }
 
 /** The question as it was typed, after the one that it leans on. */
-export const inFull = ({ follows, text }: Question) =>
+export const inFull = ({
+  follows,
+  text,
+}: Pick<Question, "follows" | "text">) =>
   follows ? `${follows} ${text}` : text;
 
 interface Setting {
